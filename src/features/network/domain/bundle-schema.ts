@@ -1,0 +1,126 @@
+import { z } from 'zod';
+
+import { PLACE_CATEGORIES } from './place-category';
+import { schematicSchema } from './schematic-schema';
+
+/** Raised when an app that reads the old format would misread the new one. */
+export const BUNDLE_FORMAT = 1;
+
+const id = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/);
+const text = z.string().min(1).max(300);
+const minutes = z.int().min(0).max(2879);
+const position = {
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+};
+const names = { nameFa: text, nameEn: text };
+const labels = { labelFa: text, labelEn: text };
+
+const line = z.object({
+  id,
+  number: z.int().min(1).max(99),
+  ...names,
+  colour: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
+  isSuburban: z.boolean(),
+  /** From one terminus to the other. */
+  stationIds: z.array(id).min(2),
+  timetableDate: z.iso.date().nullable(),
+});
+
+const station = z.object({
+  id,
+  ...names,
+  /** In Persian. */
+  address: text,
+  addressEn: text,
+  /** True where only the locality is known. */
+  isAddressApproximate: z.boolean(),
+  ...position,
+  lineIds: z.array(id).min(1),
+  facilityCodes: z.array(id),
+  /** Former and everyday names, and English meanings, in either script. */
+  aliases: z.array(text),
+});
+
+/** The trains that share their stops and run times. */
+const stopPattern = z.object({
+  lineId: id,
+  express: z.boolean(),
+  stationIds: z.array(id).min(2),
+  /** For each stop, the minutes since the first. */
+  offsets: z.array(minutes).min(2),
+  /** When each train leaves the first stop, in rising order. */
+  starts: z.object({
+    SAT_WED: z.array(minutes),
+    THU: z.array(minutes),
+    FRI_HOL: z.array(minutes),
+  }),
+});
+
+export const bundleSchema = z.object({
+  format: z.literal(BUNDLE_FORMAT),
+  meta: z.object({
+    version: z.int().min(1),
+    publishedAt: z.iso.datetime({ offset: true }),
+    /** SHA-256 of everything but `meta`: tells whether the data changed. */
+    checksum: z.string().regex(/^[0-9a-f]{64}$/),
+  }),
+  city: z.object({
+    ...names,
+    utcOffsetMinutes: z.int().min(-720).max(840),
+    /** The IANA name, for exports. */
+    timeZone: text,
+  }),
+  lines: z.array(line).min(1),
+  stations: z.array(station).min(2),
+  timetable: z.array(stopPattern),
+  /** Directed, and stated only for lines with no timetable. */
+  edges: z.array(
+    z.object({
+      fromStationId: id,
+      toStationId: id,
+      lineId: id,
+      rideMinutes: minutes,
+    }),
+  ),
+  /** Directed: each way between two lines has its own row. */
+  transfers: z.array(
+    z.object({
+      stationId: id,
+      fromLineId: id,
+      toLineId: id,
+      walkMinutes: minutes,
+    }),
+  ),
+  holidays: z.array(
+    z.object({ date: z.iso.date(), ...labels, isExpected: z.boolean() }),
+  ),
+  /** The last date up to which `holidays` is complete. */
+  holidaysUntil: z.iso.date(),
+  /** `icon` is the name of a Material icon. */
+  facilities: z.array(z.object({ code: id, ...labels, icon: text })),
+  places: z.array(
+    z.object({
+      id,
+      name: text,
+      category: z.enum(PLACE_CATEGORIES),
+      ...position,
+      nearestStationId: id.optional(),
+      distanceM: z.int().min(0).optional(),
+    }),
+  ),
+  taxiRoutes: z.array(
+    z.object({
+      id,
+      stationId: id,
+      destination: text,
+      pickupNote: text,
+      reportedOn: z.iso.date(),
+    }),
+  ),
+  busRoutes: z.array(
+    z.object({ id, stationId: id, routeNumber: text, from: text, to: text }),
+  ),
+  credits: z.array(z.object(labels)),
+  schematic: schematicSchema,
+});

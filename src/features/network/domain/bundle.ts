@@ -1,0 +1,17 @@
+import type { z } from 'zod';
+
+import type { bundleSchema } from './bundle-schema';
+
+// Types only, so that reading a trusted bundle never loads the validator.
+export type Bundle = z.infer<typeof bundleSchema>;
+export type DataMeta = Bundle['meta'];
+export type Line = Bundle['lines'][number];
+export type Station = Bundle['stations'][number];
+export type StopPattern = Bundle['timetable'][number];
+export type Edge = Bundle['edges'][number];
+export type Transfer = Bundle['transfers'][number];
+export type Holiday = Bundle['holidays'][number];
+export type Facility = Bundle['facilities'][number];
+export type Place = Bundle['places'][number];
+export type TaxiRoute = Bundle['taxiRoutes'][number];
+export type BusRoute = Bundle['busRoutes'][number];
