@@ -6,9 +6,17 @@ import { schematicSchema } from './schematic-schema';
 /** Raised when an app that reads the old format would misread the new one. */
 export const BUNDLE_FORMAT = 1;
 
-const id = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/);
-const text = z.string().min(1).max(300);
-const minutes = z.int().min(0).max(2879);
+/** 47:59, the latest time of a service day. */
+export const LAST_SERVICE_MINUTE = 2879;
+
+export const id = z
+  .string()
+  .regex(
+    /^[a-z0-9][a-z0-9-]{0,63}$/,
+    'Use up to 64 small Latin letters, digits and hyphens',
+  );
+const text = z.string().max(300).regex(/\S/, 'Must not be blank');
+const minutes = z.int().min(0).max(LAST_SERVICE_MINUTE);
 const position = {
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
@@ -20,7 +28,7 @@ const line = z.object({
   id,
   number: z.int().min(1).max(99),
   ...names,
-  colour: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
+  colour: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Write it like #ED1C24'),
   isSuburban: z.boolean(),
   /** From one terminus to the other. */
   stationIds: z.array(id).min(2),
@@ -36,10 +44,10 @@ const station = z.object({
   /** True where only the locality is known. */
   isAddressApproximate: z.boolean(),
   ...position,
-  lineIds: z.array(id).min(1),
-  facilityCodes: z.array(id),
+  lineIds: z.array(id).min(1).max(20),
+  facilityCodes: z.array(id).max(200),
   /** Former and everyday names, and English meanings, in either script. */
-  aliases: z.array(text),
+  aliases: z.array(text).max(50),
 });
 
 /** The trains that share their stops and run times. */
@@ -80,7 +88,7 @@ export const bundleSchema = z.object({
       fromStationId: id,
       toStationId: id,
       lineId: id,
-      rideMinutes: minutes,
+      rideMinutes: z.int().min(1).max(240),
     }),
   ),
   /** Directed: each way between two lines has its own row. */
@@ -89,7 +97,7 @@ export const bundleSchema = z.object({
       stationId: id,
       fromLineId: id,
       toLineId: id,
-      walkMinutes: minutes,
+      walkMinutes: z.int().min(0).max(60),
     }),
   ),
   holidays: z.array(

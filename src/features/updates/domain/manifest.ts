@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { id } from '@/features/network/domain/bundle-schema';
+
+export const MAX_MANIFEST_BYTES = 64_000;
+export const MAX_BUNDLE_BYTES = 10_000_000;
+
+const instant = z.iso.datetime({ offset: true });
+const noticeText = z.string().max(1000).regex(/\S/, 'Must not be blank');
+
+export const serviceNoticeSchema = z
+  .object({
+    id,
+    textFa: noticeText,
+    textEn: noticeText,
+    validFrom: instant,
+    validUntil: instant,
+    /** With no line and no station, the notice is about the whole network. */
+    lineIds: z.array(id).default([]),
+    stationIds: z.array(id).default([]),
+  })
+  .refine(
+    (notice) => Date.parse(notice.validFrom) < Date.parse(notice.validUntil),
+    { path: ['validUntil'], error: 'Must be later than its start' },
+  );
+
+export const manifestSchema = z.object({
+  version: z.int().min(1),
+  publishedAt: instant,
+  /** SHA-256 of the bundle file's exact bytes, in hex. */
+  checksum: z
+    .string()
+    .toLowerCase()
+    .regex(/^[0-9a-f]{64}$/),
+  /** May be relative to the manifest's own address. */
+  bundleUrl: z.string().min(1).max(2000),
+  notices: z.array(serviceNoticeSchema).default([]),
+});
+
+export type Manifest = z.infer<typeof manifestSchema>;
+export type ServiceNotice = z.infer<typeof serviceNoticeSchema>;
