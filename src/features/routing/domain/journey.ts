@@ -18,7 +18,7 @@ export interface Leg {
   readonly stops: number;
   /** From the previous train to this platform; 0 on the first leg. */
   readonly walkMinutes: Minutes;
-  /** On the platform, after the walk; null on a first or an untimed leg. */
+  /** On the platform, after the walk. Null if untimed, or first and not rough. */
   readonly waitMinutes: Minutes | null;
   /** True on a line with no timetable, where the times are estimates. */
   readonly isRough: boolean;
@@ -30,7 +30,10 @@ export interface Journey {
   readonly legs: readonly Leg[];
   readonly transfers: number;
   readonly stops: number;
-  /** Null on a route with no train left. */
+  /**
+   * When to be on the first platform: the train's time or, if that is rough,
+   * the start of the wait for it. Null on a route with no train left.
+   */
   readonly depart: ServiceTime | null;
   readonly arrive: ServiceTime | null;
   readonly isRough: boolean;

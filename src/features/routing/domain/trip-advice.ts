@@ -64,7 +64,10 @@ export interface TripAdvice {
   readonly route: Offer;
   readonly shortfall: Shortfall | null;
   readonly alternative: Alternative | null;
-  /** The day's last start that gets there by any trains; null if none does. */
+  /**
+   * The day's last start that gets there by any trains. Null if none does, or
+   * if the way there has no timetable to tell.
+   */
   readonly lastDeparture: ServiceTime | null;
   /** Set when today has no way left. Its times count from the start of tomorrow. */
   readonly tomorrow: Offer<TimedJourney> | null;
