@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
-
-import Papa from 'papaparse';
 import type { z } from 'zod';
 
+import { columnKey, readGrid } from './read-grid';
 import { TableError } from './table-error';
 
 export type Row<Columns extends z.ZodObject> = z.output<Columns> & {
@@ -10,20 +8,48 @@ export type Row<Columns extends z.ZodObject> = z.output<Columns> & {
   readonly row: number;
 };
 
-/** Reads a CSV file whose columns are the schema's keys. Throws TableError. */
+/**
+ * Reads a CSV file whose columns are the schema's keys, in any order. Other
+ * columns are the maintainer's notes, unless the schema is strict. The schemas
+ * in cells.ts read values as people type them. Throws TableError.
+ */
 export function readTable<Columns extends z.ZodObject>(
   file: string,
   columns: Columns,
 ): Row<Columns>[] {
-  const { data } = Papa.parse(readFileSync(file, 'utf8'), {
-    header: true,
-    skipEmptyLines: true,
+  const names = Object.keys(columns.shape);
+  const { header, headerRow, rows } = readGrid(file, names);
+  const keys = header.map(columnKey);
+  const refuseHeader = (cause: string): never => {
+    throw new TableError(file, headerRow, cause);
+  };
+
+  const places = names.map((name) => {
+    const place = keys.indexOf(columnKey(name));
+    if (place !== keys.lastIndexOf(columnKey(name))) {
+      refuseHeader(`there are two columns "${name}"`);
+    }
+    if (place < 0 && !columns.shape[name].safeParse(undefined).success) {
+      refuseHeader(`the column "${name}" is missing`);
+    }
+    return place;
   });
-  return data.map((cells, index) => {
-    const parsed = columns.safeParse(cells);
-    const row = index + 2;
+  if (columns.def.catchall) {
+    const other = header.find((name, at) => name && !places.includes(at));
+    if (other) refuseHeader(`the column "${other}" does not belong here`);
+  }
+
+  return rows.map(({ row, cells }) => {
+    const record: Record<string, string> = {};
+    names.forEach((name, at) => {
+      if (places[at] >= 0) record[name] = cells[places[at]] ?? '';
+    });
+    const parsed = columns.safeParse(record);
     if (parsed.success) return { ...parsed.data, row };
-    const [issue] = parsed.error.issues;
-    throw new TableError(file, row, `${issue.path.join()}: ${issue.message}`);
+    const [{ path, message }] = parsed.error.issues;
+    if (path.length === 0) throw new TableError(file, row, message);
+    const name = String(path[0]);
+    const value = record[name] ? `"${record[name].slice(0, 80)}"` : 'empty';
+    throw new TableError(file, row, `${name} is ${value}. ${message}`);
   });
 }

@@ -1,0 +1,91 @@
+import { err, ok, type Result } from 'neverthrow';
+import { z } from 'zod';
+
+import { toLatinDigits } from '@/core/domain/digits';
+import { id } from '@/features/network/domain/bundle-schema';
+
+import { parseDate } from './parse-date';
+
+export type Cell<Value> = z.ZodType<Value, string>;
+
+/** A cell read by a function, whose error says how to write the value. */
+export function cell<Value>(
+  read: (text: string) => Result<Value, string>,
+): Cell<Value> {
+  return z.string().transform((text, context) =>
+    read(text).match(
+      (value) => value,
+      (message) => {
+        context.addIssue({ code: 'custom', message });
+        return z.NEVER;
+      },
+    ),
+  );
+}
+
+export function blankOr<Value>(filled: Cell<Value>): Cell<Value | null> {
+  return z
+    .string()
+    .transform((text) => text || null)
+    .pipe(filled.nullable());
+}
+
+/** Values separated by spaces or commas. */
+export function listOf<Value>(item: Cell<Value>): Cell<Value[]> {
+  return z
+    .string()
+    .transform((text) => [...new Set(text.split(/[ ,،;؛|]/).filter(Boolean))])
+    .pipe(z.array(item));
+}
+
+export function oneOf<Word extends string>(words: readonly Word[]): Cell<Word> {
+  const key = (text: string): string => text.toLowerCase().replace('-', '_');
+  return cell((text) => {
+    const word = words.find((known) => key(known) === key(text));
+    return word ? ok(word) : err(`Write one of ${words.join(', ')}`);
+  });
+}
+
+export const textCell = z
+  .string()
+  .min(1, 'Fill it in')
+  .refine(
+    (text) => !/\?\?|\ufffd/.test(text),
+    'Its letters were lost in saving: restore the file, and save it as "CSV UTF-8"',
+  )
+  .refine(
+    (text) => !/^#(NAME\?|REF!|VALUE!|DIV\/0!|N\/A)$/.test(text),
+    'That is a spreadsheet’s error: type the text again',
+  );
+
+export const idCell = z
+  .string()
+  .transform((text) => toLatinDigits(text).toLowerCase())
+  .pipe(id);
+
+const plainNumber = (text: string): string =>
+  toLatinDigits(text)
+    .replace(/[,،٫/]/, '.')
+    .replace('−', '-');
+
+/** No table holds thousands with a fraction, so any mark is a decimal mark. */
+export const decimalCell = cell((text) =>
+  /^[+-]?\d*\.?\d+$/.test(plainNumber(text))
+    ? ok(Number(plainNumber(text)))
+    : err('Write a number, like 35.7'),
+);
+
+export const wholeCell = cell((text) =>
+  /^[+-]?\d{1,15}(\.00?)?$/.test(plainNumber(text))
+    ? ok(Number(plainNumber(text)))
+    : err('Write a whole number with no separators, like 4'),
+);
+
+/** Empty means no. */
+export const yesNoCell = cell((text) => {
+  if (/^(yes|y|true|1|۱|بله|آر[یي])$/i.test(text)) return ok(true);
+  if (/^(no|n|false|0|۰|خ[یي]ر|نه|)$/i.test(text)) return ok(false);
+  return err('Write yes or no');
+});
+
+export const dateCell = cell(parseDate);

@@ -1,0 +1,130 @@
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import { PLACE_CATEGORIES } from '@/features/network/domain/place-category';
+
+import {
+  blankOr,
+  dateCell,
+  decimalCell,
+  idCell,
+  listOf,
+  oneOf,
+  textCell,
+  wholeCell,
+  yesNoCell,
+} from './cells';
+import { readTable, type Row } from './read-table';
+import { TableError } from './table-error';
+
+const names = { name_fa: textCell, name_en: textCell };
+const labels = { label_fa: textCell, label_en: textCell };
+const position = { lat: decimalCell, lng: decimalCell };
+
+/** Each table's columns, by its file's name. */
+const TABLES = {
+  release: z.object({
+    version: wholeCell,
+    published: dateCell,
+    city_fa: textCell,
+    city_en: textCell,
+    time_zone: textCell,
+    utc_offset_minutes: wholeCell,
+    holidays_until: dateCell,
+  }),
+  lines: z.object({
+    id: idCell,
+    number: wholeCell,
+    ...names,
+    colour: textCell.transform((hex) => hex.toUpperCase().replace(/^#?/, '#')),
+    suburban: yesNoCell,
+  }),
+  'line-stations': z.object({
+    line: idCell,
+    order: decimalCell,
+    station: idCell,
+    ride_minutes: blankOr(wholeCell),
+  }),
+  'timetable-dates': z.object({ line: idCell, date: blankOr(dateCell) }),
+  transfers: z.object({
+    station: idCell,
+    from_line: idCell,
+    to_line: idCell,
+    walk_minutes: wholeCell,
+  }),
+  stations: z.object({
+    id: idCell,
+    ...names,
+    address_fa: textCell,
+    address_en: textCell,
+    address_approximate: yesNoCell,
+    ...position,
+    facilities: listOf(idCell),
+  }),
+  aliases: z.object({ station: idCell, alias: textCell }),
+  'workbook-names': z.object({ station: idCell, name: textCell }),
+  facilities: z.object({
+    code: idCell,
+    ...labels,
+    icon: textCell.toLowerCase(),
+    counts_as: blankOr(idCell),
+  }),
+  holidays: z.object({ date: dateCell, ...labels, expected: yesNoCell }),
+  places: z.object({
+    id: idCell,
+    name: textCell,
+    category: oneOf(PLACE_CATEGORIES),
+    ...position,
+  }),
+  'bus-routes': z.object({
+    station: idCell,
+    number: textCell,
+    from: textCell,
+    to: textCell,
+  }),
+  'taxi-routes': z.object({
+    station: idCell,
+    destination: textCell,
+    pickup_note: textCell,
+    reported_on: dateCell,
+  }),
+  credits: z.object(labels),
+};
+
+export type TableName = keyof typeof TABLES;
+export type RowOf<Name extends TableName> = Row<(typeof TABLES)[Name]>;
+
+export interface Table<Item extends { row: number }> {
+  readonly file: string;
+  readonly rows: readonly Item[];
+}
+
+export function openTable<Name extends TableName>(
+  folder: string,
+  name: Name,
+): Table<RowOf<Name>> {
+  const file = join(folder, `${name}.csv`);
+  return { file, rows: readTable(file, TABLES[name]) };
+}
+
+/** Groups a table's rows under known ids, and refuses a row with another. */
+export function rowsUnder<
+  Column extends string,
+  Item extends { row: number } & Record<Column, string>,
+>(
+  { file, rows }: Table<Item>,
+  column: Column,
+  known: readonly { id: string }[],
+): (id: string) => Item[] {
+  const groups = new Map(known.map(({ id }) => [id, [] as Item[]]));
+  for (const item of rows) {
+    const group = groups.get(item[column]);
+    if (!group) {
+      const cause = `unknown ${column} "${item[column]}"`;
+      throw new TableError(file, item.row, cause);
+    }
+    group.push(item);
+  }
+  return (id) => groups.get(id) ?? [];
+}
