@@ -22,3 +22,9 @@ export function labelIn(language: Language, item: Labelled): string {
 export function otherLanguage(language: Language): Language {
   return language === 'fa' ? 'en' : 'fa';
 }
+
+export type Direction = 'ltr' | 'rtl';
+
+export function directionOf(language: Language): Direction {
+  return language === 'fa' ? 'rtl' : 'ltr';
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
+
+import { colours, radius, space } from '../theme';
+import { AppText } from './app-text';
+import { ButtonRow } from './button-row';
+import { DirectionView } from './direction-view';
+
+interface Props {
+  readonly title: string;
+  /** Android's back button and the Escape key call this. */
+  readonly onDismiss: () => void;
+  readonly buttons: readonly ReactNode[];
+  readonly children?: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({
+  title,
+  onDismiss,
+  buttons,
+  children,
+}: Props): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <DirectionView style={styles.card}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.contents}
+          >
+            <AppText role="heading" size="heading" weight="bold">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          <ButtonRow>{buttons}</ButtonRow>
+        </DirectionView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.scrim,
+  },
+  card: {
+    width: 320,
+    maxWidth: '92%',
+    maxHeight: '80%',
+    gap: space.section,
+    padding: 16,
+    borderRadius: radius.dialog,
+    borderCurve: 'continuous',
+    backgroundColor: colours.paper,
+  },
+  contents: { gap: space.inner },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isLightColour } from '../domain/contrast';
+import { colours, radius, size } from '../theme';
+import { Icon, type IconName } from './icon';
+
+interface Props {
+  readonly icon: IconName;
+  /** "#RRGGBB". The glyph is black or white, whichever reads better on it. */
+  readonly colour?: string;
+  readonly diameter?: number;
+}
+
+export function Disc({
+  icon,
+  colour = colours.tint,
+  diameter = size.disc,
+}: Props): ReactNode {
+  return (
+    <View
+      style={[
+        styles.disc,
+        { width: diameter, height: diameter, backgroundColor: colour },
+      ]}
+    >
+      <Icon
+        name={icon}
+        size={diameter / 2}
+        colour={isLightColour(colour) ? colours.ink : colours.paper}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

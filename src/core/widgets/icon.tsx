@@ -1,0 +1,63 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { useLanguage } from '../i18n/use-language';
+import { colours } from '../theme';
+
+const { glyphMap } = MaterialIcons;
+
+export type IconName = keyof typeof glyphMap;
+
+const POINTS_ALONG_THE_TEXT = new Set<IconName>([
+  'chevron-left',
+  'chevron-right',
+  'arrow-forward',
+]);
+
+/** For a name from data, which may be newer than this app's font. */
+export function knownIcon(name: string): IconName {
+  return Object.hasOwn(glyphMap, name) ? (name as IconName) : 'info';
+}
+
+function glyphOf(name: IconName): string {
+  return String.fromCodePoint(Number(glyphMap[name]));
+}
+
+interface Props {
+  /** Several icons draw as one run of text, which is cheaper than a row. */
+  readonly name: IconName | readonly IconName[];
+  readonly size?: number;
+  readonly colour?: string;
+}
+
+/** Decoration: whatever holds it says what it means. */
+export function Icon({
+  name,
+  size = 24,
+  colour = colours.ink,
+}: Props): ReactNode {
+  const isRtl = useLanguage() === 'fa';
+  const isSingle = typeof name === 'string';
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        { fontSize: size, lineHeight: size, color: colour },
+        isSingle
+          ? isRtl && POINTS_ALONG_THE_TEXT.has(name) && styles.mirrored
+          : styles.run,
+      ]}
+    >
+      {isSingle ? glyphOf(name) : name.map(glyphOf).join('')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialIcons.getFontFamily(), userSelect: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  run: { letterSpacing: 6, flexShrink: 1 },
+});

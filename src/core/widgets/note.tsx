@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colours, radius, space } from '../theme';
+import { AppText } from './app-text';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+
+interface Props {
+  readonly icon: IconName;
+  readonly tone?: 'plain' | 'good' | 'warning' | 'danger';
+  readonly title?: string;
+  readonly text?: string;
+  readonly action?: { label: string; onPress: () => void };
+}
+
+/** A remark that stays in the page. Warnings and dangers are announced. */
+export function Note({
+  icon,
+  tone = 'plain',
+  title,
+  text,
+  action,
+}: Props): ReactNode {
+  const isUrgent = tone === 'warning' || tone === 'danger';
+  return (
+    <View
+      role={isUrgent ? 'alert' : undefined}
+      aria-live={isUrgent ? 'polite' : undefined}
+      style={[styles.note, styles[tone]]}
+    >
+      <Icon
+        name={icon}
+        colour={tone === 'danger' ? colours.danger : colours.ink}
+      />
+      <View style={styles.text}>
+        {title !== undefined && (
+          <AppText
+            size="row"
+            weight="bold"
+            tone={tone === 'danger' ? 'danger' : 'ink'}
+          >
+            {title}
+          </AppText>
+        )}
+        {text !== undefined && <AppText size="detail">{text}</AppText>}
+        {action && <Button kind="small" {...action} style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    gap: space.inner,
+    padding: space.inner,
+    borderRadius: radius.slab,
+    borderCurve: 'continuous',
+  },
+  plain: { backgroundColor: colours.faintTint },
+  good: { backgroundColor: colours.brandWash },
+  warning: { backgroundColor: colours.warningWash },
+  danger: { backgroundColor: colours.dangerWash },
+  text: { flex: 1, gap: space.hair, justifyContent: 'center' },
+  action: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: space.tight,
+    backgroundColor: colours.paper,
+  },
+});

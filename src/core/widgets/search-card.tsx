@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useStrings } from '../i18n/use-language';
+import { colours, radius, space } from '../theme';
+import { Icon } from './icon';
+import { RoundButton } from './round-button';
+import { TextBox, type TextBoxProps } from './text-box';
+
+interface Props extends Omit<TextBoxProps, 'children' | 'style'> {
+  readonly value: string;
+  readonly onChangeText: (text: string) => void;
+  /** Takes the magnifier's place. */
+  readonly leading?: ReactNode;
+  /** Suggestions, which grow inside the card. */
+  readonly children?: ReactNode;
+}
+
+const MAX_QUERY_LENGTH = 200;
+
+export function SearchCard({ leading, children, ...box }: Props): ReactNode {
+  const t = useStrings('common');
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.card, isFocused && styles.focused]}>
+      <View style={styles.field}>
+        {leading ?? <Icon name="search" size={28} colour={colours.muted} />}
+        <TextBox
+          isBare
+          placeholder={box.label}
+          returnKeyType="search"
+          maxLength={MAX_QUERY_LENGTH}
+          {...box}
+          onFocus={(event) => {
+            setIsFocused(true);
+            box.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            box.onBlur?.(event);
+          }}
+          style={styles.input}
+        />
+        {box.value !== '' && (
+          <RoundButton
+            icon="close"
+            fill="none"
+            label={`${t('clear')}: ${box.label}`}
+            onPress={() => box.onChangeText('')}
+          />
+        )}
+      </View>
+      {children ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          nestedScrollEnabled
+          style={styles.suggestions}
+        >
+          {children}
+        </ScrollView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderColor: colours.outline,
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+    backgroundColor: colours.frost,
+  },
+  focused: { borderColor: colours.success },
+  field: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+    paddingStart: space.gutter,
+    paddingEnd: space.tight,
+  },
+  input: { flex: 1 },
+  suggestions: { maxHeight: 250 },
+});
