@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/core/shell/app-root';
+import { deviceServices } from '@/core/wiring';
+
+// A screen opened from a link still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return <AppRoot services={deviceServices} />;
+}

@@ -1,0 +1,82 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStrings } from '../i18n/use-language';
+import { colours, radius, size, space } from '../theme';
+import { AppText } from '../widgets/app-text';
+import { Icon } from '../widgets/icon';
+import { Tap } from '../widgets/tap';
+
+export const TABS = [
+  { route: 'index', icon: 'map', label: 'mapTab' },
+  { route: 'plan', icon: 'alt-route', label: 'planTab' },
+  { route: 'stations', icon: 'subway', label: 'stationsTab' },
+  { route: 'favourites', icon: 'star', label: 'favouritesTab' },
+  { route: 'settings', icon: 'settings', label: 'settingsTab' },
+] as const;
+
+/** Our own, because the stock bar's labels clip Persian letters. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const t = useStrings('common');
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, icon, label }) => {
+          const isOpen = state.routes[state.index].name === route;
+          const tone = isOpen ? 'ink' : 'muted';
+          return (
+            <Tap
+              key={route}
+              role="tab"
+              label={t(label)}
+              aria-selected={isOpen}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, isOpen && styles.openPill]}>
+                <Icon name={icon} colour={colours[tone]} />
+              </View>
+              <AppText
+                size="caption"
+                tone={tone}
+                isCentred
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {t(label)}
+              </AppText>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colours.tint,
+    backgroundColor: colours.paper,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.content },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: space.snug,
+    paddingBottom: space.tight,
+  },
+  pill: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.hair,
+    borderRadius: radius.card,
+  },
+  openPill: { backgroundColor: colours.brandWash },
+  label: { fontSize: 12 },
+});

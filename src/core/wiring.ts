@@ -1,0 +1,14 @@
+import { deviceLocation } from '@/features/planner/data/device-location';
+
+import { deviceLanguage } from './i18n/device-language';
+import { shareText } from './platform/share-text';
+import type { Services } from './services';
+import { deviceClock } from './time/clock';
+
+/** The one place that picks the real adapters. Tests pass their own. */
+export const deviceServices: Services = {
+  clock: deviceClock,
+  deviceLanguage: deviceLanguage(),
+  location: deviceLocation,
+  shareText,
+};

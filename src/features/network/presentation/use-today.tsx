@@ -1,0 +1,67 @@
+import { createContext, useMemo, useState, type ReactNode } from 'react';
+
+import type { ServiceTime } from '@/core/domain/minutes';
+import { useServices } from '@/core/services';
+import { useNow } from '@/core/time/use-now';
+import { useProvided } from '@/core/use-provided';
+
+import {
+  addDays,
+  localTimeAt,
+  serviceDayOn,
+  type ServiceDay,
+} from '../domain/calendar';
+import type { DayType } from '../domain/day-type';
+import { useBundle } from './use-bundle';
+
+type TimeZoneChoice = readonly [
+  followsCityTime: boolean,
+  setFollowsCityTime: (follows: boolean) => void,
+];
+
+const TimeZoneContext = createContext<TimeZoneChoice | null>(null);
+
+export function TimeZoneProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const [follows, setFollows] = useState(false);
+  const choice = useMemo(() => [follows, setFollows] as const, [follows]);
+  return <TimeZoneContext value={choice}>{children}</TimeZoneContext>;
+}
+
+export function useTimeZoneChoice(): TimeZoneChoice {
+  return useProvided(TimeZoneContext);
+}
+
+export interface Today extends ServiceDay {
+  readonly time: ServiceTime;
+  readonly days: Record<'yesterday' | 'today' | 'tomorrow', DayType>;
+}
+
+/** The day and minute on the device, or in the city if the rider asked. */
+export function useToday(): Today {
+  const bundle = useBundle();
+  const { clock } = useServices();
+  const [followsCityTime] = useTimeZoneChoice();
+  const now = useNow();
+  const offset = followsCityTime
+    ? bundle.city.utcOffsetMinutes
+    : clock.utcOffsetMinutes();
+  return useMemo(() => {
+    const { date, time } = localTimeAt(now, offset);
+    const typeAfter = (days: number): DayType =>
+      serviceDayOn(bundle, addDays(date, days)).dayType;
+    const day = serviceDayOn(bundle, date);
+    return {
+      ...day,
+      time,
+      days: {
+        yesterday: typeAfter(-1),
+        today: day.dayType,
+        tomorrow: typeAfter(1),
+      },
+    };
+  }, [bundle, now, offset]);
+}

@@ -1,0 +1,29 @@
+import { err, type Result, type ResultAsync } from 'neverthrow';
+
+import type { Position } from '@/features/network/domain/distance';
+
+export type LocationFailure = 'denied' | 'noFix';
+
+export interface LocationSource {
+  /** Settles when the rider has answered, however long that takes. */
+  askPermission(): ResultAsync<void, LocationFailure>;
+  readPosition(): ResultAsync<Position, LocationFailure>;
+}
+
+const FIX_LIMIT_MS = 10_000;
+
+/** Fails with `denied`, or `noFix` 10 seconds after permission is given. */
+export function locate(
+  source: LocationSource,
+): PromiseLike<Result<Position, LocationFailure>> {
+  return source.askPermission().then((permission) => {
+    if (permission.isErr()) return err(permission.error);
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(err('noFix')), FIX_LIMIT_MS);
+      void source.readPosition().then((fix) => {
+        clearTimeout(timer);
+        resolve(fix);
+      });
+    });
+  });
+}

@@ -1,0 +1,24 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+
+import { unstable_settings } from '@/app/_layout';
+import { AppRoot } from '@/core/shell/app-root';
+
+import { fakeServices } from './fake-services';
+
+/** Opens the real routes at a URL. Pass `services` back in to restart the app. */
+export async function renderApp(url = '/', overrides = {}) {
+  jest.useFakeTimers();
+  const services = fakeServices(overrides);
+  const layout = {
+    default: () => <AppRoot services={services} />,
+    unstable_settings,
+  };
+  const app = renderRouter(
+    { appDir: 'src/app', overrides: { _layout: layout } },
+    { initialUrl: url },
+  );
+  await passTime(0);
+  return { app, services };
+}
+
+export const passTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
