@@ -1,0 +1,24 @@
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+export const LOCALES = { en: 'en-GB', fa: 'fa-IR' };
+
+/** Playwright's `test`, on a fixed clock, failing on any console error. */
+export const test = base.extend({
+  /** An ordinary Saturday morning, unless a test says otherwise. */
+  now: ['2027-01-09T08:00:00+03:30', { option: true }],
+  /** Errors that a test provokes on purpose. */
+  expectedErrors: [null, { option: true }],
+
+  page: async ({ page, now, expectedErrors }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(String(error)));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(message.text());
+    });
+    await page.clock.setSystemTime(now);
+    await provide(page);
+    expect(errors.filter((error) => !expectedErrors?.test(error))).toEqual([]);
+  },
+});

@@ -1,0 +1,17 @@
+import { execFileSync } from 'node:child_process';
+
+/** Writes the production web build into a folder. */
+export function exportSite(folder: string): void {
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve('expo/bin/cli'),
+      'export',
+      '-p',
+      'web',
+      '--output-dir',
+      folder,
+    ],
+    { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1' } },
+  );
+}

@@ -1,0 +1,3 @@
+import { exportSite } from './export-site';
+
+exportSite(process.argv[2] ?? 'dist');
