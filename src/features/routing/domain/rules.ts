@@ -17,4 +17,4 @@ export const NOTABLE_DELAY: Minutes = 10;
  * After any time that a timetable can state. Not Infinity, because an engine
  * without a JIT is only quick with small integers.
  */
-export const NEVER: ServiceTime = 1000 * MINUTES_PER_DAY;
+export const NEVER: ServiceTime = 100_000 * MINUTES_PER_DAY;
