@@ -1,6 +1,6 @@
 import { deepStrictEqual, ok } from 'node:assert';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { adviseTrip } from './advise-trip';
 import { agreementOn } from './testing/agreement';
