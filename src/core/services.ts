@@ -3,16 +3,21 @@ import { createContext } from 'react';
 import type { LocationSource } from '@/features/planner/domain/locate';
 
 import type { Language } from './domain/language';
+import type { Connectivity } from './platform/connectivity';
 import type { TextSharer } from './platform/text-sharer';
+import type { KeyValueStore } from './storage/key-value-store';
 import type { Clock } from './time/clock';
 import { useProvided } from './use-provided';
 
 /** Everything that the screens ask of the device or the outside world. */
 export interface Services {
   readonly clock: Clock;
+  readonly connectivity: Connectivity;
   readonly deviceLanguage: Language;
   readonly location: LocationSource;
+  readonly newId: () => string;
   readonly shareText: TextSharer;
+  readonly storage: KeyValueStore;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

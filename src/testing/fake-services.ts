@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { errAsync, okAsync } from 'neverthrow';
+
+import { memoryStorage } from '@/core/storage/testing/memory-storage';
 
 /** A clock that starts at an ISO time, in its zone, and follows jest's timers. */
 export function clockAt(iso) {
@@ -20,11 +24,30 @@ export const deniedLocation = {
   readPosition: () => errAsync('denied'),
 };
 
+/** `set(false)` takes the connection away, and tells whatever listens. */
+export function fakeConnectivity(isOnline = true) {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => void listeners.delete(listener);
+    },
+    set(next) {
+      isOnline = next;
+      listeners.forEach((listener) => listener(next));
+    },
+  };
+}
+
 /** An ordinary Saturday morning on an English phone. */
 export const fakeServices = (overrides = {}) => ({
   clock: clockAt('2027-01-09T08:00:00+03:30'),
+  connectivity: fakeConnectivity(),
   deviceLanguage: 'en',
   location: deniedLocation,
+  newId: randomUUID,
+  storage: memoryStorage(),
   shareText: jest.fn(() => okAsync('offered')),
   ...overrides,
 });

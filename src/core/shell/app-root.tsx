@@ -7,6 +7,7 @@ import { PlannerProvider } from '@/features/planner/presentation/use-planner';
 
 import { useFontsReady } from '../platform/use-fonts-ready';
 import { ServicesContext, type Services } from '../services';
+import { RecordsProvider } from '../storage/use-records';
 import { AppFrame } from './app-frame';
 import { AppStack } from './app-stack';
 
@@ -14,15 +15,17 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
   if (!useFontsReady()) return null;
   return (
     <ServicesContext value={services}>
-      <AppFrame language={services.deviceLanguage}>
-        <BundleContext value={shippedBundle}>
-          <TimeZoneProvider>
-            <PlannerProvider>
-              <AppStack />
-            </PlannerProvider>
-          </TimeZoneProvider>
-        </BundleContext>
-      </AppFrame>
+      <RecordsProvider>
+        <AppFrame language={services.deviceLanguage}>
+          <BundleContext value={shippedBundle}>
+            <TimeZoneProvider>
+              <PlannerProvider>
+                <AppStack />
+              </PlannerProvider>
+            </TimeZoneProvider>
+          </BundleContext>
+        </AppFrame>
+      </RecordsProvider>
     </ServicesContext>
   );
 }

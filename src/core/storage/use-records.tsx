@@ -1,0 +1,74 @@
+import type { ResultAsync } from 'neverthrow';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { AppState } from 'react-native';
+
+import { useStrings } from '../i18n/use-language';
+import { useServices } from '../services';
+import { useProvided } from '../use-provided';
+import { useShowBanner } from '../widgets/banner';
+import type { Edit, Records } from './record-store';
+import {
+  createRecordStores,
+  type RecordName,
+  type RecordNamed,
+  type RecordStores,
+} from './record-stores';
+
+const StoresContext = createContext<RecordStores | null>(null);
+
+export function RecordsProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const { storage } = useServices();
+  const [stores] = useState(() => createRecordStores(storage));
+  useEffect(() => {
+    const loadAll = (): void =>
+      Object.values(stores).forEach((store) => void store.load());
+    loadAll();
+    // Another browser tab may have written while this one was hidden.
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') loadAll();
+    });
+    return () => appState.remove();
+  }, [stores]);
+  return <StoresContext value={stores}>{children}</StoresContext>;
+}
+
+export function useRecordStores(): RecordStores {
+  return useProvided(StoresContext);
+}
+
+export function useRecords<Name extends RecordName>(
+  name: Name,
+): Records<RecordNamed<Name>> {
+  const store = useRecordStores()[name];
+  return useSyncExternalStore(store.subscribe, store.snapshot);
+}
+
+/** Changes a record on the rider's behalf, and tells them if that fails. */
+export function useChangeRecord<Name extends RecordName>(
+  name: Name,
+): (
+  key: string,
+  edit: Edit<RecordNamed<Name>>,
+) => ResultAsync<RecordNamed<Name> | undefined, 'writeFailed'> {
+  const store = useRecordStores()[name];
+  const t = useStrings('settings');
+  const showBanner = useShowBanner();
+  return useCallback(
+    (key, edit) =>
+      store
+        .change(key, edit)
+        .orTee(() => showBanner({ tone: 'danger', text: t('writeFailed') })),
+    [store, showBanner, t],
+  );
+}
