@@ -1,3 +1,8 @@
+import type { Bundle } from './bundle';
+
+/** A bundle but for its map, which the build draws from a sound network. */
+export type Network = Omit<Bundle, 'schematic'>;
+
 /** Something wrong in a bundle. The path lets the build name the table row. */
 export interface BundleFault {
   readonly path: readonly PropertyKey[];

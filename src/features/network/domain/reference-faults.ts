@@ -1,5 +1,4 @@
-import type { Bundle } from './bundle';
-import { type Faults, repeatFaults } from './bundle-fault';
+import { type Faults, type Network, repeatFaults } from './bundle-fault';
 
 const LISTS_WITH_IDS = [
   'lines',
@@ -9,14 +8,14 @@ const LISTS_WITH_IDS = [
   'busRoutes',
 ] as const;
 
-function* duplicateFaults(bundle: Bundle): Faults {
+function* duplicateFaults(network: Network): Faults {
   for (const list of LISTS_WITH_IDS) {
-    const ids = bundle[list].map(({ id }) => `the id "${id}"`);
+    const ids = network[list].map(({ id }) => `the id "${id}"`);
     yield* repeatFaults([list], ids);
   }
-  const codes = bundle.facilities.map(({ code }) => `the code "${code}"`);
+  const codes = network.facilities.map(({ code }) => `the code "${code}"`);
   yield* repeatFaults(['facilities'], codes);
-  const dates = bundle.holidays.map(({ date }) => date);
+  const dates = network.holidays.map(({ date }) => date);
   yield* repeatFaults(['holidays'], dates);
 }
 
@@ -35,22 +34,22 @@ function unknownAmong(
 }
 
 /** Every id is defined once, and every id that is used is defined. */
-export function* referenceFaults(bundle: Bundle): Faults {
-  yield* duplicateFaults(bundle);
+export function* referenceFaults(network: Network): Faults {
+  yield* duplicateFaults(network);
   const column = <Item, Key extends keyof Item>(
     items: Item[],
     key: Key,
   ): Item[Key][] => items.map((item) => item[key]);
-  const stations = unknownAmong('station', column(bundle.stations, 'id'));
-  const lines = unknownAmong('line', column(bundle.lines, 'id'));
-  const codes = unknownAmong('facility', column(bundle.facilities, 'code'));
+  const stations = unknownAmong('station', column(network.stations, 'id'));
+  const lines = unknownAmong('line', column(network.lines, 'id'));
+  const codes = unknownAmong('facility', column(network.facilities, 'code'));
 
-  for (const [index, line] of bundle.lines.entries()) {
+  for (const [index, line] of network.lines.entries()) {
     const path = ['lines', index, 'stationIds'];
     yield* stations(path, line.stationIds);
     yield* repeatFaults(path, line.stationIds);
   }
-  for (const [index, station] of bundle.stations.entries()) {
+  for (const [index, station] of network.stations.entries()) {
     const linesPath = ['stations', index, 'lineIds'];
     yield* lines(linesPath, station.lineIds);
     yield* repeatFaults(linesPath, station.lineIds);
@@ -58,17 +57,17 @@ export function* referenceFaults(bundle: Bundle): Faults {
     yield* codes(codesPath, station.facilityCodes);
     yield* repeatFaults(codesPath, station.facilityCodes);
   }
-  yield* lines(['timetable'], column(bundle.timetable, 'lineId'));
-  for (const [index, pattern] of bundle.timetable.entries()) {
+  yield* lines(['timetable'], column(network.timetable, 'lineId'));
+  for (const [index, pattern] of network.timetable.entries()) {
     yield* stations(['timetable', index, 'stationIds'], pattern.stationIds);
   }
-  yield* lines(['edges'], column(bundle.edges, 'lineId'));
-  yield* stations(['edges'], column(bundle.edges, 'fromStationId'));
-  yield* stations(['edges'], column(bundle.edges, 'toStationId'));
-  yield* lines(['transfers'], column(bundle.transfers, 'fromLineId'));
-  yield* lines(['transfers'], column(bundle.transfers, 'toLineId'));
-  yield* stations(['transfers'], column(bundle.transfers, 'stationId'));
-  yield* stations(['places'], column(bundle.places, 'nearestStationId'));
-  yield* stations(['taxiRoutes'], column(bundle.taxiRoutes, 'stationId'));
-  yield* stations(['busRoutes'], column(bundle.busRoutes, 'stationId'));
+  yield* lines(['edges'], column(network.edges, 'lineId'));
+  yield* stations(['edges'], column(network.edges, 'fromStationId'));
+  yield* stations(['edges'], column(network.edges, 'toStationId'));
+  yield* lines(['transfers'], column(network.transfers, 'fromLineId'));
+  yield* lines(['transfers'], column(network.transfers, 'toLineId'));
+  yield* stations(['transfers'], column(network.transfers, 'stationId'));
+  yield* stations(['places'], column(network.places, 'nearestStationId'));
+  yield* stations(['taxiRoutes'], column(network.taxiRoutes, 'stationId'));
+  yield* stations(['busRoutes'], column(network.busRoutes, 'stationId'));
 }

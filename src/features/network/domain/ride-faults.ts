@@ -1,5 +1,5 @@
-import type { Bundle, Line, StopPattern } from './bundle';
-import { type Faults, repeatFaults } from './bundle-fault';
+import type { Line, StopPattern } from './bundle';
+import { type Faults, type Network, repeatFaults } from './bundle-fault';
 import { LAST_SERVICE_MINUTE } from './bundle-schema';
 import { DAY_TYPES } from './day-type';
 
@@ -39,9 +39,9 @@ function patternCause(
 }
 
 /** The rides that a route can be costed by. */
-function costedRides(bundle: Bundle): Set<string> {
+function costedRides(network: Network): Set<string> {
   const rides = new Set<string>();
-  for (const { lineId, stationIds, express, starts } of bundle.timetable) {
+  for (const { lineId, stationIds, express, starts } of network.timetable) {
     if (express || starts.SAT_WED.length === 0) continue;
     for (let stop = 1; stop < stationIds.length; stop++) {
       rides.add(rideName(lineId, stationIds[stop - 1], stationIds[stop]));
@@ -67,25 +67,25 @@ function* gapFaults(
 }
 
 /** Trains and edges follow their lines, and join all neighbours both ways. */
-export function* rideFaults(bundle: Bundle): Faults {
+export function* rideFaults(network: Network): Faults {
   const places = new Map(
-    bundle.lines.map(({ id, stationIds }) => [
+    network.lines.map(({ id, stationIds }) => [
       id,
       new Map(stationIds.map((stationId, place) => [stationId, place])),
     ]),
   );
   const placeOn: PlaceOnLine = (lineId, id) => places.get(lineId)?.get(id);
-  for (const [index, pattern] of bundle.timetable.entries()) {
+  for (const [index, pattern] of network.timetable.entries()) {
     const cause = patternCause(pattern, placeOn);
     if (cause) yield { path: ['timetable', index], cause };
   }
 
-  const timetabled = new Set(bundle.timetable.map(({ lineId }) => lineId));
-  const stated = bundle.edges.map((edge) =>
+  const timetabled = new Set(network.timetable.map(({ lineId }) => lineId));
+  const stated = network.edges.map((edge) =>
     rideName(edge.lineId, edge.fromStationId, edge.toStationId),
   );
   yield* repeatFaults(['edges'], stated);
-  for (const [index, edge] of bundle.edges.entries()) {
+  for (const [index, edge] of network.edges.entries()) {
     const path = ['edges', index];
     const from = placeOn(edge.lineId, edge.fromStationId) ?? NaN;
     const to = placeOn(edge.lineId, edge.toStationId) ?? NaN;
@@ -98,8 +98,8 @@ export function* rideFaults(bundle: Bundle): Faults {
     }
   }
 
-  const rides = new Set([...costedRides(bundle), ...stated]);
-  for (const [index, line] of bundle.lines.entries()) {
+  const rides = new Set([...costedRides(network), ...stated]);
+  for (const [index, line] of network.lines.entries()) {
     const hasTrains = timetabled.has(line.id);
     const remedy = hasTrains
       ? 'an ordinary Saturday-to-Wednesday train must call at both'

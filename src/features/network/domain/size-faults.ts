@@ -1,5 +1,4 @@
-import type { Bundle } from './bundle';
-import type { Faults } from './bundle-fault';
+import type { Faults, Network } from './bundle-fault';
 import { DAY_TYPES } from './day-type';
 
 export const MAX_ENTRIES = {
@@ -28,7 +27,7 @@ export function* listSizeFaults(json: Record<string, unknown>): Faults {
   }
 }
 
-export function* stopTimeFaults({ timetable }: Bundle): Faults {
+export function* stopTimeFaults({ timetable }: Network): Faults {
   let count = 0;
   for (const { stationIds, starts } of timetable) {
     for (const day of DAY_TYPES)

@@ -1,7 +1,6 @@
-import type { Bundle, Station } from './bundle';
-import { type Faults, repeatFaults } from './bundle-fault';
+import type { Station } from './bundle';
+import { type Faults, type Network, repeatFaults } from './bundle-fault';
 import { metresBetween } from './distance';
-import { lineOf, stationOf } from './lookup';
 
 const MIN_METRES_APART = 100;
 /** Further than this from a neighbour, a coordinate has been mistyped. */
@@ -9,13 +8,15 @@ const MAX_METRES_APART = 100_000;
 /** 111 m of latitude: stations that are too close share a cell or touch. */
 const CELL_DEGREES = 0.001;
 
-function* membershipFaults(bundle: Bundle): Faults {
+type StationOf = (id: string) => Station;
+
+function* membershipFaults(network: Network): Faults {
   const callingAt = new Map<string, string[]>();
-  for (const { id } of bundle.stations) callingAt.set(id, []);
-  for (const line of bundle.lines) {
+  for (const { id } of network.stations) callingAt.set(id, []);
+  for (const line of network.lines) {
     for (const id of line.stationIds) callingAt.get(id)?.push(line.id);
   }
-  for (const [index, { id, lineIds }] of bundle.stations.entries()) {
+  for (const [index, { id, lineIds }] of network.stations.entries()) {
     const claimed = [...lineIds].sort().join(', ');
     const actual = callingAt.get(id)?.sort().join(', ');
     if (claimed === actual) continue;
@@ -24,16 +25,16 @@ function* membershipFaults(bundle: Bundle): Faults {
   }
 }
 
-function* transferFaults(bundle: Bundle): Faults {
+function* transferFaults(network: Network, stationOf: StationOf): Faults {
   const walkName = (stationId: string, from: string, to: string): string =>
     `walk time at ${stationId} from line ${from} to line ${to}`;
-  const walks = bundle.transfers.map((transfer) =>
+  const walks = network.transfers.map((transfer) =>
     walkName(transfer.stationId, transfer.fromLineId, transfer.toLineId),
   );
   yield* repeatFaults(['transfers'], walks);
-  for (const [index, transfer] of bundle.transfers.entries()) {
+  for (const [index, transfer] of network.transfers.entries()) {
     const { stationId, fromLineId, toLineId } = transfer;
-    const { lineIds } = stationOf(bundle, stationId);
+    const { lineIds } = stationOf(stationId);
     const path = ['transfers', index];
     const absent = [fromLineId, toLineId].find((id) => !lineIds.includes(id));
     if (absent) yield { path, cause: `${stationId} is not on line ${absent}` };
@@ -42,7 +43,7 @@ function* transferFaults(bundle: Bundle): Faults {
     }
   }
   const stated = new Set(walks);
-  for (const { id, lineIds } of bundle.stations) {
+  for (const { id, lineIds } of network.stations) {
     for (const from of lineIds) {
       for (const to of lineIds) {
         const walk = walkName(id, from, to);
@@ -53,35 +54,38 @@ function* transferFaults(bundle: Bundle): Faults {
   }
 }
 
-function* cutOffFaults(bundle: Bundle): Faults {
+function* cutOffFaults(network: Network, stationOf: StationOf): Faults {
+  const stopsOf = new Map(
+    network.lines.map((line) => [line.id, line.stationIds]),
+  );
   // A set's loop also visits what is added to it on the way.
-  const reached = new Set([bundle.lines[0].id]);
+  const reached = new Set([network.lines[0].id]);
   for (const lineId of reached) {
-    for (const id of lineOf(bundle, lineId).stationIds) {
-      stationOf(bundle, id).lineIds.forEach((other) => reached.add(other));
+    for (const id of stopsOf.get(lineId) ?? []) {
+      stationOf(id).lineIds.forEach((other) => reached.add(other));
     }
   }
-  for (const [index, { id, lineIds }] of bundle.stations.entries()) {
+  for (const [index, { id, lineIds }] of network.stations.entries()) {
     if (reached.has(lineIds[0])) continue;
-    const cause = `${id} is cut off: no change leads from its line ${lineIds[0]} to line ${bundle.lines[0].id}`;
+    const cause = `${id} is cut off: no change leads from its line ${lineIds[0]} to line ${network.lines[0].id}`;
     yield { path: ['stations', index], cause };
   }
 }
 
-function* strayFaults(bundle: Bundle): Faults {
-  for (const { stationIds } of bundle.lines) {
-    const stations = stationIds.map((id) => stationOf(bundle, id));
+function* strayFaults(network: Network, stationOf: StationOf): Faults {
+  for (const { stationIds } of network.lines) {
+    const stations = stationIds.map((id) => stationOf(id));
     for (let stop = 1; stop < stations.length; stop++) {
       const [previous, station] = [stations[stop - 1], stations[stop]];
       const metres = metresBetween(previous, station);
       if (metres <= MAX_METRES_APART) continue;
       const cause = `the neighbours ${previous.id} and ${station.id} are ${Math.round(metres / 1000)} km apart: check their coordinates`;
-      yield { path: ['stations', bundle.stations.indexOf(station)], cause };
+      yield { path: ['stations', network.stations.indexOf(station)], cause };
     }
   }
 }
 
-function* crowdingFaults({ stations }: Bundle): Faults {
+function* crowdingFaults({ stations }: Network): Faults {
   const furthestLat = Math.max(...stations.map(({ lat }) => Math.abs(lat)));
   const cellWidth = CELL_DEGREES / Math.cos((furthestLat * Math.PI) / 180);
   const cells = new Map<string, Station[]>();
@@ -104,10 +108,12 @@ function* crowdingFaults({ stations }: Bundle): Faults {
 }
 
 /** The stations form one network, and stand where stations can. */
-export function* stationFaults(bundle: Bundle): Faults {
-  yield* membershipFaults(bundle);
-  yield* transferFaults(bundle);
-  yield* cutOffFaults(bundle);
-  yield* strayFaults(bundle);
-  yield* crowdingFaults(bundle);
+export function* stationFaults(network: Network): Faults {
+  const stations = new Map(network.stations.map((each) => [each.id, each]));
+  const stationOf: StationOf = (id) => stations.get(id) as Station;
+  yield* membershipFaults(network);
+  yield* transferFaults(network, stationOf);
+  yield* cutOffFaults(network, stationOf);
+  yield* strayFaults(network, stationOf);
+  yield* crowdingFaults(network);
 }
