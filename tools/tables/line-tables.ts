@@ -1,5 +1,11 @@
 import { TableError } from './table-error';
-import { openTable, type RowOf, rowsUnder, type Table } from './tables';
+import {
+  openTable,
+  refuseRepeats,
+  type RowOf,
+  rowsUnder,
+  type Table,
+} from './tables';
 
 export type LineRow = RowOf<'lines'> & {
   /** From one terminus to the other. */
@@ -7,21 +13,6 @@ export type LineRow = RowOf<'lines'> & {
   readonly stationIds: readonly string[];
   readonly timetableDate: string | null;
 };
-
-function refuseRepeats<Item extends { row: number }>(
-  { file, rows }: Table<Item>,
-  column: keyof Item & string,
-): void {
-  const seen = new Map<unknown, number>();
-  for (const item of rows) {
-    const twin = seen.get(item[column]);
-    if (twin) {
-      const cause = `row ${twin} has the same ${column}, "${String(item[column])}"`;
-      throw new TableError(file, item.row, cause);
-    }
-    seen.set(item[column], item.row);
-  }
-}
 
 /** Reads the lines, each with its stations in order and its timetable's date. */
 export function readLines(

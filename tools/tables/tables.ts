@@ -128,3 +128,18 @@ export function rowsUnder<
   }
   return (id) => groups.get(id) ?? [];
 }
+
+export function refuseRepeats<Item extends { row: number }>(
+  { file, rows }: Table<Item>,
+  column: keyof Item & string,
+): void {
+  const seen = new Map<unknown, number>();
+  for (const item of rows) {
+    const twin = seen.get(item[column]);
+    if (twin) {
+      const cause = `row ${twin} has the same ${column}, "${String(item[column])}"`;
+      throw new TableError(file, item.row, cause);
+    }
+    seen.set(item[column], item.row);
+  }
+}
