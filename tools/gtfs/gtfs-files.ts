@@ -1,0 +1,9 @@
+export type GtfsRow = (string | number)[];
+
+/** Each file's rows, the first being its header. */
+export type GtfsFiles = Record<string, GtfsRow[]>;
+
+/** A stop is one line's platforms at a station. Ids hold no colon. */
+export function stopId(stationId: string, lineId: string): string {
+  return `${stationId}:${lineId}`;
+}
