@@ -1,3 +1,41 @@
 import { catalogue } from '../catalogue';
 
-export const map = catalogue({}, {});
+export const map = catalogue(
+  {
+    networkMap: 'Map of the metro network. Use the search to open a station.',
+    routeMap: 'Map of the route from {{from}} to {{to}}',
+    search: 'Find a station',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    fit: 'Show the whole map',
+    credits: 'Credits',
+    details: 'Details',
+    showTimes: 'Travel times from here',
+    hideTimes: 'Hide travel times',
+    leavingNow: 'Minutes from {{station}}, leaving now',
+    leavingAt: 'No train soon. Minutes from {{station}}, leaving at {{time}}',
+    andOver: '{{minutes}}+',
+    unreached: 'White: no more trains today',
+    timeFrom: '{{duration}} from {{station}}',
+    noTrainFrom: 'No more trains today from {{station}}',
+  },
+  {
+    networkMap: 'نقشهٔ شبکهٔ مترو. برای باز کردن ایستگاه، آن را جست‌وجو کنید.',
+    routeMap: 'نقشهٔ مسیر از {{from}} تا {{to}}',
+    search: 'یافتن ایستگاه',
+    zoomIn: 'بزرگ‌نمایی',
+    zoomOut: 'کوچک‌نمایی',
+    fit: 'نمایش کل نقشه',
+    credits: 'منابع',
+    details: 'جزئیات',
+    showTimes: 'زمان سفر از اینجا',
+    hideTimes: 'پنهان کردن زمان سفر',
+    leavingNow: 'زمان سفر از {{station}} به دقیقه، با حرکت در همین لحظه',
+    leavingAt:
+      'فعلاً قطاری نیست. زمان سفر از {{station}} به دقیقه، با حرکت در ساعت {{time}}',
+    andOver: '{{minutes}}+',
+    unreached: 'سفید: امروز دیگر قطاری نمی‌رسد',
+    timeFrom: '{{duration}} از {{station}}',
+    noTrainFrom: 'امروز دیگر قطاری از {{station}} نمی‌رسد',
+  },
+);

@@ -1,0 +1,97 @@
+import { oncePer } from '@/core/domain/once-per';
+import type { Bundle, Line, Station } from '@/features/network/domain/bundle';
+import { lineOf, stationOf } from '@/features/network/domain/lookup';
+
+import { boxAround, type Box, type Point } from './geometry';
+
+export interface Stop extends Point {
+  readonly station: Station;
+  /** Of its first line. */
+  readonly colour: string;
+  readonly isInterchange: boolean;
+  /** The lines that end here, with no branch of their number going on. */
+  readonly endOf: readonly Line[];
+}
+
+/** A station on a track, or a bend if it has no id. */
+export interface TrackPoint extends Point {
+  readonly stationId?: string;
+}
+
+export interface Track {
+  readonly line: Line;
+  /** A shuttle that carries the number of an earlier line. */
+  readonly isBranch: boolean;
+  readonly points: readonly TrackPoint[];
+}
+
+/** The schematic joined to the network, in grid units. */
+export interface Diagram {
+  /** Ends, then interchanges, then the rest: the order in which names win. */
+  readonly stops: readonly Stop[];
+  readonly tracks: readonly Track[];
+  readonly bounds: Box;
+  readonly stopOf: (stationId: string) => Stop;
+}
+
+function endsAt(line: Line, stationId: string, lines: Line[]): boolean {
+  return (
+    [line.stationIds[0], line.stationIds.at(-1)].includes(stationId) &&
+    lines.every((other) => other === line || other.number !== line.number)
+  );
+}
+
+export function isLandmark(stop: Stop): boolean {
+  return stop.isInterchange || stop.endOf.length > 0;
+}
+
+function stopsOf(bundle: Bundle): Stop[] {
+  const rank = (stop: Stop): number =>
+    stop.endOf.length > 0 ? 0 : stop.isInterchange ? 1 : 2;
+  return bundle.schematic.stations
+    .map(({ stationId, x, y }) => {
+      const station = stationOf(bundle, stationId);
+      const lines = station.lineIds.map((id) => lineOf(bundle, id));
+      return {
+        station,
+        x,
+        y,
+        colour: lines[0].colour,
+        isInterchange: lines.length > 1,
+        endOf: lines.filter((line) => endsAt(line, stationId, lines)),
+      };
+    })
+    .sort((a, b) => rank(a) - rank(b) || a.y - b.y || a.x - b.x);
+}
+
+function tracksOf(bundle: Bundle, stopOf: Diagram['stopOf']): Track[] {
+  return bundle.lines.map((line, index) => {
+    const bends = bundle.schematic.bends.filter(
+      ({ lineId }) => lineId === line.id,
+    );
+    return {
+      line,
+      isBranch:
+        bundle.lines.findIndex(({ number }) => number === line.number) < index,
+      points: line.stationIds.flatMap((stationId) => [
+        { stationId, x: stopOf(stationId).x, y: stopOf(stationId).y },
+        ...bends
+          .filter(({ afterStationId }) => afterStationId === stationId)
+          .map(({ x, y }) => ({ x, y })),
+      ]),
+    };
+  });
+}
+
+export const diagramOf = oncePer((bundle: Bundle): Diagram => {
+  const stops = stopsOf(bundle);
+  const byId = new Map(stops.map((stop) => [stop.station.id, stop]));
+  const stopOf = (stationId: string): Stop => {
+    const stop = byId.get(stationId);
+    if (!stop) throw new Error(`The map has no station "${stationId}"`);
+    return stop;
+  };
+  const tracks = tracksOf(bundle, stopOf);
+  const bounds = boxAround([...stops, ...bundle.schematic.bends]);
+  return { stops, tracks, bounds, stopOf };
+});

@@ -1,0 +1,98 @@
+import {
+  aimed,
+  fitted,
+  gridPointAt,
+  screenPointOf,
+  type Camera,
+  type CameraLimits,
+} from './camera';
+import { isLandmark, type Diagram, type Stop } from './diagram';
+import {
+  centreOf,
+  distanceBetween,
+  grown,
+  holds,
+  nearestTo,
+  sizeOf,
+  type Box,
+  type Point,
+} from './geometry';
+import { DETAIL_FROM } from './network-scene';
+
+// `area` is the part of the screen that no card covers.
+
+const FINGER_REACH = 28;
+const MAX_FIT_SCALE = 8;
+/** A network that fits only below this scale opens on its centre instead. */
+const SMALLEST_OPENING = 1.8;
+const CENTRE_SCALE = 3.4;
+const STATION_SCALE = 9;
+
+/** Leaves room for the badges and names past the ends of the lines. */
+export function wholeMap({ bounds }: Diagram, area: Box): Camera {
+  const { left, right } = grown(area, -18);
+  return fitted(bounds, { ...grown(area, -30), left, right }, MAX_FIT_SCALE);
+}
+
+export function openingView(diagram: Diagram, area: Box): Camera {
+  const whole = wholeMap(diagram, area);
+  if (whole.scale >= SMALLEST_OPENING) return whole;
+  const landmarks = diagram.stops.filter(isLandmark);
+  const hub = nearestTo(centreOf(diagram.bounds), landmarks);
+  return aimed(hub, centreOf(area), CENTRE_SCALE);
+}
+
+export function limitsOf(
+  diagram: Diagram,
+  area: Box,
+  textScale: number,
+): CameraLimits {
+  const { width, height } = sizeOf(area);
+  return {
+    minScale: Math.min(SMALLEST_OPENING, wholeMap(diagram, area).scale),
+    maxScale: DETAIL_FROM.closest * textScale,
+    bounds: diagram.bounds,
+    focus: grown(area, -Math.min(width, height) / 4),
+  };
+}
+
+/** Close enough to read the station's neighbours, and high, above the sheet. */
+export function closeUpOf(stop: Stop, camera: Camera, area: Box): Camera {
+  const high = { ...centreOf(area), y: area.top + sizeOf(area).height / 4 };
+  return aimed(stop, high, Math.max(camera.scale, STATION_SCALE));
+}
+
+/** Moves only if the station is hidden, and then to the middle. */
+export function revealing(stop: Stop, camera: Camera, area: Box): Camera {
+  const at = screenPointOf(camera, stop);
+  if (holds(grown(area, -8), at)) return camera;
+  const middle = centreOf(area);
+  const isBeside = at.x < area.left + 8 || at.x > area.right - 8;
+  return aimed(
+    stop,
+    { x: isBeside ? middle.x : at.x, y: middle.y },
+    camera.scale,
+  );
+}
+
+/** Where only empty paper shows, goes to the nearest station. */
+export function rescued({ stops }: Diagram, camera: Camera, area: Box): Camera {
+  const inner = grown(area, -20);
+  if (stops.some((stop) => holds(inner, screenPointOf(camera, stop)))) {
+    return camera;
+  }
+  const middle = centreOf(area);
+  const nearest = nearestTo(gridPointAt(camera, middle), stops);
+  return aimed(nearest, middle, camera.scale);
+}
+
+/** The nearest station within a finger's width of a tap. */
+export function stopNear(
+  { stops }: Diagram,
+  camera: Camera,
+  tap: Point,
+): Stop | undefined {
+  const nearest = nearestTo(gridPointAt(camera, tap), stops);
+  const away = distanceBetween(screenPointOf(camera, nearest), tap);
+  return away <= FINGER_REACH ? nearest : undefined;
+}

@@ -1,0 +1,138 @@
+import type { Language } from '@/core/domain/language';
+
+import { fitted, windowShownBy } from './camera';
+import type { Diagram, Track, TrackPoint } from './diagram';
+import { boxAround, grown, scaled, type Box, type Size } from './geometry';
+import { DETAIL_FROM } from './network-scene';
+import { octagonAlong, type Occupancy } from './occupancy';
+import { placeLabels } from './place-labels';
+import {
+  BADGE_RADIUS,
+  labelRequestFor,
+  letteringFor,
+  occupancyOf,
+  occupyDisc,
+  scaledTrack,
+  type Badge,
+  type Dot,
+  type Scene,
+  type Stroke,
+} from './scene';
+
+export interface RouteLeg {
+  readonly lineId: string;
+  readonly fromStationId: string;
+  readonly toStationId: string;
+}
+
+const MAX_SCALE = 8;
+const PADDING = { across: 56, down: 30 };
+const RIDE_WIDTH = 5;
+/** A name with no room beside its dot tries again this much further out. */
+const DETOURS = [0, 8, 18, 30];
+
+function rideOf(diagram: Diagram, leg: RouteLeg): Track {
+  const track = diagram.tracks.find(({ line }) => line.id === leg.lineId);
+  if (!track) throw new Error(`The map has no line "${leg.lineId}"`);
+  const ends = [leg.fromStationId, leg.toStationId].map((id) =>
+    track.points.findIndex(({ stationId }) => stationId === id),
+  );
+  const points = track.points.slice(Math.min(...ends), Math.max(...ends) + 1);
+  return { ...track, points };
+}
+
+/** The line's number, as near the middle of the ride as the dots allow. */
+function badgeOn({ line }: Track, ride: Stroke, dots: Occupancy): Badge[] {
+  const { points, id } = ride;
+  const spot = points
+    .slice(1)
+    .map((point, index) => ({
+      x: (point.x + points[index].x) / 2,
+      y: (point.y + points[index].y) / 2,
+      offCentre: Math.abs(index + 1 - points.length / 2),
+    }))
+    .sort((a, b) => a.offCentre - b.offCentre)
+    .find((at) => !dots.blocker(octagonAlong(at, at, BADGE_RADIUS)));
+  if (!spot) return [];
+  const disc = { x: spot.x, y: spot.y, radius: BADGE_RADIUS };
+  occupyDisc(dots, disc);
+  return [
+    { ...disc, id, kind: 'line', value: line.number, colour: line.colour },
+  ];
+}
+
+/** A journey fitted into a picture, over the dimmed network. */
+export function routeScene(
+  diagram: Diagram,
+  legs: readonly RouteLeg[],
+  picture: Size,
+  language: Language,
+): { scene: Scene; window: Box } {
+  const rides = legs.map((leg) => rideOf(diagram, leg));
+  const camera = fitted(
+    boxAround(rides.flatMap(({ points }) => points)),
+    {
+      left: PADDING.across,
+      top: PADDING.down,
+      right: picture.width - PADDING.across,
+      bottom: picture.height - PADDING.down,
+    },
+    MAX_SCALE,
+  );
+  const { scale } = camera;
+  const strokeOf = (track: Track, id: string, isDimmed: boolean): Stroke => ({
+    id,
+    points: scaledTrack(track.points, scale),
+    colour: track.line.colour,
+    width: isDimmed ? RIDE_WIDTH / 2 : RIDE_WIDTH,
+    isHollow: false,
+    isDimmed,
+  });
+  const ridden = rides.map((ride, at) => strokeOf(ride, `ride ${at}`, false));
+  const rest = diagram.tracks.map((each) => strokeOf(each, each.line.id, true));
+
+  const turningIds = new Set([
+    legs[0].fromStationId,
+    ...legs.map(({ toStationId }) => toStationId).reverse(),
+  ]);
+  const turns = [...turningIds].map((stationId, at): Dot => {
+    const place = { stationId, ...scaled(diagram.stopOf(stationId), scale) };
+    // The destination, second in the set, is a bull's-eye.
+    return { ...place, radius: at < 2 ? 7 : 5.5, ringWidth: at === 1 ? 5 : 2 };
+  });
+  const isPassed = ({ stationId }: TrackPoint): boolean =>
+    stationId !== undefined && !turningIds.has(stationId);
+  const passed = ridden.flatMap(({ points, colour: ring }) =>
+    points.filter(isPassed).map(({ stationId = '', x, y }): Dot => {
+      return { stationId, x, y, radius: 2.5, ringWidth: 1, ring };
+    }),
+  );
+
+  const turnsRoom = occupancyOf([], turns);
+  const badges = rides.flatMap((ride, at) =>
+    badgeOn(ride, ridden[at], turnsRoom),
+  );
+  const drawn = occupancyOf(ridden, turns);
+  for (const badge of badges) occupyDisc(drawn, badge);
+
+  const lettering = letteringFor(language, 12);
+  const request = (dot: Dot, isBold: boolean, detour = 0) =>
+    labelRequestFor(
+      diagram.stopOf(dot.stationId).station,
+      { ...dot, radius: dot.radius + detour },
+      { language, lettering, isBold },
+    );
+  const requests = [
+    ...DETOURS.flatMap((by) => turns.map((dot) => request(dot, true, by))),
+    ...(scale >= DETAIL_FROM.allNames ? passed : []).map((dot) =>
+      request(dot, false, 2),
+    ),
+  ];
+  const window = windowShownBy(camera, picture);
+  const labels = placeLabels(requests, drawn, grown(window, -4));
+  const [strokes, dots] = [
+    [...rest, ...ridden],
+    [...passed, ...turns],
+  ];
+  return { scene: { strokes, dots, badges, labels, lettering }, window };
+}

@@ -1,0 +1,36 @@
+import type { TrackPoint } from './diagram';
+import { distanceBetween, type Point } from './geometry';
+
+const CORNER_RADIUS = 10;
+
+const short = (value: number): number => Math.round(value * 10) / 10;
+const pair = ({ x, y }: Point): string => `${short(x)} ${short(y)}`;
+
+/** Where a rounded corner leaves the straight. */
+function cornerEdge(corner: Point, towards: Point): Point {
+  const share = Math.min(0.5, CORNER_RADIUS / distanceBetween(corner, towards));
+  return {
+    x: corner.x + (towards.x - corner.x) * share,
+    y: corner.y + (towards.y - corner.y) * share,
+  };
+}
+
+/** Straight through stations, rounded at bends. */
+export function trackPath(points: readonly TrackPoint[]): string {
+  return points
+    .map((point, index) => {
+      if (index === 0) return `M${pair(point)}`;
+      if (point.stationId !== undefined) return `L${pair(point)}`;
+      const into = cornerEdge(point, points[index - 1]);
+      const out = cornerEdge(point, points[index + 1]);
+      return `L${pair(into)}Q${pair(point)} ${pair(out)}`;
+    })
+    .join('');
+}
+
+/** A circle as path data, so that any number of them make one SVG node. */
+export function circlePath({ x, y }: Point, radius: number): string {
+  const r = short(radius);
+  const half = (across: number): string => `a${r} ${r} 0 1 0 ${across} 0`;
+  return `M${pair({ x: x - r, y })}${half(2 * r)}${half(-2 * r)}z`;
+}

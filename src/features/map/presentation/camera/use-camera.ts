@@ -1,0 +1,99 @@
+import { useCallback, useState } from 'react';
+import {
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { motion } from '@/core/theme';
+
+import { stillCovers, type Camera } from '../../domain/camera';
+import type { Diagram } from '../../domain/diagram';
+import { openingView, rescued } from '../../domain/framing';
+import type { Box, Size } from '../../domain/geometry';
+import { OVERSCAN } from '../drawing/moving-layer';
+
+export interface CameraRig {
+  /** Changes on every frame of a gesture, outside React. */
+  readonly live: SharedValue<Camera>;
+  /** What the map was last drawn for. */
+  readonly drawn: Camera;
+  /** Callable from either thread. */
+  readonly glideTo: (target: Camera, duration?: number) => void;
+  /** Call when movement ends, to draw the map sharp where it came to rest. */
+  readonly settle: () => void;
+}
+
+const EASE_OUT = Easing.out(Easing.cubic);
+
+function glide(
+  live: SharedValue<Camera>,
+  { x, y, scale }: Camera,
+  duration: number,
+  onArrival: () => void,
+): void {
+  'worklet';
+  // Whole pixels keep the text sharp.
+  const target = { x: Math.round(x), y: Math.round(y), scale };
+  live.set(
+    withTiming(target, { duration, easing: EASE_OUT }, (isFinished) => {
+      if (isFinished) scheduleOnRN(onArrival);
+    }),
+  );
+}
+
+/**
+ * One transform moves a drawing that is larger than the screen. React draws
+ * again only when a zoom ends or the drawing no longer covers the screen.
+ */
+export function useCamera(
+  diagram: Diagram,
+  viewport: Size,
+  area: Box,
+): CameraRig {
+  const [drawn, setDrawn] = useState(() => {
+    const { x, y, scale } = openingView(diagram, area);
+    return { x: Math.round(x), y: Math.round(y), scale };
+  });
+  const live = useSharedValue<Camera>(drawn);
+  const requested = useSharedValue<Camera>(drawn);
+  const { bounds } = diagram;
+
+  useAnimatedReaction(
+    () => live.get(),
+    ({ x, y, scale }) => {
+      const now = { x, y, scale };
+      if (stillCovers(requested.get(), now, viewport, bounds, OVERSCAN)) return;
+      requested.set(now);
+      scheduleOnRN(setDrawn, now);
+    },
+    [viewport, bounds],
+  );
+
+  const sharpen = useCallback(() => {
+    const { x, y, scale } = live.get();
+    if (scale === requested.get().scale) return;
+    requested.set({ x, y, scale });
+    setDrawn({ x, y, scale });
+  }, [live, requested]);
+
+  const settle = useCallback(() => {
+    sharpen();
+    const camera = live.get();
+    const target = rescued(diagram, camera, area);
+    if (target !== camera) glide(live, target, motion.settle, sharpen);
+  }, [diagram, area, live, sharpen]);
+
+  const glideTo = useCallback(
+    (target: Camera, duration?: number) => {
+      'worklet';
+      glide(live, target, duration ?? motion.quick, settle);
+    },
+    [live, settle],
+  );
+
+  return { live, drawn, glideTo, settle };
+}

@@ -1,0 +1,40 @@
+import { memo, type ReactNode } from 'react';
+
+import { boxesMeet, grown, holds, type Box } from '../../domain/geometry';
+import type { Scene } from '../../domain/scene';
+import { SceneShapes } from './scene-shapes';
+import { NumberBadge, StationName } from './scene-text';
+
+interface Props {
+  readonly scene: Scene;
+  /** Nothing outside it is drawn. */
+  readonly window: Box;
+}
+
+/** Draws at the scene's own coordinates, in a left-to-right parent. */
+export const SceneDrawing = memo(function SceneDrawing({
+  scene,
+  window,
+}: Props): ReactNode {
+  if (window.right <= window.left || window.bottom <= window.top) return null;
+  const near = grown(window, 12);
+  return (
+    <>
+      <SceneShapes scene={scene} window={window} />
+      {scene.badges
+        .filter((badge) => holds(near, badge))
+        .map((badge) => (
+          <NumberBadge key={badge.id} badge={badge} />
+        ))}
+      {scene.labels
+        .filter(({ box }) => boxesMeet(window, box))
+        .map((label) => (
+          <StationName
+            key={label.stationId}
+            label={label}
+            lettering={scene.lettering}
+          />
+        ))}
+    </>
+  );
+});

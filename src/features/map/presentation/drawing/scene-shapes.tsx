@@ -1,0 +1,87 @@
+import { Fragment, type ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { colours } from '@/core/theme';
+
+import {
+  boxAround,
+  boxesMeet,
+  grown,
+  holds,
+  sizeOf,
+  type Box,
+} from '../../domain/geometry';
+import type { Dot, Scene, Stroke } from '../../domain/scene';
+import { circlePath, trackPath } from '../../domain/svg-paths';
+
+/** The paper that shows on each side of a line where it crosses another. */
+const CASING = 1.5;
+const DIMMED_OPACITY = 0.28;
+
+function StrokePaths({ stroke }: { stroke: Stroke }): ReactNode {
+  const { colour, width, isDimmed, isHollow } = stroke;
+  const along = {
+    d: trackPath(stroke.points),
+    fill: 'none',
+    strokeLinejoin: 'round',
+  } as const;
+  const paper = { ...along, stroke: colours.paper };
+  return (
+    <Fragment>
+      {!isDimmed && <Path {...paper} strokeWidth={width + 2 * CASING} />}
+      <Path
+        {...along}
+        stroke={colour}
+        strokeWidth={width}
+        strokeOpacity={isDimmed ? DIMMED_OPACITY : 1}
+      />
+      {isHollow && <Path {...paper} strokeWidth={width * 0.3} />}
+    </Fragment>
+  );
+}
+
+/** Dots that look alike share one path, however many there are. */
+function dotPaths(dots: readonly Dot[]): ReactNode[] {
+  const paths = new Map<string, { look: Dot; d: string }>();
+  for (const dot of dots) {
+    const key = [dot.fill, dot.ring, dot.ringWidth].join();
+    const circle = circlePath(dot, dot.radius - dot.ringWidth / 2);
+    paths.set(key, { look: dot, d: (paths.get(key)?.d ?? '') + circle });
+  }
+  return [...paths].map(([key, { look, d }]) => (
+    <Path
+      key={key}
+      d={d}
+      fill={look.fill ?? colours.paper}
+      stroke={look.ring ?? colours.ink}
+      strokeWidth={look.ringWidth}
+    />
+  ));
+}
+
+interface Props {
+  readonly scene: Scene;
+  readonly window: Box;
+}
+
+/** Only as large as the window: Android draws an SVG into a bitmap of its size. */
+export function SceneShapes({ scene, window }: Props): ReactNode {
+  const { left, top } = window;
+  const { width, height } = sizeOf(window);
+  const near = grown(window, 12);
+  return (
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${left} ${top} ${width} ${height}`}
+      style={{ position: 'absolute', left, top }}
+    >
+      {scene.strokes
+        .filter(({ points }) => boxesMeet(near, boxAround(points)))
+        .map((stroke) => (
+          <StrokePaths key={stroke.id} stroke={stroke} />
+        ))}
+      {dotPaths(scene.dots.filter((dot) => holds(near, dot)))}
+    </Svg>
+  );
+}

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { colours, radius } from '@/core/theme';
+
+export const floating = StyleSheet.create({
+  /** Something that sits on the map. */
+  card: {
+    borderWidth: 2,
+    borderColor: colours.outline,
+    borderRadius: radius.slab,
+    borderCurve: 'continuous',
+    backgroundColor: colours.frost,
+  },
+  /** Lays cards out, and lets touches between them reach the map. */
+  frame: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,118 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { nameIn } from '@/core/domain/language';
+import { useLanguage } from '@/core/i18n/use-language';
+import { size, space } from '@/core/theme';
+import { findStation } from '@/features/network/domain/lookup';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+
+import { centreOf, type Size } from '../domain/geometry';
+import { floating } from './floating';
+import { MapControls } from './map-controls';
+import { MapSearch } from './map-search';
+import { NetworkMap, type MapHandle } from './network-map';
+import { SheetFrame } from './sheet/sheet-frame';
+import { StationActions, StationHeader } from './sheet/station-sheet';
+import { TimeKey } from './time-key';
+import { useReach } from './use-reach';
+import { useScreenAreas } from './use-screen-areas';
+import { useSelection } from './use-selection';
+
+interface Props {
+  readonly viewport: Size;
+  readonly isMeasured: boolean;
+}
+
+const KEY_HEIGHT = 90;
+
+/** The map, and everything that floats on it. */
+export function MapStage({ viewport, isMeasured }: Props): ReactNode {
+  const language = useLanguage();
+  const insets = useSafeAreaInsets();
+  const map = useRef<MapHandle>(null);
+  const { selection, onTap, onFound, close, clear } = useSelection(map);
+  const station = findStation(useBundle(), selection?.stationId);
+  const [originId, setOriginId] = useState<string | null>(null);
+  const reach = useReach(originId);
+
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const isOpen = station !== undefined && selection?.phase !== 'closing';
+  const covered = isOpen ? sheetHeight + (reach ? KEY_HEIGHT : 0) : 0;
+  const areas = useScreenAreas(viewport, covered);
+  const { isDocked } = areas;
+  const settledId = selection?.phase === 'open' ? station?.id : undefined;
+  useEffect(() => {
+    if (settledId) map.current?.reveal(settledId, areas.clear);
+  }, [settledId, areas.clear]);
+
+  const timeKey = reach && (
+    <TimeKey reach={reach} onClose={() => setOriginId(null)} />
+  );
+  const margins = {
+    paddingTop: insets.top + space.gutter,
+    paddingHorizontal: Math.max(insets.left, insets.right) + space.gutter,
+  };
+  return (
+    <>
+      {isMeasured && (
+        <NetworkMap
+          // Turning the phone starts from the opening view again.
+          key={viewport.width}
+          ref={map}
+          viewport={viewport}
+          area={areas.area}
+          selectedId={isOpen ? station.id : undefined}
+          minutes={reach?.minutes}
+          onTap={onTap}
+        />
+      )}
+      <View style={[StyleSheet.absoluteFill, floating.frame, margins]}>
+        <View style={[styles.search, isDocked && styles.docked]}>
+          <MapSearch onFocus={close} onFound={onFound} />
+        </View>
+        {isOpen && !isDocked ? (
+          <View
+            style={[floating.frame, styles.foot, { marginBottom: sheetHeight }]}
+          >
+            {timeKey}
+          </View>
+        ) : (
+          <View style={[floating.frame, styles.foot, isOpen && styles.beside]}>
+            <MapControls
+              onZoom={(by) => map.current?.zoomBy(by, centreOf(areas.clear))}
+              onFit={() => map.current?.showWhole(areas.clear)}
+              timeKey={timeKey}
+            />
+          </View>
+        )}
+      </View>
+      {station && selection && (
+        <SheetFrame
+          label={nameIn(language, station)}
+          phase={selection.phase}
+          isDocked={isDocked}
+          onClose={close}
+          onClosed={clear}
+          onHeight={setSheetHeight}
+          header={<StationHeader station={station} onClose={close} />}
+        >
+          <StationActions
+            station={station}
+            reach={reach}
+            onTimesFrom={setOriginId}
+            onLeave={clear}
+          />
+        </SheetFrame>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { zIndex: 1 },
+  docked: { width: size.floatingPanel },
+  foot: { flex: 1, justifyContent: 'flex-end', paddingBottom: space.snug },
+  beside: { marginStart: size.floatingPanel + space.gutter },
+});

@@ -1,0 +1,107 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+
+import { colours, motion, radius, size, space } from '@/core/theme';
+
+import type { Selection } from '../use-selection';
+import { moveFocusTo } from './sheet-platform';
+
+interface Props {
+  readonly label: string;
+  readonly phase: Selection['phase'];
+  readonly isDocked: boolean;
+  readonly onClose: () => void;
+  readonly onClosed: () => void;
+  readonly onHeight: (height: number) => void;
+  /** Dragging this closes the sheet. */
+  readonly header: ReactNode;
+  readonly children: ReactNode;
+}
+
+// The library's slides start a whole screen away, so the sheet would show late.
+const RISE = { from: { translateY: 260 }, to: { translateY: 0 } };
+const SINK = { from: { translateY: 0 }, to: { translateY: 520 } };
+
+/** Covers only its own part of the screen: the map stays live around it. */
+export function SheetFrame(props: Props): ReactNode {
+  const { label, phase, isDocked, onClose, onClosed, onHeight } = props;
+  const sheet = useRef<View>(null);
+  const isOpen = phase === 'open';
+  useEffect(() => {
+    if (isOpen && sheet.current) moveFocusTo(sheet.current);
+  }, [isOpen]);
+  return (
+    <Modal
+      isVisible={phase !== 'closing'}
+      coverScreen={false}
+      hasBackdrop={false}
+      animationIn={RISE}
+      animationOut={SINK}
+      animationInTiming={motion.quick}
+      animationOutTiming={motion.quick}
+      swipeDirection="down"
+      swipeThreshold={70}
+      propagateSwipe
+      onSwipeComplete={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onClosed}
+      style={styles.modal}
+    >
+      <View
+        ref={sheet}
+        role="dialog"
+        aria-label={label}
+        tabIndex={-1}
+        onAccessibilityEscape={onClose}
+        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+        style={[
+          styles.sheet,
+          isDocked && styles.docked,
+          // The second tap of a double tap belongs to the map.
+          phase === 'tapped' && styles.untouchable,
+        ]}
+      >
+        <View style={styles.grabber} />
+        {props.header}
+        <ScrollView bounces={false} contentContainerStyle={styles.body}>
+          {props.children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: size.content,
+    maxHeight: '80%',
+    paddingHorizontal: space.gutter,
+    borderWidth: 2,
+    borderBottomWidth: 0,
+    borderColor: colours.outline,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    borderCurve: 'continuous',
+    backgroundColor: colours.paper,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  docked: {
+    width: size.floatingPanel,
+    alignSelf: 'flex-start',
+    marginStart: space.gutter,
+  },
+  untouchable: { pointerEvents: 'none' },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: space.snug,
+    borderRadius: radius.round,
+    backgroundColor: colours.outline,
+  },
+  body: { gap: space.snug, paddingTop: space.snug, paddingBottom: space.tight },
+});
