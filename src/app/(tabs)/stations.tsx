@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/shell/not-found-screen';
+export { StationListScreen as default } from '@/features/stations/presentation/list/station-list-screen';

@@ -1,3 +1,22 @@
 import { catalogue } from '../catalogue';
 
-export const geo = catalogue({}, {});
+export const geo = catalogue(
+  {
+    title: 'Street map',
+    offline: 'Map needs an internet connection',
+    web: 'The street map is only in the phone app, so here are its markers.',
+    noKey: 'This build has no Google Maps key, so here are the map’s markers.',
+    notLoading: 'Google Maps is not loading. It may be out of reach from here.',
+    position: 'Latitude {{lat}}, longitude {{lng}}',
+    away: '{{distance}} away',
+  },
+  {
+    title: 'نقشهٔ شهر',
+    offline: 'نقشه به اتصال اینترنت نیاز دارد',
+    web: 'نقشهٔ شهر فقط در برنامهٔ گوشی است؛ نشانگرهای آن را اینجا می‌بینید.',
+    noKey: 'این نسخه کلید نقشهٔ گوگل ندارد؛ نشانگرهای نقشه را اینجا می‌بینید.',
+    notLoading: 'نقشهٔ گوگل باز نمی‌شود. شاید از اینجا در دسترس نباشد.',
+    position: 'عرض {{lat}}، طول {{lng}}',
+    away: 'در فاصلهٔ {{distance}}',
+  },
+);

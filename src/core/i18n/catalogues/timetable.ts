@@ -1,3 +1,50 @@
 import { catalogue } from '../catalogue';
 
-export const timetable = catalogue({}, {});
+export const timetable = catalogue(
+  {
+    title: 'Timetable',
+    line: 'Line',
+    direction: 'Direction',
+    towards: 'Towards {{station}}',
+    unknownBoard:
+      'That line or direction does not serve this station. Choose one below.',
+    notPublished: 'No timetable published',
+    noTrains: 'No trains this way on these days.',
+    noTrainsToday: 'No trains this way today',
+    noMoreTrains: 'No more trains today',
+    firstTomorrow: 'Tomorrow’s first is at {{time}}.',
+    next: 'Next train',
+    nextAt: 'Next train {{time}}, {{wait}}',
+    now: 'now',
+    wait: 'in {{duration}}',
+    firstAndLast: 'First train {{first}}, last train {{last}}',
+    showEarlier: 'Show earlier trains',
+    endsAt: 'Ends at {{station}}',
+    expressStops: 'Express: stops only at {{stations}}',
+    dated: 'Timetable dated {{date}}',
+    glanceHint: 'Choose a direction for its full timetable.',
+  },
+  {
+    title: 'زمان‌بندی',
+    line: 'خط',
+    direction: 'جهت',
+    towards: 'به سمت {{station}}',
+    unknownBoard:
+      'این خط یا جهت از این ایستگاه نمی‌گذرد. یکی را از پایین انتخاب کنید.',
+    notPublished: 'زمان‌بندی منتشر نشده است',
+    noTrains: 'در این روزها قطاری در این جهت حرکت نمی‌کند.',
+    noTrainsToday: 'امروز قطاری در این جهت حرکت نمی‌کند',
+    noMoreTrains: 'امروز دیگر قطاری نیست',
+    firstTomorrow: 'اولین قطار فردا ساعت {{time}} است.',
+    next: 'قطار بعدی',
+    nextAt: 'قطار بعدی {{time}}، {{wait}}',
+    now: 'هم‌اکنون',
+    wait: '{{duration}} دیگر',
+    firstAndLast: 'اولین قطار {{first}}، آخرین قطار {{last}}',
+    showEarlier: 'نمایش قطارهای قبلی',
+    endsAt: 'فقط تا {{station}}',
+    expressStops: 'تندرو: توقف فقط در {{stations}}',
+    dated: 'تاریخ زمان‌بندی: {{date}}',
+    glanceHint: 'برای دیدن زمان‌بندی کامل، یک جهت را انتخاب کنید.',
+  },
+);

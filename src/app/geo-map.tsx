@@ -1,0 +1,1 @@
+export { GeoMapScreen as default } from '@/features/geo/presentation/geo-map-screen';

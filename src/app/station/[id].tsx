@@ -1,0 +1,1 @@
+export { StationDetailScreen as default } from '@/features/stations/presentation/detail/station-detail-screen';

@@ -1,0 +1,81 @@
+import { useMemo, type ReactNode } from 'react';
+import type { ListRenderItem } from 'react-native';
+
+import { nameIn } from '@/core/domain/language';
+import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { AppText } from '@/core/widgets/app-text';
+import { Disc } from '@/core/widgets/disc';
+import { ListRow } from '@/core/widgets/list-row';
+import { Note } from '@/core/widgets/note';
+import { Tap } from '@/core/widgets/tap';
+import {
+  LineDots,
+  lineNamesAt,
+} from '@/features/network/presentation/line-badge';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+import { LongList } from '@/features/stations/presentation/long-list';
+import { openStation } from '@/features/stations/presentation/open-station';
+
+import { outwardsFrom, type ListedMarker } from '../domain/framing';
+import type { MapViewProps } from './map-view-props';
+
+function MarkerRow({ station, metres }: ListedMarker): ReactNode {
+  const t = useStrings('geo');
+  const bundle = useBundle();
+  const language = useLanguage();
+  const formats = useFormats();
+  const name = nameIn(language, station);
+  const where =
+    metres === null
+      ? t('position', { lat: station.lat, lng: station.lng })
+      : t('away', { distance: formats.distance(metres) });
+  return (
+    <Tap
+      label={formats.list([
+        name,
+        lineNamesAt(bundle, station, language),
+        where,
+      ])}
+      onPress={() => openStation(station.id)}
+    >
+      <ListRow
+        leading={<Disc icon="place" />}
+        trailing={<LineDots station={station} />}
+      >
+        <AppText size="row" weight="bold">
+          {name}
+        </AppText>
+        <AppText size="detail" tone="muted">
+          {where}
+        </AppText>
+      </ListRow>
+    </Tap>
+  );
+}
+
+const keyOf = ({ station }: ListedMarker): string => station.id;
+
+const renderRow: ListRenderItem<ListedMarker> = ({ item }) => (
+  <MarkerRow {...item} />
+);
+
+interface Props extends MapViewProps {
+  /** Why there is no map. */
+  readonly reason: 'web' | 'noKey';
+}
+
+export function MarkerList({ stations, centre, reason }: Props): ReactNode {
+  const t = useStrings('geo');
+  const markers = useMemo(
+    () => outwardsFrom(stations, centre),
+    [stations, centre],
+  );
+  return (
+    <LongList
+      items={markers}
+      keyOf={keyOf}
+      renderItem={renderRow}
+      header={<Note icon="info" text={t(reason)} />}
+    />
+  );
+}

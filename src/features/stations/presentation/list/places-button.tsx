@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useStrings } from '@/core/i18n/use-language';
+import { colours, radius, space } from '@/core/theme';
+import { AppText } from '@/core/widgets/app-text';
+import { Icon } from '@/core/widgets/icon';
+import { Tap } from '@/core/widgets/tap';
+
+/** Opens Places Search with what was typed, which may have been a place. */
+export function PlacesButton({ query }: { query: string }): ReactNode {
+  const label = useStrings('stations')('places');
+  const params = query.trim() === '' ? {} : { q: query };
+  return (
+    <Tap
+      label={label}
+      onPress={() => router.navigate({ pathname: '/places', params })}
+      style={styles.button}
+    >
+      <Icon name="place" size={22} />
+      <AppText size="caption" weight="bold" isCentred>
+        {label}
+      </AppText>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.inner,
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+    backgroundColor: colours.tint,
+  },
+});
