@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/shell/not-found-screen';
+export { PlannerScreen as default } from '@/features/planner/presentation/planner-screen';

@@ -1,13 +1,39 @@
-// Where WCAG's contrast against black and against white are equal, at 4.58:1.
-const BALANCED_LUMINANCE = 0.179;
+type Channels = readonly number[];
+
+const READABLE_CONTRAST = 4.5;
+/** Darker than this, a line's colour would no longer be recognised. */
+const SHADES = [1, 0.97, 0.94, 0.91, 0.88];
+
+const channelsOf = (colour: string): Channels =>
+  [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
+
+/** As WCAG defines it. */
+function contrastWithWhite(channels: Channels): number {
+  const [red, green, blue] = channels.map((channel) => {
+    const share = channel / 255;
+    return share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4;
+  });
+  return 1.05 / (0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05);
+}
 
 /** Whether black text reads better than white on a "#RRGGBB" colour. */
 export function isLightColour(colour: string): boolean {
-  const [red, green, blue] = [1, 3, 5].map((at) => {
-    const channel = parseInt(colour.slice(at, at + 2), 16) / 255;
-    return channel <= 0.04045
-      ? channel / 12.92
-      : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue > BALANCED_LUMINANCE;
+  return contrastWithWhite(channelsOf(colour)) < READABLE_CONTRAST;
+}
+
+/**
+ * A fill and a text tone with a contrast of 4.5:1, for a "#RRGGBB" colour.
+ * White reads better on strong colours, so they darken a shade to carry it.
+ */
+export function readableOn(colour: string): {
+  fill: string;
+  tone: 'ink' | 'paper';
+} {
+  for (const shade of SHADES) {
+    const shaded = channelsOf(colour).map((level) => Math.round(level * shade));
+    if (contrastWithWhite(shaded) >= READABLE_CONTRAST) {
+      return { fill: `rgb(${shaded.join(', ')})`, tone: 'paper' };
+    }
+  }
+  return { fill: colour, tone: 'ink' };
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isLightColour } from '../domain/contrast';
+import { readableOn } from '../domain/contrast';
 import { colours, radius, size } from '../theme';
 import { Icon, type IconName } from './icon';
 
@@ -17,18 +17,15 @@ export function Disc({
   colour = colours.tint,
   diameter = size.disc,
 }: Props): ReactNode {
+  const { fill, tone } = readableOn(colour);
   return (
     <View
       style={[
         styles.disc,
-        { width: diameter, height: diameter, backgroundColor: colour },
+        { width: diameter, height: diameter, backgroundColor: fill },
       ]}
     >
-      <Icon
-        name={icon}
-        size={diameter / 2}
-        colour={isLightColour(colour) ? colours.ink : colours.paper}
-      />
+      <Icon name={icon} size={diameter / 2} colour={colours[tone]} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colours, radius, space } from '../theme';
 import { AppText } from './app-text';
@@ -15,6 +15,8 @@ interface Props<Value> {
   readonly role?: 'radio' | 'tab';
 }
 
+const LARGE_FONT_SCALE = 1.15;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -23,6 +25,7 @@ export function SegmentedControl<Value extends string>({
   role = 'radio',
 }: Props<Value>): ReactNode {
   const chosenState = role === 'tab' ? 'aria-selected' : 'aria-checked';
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -38,7 +41,11 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             {...{ [chosenState]: isChosen }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && styles.thumb]}
+            style={[
+              styles.segment,
+              !isTextLarge && styles.equal,
+              isChosen && styles.thumb,
+            ]}
           >
             <AppText
               size="caption"
@@ -72,5 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderCurve: 'continuous',
   },
+  equal: { flexBasis: 0, minWidth: 'auto' },
   thumb: { backgroundColor: colours.brand },
 });

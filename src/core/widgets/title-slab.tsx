@@ -14,6 +14,8 @@ interface Props {
   readonly actions?: ReactNode;
   /** Smaller lines under the title. */
   readonly children?: ReactNode;
+  /** Lines that need the slab's whole width. */
+  readonly footer?: ReactNode;
 }
 
 const LONG_TITLE_LENGTH = 18;
@@ -29,30 +31,34 @@ export function TitleSlab({
   hasBackButton = false,
   actions,
   children,
+  footer,
 }: Props): ReactNode {
   const t = useStrings('common');
   return (
     <View style={styles.slab}>
-      {hasBackButton && (
-        <RoundButton
-          icon="chevron-left"
-          label={t('back')}
-          fill="paper"
-          onPress={goBack}
-        />
-      )}
-      <View style={styles.text}>
-        <AppText
-          role="heading"
-          size={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-          weight="bold"
-          maxFontSizeMultiplier={1.5}
-        >
-          {title}
-        </AppText>
-        {children}
+      <View style={styles.head}>
+        {hasBackButton && (
+          <RoundButton
+            icon="chevron-left"
+            label={t('back')}
+            fill="paper"
+            onPress={goBack}
+          />
+        )}
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            size={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+            weight="bold"
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </AppText>
+          {children}
+        </View>
+        {actions && <View style={styles.actions}>{actions}</View>}
       </View>
-      {actions && <View style={styles.actions}>{actions}</View>}
+      {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
 }
@@ -60,14 +66,15 @@ export function TitleSlab({
 const styles = StyleSheet.create({
   slab: {
     minHeight: 78,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     gap: space.inner,
     padding: space.gutter,
     borderRadius: radius.slab,
     borderCurve: 'continuous',
     backgroundColor: colours.tint,
   },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.inner },
+  footer: { gap: space.hair },
   text: { flex: 1, gap: space.hair },
   actions: { flexDirection: 'row', gap: space.snug },
 });

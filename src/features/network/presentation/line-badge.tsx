@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isLightColour } from '@/core/domain/contrast';
+import { readableOn } from '@/core/domain/contrast';
 import { nameIn, type Language } from '@/core/domain/language';
 import { formatsIn } from '@/core/i18n/formats';
 import { useFormats } from '@/core/i18n/use-language';
@@ -20,15 +20,16 @@ interface Props {
 /** A line's number on its colour. Whatever holds it names the line aloud. */
 export function LineBadge({ line, size = 'dot' }: Props): ReactNode {
   const formats = useFormats();
+  const { fill, tone } = readableOn(line.colour);
   return (
     <AppText
       aria-hidden
       allowFontScaling={false}
       size={size === 'dot' ? 'caption' : 'heading'}
       weight="bold"
-      tone={isLightColour(line.colour) ? 'ink' : 'paper'}
+      tone={tone}
       isCentred
-      style={[styles.badge, styles[size], { backgroundColor: line.colour }]}
+      style={[styles.badge, styles[size], { backgroundColor: fill }]}
     >
       {formats.digits(line.number)}
     </AppText>

@@ -6,12 +6,12 @@ import { useNow } from '@/core/time/use-now';
 import { useProvided } from '@/core/use-provided';
 
 import {
-  addDays,
+  daysAround,
   localTimeAt,
   serviceDayOn,
+  type DaysAround,
   type ServiceDay,
 } from '../domain/calendar';
-import type { DayType } from '../domain/day-type';
 import { useBundle } from './use-bundle';
 
 type TimeZoneChoice = readonly [
@@ -37,7 +37,7 @@ export function useTimeZoneChoice(): TimeZoneChoice {
 
 export interface Today extends ServiceDay {
   readonly time: ServiceTime;
-  readonly days: Record<'yesterday' | 'today' | 'tomorrow', DayType>;
+  readonly days: DaysAround;
 }
 
 /** The day and minute on the device, or in the city if the rider asked. */
@@ -51,17 +51,10 @@ export function useToday(): Today {
     : clock.utcOffsetMinutes();
   return useMemo(() => {
     const { date, time } = localTimeAt(now, offset);
-    const typeAfter = (days: number): DayType =>
-      serviceDayOn(bundle, addDays(date, days)).dayType;
-    const day = serviceDayOn(bundle, date);
     return {
-      ...day,
+      ...serviceDayOn(bundle, date),
       time,
-      days: {
-        yesterday: typeAfter(-1),
-        today: day.dayType,
-        tomorrow: typeAfter(1),
-      },
+      days: daysAround(bundle, date),
     };
   }, [bundle, now, offset]);
 }

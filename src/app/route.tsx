@@ -1,0 +1,1 @@
+export { RouteScreen as default } from '@/features/routing/presentation/route-screen';
