@@ -1,14 +1,111 @@
 import type { ExpoConfig } from 'expo/config';
 
+import bundle from './assets/bundle.json';
+import { version } from './package.json';
+
+const APP_ID = process.env.APP_ID ?? 'org.metroroutingguide.app';
+const BRAND_GREEN = '#53C46C';
+
+const mapsKeys = {
+  androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+  iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+};
+
+const locationReason = {
+  en: 'Your location is used only to find the nearest metro station, and stays on this phone.',
+  fa: 'موقعیت شما فقط برای یافتن نزدیک‌ترین ایستگاه مترو به کار می‌رود و از این گوشی بیرون نمی‌رود.',
+};
+
+// Home-screen names are short, because launchers cut off long ones.
+const localised = (
+  name: string,
+  reason: string,
+): NonNullable<ExpoConfig['locales']>[string] => ({
+  ios: {
+    CFBundleDisplayName: name,
+    NSLocationWhenInUseUsageDescription: reason,
+  },
+  android: { app_name: name },
+});
+
 const config: ExpoConfig = {
   name: 'Metro Routing Guide',
   slug: 'metro-routing-guide',
   scheme: 'metroguide',
-  version: '1.0.0',
+  version,
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  icon: './assets/images/icon.png',
+  locales: {
+    en: localised('Metro Guide', locationReason.en),
+    fa: localised('راهنمای مترو', locationReason.fa),
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    userInterfaceStyle: 'light',
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_GREEN,
+    },
+    permissions: [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+    ],
+    // What the template and the libraries ask for, and this app never uses.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
   web: { output: 'single' },
-  plugins: ['expo-router', 'expo-font'],
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    // The app sets its own direction by its own language, without a restart.
+    // The system's flag would mirror everything a second time, the map too.
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: locationReason.en,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    './tools/native/without-push',
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification.png', color: BRAND_GREEN },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 128,
+        backgroundColor: '#FFFFFF',
+      },
+    ],
+    ['react-native-maps', mapsKeys],
+  ],
+  extra: {
+    bundledDataDate: bundle.meta.publishedAt,
+    hasGoogleMapsKey: {
+      android: Boolean(mapsKeys.androidGoogleMapsApiKey),
+      ios: Boolean(mapsKeys.iosGoogleMapsApiKey),
+    },
+  },
 };
 
 export default config;
