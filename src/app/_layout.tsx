@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { keepSiteOffline } from '@/core/platform/offline-site';
 import { AppRoot } from '@/core/shell/app-root';
 import { deviceServices } from '@/core/wiring';
+
+keepSiteOffline();
 
 // A screen opened from a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };

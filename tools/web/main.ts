@@ -1,3 +1,6 @@
+import { addServiceWorker } from './add-service-worker';
 import { exportSite } from './export-site';
 
-exportSite(process.argv[2] ?? 'dist');
+const folder = process.argv[2] ?? 'dist';
+exportSite(folder);
+void addServiceWorker(folder);

@@ -2,12 +2,14 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar, TABS } from './tab-bar';
+import { TabScene } from './tab-scene';
 
 export function TabLayout(): ReactNode {
   return (
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ route }) => (

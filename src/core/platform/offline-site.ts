@@ -1,0 +1,2 @@
+/** A phone app is already installed whole. */
+export function keepSiteOffline(): void {}
