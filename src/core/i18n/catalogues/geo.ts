@@ -7,7 +7,7 @@ export const geo = catalogue(
     web: 'The street map is only in the phone app, so here are its markers.',
     noKey: 'This build has no Google Maps key, so here are the map’s markers.',
     notLoading: 'Google Maps is not loading. It may be out of reach from here.',
-    position: 'Latitude {{lat}}, longitude {{lng}}',
+    position: 'Latitude {{latitude}}, longitude {{longitude}}',
     away: '{{distance}} away',
   },
   {
@@ -16,7 +16,7 @@ export const geo = catalogue(
     web: 'نقشهٔ شهر فقط در برنامهٔ گوشی است؛ نشانگرهای آن را اینجا می‌بینید.',
     noKey: 'این نسخه کلید نقشهٔ گوگل ندارد؛ نشانگرهای نقشه را اینجا می‌بینید.',
     notLoading: 'نقشهٔ گوگل باز نمی‌شود. شاید از اینجا در دسترس نباشد.',
-    position: 'عرض {{lat}}، طول {{lng}}',
+    position: 'عرض {{latitude}}، طول {{longitude}}',
     away: 'در فاصلهٔ {{distance}}',
   },
 );

@@ -27,7 +27,7 @@ function MarkerRow({ station, metres }: ListedMarker): ReactNode {
   const name = nameIn(language, station);
   const where =
     metres === null
-      ? t('position', { lat: station.lat, lng: station.lng })
+      ? t('position', { latitude: station.lat, longitude: station.lng })
       : t('away', { distance: formats.distance(metres) });
   return (
     <Tap
