@@ -3,7 +3,7 @@ import type { ServiceTime } from '@/core/domain/minutes';
 import type { Platform } from './platforms';
 import { NEVER } from './rules';
 import { nextStart } from './run';
-import { arrivalsByRun } from './stop-graph';
+import { stopsByRun } from './stop-graph';
 import type { Stop, StopGraph } from './stop-graph';
 
 /** Being on a platform at a time, and how one came there. */
@@ -49,10 +49,10 @@ interface ScanResult {
  * The loops are indexed because `for...of` is several times slower without a JIT.
  */
 export function scan(graph: StopGraph, request: ScanRequest): ScanResult {
-  const { departures } = graph;
-  const goalOfRun = arrivalsByRun(graph, request.goals);
+  const { stopsAt } = graph;
+  const goalOfRun = stopsByRun(graph, request.goals);
   const earliestStart = new Array<number>(graph.stops.length).fill(NEVER);
-  const soonestAt = new Array<number>(departures.length).fill(NEVER);
+  const soonestAt = new Array<number>(stopsAt.length).fill(NEVER);
   let { before } = request;
   let arrival: Visit | null = null;
   let reached = request.origins.map((platform): Visit => {
@@ -93,7 +93,7 @@ export function scan(graph: StopGraph, request: ScanRequest): ScanResult {
     for (let v = 0; v < visits.length; v++) {
       const from = visits[v];
       if (from.time >= before) continue;
-      const stops = departures[from.platform.index];
+      const stops = stopsAt[from.platform.index];
       for (let s = 0; s < stops.length; s++) {
         const stop = stops[s];
         const known = earliestStart[stop.index];

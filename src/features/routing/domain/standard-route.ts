@@ -5,7 +5,7 @@ import type { Bundle } from '@/features/network/domain/bundle';
 import { platformsAt, platformsOf } from './platforms';
 import type { Platform, Stretch } from './platforms';
 import { ASSUMED_WAIT, NEGLIGIBLE_GAIN, NEVER } from './rules';
-import { arrivalsByRun, buildStopGraph } from './stop-graph';
+import { buildStopGraph, stopsByRun } from './stop-graph';
 import type { Stop } from './stop-graph';
 import { typicalRuns } from './typical-runs';
 
@@ -52,7 +52,7 @@ export function standardRoute(
   toStationId: string,
 ): StandardRoute | null {
   const graph = lineGraph(bundle);
-  const goalOfRun = arrivalsByRun(graph, platformsAt(bundle, toStationId));
+  const goalOfRun = stopsByRun(graph, platformsAt(bundle, toStationId));
   const fewestTransfers = new Array<number>(graph.stops.length).fill(NEVER);
   const queue: (Label[] | undefined)[] = [];
 
@@ -71,7 +71,7 @@ export function standardRoute(
 
   function board(at: Platform, minutes: Minutes, previous: Label | null): void {
     const transfers = previous ? previous.transfers + 1 : 0;
-    for (const stop of graph.departures[at.index]) {
+    for (const stop of graph.stopsAt[at.index]) {
       rideOn({ stop, transfers, boardedAt: at, previous }, minutes);
     }
   }

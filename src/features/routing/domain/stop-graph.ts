@@ -28,10 +28,8 @@ export interface Ride {
 export interface StopGraph {
   readonly stops: readonly Stop[];
   readonly runCount: number;
-  /** By platform index: the stops there, but for those that end a run. */
-  readonly departures: readonly (readonly Stop[])[];
-  /** By platform index: the stops there, but for those that start a run. */
-  readonly arrivals: readonly (readonly Stop[])[];
+  /** By platform index. */
+  readonly stopsAt: readonly (readonly Stop[])[];
 }
 
 /** `changes` is by platform index. */
@@ -41,14 +39,12 @@ export function buildStopGraph(
   changes: readonly (readonly Change[])[],
 ): StopGraph {
   const platforms = platformsOf(bundle);
-  const departures = platforms.all.map((): Stop[] => []);
-  const arrivals = platforms.all.map((): Stop[] => []);
+  const stopsAt = platforms.all.map((): Stop[] => []);
   const stops: Stop[] = [];
   runs.forEach((run, runIndex) => {
-    const last = run.stationIds.length - 1;
     const ofRun: Stop[] = [];
     let nextInterchange: Stop | null = null;
-    for (let position = last; position >= 0; position--) {
+    for (let position = run.offsets.length - 1; position >= 0; position--) {
       const stationId = run.stationIds[position];
       const platform = platformOf(platforms, stationId, run.lineId);
       const stop: Stop = {
@@ -61,23 +57,23 @@ export function buildStopGraph(
         nextInterchange,
       };
       ofRun.push(stop);
-      if (position < last) departures[platform.index].push(stop);
-      if (position > 0) arrivals[platform.index].push(stop);
+      // `push` would leave room for 16 more in each of these short lists.
+      stopsAt[platform.index] = stopsAt[platform.index].concat(stop);
       if (stop.changes.length > 0) nextInterchange = stop;
     }
     stops.push(...ofRun.reverse());
   });
-  return { stops, runCount: runs.length, departures, arrivals };
+  return { stops, runCount: runs.length, stopsAt };
 }
 
-/** By run index: where the run arrives at one of the platforms, if it does. */
-export function arrivalsByRun(
+/** By run index: where the run calls at one of the platforms, if it does. */
+export function stopsByRun(
   graph: StopGraph,
   platforms: readonly Platform[],
 ): (Stop | null)[] {
   const byRun = new Array<Stop | null>(graph.runCount).fill(null);
   for (const platform of platforms) {
-    for (const stop of graph.arrivals[platform.index]) {
+    for (const stop of graph.stopsAt[platform.index]) {
       byRun[stop.runIndex] = stop;
     }
   }
@@ -87,8 +83,8 @@ export function arrivalsByRun(
 /** The runs that cover a stretch without a change. */
 export function ridesAlong(graph: StopGraph, { from, to }: Stretch): Ride[] {
   const rides: Ride[] = [];
-  const departures = graph.departures[from.index];
-  const arrivals = graph.arrivals[to.index];
+  const departures = graph.stopsAt[from.index];
+  const arrivals = graph.stopsAt[to.index];
   for (let d = 0; d < departures.length; d++) {
     const board = departures[d];
     for (let a = 0; a < arrivals.length; a++) {
