@@ -1,9 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 
-import { readBundle } from '@/features/network/domain/read-bundle';
-
+import { readBundleFile } from '../check/bundle-file';
 import { SHIPPED_BUNDLE, typedPath } from '../command';
 import { answerLines } from './answer-lines';
 
@@ -15,11 +13,9 @@ async function main(): Promise<void> {
     options: { bundle: { type: 'string' }, help: { type: 'boolean' } },
   });
   if (values.help) return console.log(USAGE);
-  const path = typedPath(values.bundle, SHIPPED_BUNDLE);
-  const bundle = readBundle(await readFile(path, 'utf8'));
-  if (bundle.isErr()) throw new Error(`${path}: ${bundle.error.cause}`);
+  const bundle = readBundleFile(typedPath(values.bundle, SHIPPED_BUNDLE));
   const input = process.stdin.setEncoding('utf8');
-  await pipeline(answerLines(bundle.value, input), process.stdout);
+  await pipeline(answerLines(bundle, input), process.stdout);
 }
 
 main().catch((error: NodeJS.ErrnoException) => {
