@@ -3,6 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { errAsync, okAsync } from 'neverthrow';
 
 import { memoryStorage } from '@/core/storage/testing/memory-storage';
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { fakeNotifier } from '@/features/updates/testing/fake-notifier';
+import { memoryFiles } from '@/features/updates/testing/memory-files';
+import { sha256 } from '@/features/updates/testing/sha256';
 
 /** A clock that starts at an ISO time, in its zone, and follows jest's timers. */
 export function clockAt(iso) {
@@ -42,12 +46,21 @@ export function fakeConnectivity(isOnline = true) {
 
 /** An ordinary Saturday morning on an English phone. */
 export const fakeServices = (overrides = {}) => ({
+  appVersion: '1.0.0',
+  bundledDataDate: shippedBundle.meta.publishedAt,
+  bundleFiles: memoryFiles(),
   clock: clockAt('2027-01-09T08:00:00+03:30'),
   connectivity: fakeConnectivity(),
   deviceLanguage: 'en',
+  feed: null,
+  loadFeedReader: async () =>
+    jest.requireActual('@/features/updates/domain/feed-reader').feedReader,
   location: deniedLocation,
   newId: randomUUID,
-  storage: memoryStorage(),
+  notifier: fakeNotifier(),
+  sha256,
   shareText: jest.fn(() => okAsync('offered')),
+  shippedBundle,
+  storage: memoryStorage(),
   ...overrides,
 });

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/shell/not-found-screen';
+export { FavouritesScreen as default } from '@/features/favourites/presentation/favourites-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/shell/not-found-screen';
+export { SettingsScreen as default } from '@/features/settings/presentation/settings-screen';

@@ -1,30 +1,45 @@
 import type { ReactNode } from 'react';
 
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { BundleContext } from '@/features/network/presentation/use-bundle';
 import { TimeZoneProvider } from '@/features/network/presentation/use-today';
 import { PlannerProvider } from '@/features/planner/presentation/use-planner';
+import { QueryProvider } from '@/features/updates/presentation/query-provider';
+import { UpdatesProvider } from '@/features/updates/presentation/use-updates';
 
-import { useFontsReady } from '../platform/use-fonts-ready';
 import { ServicesContext, type Services } from '../services';
 import { RecordsProvider } from '../storage/use-records';
 import { AppFrame } from './app-frame';
 import { AppStack } from './app-stack';
+import { useLaunch } from './use-launch';
+
+// One element, so that a change of settings does not render every screen again.
+const screens = (
+  <UpdatesProvider>
+    <TimeZoneProvider>
+      <PlannerProvider>
+        <AppStack />
+      </PlannerProvider>
+    </TimeZoneProvider>
+  </UpdatesProvider>
+);
+
+function LaunchedApp(): ReactNode {
+  const launch = useLaunch();
+  if (!launch) return null;
+  return (
+    <AppFrame language={launch.language}>
+      <BundleContext value={launch.bundle}>{screens}</BundleContext>
+    </AppFrame>
+  );
+}
 
 export function AppRoot({ services }: { services: Services }): ReactNode {
-  if (!useFontsReady()) return null;
   return (
     <ServicesContext value={services}>
       <RecordsProvider>
-        <AppFrame language={services.deviceLanguage}>
-          <BundleContext value={shippedBundle}>
-            <TimeZoneProvider>
-              <PlannerProvider>
-                <AppStack />
-              </PlannerProvider>
-            </TimeZoneProvider>
-          </BundleContext>
-        </AppFrame>
+        <QueryProvider>
+          <LaunchedApp />
+        </QueryProvider>
       </RecordsProvider>
     </ServicesContext>
   );

@@ -14,15 +14,17 @@ export interface Records<Item> {
 /** Returns the new record, nothing to delete it, or its argument to keep it. */
 export type Edit<Item> = (stored: Item | undefined) => Item | undefined;
 
+/** Edits what is stored now, and gives the record as it was before. */
+export type ChangeRecord<Item> = (
+  key: string,
+  edit: Edit<Item>,
+) => ResultAsync<Item | undefined, 'writeFailed'>;
+
 export interface RecordStore<Item> {
   snapshot(): Records<Item>;
   subscribe(listener: () => void): () => void;
   load(): Promise<Records<Item>>;
-  /** Edits what is stored now, and gives the record as it was before. */
-  change(
-    key: string,
-    edit: Edit<Item>,
-  ): ResultAsync<Item | undefined, 'writeFailed'>;
+  readonly change: ChangeRecord<Item>;
 }
 
 /**

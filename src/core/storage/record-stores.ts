@@ -1,6 +1,8 @@
 import { savedTripKind, starKind } from '@/features/favourites/domain/records';
 import { recentStationsKind } from '@/features/planner/domain/recent-stations';
 import { settingsKind } from '@/features/settings/domain/settings';
+import { announcedNoticeKind } from '@/features/updates/domain/announce-notices';
+import { downloadPointerKind } from '@/features/updates/domain/download-pointer';
 
 import type { RecordKind } from '../domain/record-kind';
 import type { KeyValueStore } from './key-value-store';
@@ -8,9 +10,11 @@ import { createRecordStore, type RecordStore } from './record-store';
 
 const KINDS = {
   settings: settingsKind,
+  download: downloadPointerKind,
   stars: starKind,
   trips: savedTripKind,
   recents: recentStationsKind,
+  announced: announcedNoticeKind,
 };
 
 export type RecordName = keyof typeof KINDS;

@@ -1,4 +1,3 @@
-import type { ResultAsync } from 'neverthrow';
 import {
   createContext,
   useCallback,
@@ -13,7 +12,7 @@ import { useStrings } from '../i18n/use-language';
 import { useServices } from '../services';
 import { useProvided } from '../use-provided';
 import { useShowBanner } from '../widgets/banner';
-import type { Edit, Records } from './record-store';
+import type { ChangeRecord, Records } from './record-store';
 import {
   createRecordStores,
   type RecordName,
@@ -57,10 +56,7 @@ export function useRecords<Name extends RecordName>(
 /** Changes a record on the rider's behalf, and tells them if that fails. */
 export function useChangeRecord<Name extends RecordName>(
   name: Name,
-): (
-  key: string,
-  edit: Edit<RecordNamed<Name>>,
-) => ResultAsync<RecordNamed<Name> | undefined, 'writeFailed'> {
+): ChangeRecord<RecordNamed<Name>> {
   const store = useRecordStores()[name];
   const t = useStrings('settings');
   const showBanner = useShowBanner();

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { useNow } from '@/core/time/use-now';
@@ -11,17 +11,18 @@ import {
   touches,
   type Touched,
 } from '../domain/service-notices';
+import { useKnownNotices } from './manifest-query';
 
-/** The notices of the last manifest that was read. */
-export const NoticesContext = createContext<readonly ServiceNotice[]>([]);
-
-/** The notices in force now that touch any of these lines or stations. */
-export function ServiceNotices(touched: Touched): ReactNode {
+function NoticesInForce({
+  notices,
+}: {
+  notices: readonly ServiceNotice[];
+}): ReactNode {
   const t = useStrings('settings');
   const language = useLanguage();
   const now = useNow();
-  return use(NoticesContext)
-    .filter((notice) => isInForce(notice, now) && touches(notice, touched))
+  return notices
+    .filter((notice) => isInForce(notice, now))
     .map((notice) => (
       <Note
         key={notice.id}
@@ -31,4 +32,14 @@ export function ServiceNotices(touched: Touched): ReactNode {
         text={noticeText(language, notice)}
       />
     ));
+}
+
+export function AllServiceNotices(): ReactNode {
+  return <NoticesInForce notices={useKnownNotices()} />;
+}
+
+/** The notices in force now that touch any of these lines or stations. */
+export function ServiceNotices(touched: Touched): ReactNode {
+  const notices = useKnownNotices().filter((each) => touches(each, touched));
+  return <NoticesInForce notices={notices} />;
 }

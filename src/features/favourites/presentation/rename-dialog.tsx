@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+
+import { useStrings } from '@/core/i18n/use-language';
+import { useRecordStores } from '@/core/storage/use-records';
+import { AppText } from '@/core/widgets/app-text';
+import { Button } from '@/core/widgets/button';
+import { Dialog } from '@/core/widgets/dialog';
+import { TextBox } from '@/core/widgets/text-box';
+
+import { tripKey, type SavedTrip } from '../domain/records';
+import {
+  MAX_LABEL_LENGTH,
+  readLabel,
+  type LabelFault,
+} from '../domain/trip-label';
+
+interface Props {
+  readonly trip: SavedTrip;
+  readonly onClose: () => void;
+}
+
+export function RenameDialog({ trip, onClose }: Props): ReactNode {
+  const t = useStrings('favourites');
+  const common = useStrings('common');
+  const writeFailed = useStrings('settings')('writeFailed');
+  const { trips } = useRecordStores();
+  const [typed, setTyped] = useState(trip.label);
+  const [fault, setFault] = useState<LabelFault | 'writeFailed'>();
+  const [isAsking, setIsAsking] = useState(false);
+
+  // A failure shows here, with the text kept, as the banner would be behind us.
+  const save = (): void =>
+    void readLabel(typed)
+      .asyncAndThen((label) =>
+        trips.change(tripKey(trip), (stored) => ({
+          ...(stored ?? trip),
+          label,
+        })),
+      )
+      .match(onClose, setFault);
+
+  if (isAsking) {
+    const keep = (): void => setIsAsking(false);
+    return (
+      <Dialog
+        title={t('discardTitle')}
+        onDismiss={keep}
+        buttons={[
+          <Button
+            key="discard"
+            kind="destructive"
+            label={t('discard')}
+            onPress={onClose}
+          />,
+          <Button key="keep" label={t('keepEditing')} onPress={keep} />,
+        ]}
+      />
+    );
+  }
+  return (
+    <Dialog
+      title={t('renameTitle')}
+      // Android's back button is easily pressed twice to close the keyboard.
+      onDismiss={typed === trip.label ? onClose : () => setIsAsking(true)}
+      buttons={[
+        <Button key="cancel" label={common('cancel')} onPress={onClose} />,
+        <Button key="save" kind="main" label={t('save')} onPress={save} />,
+      ]}
+    >
+      <AppText aria-hidden size="detail" tone="muted">
+        {t('tripName')}
+      </AppText>
+      <TextBox
+        autoFocus
+        selectTextOnFocus
+        label={t('tripName')}
+        value={typed}
+        // Well over the limit, so that a pasted name is refused and not cut.
+        maxLength={MAX_LABEL_LENGTH * 10}
+        returnKeyType="done"
+        onChangeText={(text) => {
+          setTyped(text);
+          setFault(undefined);
+        }}
+        onSubmitEditing={save}
+      />
+      {fault && (
+        <AppText role="alert" aria-live="polite" size="detail" tone="danger">
+          {fault === 'writeFailed'
+            ? writeFailed
+            : t(fault, { limit: MAX_LABEL_LENGTH })}
+        </AppText>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,99 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, View } from 'react-native';
+
+import { useStrings } from '@/core/i18n/use-language';
+import { useServices } from '@/core/services';
+import { AppText } from '@/core/widgets/app-text';
+import { useShowBanner } from '@/core/widgets/banner';
+import { Divider } from '@/core/widgets/list-row';
+import { Note } from '@/core/widgets/note';
+import type { Permission } from '@/features/updates/domain/notifier';
+
+import { ToggleRow } from './toggle-row';
+import { useChangeSettings, useSettings } from './use-settings';
+
+type Toggle = 'notifyDataUpdates' | 'notifyServiceNotices';
+
+function PermissionNote({ permission }: { permission: Permission }): ReactNode {
+  const t = useStrings('settings');
+  const showBanner = useShowBanner();
+  const { openSettings } = useServices().notifier;
+  if (permission === 'granted') return null;
+  const note = { icon: 'notifications-off', tone: 'warning' } as const;
+  if (permission === 'unsupported') {
+    return <Note {...note} text={t('noNotifications')} />;
+  }
+  if (!openSettings) return <Note {...note} text={t('refusedInBrowser')} />;
+  const open = (): void =>
+    void openSettings().catch(() =>
+      showBanner({ tone: 'danger', text: t('settingsNotOpened') }),
+    );
+  return (
+    <Note
+      {...note}
+      text={t('refused')}
+      action={{ label: t('openSettings'), onPress: open }}
+    />
+  );
+}
+
+export function NotificationSettings(): ReactNode {
+  const t = useStrings('settings');
+  const { notifier } = useServices();
+  const settings = useSettings();
+  const changeSettings = useChangeSettings();
+  const [permission, setPermission] = useState<Permission | null>(null);
+  const isAnyOn = settings.notifyDataUpdates || settings.notifyServiceNotices;
+  const isWatching = isAnyOn || permission === 'refused';
+
+  // Permission can be given or taken back outside the app.
+  useEffect(() => {
+    if (!isWatching) return;
+    const follow = (current: Permission): void => {
+      setPermission(current);
+      if (current === 'granted' || !isAnyOn) return;
+      changeSettings({ notifyDataUpdates: false, notifyServiceNotices: false });
+    };
+    const look = (): void => void notifier.permission().then(follow, () => {});
+    look();
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') look();
+    });
+    return () => appState.remove();
+  }, [isWatching, isAnyOn, notifier, changeSettings]);
+
+  async function turn(toggle: Toggle, isOn: boolean): Promise<void> {
+    if (isOn) {
+      const answer = await notifier
+        .askPermission(t('channelName'))
+        .catch((): Permission => 'unsupported');
+      setPermission(answer);
+      if (answer !== 'granted') return;
+    }
+    changeSettings({ [toggle]: isOn });
+  }
+
+  return (
+    <>
+      <View>
+        <ToggleRow
+          icon="cloud-download"
+          label={t('notifyDataUpdates')}
+          isOn={settings.notifyDataUpdates}
+          onChange={(isOn) => turn('notifyDataUpdates', isOn)}
+        />
+        <Divider />
+        <ToggleRow
+          icon="campaign"
+          label={t('notifyServiceNotices')}
+          isOn={settings.notifyServiceNotices}
+          onChange={(isOn) => turn('notifyServiceNotices', isOn)}
+        />
+      </View>
+      {permission && <PermissionNote permission={permission} />}
+      <AppText size="caption" tone="muted">
+        {t('arriveOnOpening')}
+      </AppText>
+    </>
+  );
+}

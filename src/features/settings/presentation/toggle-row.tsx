@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colours, radius, space } from '@/core/theme';
+import { AppText } from '@/core/widgets/app-text';
+import { Disc } from '@/core/widgets/disc';
+import type { IconName } from '@/core/widgets/icon';
+import { ListRow } from '@/core/widgets/list-row';
+import { Tap } from '@/core/widgets/tap';
+
+interface Props {
+  readonly icon: IconName;
+  readonly label: string;
+  readonly isOn: boolean;
+  readonly onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch. The stock one ignores the app's own direction. */
+export function ToggleRow({ icon, label, isOn, onChange }: Props): ReactNode {
+  return (
+    <Tap
+      role="switch"
+      label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+    >
+      <ListRow
+        leading={<Disc icon={icon} />}
+        trailing={
+          <View style={[styles.track, isOn && styles.on]}>
+            <Disc
+              icon={isOn ? 'check' : 'close'}
+              colour={colours.paper}
+              diameter={26}
+            />
+          </View>
+        }
+      >
+        <AppText size="row">{label}</AppText>
+      </ListRow>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    width: 54,
+    flexDirection: 'row',
+    padding: space.hair + 1,
+    borderRadius: radius.round,
+    backgroundColor: colours.muted,
+  },
+  on: { justifyContent: 'flex-end', backgroundColor: colours.success },
+});

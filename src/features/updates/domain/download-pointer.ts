@@ -1,0 +1,17 @@
+import { isText, ONLY_KEY, type RecordKind } from '@/core/domain/record-kind';
+
+/** Names the downloaded bundle. Writing it is the one step that applies it. */
+export interface DownloadPointer {
+  readonly version: number;
+  /** SHA-256 of the stored file. */
+  readonly checksum: string;
+  /** The app version that validated the file. Any other does so again. */
+  readonly validatedBy: string;
+}
+
+export const downloadPointerKind: RecordKind<DownloadPointer> = {
+  name: 'download',
+  format: 1,
+  fields: { version: Number.isInteger, checksum: isText, validatedBy: isText },
+  keyOf: () => ONLY_KEY,
+};

@@ -1,0 +1,108 @@
+import { ResultAsync } from 'neverthrow';
+
+import { ONLY_KEY } from '@/core/domain/record-kind';
+import type { RecordStore } from '@/core/storage/record-store';
+import type { Bundle } from '@/features/network/domain/bundle';
+
+import type { DownloadPointer } from './download-pointer';
+import type { FeedReader } from './feed-reader';
+
+/** In hex. Text is hashed as UTF-8. */
+export type Sha256 = (
+  data: string | Uint8Array<ArrayBuffer>,
+) => Promise<string>;
+
+/** One text file for each downloaded version. Any call may reject. */
+export interface BundleFiles {
+  versions(): Promise<number[]>;
+  read(version: number): Promise<string>;
+  write(version: number, text: string): Promise<void>;
+  remove(version: number): Promise<void>;
+}
+
+export interface DownloadServices {
+  readonly appVersion: string;
+  readonly bundleFiles: BundleFiles;
+  readonly loadFeedReader: () => Promise<FeedReader>;
+  readonly sha256: Sha256;
+  readonly shippedBundle: Bundle;
+}
+
+export interface Downloads {
+  /** The download if it is newer, intact and readable; else the shipped data. */
+  openActive(): Promise<Bundle>;
+  /** Stores a validated bundle. Stopping at any step leaves the old one active. */
+  install(bundle: Bundle): ResultAsync<void, 'notStored'>;
+}
+
+export function createDownloads(
+  services: DownloadServices,
+  pointers: RecordStore<DownloadPointer>,
+): Downloads {
+  const { appVersion, bundleFiles, sha256, shippedBundle } = services;
+  const shippedVersion = shippedBundle.meta.version;
+
+  /** A later file stays, since another browser tab may be installing it. */
+  async function removeUpTo(lastUseless: number): Promise<void> {
+    for (const version of await bundleFiles.versions()) {
+      if (version <= lastUseless) await bundleFiles.remove(version);
+    }
+  }
+
+  /** Nothing waits for this, and the next launch tries again. */
+  function tidy({ meta }: Bundle): void {
+    removeUpTo(Math.max(shippedVersion, meta.version - 1)).catch(() => {});
+  }
+
+  async function open(pointer: DownloadPointer): Promise<Bundle | null> {
+    const text = await bundleFiles.read(pointer.version);
+    if ((await sha256(text)) !== pointer.checksum) return null;
+    if (pointer.validatedBy === appVersion) return JSON.parse(text) as Bundle;
+
+    const checked = (await services.loadFeedReader()).checkBundle(text);
+    if (checked.isErr()) return null;
+    // The shortcut above parses the file as it is, so it must need no changes.
+    if (JSON.stringify(checked.value) === text) {
+      void pointers.change(ONLY_KEY, (stored) =>
+        stored?.checksum === pointer.checksum
+          ? { ...stored, validatedBy: appVersion }
+          : stored,
+      );
+    }
+    return checked.value;
+  }
+
+  async function writeFile(bundle: Bundle): Promise<DownloadPointer> {
+    const { version } = bundle.meta;
+    const text = JSON.stringify(bundle);
+    try {
+      await bundleFiles.write(version, text);
+      const isWhole = (await bundleFiles.read(version)) === text;
+      if (!isWhole) throw new Error('The file was cut short');
+    } catch (error) {
+      // A full disk needs the room back, for the rider's own records.
+      await bundleFiles.remove(version);
+      throw error;
+    }
+    return { version, checksum: await sha256(text), validatedBy: appVersion };
+  }
+
+  return {
+    async openActive() {
+      const pointer = (await pointers.load()).items.at(0);
+      if (!pointer) return shippedBundle;
+      const download =
+        pointer.version > shippedVersion
+          ? await open(pointer).catch(() => null)
+          : null;
+      const active = download ?? shippedBundle;
+      tidy(active);
+      return active;
+    },
+    install: (bundle) =>
+      ResultAsync.fromPromise(writeFile(bundle), () => 'writeFailed')
+        .andThen((pointer) => pointers.change(ONLY_KEY, () => pointer))
+        .map(() => tidy(bundle))
+        .mapErr(() => 'notStored'),
+  };
+}

@@ -1,0 +1,38 @@
+import {
+  queryOptions,
+  useQuery,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useServices } from '@/core/services';
+import { useRecordStores } from '@/core/storage/use-records';
+import type { Bundle } from '@/features/network/domain/bundle';
+
+import { createDownloads, type Downloads } from '../domain/downloads';
+
+export function useDownloads(): Downloads {
+  const services = useServices();
+  const pointers = useRecordStores().download;
+  return useMemo(
+    () => createDownloads(services, pointers),
+    [services, pointers],
+  );
+}
+
+/** Its contents are too large for AsyncStorage, so only its pointer persists. */
+export function activeBundleQuery(
+  downloads: Downloads,
+): UseQueryOptions<Bundle> {
+  return queryOptions<Bundle>({
+    queryKey: ['activeBundle'],
+    queryFn: downloads.openActive,
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+}
+
+/** Undefined until storage has said which bundle is active. */
+export function useActiveBundle(): Bundle | undefined {
+  return useQuery(activeBundleQuery(useDownloads())).data;
+}
