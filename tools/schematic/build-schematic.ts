@@ -4,8 +4,12 @@ import { z } from 'zod';
 
 import type { Point } from '@/features/map/domain/geometry';
 import type { Bundle, Line } from '@/features/network/domain/bundle';
-import type { Schematic } from '@/features/network/domain/schematic-schema';
+import {
+  coordinate,
+  type Schematic,
+} from '@/features/network/domain/schematic-schema';
 
+import { idCell, wholeCell } from '../tables/cells';
 import { readTable } from '../tables/read-table';
 import { TableError } from '../tables/table-error';
 import { bendBetween } from './bend-between';
@@ -15,20 +19,22 @@ type Network = Pick<Bundle, 'stations' | 'lines'>;
 type Position = Schematic['stations'][number] & { readonly row: number };
 type Bend = Schematic['bends'][number];
 
-const coordinate = z
-  .string()
-  .trim()
-  .regex(/^-?\d{1,5}$/, 'must be a whole number of at most five digits')
-  .transform(Number);
-const point = { x: coordinate, y: coordinate };
-const id = z.string().trim();
+const onGrid = wholeCell.pipe(coordinate);
+const point = { x: onGrid, y: onGrid };
+const positionColumns = z.object({
+  station_id: idCell,
+  ...point,
+  short_fa: z.string().optional(),
+  short_en: z.string().optional(),
+});
 
 function readPositions(file: string, network: Network): Map<string, Position> {
-  const known = new Set(network.stations.map((station) => station.id));
+  const known = new Map(network.stations.map((each) => [each.id, each]));
   const positions = new Map<string, Position>();
-  const rows = readTable(file, z.object({ station_id: id, ...point }));
-  for (const { station_id: stationId, x, y, row } of rows) {
-    if (!known.has(stationId)) {
+  for (const cells of readTable(file, positionColumns)) {
+    const { station_id: stationId, x, y, row } = cells;
+    const station = known.get(stationId);
+    if (!station) {
       throw new TableError(file, row, `there is no station "${stationId}"`);
     }
     const earlier = positions.get(stationId);
@@ -36,13 +42,26 @@ function readPositions(file: string, network: Network): Map<string, Position> {
       const cause = `"${stationId}" is already placed in row ${earlier.row}`;
       throw new TableError(file, row, cause);
     }
-    positions.set(stationId, { stationId, x, y, row });
+    // Holding a short name to the whole one keeps it from outliving a rename.
+    const shortened = (short: string | undefined, name: string) => {
+      if (!short) return undefined;
+      if (name.includes(short)) return short;
+      const cause = `the short name "${short}" is not part of "${name}"`;
+      throw new TableError(file, row, cause);
+    };
+    const shortFa = shortened(cells.short_fa, station.nameFa);
+    const shortEn = shortened(cells.short_en, station.nameEn);
+    positions.set(stationId, { stationId, x, y, shortFa, shortEn, row });
   }
   return positions;
 }
 
 function readBends(file: string, network: Network): Bend[] {
-  const columns = z.object({ line_id: id, after_station_id: id, ...point });
+  const columns = z.object({
+    line_id: idCell,
+    after_station_id: idCell,
+    ...point,
+  });
   return readTable(file, columns).map((cells) => {
     const { line_id: lineId, after_station_id: afterStationId, x, y } = cells;
     const line = network.lines.find((candidate) => candidate.id === lineId);
@@ -112,7 +131,7 @@ export function buildSchematic(
   });
 
   return {
-    stations: stations.map(({ stationId, x, y }) => ({ stationId, x, y })),
+    stations: stations.map(({ row: _row, ...placed }) => placed),
     bends: drawn.flatMap(({ bends }) => bends),
   };
 }

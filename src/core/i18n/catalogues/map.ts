@@ -30,9 +30,9 @@ export const map = catalogue(
     details: 'جزئیات',
     showTimes: 'زمان سفر از اینجا',
     hideTimes: 'پنهان کردن زمان سفر',
-    leavingNow: 'زمان سفر از {{station}} به دقیقه، با حرکت در همین لحظه',
+    leavingNow: 'زمان سفر از {{station}}، اکنون (دقیقه)',
     leavingAt:
-      'فعلاً قطاری نیست. زمان سفر از {{station}} به دقیقه، با حرکت در ساعت {{time}}',
+      'فعلاً قطاری نیست. زمان سفر از {{station}}، ساعت {{time}} (دقیقه)',
     andOver: '{{minutes}}+',
     unreached: 'سفید: امروز دیگر قطاری نمی‌رسد',
     timeFrom: '{{duration}} از {{station}}',

@@ -1,60 +1,47 @@
-import type { Diagram } from './diagram';
-import { headingOf, scaled, type Point } from './geometry';
+import type { Line } from '@/features/network/domain/bundle';
+
+import type { Stop, Track } from './diagram';
+import { encloses, headingOf, type Box, type Point } from './geometry';
 import { createOccupancy, octagonAlong, type Occupancy } from './occupancy';
 import { BADGE_RADIUS, occupyDisc, type Badge, type Dot } from './scene';
 import { colourOfMinutes, type MinutesByStation } from './time-bands';
 
 /** In eighths of a circle from straight ahead. */
-const TURNS = [0, 1, -1, 2, -2];
-const BADGE_GAP = 4;
+const TURNS = [0, -1, 1, -2, 2];
+const BADGE_GAP = 3;
+
+export function lineBadgeAt({ x, y }: Point, line: Line, id: string): Badge {
+  const { number: value, colour } = line;
+  return { id, kind: 'line', x, y, value, colour, radius: BADGE_RADIUS };
+}
 
 /**
- * Puts each line's number past its ends, turning aside where something is in
+ * Puts a line's number past its last dot, turning aside where something is in
  * the way, and marks the room as taken.
  */
-export function placeLineBadges(
-  { tracks, stopOf }: Diagram,
-  scale: number,
-  radiusAt: (stationId: string) => number,
+export function placeEndBadge(
+  { line, points }: Track,
+  stop: Stop,
+  dot: Point & { readonly radius: number },
   drawn: Occupancy,
+  frame: Box,
 ): Badge[] {
-  const badgeAt = (
-    { line }: Diagram['tracks'][number],
-    stationId: string,
-    before: Point,
-  ): Badge[] => {
-    const stop = stopOf(stationId);
-    if (!stop.endOf.includes(line)) return [];
-    const end = scaled(stop, scale);
-    const ahead = headingOf(before, stop);
-    const reach = radiusAt(stationId) + BADGE_GAP + BADGE_RADIUS;
-    const spot = TURNS.map((turn) => {
-      const angle = Math.atan2(ahead.y, ahead.x) + (turn * Math.PI) / 4;
-      const [x, y] = [Math.cos(angle), Math.sin(angle)];
-      return { x: end.x + x * reach, y: end.y + y * reach };
-    }).find(
-      (at) => !drawn.blocker(octagonAlong(at, at, BADGE_RADIUS), stationId),
-    );
-    if (!spot) return [];
-    const badge: Badge = {
-      ...spot,
-      id: `${line.id} ${stationId}`,
-      kind: 'line',
-      value: line.number,
-      colour: line.colour,
-      radius: BADGE_RADIUS,
-    };
-    occupyDisc(drawn, { ...spot, radius: BADGE_RADIUS - 2 });
-    return [badge];
-  };
-  return tracks.flatMap((track) => {
-    const { points, line } = track;
-    const last = line.stationIds[line.stationIds.length - 1];
-    return [
-      ...badgeAt(track, line.stationIds[0], points[1]),
-      ...badgeAt(track, last, points[points.length - 2]),
-    ];
+  const stationId = stop.station.id;
+  const isFirst = points[0].stationId === stationId;
+  const ahead = headingOf(points[isFirst ? 1 : points.length - 2], stop);
+  const reach = dot.radius + BADGE_GAP + BADGE_RADIUS;
+  const spot = TURNS.map((turn) => {
+    const angle = Math.atan2(ahead.y, ahead.x) + (turn * Math.PI) / 4;
+    const [x, y] = [Math.cos(angle), Math.sin(angle)];
+    return { x: dot.x + x * reach, y: dot.y + y * reach };
+  }).find((at) => {
+    const shape = octagonAlong(at, at, BADGE_RADIUS);
+    return encloses(frame, shape) && !drawn.blocker(shape);
   });
+  if (!spot) return [];
+  const badge = lineBadgeAt(spot, line, `${line.id} ${stationId}`);
+  occupyDisc(drawn, badge);
+  return [badge];
 }
 
 /** Writes the minutes over as many dots as have the room, in the dots' order. */
@@ -69,8 +56,7 @@ export function placeMinuteBadges(
     if (value === undefined || taken.blocker(shape)) return [];
     taken.add({ shape });
     const colour = colourOfMinutes(value);
-    return [
-      { id, kind: 'minutes', x, y, value, colour, radius: BADGE_RADIUS + 1 },
-    ];
+    const radius = BADGE_RADIUS + 1;
+    return [{ id, kind: 'minutes', x, y, value, colour, radius }];
   });
 }

@@ -1,3 +1,4 @@
+import type { Language } from '@/core/domain/language';
 import { oncePer } from '@/core/domain/once-per';
 import type { Bundle, Line, Station } from '@/features/network/domain/bundle';
 import { lineOf, stationOf } from '@/features/network/domain/lookup';
@@ -6,6 +7,7 @@ import { boxAround, type Box, type Point } from './geometry';
 
 export interface Stop extends Point {
   readonly station: Station;
+  readonly shortName: Record<Language, string | undefined>;
   /** Of its first line. */
   readonly colour: string;
   readonly isInterchange: boolean;
@@ -32,6 +34,7 @@ export interface Diagram {
   readonly tracks: readonly Track[];
   readonly bounds: Box;
   readonly stopOf: (stationId: string) => Stop;
+  readonly trackOf: (lineId: string) => Track;
 }
 
 function endsAt(line: Line, stationId: string, lines: Line[]): boolean {
@@ -49,13 +52,14 @@ function stopsOf(bundle: Bundle): Stop[] {
   const rank = (stop: Stop): number =>
     stop.endOf.length > 0 ? 0 : stop.isInterchange ? 1 : 2;
   return bundle.schematic.stations
-    .map(({ stationId, x, y }) => {
+    .map(({ stationId, x, y, shortFa, shortEn }) => {
       const station = stationOf(bundle, stationId);
       const lines = station.lineIds.map((id) => lineOf(bundle, id));
       return {
         station,
         x,
         y,
+        shortName: { fa: shortFa, en: shortEn },
         colour: lines[0].colour,
         isInterchange: lines.length > 1,
         endOf: lines.filter((line) => endsAt(line, stationId, lines)),
@@ -93,5 +97,7 @@ export const diagramOf = oncePer((bundle: Bundle): Diagram => {
   };
   const tracks = tracksOf(bundle, stopOf);
   const bounds = boxAround([...stops, ...bundle.schematic.bends]);
-  return { stops, tracks, bounds, stopOf };
+  const trackOf = (lineId: string): Track =>
+    tracks[bundle.lines.indexOf(lineOf(bundle, lineId))];
+  return { stops, tracks, bounds, stopOf, trackOf };
 });

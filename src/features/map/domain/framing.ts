@@ -17,7 +17,7 @@ import {
   type Box,
   type Point,
 } from './geometry';
-import { DETAIL_FROM } from './network-scene';
+import { DETAIL_FROM, END_ROOM } from './network-scene';
 
 // `area` is the part of the screen that no card covers.
 
@@ -26,12 +26,16 @@ const MAX_FIT_SCALE = 8;
 /** A network that fits only below this scale opens on its centre instead. */
 const SMALLEST_OPENING = 1.8;
 const CENTRE_SCALE = 3.4;
-const STATION_SCALE = 9;
+const STATION_SCALE = 10.5;
 
 /** Leaves room for the badges and names past the ends of the lines. */
 export function wholeMap({ bounds }: Diagram, area: Box): Camera {
-  const { left, right } = grown(area, -18);
-  return fitted(bounds, { ...grown(area, -30), left, right }, MAX_FIT_SCALE);
+  const { left, right } = grown(area, -15);
+  return fitted(
+    bounds,
+    { ...grown(area, -END_ROOM - 2), left, right },
+    MAX_FIT_SCALE,
+  );
 }
 
 export function openingView(diagram: Diagram, area: Box): Camera {

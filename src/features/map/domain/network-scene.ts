@@ -1,16 +1,17 @@
 import type { Language } from '@/core/domain/language';
 
-import { placeLineBadges, placeMinuteBadges } from './badges';
+import { placeEndBadge, placeMinuteBadges } from './badges';
 import { clamp } from './camera';
 import { isLandmark, type Diagram, type Stop } from './diagram';
 import { centreOf, scaled, sizeOf, type Box } from './geometry';
-import { placeLabels } from './place-labels';
+import { placeLabels, type LabelRequest } from './place-labels';
 import {
   labelRequestFor,
   letteringFor,
   occupancyOf,
   occupyDisc,
   scaledTrack,
+  type Badge,
   type Dot,
   type Scene,
 } from './scene';
@@ -29,12 +30,18 @@ export interface SceneOptions {
 export const DETAIL_FROM = {
   landmarks: 1.5,
   allNames: 4.6,
-  largerText: 7,
+  largerText: 8,
   /** Every name has room here, so the map zooms no further. */
   closest: 18,
 } as const;
 
+/** In pixels: what the whole map keeps above and below its outermost dots. */
+export const END_ROOM = 26;
+
+const SMALL_TEXT = { en: 10.5, fa: 11 };
 const SCREEN_MARGIN = 3;
+/** While colour means time, it must not also mean a line. */
+const PLAIN_TRACK = '#C4C4C9';
 
 function dotOf(stop: Stop, trackWidth: number, options: SceneOptions): Dot {
   const { scale, minutes } = options;
@@ -57,52 +64,69 @@ function frameOf(bounds: Box, { scale, viewportWidth }: SceneOptions): Box {
   return {
     left: middle - half,
     right: middle + half,
-    top: -Infinity,
-    bottom: Infinity,
+    top: isWhole ? bounds.top * scale - END_ROOM : -Infinity,
+    bottom: isWhole ? bounds.bottom * scale + END_ROOM : Infinity,
   };
 }
 
 /** The whole network at one scale, so that panning never moves a name. */
 export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
   const { scale, language, textScale, minutes } = options;
-  const width = clamp(Math.min(scale * 1.4, 3 + scale * 0.35), 1.5, 7);
-  const fontSize = scale < DETAIL_FROM.largerText * textScale ? 11 : 13;
+  const width = clamp(Math.min(scale * 1.3, 3 + scale * 0.35), 1.5, 7);
+  const fontSize =
+    scale < DETAIL_FROM.largerText * textScale ? SMALL_TEXT[language] : 13;
   const lettering = letteringFor(language, fontSize * textScale);
 
   const strokes = diagram.tracks.map(({ line, points, isBranch }) => ({
     id: line.id,
     points: scaledTrack(points, scale),
-    colour: line.colour,
+    colour: minutes ? PLAIN_TRACK : line.colour,
     width,
     isHollow: isBranch,
-    isDimmed: minutes !== undefined,
+    isDimmed: false,
   }));
   const isDetailed = scale >= DETAIL_FROM.landmarks;
   const stops = diagram.stops.filter((stop) => isDetailed || isLandmark(stop));
   const dots = stops.map((stop) => dotOf(stop, width, options));
   const minuteBadges = minutes ? placeMinuteBadges(dots, minutes) : [];
-  const marks = new Map([
-    ...dots.map((dot) => [dot.stationId, dot.radius] as const),
-    ...minuteBadges.map((badge) => [badge.id, badge.radius] as const),
+  const discs = new Map<string, Dot | Badge>([
+    ...dots.map((dot) => [dot.stationId, dot] as const),
+    ...minuteBadges.map((badge) => [badge.id, badge] as const),
   ]);
-  const radiusAt = (stationId: string): number => marks.get(stationId) ?? 0;
+  const discOf = (stop: Stop): Dot | Badge =>
+    discs.get(stop.station.id) ?? dotOf(stop, width, options);
 
   const drawn = occupancyOf(strokes, dots);
-  for (const badge of minuteBadges) occupyDisc(drawn, badge, badge.id);
-  const lineBadges = placeLineBadges(diagram, scale, radiusAt, drawn);
+  for (const badge of minuteBadges) occupyDisc(drawn, badge);
+  const frame = frameOf(diagram.bounds, options);
+  const isOverview = scale < DETAIL_FROM.allNames;
+  // From afar, an interchange needs its room for its name.
+  const ends = stops.filter(
+    (stop) => stop.endOf.length > 0 && !(isOverview && stop.isInterchange),
+  );
+  const endBadges = ends.map((stop) =>
+    stop.endOf.flatMap((line) =>
+      placeEndBadge(diagram.trackOf(line.id), stop, discOf(stop), drawn, frame),
+    ),
+  );
 
-  const isNamed = (stop: Stop): boolean =>
-    scale >= DETAIL_FROM.allNames || (isDetailed && isLandmark(stop));
-  const requests = stops
-    .filter(isNamed)
-    .map((stop) =>
-      labelRequestFor(
-        stop.station,
-        { ...scaled(stop, scale), radius: radiusAt(stop.station.id) },
-        { language, lettering, isBold: isLandmark(stop) },
-      ),
-    );
-  const labels = placeLabels(requests, drawn, frameOf(diagram.bounds, options));
-  const badges = [...lineBadges, ...minuteBadges];
+  const request = (stop: Stop, disc: Dot | Badge): LabelRequest =>
+    labelRequestFor(stop, disc, {
+      language,
+      lettering,
+      isBold: isLandmark(stop),
+      prefersShort: isOverview,
+    });
+  const requests = [
+    ...stops
+      .filter((stop) => !isOverview || isLandmark(stop))
+      .map((stop) => request(stop, discOf(stop))),
+    // An end with no room beside its dot is named beside its line's number.
+    ...ends.flatMap((stop, at) =>
+      endBadges[at].map((badge) => request(stop, badge)),
+    ),
+  ];
+  const labels = isDetailed ? placeLabels(requests, drawn, frame) : [];
+  const badges = [...endBadges.flat(), ...minuteBadges];
   return { strokes, dots, badges, labels, lettering };
 }

@@ -51,16 +51,14 @@ function octagonsMeet(a: Octagon, b: Octagon): boolean {
 
 export interface Occupant {
   readonly shape: Octagon;
-  /** The station that this belongs to, if any. */
-  readonly ownerId?: string;
 }
 
 /** What has been drawn where. A question costs the same on a map of any size. */
 export interface Occupancy<Item extends Occupant = Occupant> {
   readonly add: (item: Item) => void;
   readonly remove: (item: Item) => void;
-  /** Something in the way of a shape, other than the owner's own. */
-  readonly blocker: (shape: Octagon, ownerId?: string) => Item | undefined;
+  /** Something in the way of a shape. */
+  readonly blocker: (shape: Octagon) => Item | undefined;
 }
 
 const CELL_SIZE = 64;
@@ -94,10 +92,9 @@ export function createOccupancy<
         cells.set(key, cells.get(key)?.filter((each) => each !== item) ?? []);
       }
     },
-    blocker(shape, ownerId) {
+    blocker(shape) {
       const isInTheWay = (item: Item): boolean =>
-        octagonsMeet(item.shape, shape) &&
-        (ownerId === undefined || item.ownerId !== ownerId);
+        octagonsMeet(item.shape, shape);
       for (const key of cellsUnder(shape)) {
         const found = cells.get(key)?.find(isInTheWay);
         if (found) return found;

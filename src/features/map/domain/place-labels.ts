@@ -1,4 +1,5 @@
-import { encloses, grown, type Box, type Point } from './geometry';
+import { clamp } from './camera';
+import { encloses, grown, holds, type Box, type Point } from './geometry';
 import {
   createOccupancy,
   octagonOfBox,
@@ -29,7 +30,6 @@ interface Spot {
   readonly request: LabelRequest;
   readonly label: Label;
   readonly shape: Octagon;
-  readonly ownerId: string;
 }
 
 /** One order for every station keeps the names of a straight run on one side. */
@@ -47,9 +47,19 @@ const SIDES: readonly Point[] = [
 /** Names side by side need more room than names one above the other. */
 const WORD_GAP = 3;
 
-function labelAt(request: LabelRequest, block: TextBlock, side: Point): Label {
+function labelAt(
+  request: LabelRequest,
+  block: TextBlock,
+  side: Point,
+  frame: Box,
+): Label {
   const reach = request.reach / Math.hypot(side.x, side.y);
-  const left = request.x + side.x * reach + ((side.x - 1) * block.width) / 2;
+  const beside = request.x + side.x * reach + ((side.x - 1) * block.width) / 2;
+  // Above or below its dot, a name can slide along to stay in the frame.
+  const canSlide = side.x === 0 && holds(frame, request);
+  const left = canSlide
+    ? clamp(beside, frame.left, frame.right - block.width - 0.01)
+    : beside;
   const top = request.y + side.y * reach + ((side.y - 1) * block.height) / 2;
   return {
     stationId: request.stationId,
@@ -79,20 +89,20 @@ export function placeLabels(
   ): boolean =>
     SIDES.some((side) =>
       request.blocks.some((block) => {
-        const label = labelAt(request, block, side);
-        const { box, stationId: ownerId } = label;
+        const label = labelAt(request, block, side, frame);
+        const { box } = label;
         if (!encloses(frame, box)) return false;
-        if (drawn.blocker(octagonOfBox(box), ownerId)) return false;
+        if (drawn.blocker(octagonOfBox(box))) return false;
         const { left, right } = grown(box, WORD_GAP);
-        const shape = octagonOfBox({ ...grown(box, 0.5), left, right });
-        return accept({ request, label, shape, ownerId });
+        const shape = octagonOfBox({ ...grown(box, 1), left, right });
+        return accept({ request, label, shape });
       }),
     );
 
   const take = (spot: Spot): boolean => {
     if (taken.blocker(spot.shape)) return false;
     taken.add(spot);
-    chosen.set(spot.ownerId, spot);
+    chosen.set(spot.request.stationId, spot);
     return true;
   };
 
@@ -103,7 +113,7 @@ export function placeLabels(
     if (take(spot)) {
       if (firstSpot(earlier.request, take)) return true;
       taken.remove(spot);
-      chosen.delete(spot.ownerId);
+      chosen.delete(spot.request.stationId);
     }
     taken.add(earlier);
     return false;

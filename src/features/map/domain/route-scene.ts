@@ -1,5 +1,6 @@
 import type { Language } from '@/core/domain/language';
 
+import { lineBadgeAt } from './badges';
 import { fitted, windowShownBy } from './camera';
 import type { Diagram, Track, TrackPoint } from './diagram';
 import { boxAround, grown, scaled, type Box, type Size } from './geometry';
@@ -32,8 +33,7 @@ const RIDE_WIDTH = 5;
 const DETOURS = [0, 8, 18, 30];
 
 function rideOf(diagram: Diagram, leg: RouteLeg): Track {
-  const track = diagram.tracks.find(({ line }) => line.id === leg.lineId);
-  if (!track) throw new Error(`The map has no line "${leg.lineId}"`);
+  const track = diagram.trackOf(leg.lineId);
   const ends = [leg.fromStationId, leg.toStationId].map((id) =>
     track.points.findIndex(({ stationId }) => stationId === id),
   );
@@ -54,11 +54,9 @@ function badgeOn({ line }: Track, ride: Stroke, dots: Occupancy): Badge[] {
     .sort((a, b) => a.offCentre - b.offCentre)
     .find((at) => !dots.blocker(octagonAlong(at, at, BADGE_RADIUS)));
   if (!spot) return [];
-  const disc = { x: spot.x, y: spot.y, radius: BADGE_RADIUS };
-  occupyDisc(dots, disc);
-  return [
-    { ...disc, id, kind: 'line', value: line.number, colour: line.colour },
-  ];
+  const badge = lineBadgeAt(spot, line, id);
+  occupyDisc(dots, badge);
+  return [badge];
 }
 
 /** A journey fitted into a picture, over the dimmed network. */
@@ -118,9 +116,9 @@ export function routeScene(
   const lettering = letteringFor(language, 12);
   const request = (dot: Dot, isBold: boolean, detour = 0) =>
     labelRequestFor(
-      diagram.stopOf(dot.stationId).station,
+      diagram.stopOf(dot.stationId),
       { ...dot, radius: dot.radius + detour },
-      { language, lettering, isBold },
+      { language, lettering, isBold, prefersShort: false },
     );
   const requests = [
     ...DETOURS.flatMap((by) => turns.map((dot) => request(dot, true, by))),

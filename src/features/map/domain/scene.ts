@@ -1,12 +1,11 @@
 import { nameIn, type Language } from '@/core/domain/language';
 import { oncePer } from '@/core/domain/once-per';
-import type { Station } from '@/features/network/domain/bundle';
 
-import type { TrackPoint } from './diagram';
+import type { Stop, TrackPoint } from './diagram';
 import { scaled, type Point } from './geometry';
 import { createOccupancy, octagonAlong, type Occupancy } from './occupancy';
 import type { Label, LabelRequest } from './place-labels';
-import { textBlocks, type Lettering } from './text-blocks';
+import { textBlocks, type Lettering, type TextBlock } from './text-blocks';
 
 export interface Stroke {
   readonly id: string;
@@ -49,7 +48,7 @@ export interface Scene {
 export const BADGE_RADIUS = 9;
 
 /** The space that names leave around their own dot, other dots, and tracks. */
-const GAP = { own: 3, other: 3.5, track: 1 };
+const GAP = { own: 2.5, other: 1.5, track: 1 };
 
 export function scaledTrack(
   points: readonly TrackPoint[],
@@ -67,10 +66,8 @@ export function letteringFor(language: Language, fontSize: number): Lettering {
 export function occupyDisc(
   drawn: Occupancy,
   disc: Point & { readonly radius: number },
-  ownerId?: string,
 ): void {
-  const shape = octagonAlong(disc, disc, disc.radius + GAP.other);
-  drawn.add({ shape, ownerId });
+  drawn.add({ shape: octagonAlong(disc, disc, disc.radius + GAP.other) });
 }
 
 /** The room that names must keep out of. */
@@ -85,25 +82,45 @@ export function occupancyOf(
       drawn.add({ shape: octagonAlong(points[index], point, reach) });
     });
   }
-  for (const dot of dots) occupyDisc(drawn, dot, dot.stationId);
+  for (const dot of dots) occupyDisc(drawn, dot);
   return drawn;
 }
 
-const blocksByLettering = oncePer(
-  (_station: Station) => new Map<string, LabelRequest['blocks']>(),
-);
+interface NameStyle {
+  readonly language: Language;
+  readonly lettering: Lettering;
+  readonly isBold: boolean;
+  /** Otherwise the short name is only a last resort. */
+  readonly prefersShort: boolean;
+}
 
+const knownBlocks = oncePer((_stop: Stop) => new Map<string, TextBlock[]>());
+
+function blocksFor(stop: Stop, style: NameStyle): TextBlock[] {
+  const { language, lettering, prefersShort } = style;
+  const key = `${language} ${lettering.fontSize} ${prefersShort}`;
+  const known = knownBlocks(stop).get(key);
+  if (known) return known;
+  const whole = nameIn(language, stop.station);
+  const short = stop.shortName[language];
+  const names = !short ? [whole] : prefersShort ? [short] : [whole, short];
+  const blocks = names.flatMap((name) => textBlocks(name, lettering));
+  knownBlocks(stop).set(key, blocks);
+  return blocks;
+}
+
+/** Asks for a station's name beside a disc: its dot, or its line's number. */
 export function labelRequestFor(
-  station: Station,
-  dot: Point & { readonly radius: number },
-  style: { language: Language; lettering: Lettering; isBold: boolean },
+  stop: Stop,
+  { x, y, radius }: Point & { readonly radius: number },
+  style: NameStyle,
 ): LabelRequest {
-  const { language, lettering, isBold } = style;
-  const known = blocksByLettering(station);
-  const key = `${language} ${lettering.fontSize}`;
-  const blocks =
-    known.get(key) ?? textBlocks(nameIn(language, station), lettering);
-  known.set(key, blocks);
-  const reach = dot.radius + GAP.own;
-  return { stationId: station.id, x: dot.x, y: dot.y, reach, isBold, blocks };
+  return {
+    stationId: stop.station.id,
+    x,
+    y,
+    reach: radius + GAP.own,
+    isBold: style.isBold,
+    blocks: blocksFor(stop, style),
+  };
 }

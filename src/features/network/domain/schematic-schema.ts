@@ -1,15 +1,29 @@
 import { z } from 'zod';
 
+const outOfRange = 'Keep it between -5000 and 5000';
+
 /** Grid units: x grows to the east and y to the south. */
-const coordinate = z.number().min(-100_000).max(100_000);
+export const coordinate = z
+  .number()
+  .min(-5000, outOfRange)
+  .max(5000, outOfRange);
 const position = { x: coordinate, y: coordinate };
+const shortName = z.string().min(1).max(300).optional();
 
 /**
- * Geometry only. The app places the names, so a bundle does not depend on the
+ * The app places the names, so a bundle does not depend on the
  * fonts or the text size of the phone that reads it.
  */
 export const schematicSchema = z.object({
-  stations: z.array(z.object({ stationId: z.string(), ...position })),
+  stations: z.array(
+    z.object({
+      stationId: z.string(),
+      ...position,
+      /** For where the whole name has no room. */
+      shortFa: shortName,
+      shortEn: shortName,
+    }),
+  ),
   /** Where a line turns between two stations, in the order of the line. */
   bends: z.array(
     z.object({ lineId: z.string(), afterStationId: z.string(), ...position }),

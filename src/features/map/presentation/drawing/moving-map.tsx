@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useLanguage } from '@/core/i18n/use-language';
-import { colours } from '@/core/theme';
 
 import { windowOf } from '../../domain/camera';
 import type { Diagram } from '../../domain/diagram';
-import { scaled, type Size } from '../../domain/geometry';
+import type { Size } from '../../domain/geometry';
 import { networkScene } from '../../domain/network-scene';
 import type { MinutesByStation } from '../../domain/time-bands';
 import type { CameraRig } from '../camera/use-camera';
 import { movingLayer, OVERSCAN } from './moving-layer';
 import { SceneDrawing } from './scene-drawing';
+import { SelectionMark } from './selection-mark';
 
 interface Props {
   readonly diagram: Diagram;
@@ -22,8 +22,6 @@ interface Props {
   readonly selectedId: string | undefined;
   readonly minutes: MinutesByStation | undefined;
 }
-
-const RING = 34;
 
 export function MovingMap(props: Props): ReactNode {
   const { diagram, viewport, textScale, selectedId, minutes } = props;
@@ -56,7 +54,7 @@ export function MovingMap(props: Props): ReactNode {
       ],
     };
   });
-  const selected = selectedId && scaled(diagram.stopOf(selectedId), scale);
+  const selected = scene.dots.find(({ stationId }) => stationId === selectedId);
 
   // The inner view undoes the scale it was drawn at. React commits that with the
   // drawing, so the two threads need no agreement and the map never jumps.
@@ -67,13 +65,8 @@ export function MovingMap(props: Props): ReactNode {
         collapsable={false}
         style={[styles.layer, { transform: [{ scale: 1 / scale }] }]}
       >
-        {selected && (
-          <View
-            testID="map-selection"
-            style={[styles.ring, { left: selected.x, top: selected.y }]}
-          />
-        )}
         <SceneDrawing scene={scene} window={window} />
+        {selected && <SelectionMark dot={selected} isHollow={!!minutes} />}
       </View>
     </Animated.View>
   );
@@ -87,15 +80,5 @@ const styles = StyleSheet.create({
     ...movingLayer,
     transformOrigin: 'left top',
     pointerEvents: 'none',
-  },
-  ring: {
-    position: 'absolute',
-    width: RING,
-    height: RING,
-    margin: -RING / 2,
-    borderRadius: RING / 2,
-    borderWidth: 2,
-    borderColor: colours.brand,
-    backgroundColor: colours.brandWash,
   },
 });
