@@ -49,6 +49,7 @@ export function oneOf<Word extends string>(words: readonly Word[]): Cell<Word> {
 export const textCell = z
   .string()
   .min(1, 'Fill it in')
+  .regex(/^\P{Cc}*$/u, 'It holds a control character: type the text again')
   .refine(
     (text) => !/\?\?|\ufffd/.test(text),
     'Its letters were lost in saving: restore the file, and save it as "CSV UTF-8"',
@@ -63,23 +64,29 @@ export const idCell = z
   .transform((text) => toLatinDigits(text).toLowerCase())
   .pipe(id);
 
-const plainNumber = (text: string): string =>
-  toLatinDigits(text)
+/** Text such as a route's number or a colour, with its digits made Latin. */
+export const codeCell = textCell.transform(toLatinDigits);
+
+function numberIn(text: string): number {
+  const plain = toLatinDigits(text)
     .replace(/[,،٫/]/, '.')
     .replace('−', '-');
+  return /^[+-]?\d*\.?\d+(e[+-]?\d\d?)?$/i.test(plain) ? Number(plain) : NaN;
+}
 
 /** No table holds thousands with a fraction, so any mark is a decimal mark. */
-export const decimalCell = cell((text) =>
-  /^[+-]?\d*\.?\d+$/.test(plainNumber(text))
-    ? ok(Number(plainNumber(text)))
-    : err('Write a number, like 35.7'),
-);
+export const decimalCell = cell((text) => {
+  const value = numberIn(text);
+  return Number.isNaN(value) ? err('Write a number, like 35.7') : ok(value);
+});
 
-export const wholeCell = cell((text) =>
-  /^[+-]?\d{1,15}(\.00?)?$/.test(plainNumber(text))
-    ? ok(Number(plainNumber(text)))
-    : err('Write a whole number with no separators, like 4'),
-);
+/** "1.000" could be one or a thousand. */
+export const wholeCell = cell((text) => {
+  const value = numberIn(text);
+  return Number.isSafeInteger(value) && !/\d\D000$/.test(toLatinDigits(text))
+    ? ok(value)
+    : err('Write a whole number with no separators, like 4');
+});
 
 /** Empty means no. */
 export const yesNoCell = cell((text) => {

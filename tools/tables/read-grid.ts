@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { toLatinDigits } from '@/core/domain/digits';
+
 import { readText } from './files';
 import { TableError } from './table-error';
 
@@ -26,7 +28,7 @@ export function tidy(cell: string): string {
 
 /** "Name FA", "name-fa" and "name_fa" are one column. */
 export function columnKey(name: string): string {
-  return tidy(name).toLowerCase().replace(/[ _-]/g, '');
+  return toLatinDigits(tidy(name)).toLowerCase().replace(/[ _-]/g, '');
 }
 
 /** The delimiter and the row that give the most of the wanted columns. */

@@ -10,8 +10,8 @@ export type Row<Columns extends z.ZodObject> = z.output<Columns> & {
 
 /**
  * Reads a CSV file whose columns are the schema's keys, in any order. Other
- * columns are the maintainer's notes, unless the schema is strict. The schemas
- * in cells.ts read values as people type them. Throws TableError.
+ * columns are the maintainer's notes. The schemas in cells.ts read values as
+ * people type them. Throws TableError.
  */
 export function readTable<Columns extends z.ZodObject>(
   file: string,
@@ -34,22 +34,27 @@ export function readTable<Columns extends z.ZodObject>(
     }
     return place;
   });
-  if (columns.def.catchall) {
-    const other = header.find((name, at) => name && !places.includes(at));
-    if (other) refuseHeader(`the column "${other}" does not belong here`);
-  }
+  // A schema with a catchall has a say in the other columns too.
+  const read = names
+    .map((name, at) => ({ name, place: places[at] }))
+    .concat(
+      header
+        .map((name, place) => ({ name, place }))
+        .filter(({ place }) => columns.def.catchall && !places.includes(place)),
+    )
+    .filter(({ place }) => place >= 0);
 
   return rows.map(({ row, cells }) => {
     const record: Record<string, string> = {};
-    names.forEach((name, at) => {
-      if (places[at] >= 0) record[name] = cells[places[at]] ?? '';
-    });
+    for (const { name, place } of read) record[name] = cells[place] ?? '';
     const parsed = columns.safeParse(record);
     if (parsed.success) return { ...parsed.data, row };
     const [{ path, message }] = parsed.error.issues;
     if (path.length === 0) throw new TableError(file, row, message);
     const name = String(path[0]);
-    const value = record[name] ? `"${record[name].slice(0, 80)}"` : 'empty';
+    const value = record[name]
+      ? JSON.stringify(record[name].slice(0, 80))
+      : 'empty';
     throw new TableError(file, row, `${name} is ${value}. ${message}`);
   });
 }

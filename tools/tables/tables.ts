@@ -6,6 +6,7 @@ import { PLACE_CATEGORIES } from '@/features/network/domain/place-category';
 
 import {
   blankOr,
+  codeCell,
   dateCell,
   decimalCell,
   idCell,
@@ -37,7 +38,7 @@ const TABLES = {
     id: idCell,
     number: wholeCell,
     ...names,
-    colour: textCell.transform((hex) => hex.toUpperCase().replace(/^#?/, '#')),
+    colour: codeCell.transform((hex) => hex.toUpperCase().replace(/^#?/, '#')),
     suburban: yesNoCell,
   }),
   'line-stations': z.object({
@@ -79,7 +80,7 @@ const TABLES = {
   }),
   'bus-routes': z.object({
     station: idCell,
-    number: textCell,
+    number: codeCell,
     from: textCell,
     to: textCell,
   }),

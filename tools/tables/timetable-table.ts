@@ -25,7 +25,14 @@ const stopCell = cell<number | typeof PASSES | null>((text) => {
     : ok(onServiceDay(time));
 });
 
-const trainColumns = z.strictObject({
+const noteCell = z
+  .string()
+  .refine(
+    (text) => parseTime(text) === null,
+    'That column is no station of this line: add it in line-stations.csv, or delete it',
+  );
+
+const trainColumns = z.object({
   days: listOf(oneOf(DAY_TYPES)).refine(
     (days) => days.length > 0,
     `Write one or more of ${DAY_TYPES.join(', ')}`,
@@ -55,7 +62,10 @@ export function readTimetable(
   const stopColumns = Object.fromEntries(
     stationIds.map((id) => [id, stopCell]),
   );
-  const rows = readTable(file, trainColumns.extend(stopColumns) as z.ZodObject);
+  const columns: z.ZodObject = trainColumns
+    .extend(stopColumns)
+    .catchall(noteCell);
+  const rows = readTable(file, columns);
   const trains = rows.flatMap(({ row, ...cells }) => {
     const { days, express } = cells as z.output<typeof trainColumns>;
     const calls = stationIds.flatMap((stationId) => {

@@ -30,19 +30,21 @@ export function onServiceDay(time: ServiceTime): ServiceTime {
 const describe = ({ stationId, time }: Call): string =>
   `${formatServiceTime(time)} at ${stationId}`;
 
+function hopFault(minutes: number): string | undefined {
+  if (minutes < 0) return 'run backwards';
+  if (minutes === 0) return 'stand still';
+  if (minutes > MAX_MINUTES_BETWEEN_CALLS) return 'are over four hours apart';
+}
+
 function callsFault(calls: readonly Call[]): string | undefined {
   if (calls.length < 2) return 'a train needs a time at two stations or more';
-  const hops = calls.slice(1).map((call, at) => ({
-    minutes: call.time - calls[at].time,
-    text: (): string => `${describe(calls[at])}, then ${describe(call)}`,
-  }));
-  const backward = hops.find(({ minutes }) => minutes <= 0);
-  if (backward) {
-    const how = backward.minutes < 0 ? 'run backwards' : 'stand still';
-    return `the times ${how}: ${backward.text()}`;
+  for (let at = 1; at < calls.length; at++) {
+    const [before, call] = [calls[at - 1], calls[at]];
+    const fault = hopFault(call.time - before.time);
+    if (fault) {
+      return `the times ${fault}: ${describe(before)}, then ${describe(call)}`;
+    }
   }
-  const long = hops.find(({ minutes }) => minutes > MAX_MINUTES_BETWEEN_CALLS);
-  return long && `the times are over four hours apart: ${long.text()}`;
 }
 
 /** The first train that cannot run, or that repeats an earlier one. */
@@ -53,7 +55,8 @@ export function trainFault(
   for (const { dayType, calls, row } of trains) {
     const cause = callsFault(calls);
     if (cause) return { row, cause };
-    const key = dayType + calls.map(describe).join();
+    const key =
+      dayType + calls.map((call) => call.stationId + call.time).join();
     const twin = rows.get(key);
     if (twin) return { row, cause: `row ${twin} holds the same train` };
     rows.set(key, row);
