@@ -23,7 +23,7 @@ export interface ImportOptions {
   readonly tablesFolder: string;
   /** When the operator issued these timetables. */
   readonly date?: string;
-  /** Accepts a line with no trains in some direction on some type of day. */
+  /** Accepts a station with no train in some direction on some type of day. */
   readonly allowGaps?: boolean;
 }
 
@@ -52,9 +52,19 @@ function checkCoverage(
         const cause = `${one.source} already holds ${part}`;
         throw new TableError(another.source, null, cause);
       }
-      if (one || allowGaps) continue;
-      const cause = `no sheet holds ${part}. If there are none, pass --allow-gaps`;
-      throw new TableError(sheets[0].file, null, cause);
+      if (allowGaps) continue;
+      if (!one) {
+        const cause = `no sheet holds ${part}. If there are none, pass --allow-gaps`;
+        throw new TableError(sheets[0].file, null, cause);
+      }
+      const served = new Set(
+        one.trains.flatMap(({ calls }) => calls.map((call) => call.stationId)),
+      );
+      const missed = stationIds.find((stationId) => !served.has(stationId));
+      if (missed) {
+        const cause = `no train calls at ${missed}. If that is right, pass --allow-gaps`;
+        throw new TableError(one.source, null, cause);
+      }
     }
   }
 }
