@@ -1,0 +1,124 @@
+import fc from 'fast-check';
+
+import { shippedBundle } from '../data/shipped-bundle';
+import { readBundle } from './read-bundle';
+
+const text = JSON.stringify(shippedBundle);
+
+function readEdited(edit) {
+  const bundle = JSON.parse(text);
+  edit(bundle);
+  return readBundle(JSON.stringify(bundle));
+}
+
+const edge = (fromStationId, toStationId) => ({
+  fromStationId,
+  toStationId,
+  lineId: '1',
+  rideMinutes: 2,
+});
+
+test('the shipped bundle is read as it is', () => {
+  expect(readBundle(text)._unsafeUnwrap()).toEqual(shippedBundle);
+});
+
+test('a field that a later release adds is passed over', () => {
+  const read = readEdited((it) => (it.stations[0].exits = 3));
+  expect(read._unsafeUnwrap()).toEqual(shippedBundle);
+});
+
+test.each([
+  ['<html>Sign in to the Wi-Fi</html>', 'notJson'],
+  ['{"format":1,"meta"', 'notJson'],
+  ['{"format":2,"meta":"anything"}', 'newerFormat'],
+  ['{"format":1}', 'invalid'],
+  ['null', 'invalid'],
+  ['[]', 'invalid'],
+])('%s fails as %s', (body, kind) => {
+  expect(readBundle(body)._unsafeUnwrapErr().kind).toBe(kind);
+});
+
+test.each([
+  [
+    'edges[0]: unknown station "x"',
+    (it) => it.edges.push(edge('tajrish', 'x')),
+  ],
+  [
+    'is not between neighbours',
+    (it) => it.edges.push(edge('tajrish', 'shahed')),
+  ],
+  [
+    'takes no ride minutes',
+    (it) => it.edges.push(edge('tajrish', 'gheytariyeh')),
+  ],
+  ['"tajrish" is listed twice', (it) => it.stations.push(it.stations[0])],
+  ['unknown line "x"', (it) => (it.timetable[0].lineId = 'x')],
+  ['unknown facility "x"', (it) => it.stations[0].facilityCodes.push('x')],
+  ['places[0]: unknown station', (it) => (it.places[0].nearestStationId = 'x')],
+  [
+    'stations[0].nameEn: Must not be blank',
+    (it) => (it.stations[0].nameEn = ' '),
+  ],
+  [
+    'names the lines 1, 2 but is on 1',
+    (it) => it.stations[0].lineIds.push('2'),
+  ],
+  ['karaj is not on line 1', (it) => (it.timetable[0].stationIds[1] = 'karaj')],
+  ['not in the order of line 1', (it) => it.timetable[0].stationIds.sort()],
+  ['stops have 2 offsets', (it) => (it.timetable[0].offsets.length = 2)],
+  [
+    'offsets must start at 0 and rise',
+    (it) => (it.timetable[0].offsets[1] = 0),
+  ],
+  ['start times must rise', (it) => it.timetable[0].starts.THU.push(0)],
+  ['runs past 47:59', (it) => it.timetable[0].starts.THU.push(2879)],
+  ['must call at both', (it) => it.timetable.pop()],
+  ['needs ride minutes', (it) => (it.timetable = [])],
+  ['there is no walk time at', (it) => it.transfers.pop()],
+  [
+    'two different lines',
+    (it) => (it.transfers[0].toLineId = it.transfers[0].fromLineId),
+  ],
+  [
+    'at least 100 m apart',
+    ({ stations: [one, two] }) =>
+      Object.assign(two, { lat: one.lat, lng: one.lng + 0.001 }),
+  ],
+  ['km apart', (it) => (it.stations[0].lat = 0)],
+  ['is not on the map', (it) => it.schematic.stations.pop()],
+  [
+    'stations: 3001 entries are over the limit',
+    (it) => (it.stations.length = 3001),
+  ],
+])('a bundle is refused for: %s', (cause, edit) => {
+  expect(readEdited(edit)._unsafeUnwrapErr()).toEqual({
+    kind: 'invalid',
+    cause: expect.stringContaining(cause),
+  });
+});
+
+test('no damage to a bundle makes the reading throw', () => {
+  const values = fc.constantFrom(null, -1, 0, 1.5, '', '1', 'tajrish', [], {});
+  const steps = fc.array(fc.nat(), { minLength: 1, maxLength: 5 });
+  fc.assert(
+    fc.property(steps, values, (path, value) => {
+      const read = readEdited((bundle) => {
+        let [parent, key] = [{ bundle }, 'bundle'];
+        for (const step of path) {
+          const keys =
+            typeof parent[key] === 'object' ? Object.keys(parent[key]) : [];
+          if (keys.length === 0) break;
+          [parent, key] = [parent[key], keys[step % keys.length]];
+        }
+        parent[key] = value;
+      });
+      expect(
+        read.match(
+          () => 'read',
+          ({ cause }) => cause,
+        ),
+      ).not.toBe('');
+    }),
+    { seed: 7, numRuns: 100 },
+  );
+});

@@ -1,0 +1,51 @@
+import { spawnSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { scratchFolder, smallTables } from './tables/testing/small-tables';
+
+/** Runs a command as npm does when it is typed in `folder`. */
+function run(folder, command, ...args) {
+  const { status, stdout, stderr } = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', `tools/${command}/main.ts`, ...args],
+    { encoding: 'utf8', env: { ...process.env, INIT_CWD: folder } },
+  );
+  return { status, stdout, stderr };
+}
+
+test('a build refuses changed data until the version rises', () => {
+  const folder = scratchFolder();
+  const build = (edits) =>
+    run(folder, 'build', '--tables', smallTables(edits), '--out', 'b.json');
+  const bytes = () => readFileSync(join(folder, 'b.json'), 'utf8');
+  expect(build({}).status).toBe(0);
+  const first = bytes();
+
+  const renamed = { stations: ['West', 'Far West'] };
+  expect(build(renamed)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Set version to 4'),
+  });
+  expect(bytes()).toBe(first);
+
+  expect(build({ ...renamed, release: ['3,', '4,'] }).status).toBe(0);
+  expect(run(folder, 'check', 'b.json').stdout).toContain(
+    'is valid: version 4 of 2027-01-06, 2 lines, 5 stations, 6 trains',
+  );
+});
+
+test.each([
+  [['check', 'cut.json'], 'cut.json: not JSON'],
+  [['check', 'huge.json'], 'over the limit of 10000000'],
+  [['import', 'none.xls'], 'none.xls: there is no such file'],
+  [['gtfs', 'cut.json'], 'must end in .zip'],
+  [['feed'], 'Usage: npm run feed:build'],
+])('%j exits 1 with one line: %s', (args, message) => {
+  const folder = scratchFolder();
+  writeFileSync(join(folder, 'cut.json'), '{"format":1,');
+  writeFileSync(join(folder, 'huge.json'), Buffer.alloc(10_000_001));
+  const { status, stdout, stderr } = run(folder, ...args);
+  expect([status, stdout]).toEqual([1, '']);
+  expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(message)]);
+});
