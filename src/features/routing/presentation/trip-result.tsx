@@ -5,6 +5,7 @@ import { useStrings } from '@/core/i18n/use-language';
 import { Note } from '@/core/widgets/note';
 import { ScrollingScreen } from '@/core/widgets/screen';
 import { SaveTripButton } from '@/features/favourites/presentation/save-trip-button';
+import { RouteMap } from '@/features/map/presentation/route-map';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { ServiceNotices } from '@/features/updates/presentation/service-notices';
@@ -70,6 +71,7 @@ export function TripResult({ trip }: { trip: Trip }): ReactNode {
       {isSettled && (
         <>
           {!isUrgent && !trip.advice.tomorrow && <LastTrainNote trip={trip} />}
+          <RouteMap legs={journey.legs} />
           <SaveTripButton
             fromStationId={trip.request.fromStationId}
             toStationId={trip.request.toStationId}
