@@ -1,9 +1,14 @@
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
+import { useState } from 'react';
 
 import { fontFiles } from './fonts';
 
-/** A browser fills text in as its font arrives, so nothing waits. */
+/**
+ * Declares the fonts before the first paint, where useFonts would after it.
+ * A browser fills text in as its font arrives, so nothing waits.
+ */
 export function useFontsReady(): boolean {
-  useFonts(fontFiles);
+  // A font that fails to load leaves the browser's own in its place.
+  useState(() => loadAsync(fontFiles).catch(() => {}));
   return true;
 }
