@@ -7,7 +7,6 @@ import { fakeServices } from './fake-services';
 
 /** Opens the real routes at a URL. Pass `services` back in to restart the app. */
 export async function renderApp(url = '/', overrides = {}) {
-  jest.useFakeTimers();
   const services = fakeServices(overrides);
   const layout = {
     default: () => <AppRoot services={services} />,

@@ -1,0 +1,69 @@
+import { appendFileSync, cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { addServiceWorker } from '../tools/web/add-service-worker';
+import { serveSite } from '../tools/web/serve-site';
+import { SCREENS } from './support/screens';
+import { expect, test } from './support/test';
+
+test.use({ serviceWorkers: 'allow' });
+
+let site, server, origin;
+
+// A copy outside the checkout, on a server that each test may stop.
+test.beforeEach(async ({ page }) => {
+  site = mkdtempSync(join(tmpdir(), 'metro-site-'));
+  cpSync('dist', site, { recursive: true });
+  server = await serveSite(site);
+  origin = `http://127.0.0.1:${server.address().port}`;
+  await page.goto(origin);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+});
+
+test.afterEach(() => {
+  server.close();
+  rmSync(site, { recursive: true });
+});
+
+test('after one visit, every screen opens with the server stopped', async ({
+  page,
+}) => {
+  server.close();
+  server.closeAllConnections();
+  for (const { url, en } of SCREENS) {
+    await page.goto(origin + url);
+    await expect(page.getByText(en).first()).toBeVisible();
+  }
+});
+
+test('a new release takes over at the next launch', async ({ page }) => {
+  appendFileSync(join(site, 'index.html'), '<i id="release-2"></i>');
+  await addServiceWorker(site);
+
+  await page.reload();
+  await expect
+    .poll(() =>
+      page.evaluate(
+        async () => (await navigator.serviceWorker.ready).waiting?.state,
+      ),
+    )
+    .toBe('installed');
+  await expect(page.locator('#release-2')).not.toBeAttached();
+
+  await page.goto(origin, { waitUntil: 'commit' });
+  await expect(page.locator('#release-2')).toBeAttached();
+});
+
+test('the site meets the browser’s rules for installing', async ({
+  page,
+  context,
+}) => {
+  const session = await context.newCDPSession(page);
+  const { installabilityErrors } = await session.send(
+    'Page.getInstallabilityErrors',
+  );
+  // Every test context is a private window.
+  const causes = installabilityErrors.map(({ errorId }) => errorId);
+  expect(causes.filter((cause) => cause !== 'in-incognito')).toEqual([]);
+});

@@ -1,0 +1,32 @@
+import bundle from '@assets/bundle.json';
+
+import { daysAround, localTimeAt, serviceDayOn } from './calendar';
+
+it.each([
+  ['2027-01-09', 'SAT_WED', 'a Saturday'],
+  ['2027-01-07', 'THU', 'a Thursday'],
+  ['2027-01-08', 'FRI_HOL', 'a Friday'],
+  ['2027-01-06', 'FRI_HOL', 'a holiday on a Wednesday'],
+  ['2027-02-11', 'FRI_HOL', 'a holiday on a Thursday'],
+])('%s is %s, being %s', (date, dayType) => {
+  expect(serviceDayOn(bundle, date).dayType).toBe(dayType);
+});
+
+it('knows when a date is past the holiday list', () => {
+  expect(serviceDayOn(bundle, '2028-03-19').isPastHolidayList).toBe(false);
+  expect(serviceDayOn(bundle, '2028-03-20').isPastHolidayList).toBe(true);
+});
+
+it('takes the date from the zone, not from UTC', () => {
+  const instant = Date.parse('2027-01-07T21:00:00Z');
+  expect(localTimeAt(instant, 210)).toEqual({ date: '2027-01-08', time: 30 });
+  expect(localTimeAt(instant, -300)).toEqual({ date: '2027-01-07', time: 960 });
+});
+
+it('gives another type of day the neighbours of its next date', () => {
+  expect(daysAround(bundle, '2027-01-09', 'THU')).toEqual({
+    yesterday: 'SAT_WED',
+    today: 'THU',
+    tomorrow: 'FRI_HOL',
+  });
+});
