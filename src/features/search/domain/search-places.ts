@@ -1,19 +1,18 @@
 import { oncePer } from '@/core/domain/once-per';
 import type { Bundle, Place } from '@/features/network/domain/bundle';
 
-import { foldText } from './fold-text';
+import { buildSearchIndex, search } from './search-engine';
 
-const indexOf = oncePer((bundle: Bundle) =>
-  bundle.places.map(({ name }) => foldText(name)),
+const indexOf = oncePer(({ places, city }: Bundle) =>
+  buildSearchIndex(
+    places.map((item) => ({ item, kind: 'name', text: item.name })),
+    [city.nameFa, city.nameEn],
+  ),
 );
 
 /** Best first. A blank query finds nothing. */
 export function searchPlaces(bundle: Bundle, query: string): Place[] {
-  const typed = foldText(query);
-  const index = indexOf(bundle);
-  return bundle.places.filter(
-    (_, at) => typed !== '' && index[at].includes(typed),
-  );
+  return search(indexOf(bundle), query).map(({ item }) => item);
 }
 
 /** Builds the index now, so that the first keystroke does not wait for it. */

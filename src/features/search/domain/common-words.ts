@@ -1,0 +1,87 @@
+import { oncePer } from '@/core/domain/once-per';
+
+import { findBySound } from './find-by-sound';
+import { findSlips } from './find-slips';
+import { buildTextIndex, findSpelt } from './text-index';
+import type { WordRole } from './vocabulary';
+import { ENTRIES } from './vocabulary';
+
+interface Term {
+  readonly word: string;
+  readonly role: WordRole;
+  readonly synonyms: string[];
+}
+
+/** A general word that part of a query may be. */
+export interface Meaning extends Term {
+  readonly cost: number;
+  readonly isGuess: boolean;
+}
+
+const MIN_SOUND_LETTERS = 4;
+const MIN_SLIP_LETTERS = 5;
+const MIN_UNFINISHED_LETTERS = 3;
+const UNFINISHED_COST = 16;
+
+const glossaryOf = oncePer((entries: typeof ENTRIES) => {
+  const terms = (Object.keys(entries) as WordRole[]).flatMap((role) =>
+    entries[role].flatMap((entry) => {
+      const synonyms = entry.split(' ');
+      return synonyms.map((word): Term => ({ word, role, synonyms }));
+    }),
+  );
+  return {
+    terms,
+    roles: new Map(terms.map(({ word, role }) => [word, role])),
+    index: buildTextIndex(terms.map(({ word }) => word)),
+  };
+});
+
+/** The role of each general word, by its folded spelling. */
+export function wordRoles(): ReadonlyMap<string, WordRole> {
+  return glossaryOf(ENTRIES).roles;
+}
+
+/** The general words that the typed ones may be, the cheapest for each entry. */
+export function meaningsOf(
+  words: string[],
+  mayBeUnfinished: boolean,
+  forgivesSlips: boolean,
+): Meaning[] {
+  const { terms, index } = glossaryOf(ENTRIES);
+  const typed = words.join('');
+  const takesPrefix = mayBeUnfinished && typed.length >= MIN_UNFINISHED_LETTERS;
+  const hits = findSpelt(index, typed);
+  if (hits.every((hit) => hit.isUnfinished)) {
+    if (typed.length >= MIN_SOUND_LETTERS)
+      hits.push(...findBySound(index, words, false));
+    if (forgivesSlips && typed.length >= MIN_SLIP_LETTERS) {
+      hits.push(...findSlips(index, typed, false));
+    }
+  }
+
+  const meanings = new Map<string[], Meaning>();
+  for (const hit of hits) {
+    if (hit.isUnfinished && !takesPrefix) continue;
+    const term = terms[index.phraseOf[hit.first]];
+    const cost = hit.isUnfinished ? UNFINISHED_COST : hit.cost;
+    if (cost < (meanings.get(term.synonyms)?.cost ?? Infinity)) {
+      const isGuess = hit.isGuess || hit.isUnfinished;
+      meanings.set(term.synonyms, { ...term, cost, isGuess });
+    }
+  }
+  return [...meanings.values()];
+}
+
+/** Parts a general word from the name that it was typed against. */
+export function partGeneralWords(word: string): string[] {
+  const roles = wordRoles();
+  const isGeneral = (part: string): boolean => roles.has(part);
+  for (let length = word.length - 2; length >= 3; length--) {
+    const [head, tail] = [word.slice(0, length), word.slice(-length)];
+    if (isGeneral(head)) return [head, ...partGeneralWords(word.slice(length))];
+    if (isGeneral(tail))
+      return [...partGeneralWords(word.slice(0, -length)), tail];
+  }
+  return [word];
+}

@@ -1,0 +1,30 @@
+/**
+ * What each liberty with the query costs. The cheapest match ranks first, so
+ * these give the order: names, aliases, prefixes, words, addresses, slips.
+ */
+export const COST = {
+  synonym: 2,
+  /** Another spelling of the same sounds. */
+  sound: 2,
+  vowelGap: 10,
+  otherVowel: 45,
+  alias: 6,
+  unfinishedWord: 2,
+  /** For each word of the name that the query leaves out. */
+  omittedWord: 1,
+  prefix: 20,
+  innerWords: 30,
+  /** Matching only a part of a name, and that by a guess. */
+  guessedPart: 20,
+  otherKeyboard: 19,
+  /** The query's words are spread over several of an item's texts. */
+  scattered: 44,
+  address: 50,
+  unfinishedAddress: 12,
+  /** A neighbouring key, a swap, a doubled letter or a dropped one. */
+  likelySlip: 53,
+  slip: 56,
+} as const;
+
+/** A guess is shown only when it costs at most this much above the best. */
+export const GUESS_MARGIN = 14;

@@ -1,0 +1,126 @@
+import { meaningsOf } from './common-words';
+import { COST } from './costs';
+import { hitsFor } from './find-hits';
+import type { Hit, TextIndex } from './text-index';
+import type { WordRole } from './vocabulary';
+
+/** One way to account for the query's words so far. */
+export interface Cover {
+  /** The phrase of the last word matched. */
+  readonly phrase: number;
+  /** A bit for each of that phrase's words that the query names. */
+  readonly named: number;
+  readonly cost: number;
+  readonly isUnfinished: boolean;
+  readonly isGuess: boolean;
+}
+
+export interface CoverOptions {
+  readonly forgivesSlips: boolean;
+  readonly ignoresAnyWord: boolean;
+  /** Words that the query may add to any name, such as the city's. */
+  readonly impliedWords: readonly string[];
+  /** For each phrase, its group. A cover stays within one group. */
+  readonly groupOf?: readonly number[];
+}
+
+/** What it costs to pass over a word of the query that the name lacks. */
+const EXTRA_WORD_COST: Record<WordRole, number> = {
+  filler: 3,
+  title: 10,
+  road: 10,
+  kind: COST.slip,
+  plain: Infinity,
+};
+
+/** How many typed words may be one written word. */
+const LONGEST_RUN = 3;
+const NO_PHRASE = -1;
+
+const NOTHING: Cover = {
+  phrase: NO_PHRASE,
+  named: 0,
+  cost: 0,
+  isUnfinished: false,
+  isGuess: false,
+};
+
+/** An unfinished word is a likelier reading than a guess. */
+const burdenOf = (cover: Cover): number =>
+  cover.cost + (cover.isUnfinished || cover.isGuess ? COST.prefix : 0);
+
+function keepCheaper(
+  covers: Map<number, Cover>,
+  group: number,
+  cover: Cover,
+): void {
+  const rival = covers.get(group);
+  if (!rival || burdenOf(cover) < burdenOf(rival)) covers.set(group, cover);
+}
+
+/**
+ * For each phrase that can account for every word of the query, in any order,
+ * the cheapest way to do so.
+ */
+export function coverQuery(
+  index: TextIndex,
+  words: string[],
+  { forgivesSlips, ignoresAnyWord, impliedWords, groupOf }: CoverOptions,
+): Cover[] {
+  // reached[n] holds the covers of the first n words, by group.
+  const reached = [
+    new Map([[NO_PHRASE, NOTHING]]),
+    ...words.map(() => new Map<number, Cover>()),
+  ];
+
+  const extend = (from: number, to: number, hit: Hit): void => {
+    const phrase = index.phraseOf[hit.first];
+    const group = groupOf ? groupOf[phrase] : phrase;
+    const before = reached[from].get(group) ?? reached[from].get(NO_PHRASE);
+    if (!before) return;
+    const start = index.firstWordOf[phrase];
+    const named = (2 << (hit.last - start)) - (1 << (hit.first - start));
+    // One written word cannot account for two typed ones.
+    if (before.phrase === phrase && before.named & named) return;
+    keepCheaper(reached[to], group, {
+      phrase,
+      named: before.phrase === phrase ? before.named | named : named,
+      cost: before.cost + hit.cost,
+      isUnfinished: before.isUnfinished || hit.isUnfinished,
+      isGuess: before.isGuess || hit.isGuess,
+    });
+  };
+
+  const passOver = (from: number, to: number, cost: number): void => {
+    const isGuess = cost >= EXTRA_WORD_COST.title;
+    reached[from].forEach((cover, group) =>
+      keepCheaper(reached[to], group, {
+        ...cover,
+        cost: cover.cost + cost,
+        isGuess: cover.isGuess || isGuess,
+      }),
+    );
+  };
+
+  for (let from = 0; from < words.length; from++) {
+    if (reached[from].size === 0) continue;
+    const furthest = Math.min(words.length, from + LONGEST_RUN);
+    for (let to = from + 1; to <= furthest; to++) {
+      const run = words.slice(from, to);
+      const isLast = to === words.length;
+      const meanings = meaningsOf(run, isLast && from > 0, forgivesSlips);
+      for (const hit of hitsFor(index, run, meanings, isLast, forgivesSlips)) {
+        extend(from, to, hit);
+      }
+      const extraCost = Math.min(
+        ignoresAnyWord ? EXTRA_WORD_COST.filler : Infinity,
+        impliedWords.includes(run.join('')) ? EXTRA_WORD_COST.title : Infinity,
+        ...meanings.map(({ role, cost }) => EXTRA_WORD_COST[role] + cost),
+      );
+      if (extraCost < Infinity) passOver(from, to, extraCost);
+    }
+  }
+
+  reached[words.length].delete(NO_PHRASE);
+  return [...reached[words.length].values()];
+}

@@ -1,0 +1,124 @@
+import { foldText } from './fold-text';
+import { consonantsOf, soundsOf } from './sounds';
+
+/**
+ * Every word, run together without spaces, so that the engine's own indexOf
+ * does the scanning and a missing or extra space makes no difference.
+ */
+export interface Strip {
+  readonly text: string;
+  /** For each word, where it starts in `text`. */
+  readonly offsets: Int32Array;
+  /** For each place in `text`, the word that starts there, or 0. */
+  readonly wordAt: Int32Array;
+}
+
+export interface TextIndex {
+  /** Folded. A line break stands before each phrase and after the last. */
+  readonly words: string[];
+  /** For each word, the phrase that it belongs to. */
+  readonly phraseOf: Int32Array;
+  /** For each phrase, its first word. */
+  readonly firstWordOf: number[];
+  readonly letters: Strip;
+  readonly consonants: Strip;
+}
+
+/** Consecutive words of one phrase that a part of the query stands for. */
+export interface Hit {
+  readonly first: number;
+  readonly last: number;
+  readonly cost: number;
+  /** The query stops inside the last word. */
+  readonly isUnfinished: boolean;
+  /** It takes a slip or an unusual spelling to read the query this way. */
+  readonly isGuess: boolean;
+}
+
+export const PHRASE_BREAK = '\n';
+
+function stripOf(pieces: string[]): Strip {
+  const text = pieces.join('');
+  const offsets = new Int32Array(pieces.length + 1);
+  const wordAt = new Int32Array(text.length + 1);
+  for (let word = 0, offset = 0; word < pieces.length; word++) {
+    wordAt[offset] = word;
+    offset += pieces[word].length;
+    offsets[word + 1] = offset;
+  }
+  return { text, offsets, wordAt };
+}
+
+export function buildTextIndex(phrases: string[]): TextIndex {
+  // One fold of all the text is far quicker than one for each phrase.
+  const lines = phrases.map((phrase) => phrase.replaceAll('\n', ' '));
+  const words = foldText(`x\n${lines.join('\n')}\nx`)
+    .split(' ')
+    .slice(1, -1);
+
+  const phraseOf = new Int32Array(words.length);
+  const firstWordOf: number[] = [];
+  const known = new Map([[PHRASE_BREAK, PHRASE_BREAK]]);
+  const consonants = words.map((word, at) => {
+    if (word === PHRASE_BREAK) firstWordOf.push(at + 1);
+    phraseOf[at] = firstWordOf.length - 1;
+    let found = known.get(word);
+    if (found === undefined) {
+      found = consonantsOf(soundsOf(word));
+      known.set(word, found);
+    }
+    return found;
+  });
+
+  return {
+    words,
+    phraseOf,
+    firstWordOf,
+    letters: stripOf(words),
+    consonants: stripOf(consonants),
+  };
+}
+
+/** Where `needle` stands at the start of a word. */
+export function wordStartsOf(
+  { text, wordAt }: Strip,
+  needle: string,
+): number[] {
+  const starts: number[] = [];
+  let at = text.indexOf(needle);
+  for (; at >= 0; at = text.indexOf(needle, at + 1)) {
+    if (wordAt[at] > 0) starts.push(at);
+  }
+  return starts;
+}
+
+/** The word that holds the character before `end`, looking on from `first`. */
+export function wordEndingAt(strip: Strip, first: number, end: number): number {
+  let last = first;
+  while (strip.offsets[last + 1] < end) last++;
+  return last;
+}
+
+/** The words that a stretch of the letters covers. */
+export function hitBetween(
+  { letters }: TextIndex,
+  start: number,
+  end: number,
+  cost: number,
+): Hit {
+  const first = letters.wordAt[start];
+  return {
+    first,
+    last: wordEndingAt(letters, first, end),
+    cost,
+    isUnfinished: letters.wordAt[end] === 0,
+    isGuess: cost > 0,
+  };
+}
+
+/** Words that are spelt as typed, or start so. */
+export function findSpelt(index: TextIndex, typed: string): Hit[] {
+  return wordStartsOf(index.letters, typed).map((start) =>
+    hitBetween(index, start, start + typed.length, 0),
+  );
+}
