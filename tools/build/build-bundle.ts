@@ -55,7 +55,12 @@ function readNetwork(folder: string): Network {
     places: fromTable(places, ({ row, ...place }) => place),
   };
   const checked = checkNetwork(bundleSchema.omit({ schematic: true }), draft);
-  if (checked.isErr()) throw tableErrorFor(draft, checked.error, release);
+  if (checked.isErr()) {
+    // What belongs to no list comes from the release, unless it is the whole.
+    const whole = { file: folder, row: null };
+    const fallback = checked.error.path.length > 0 ? release : whole;
+    throw tableErrorFor(draft, checked.error, fallback);
+  }
   const network = checked.value;
   const located = locatePlaces(network.places, network.stations, places);
   return { ...network, places: located };

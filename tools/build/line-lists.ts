@@ -108,7 +108,7 @@ export function lineLists(
       { file: timetableFolder(folder), row: null },
       timetable(folder, lines.rows),
     ),
-    edges: lines.rows.flatMap(edges),
+    edges: fromRow({ file: lines.file, row: null }, lines.rows.flatMap(edges)),
     transfers: transfers(folder),
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { shippedBundle } from '../data/shipped-bundle';
 import { readBundle } from './read-bundle';
@@ -89,6 +89,11 @@ test.each([
   [
     'stations: 3001 entries are over the limit',
     (it) => (it.stations.length = 3001),
+  ],
+  ['a list of 40000 entries', (it) => (it.schematic.bends.length = 40_000)],
+  [
+    '300000 entries in all',
+    (it) => it.stations.forEach(({ aliases }) => (aliases.length = 3000)),
   ],
 ])('a bundle is refused for: %s', (cause, edit) => {
   expect(readEdited(edit)._unsafeUnwrapErr()).toEqual({

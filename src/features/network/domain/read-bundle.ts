@@ -30,7 +30,9 @@ function validate(json: unknown): Result<Bundle, BundleFailure> {
     return err({ kind: 'newerFormat', cause });
   }
   return checkNetwork(bundleSchema, envelope.data)
-    .mapErr(({ path, cause }) => invalid(`${z.core.toDotPath(path)}: ${cause}`))
+    .mapErr(({ path, cause }) =>
+      invalid(`${z.core.toDotPath(path) || 'bundle'}: ${cause}`),
+    )
     .andThen((bundle) => {
       const [fault] = schematicFaults(bundle);
       return fault ? err(invalid(`schematic: ${fault}`)) : ok(bundle);

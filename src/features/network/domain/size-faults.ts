@@ -1,7 +1,7 @@
 import type { Faults, Network } from './bundle-fault';
 import { DAY_TYPES } from './day-type';
 
-export const MAX_ENTRIES = {
+const MAX_ENTRIES = {
   lines: 200,
   stations: 3000,
   timetable: 5000,
@@ -9,15 +9,36 @@ export const MAX_ENTRIES = {
   transfers: 20_000,
   holidays: 2000,
   facilities: 200,
-  places: 50_000,
+  places: 30_000,
   taxiRoutes: 20_000,
   busRoutes: 20_000,
   credits: 100,
 } as const;
 
+const MAX_ENTRIES_IN_ANY_LIST = 30_000;
+const MAX_ENTRIES_IN_ALL = 300_000;
 const MAX_STOP_TIMES = 5_000_000;
 
-/** Counts the lists without reading them, so that a refusal is quick. */
+/** The schema keeps an issue for each bad entry, which could fill the memory. */
+function nestedSizeCause(json: object): string | undefined {
+  const pending = [json];
+  let total = 0;
+  for (let next = pending.pop(); next; next = pending.pop()) {
+    const length = Array.isArray(next) ? next.length : 0;
+    total += length;
+    if (length > MAX_ENTRIES_IN_ANY_LIST) {
+      return `a list of ${length} entries is over the limit of ${MAX_ENTRIES_IN_ANY_LIST}`;
+    }
+    if (total > MAX_ENTRIES_IN_ALL) {
+      return `the lists are over the limit of ${MAX_ENTRIES_IN_ALL} entries in all`;
+    }
+    for (const value of Object.values(next)) {
+      if (typeof value === 'object' && value !== null) pending.push(value);
+    }
+  }
+}
+
+/** Counts the lists before the schema reads them, so that a refusal is quick. */
 export function* listSizeFaults(json: Record<string, unknown>): Faults {
   for (const [name, limit] of Object.entries(MAX_ENTRIES)) {
     const list = json[name];
@@ -25,6 +46,8 @@ export function* listSizeFaults(json: Record<string, unknown>): Faults {
     const cause = `${list.length} entries are over the limit of ${limit}`;
     yield { path: [name], cause };
   }
+  const cause = nestedSizeCause(json);
+  if (cause) yield { path: [], cause };
 }
 
 export function* stopTimeFaults({ timetable }: Network): Faults {
