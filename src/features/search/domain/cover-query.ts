@@ -113,7 +113,7 @@ export function coverQuery(
         extend(from, to, hit);
       }
       const extraCost = Math.min(
-        ignoresAnyWord ? EXTRA_WORD_COST.filler : Infinity,
+        ignoresAnyWord ? EXTRA_WORD_COST.filler * run.length : Infinity,
         impliedWords.includes(run.join('')) ? EXTRA_WORD_COST.title : Infinity,
         ...meanings.map(({ role, cost }) => EXTRA_WORD_COST[role] + cost),
       );

@@ -53,6 +53,7 @@ export function findBySound(
 
   for (const start of wordStartsOf(consonants, needle)) {
     const first = consonants.wordAt[start];
+    // What has a Latin spelling has a Persian one too, which is the surer guide.
     if (typed.script === 'persian' && /^[a-z]/.test(words[first])) continue;
     const end = start + needle.length;
     const last = wordEndingAt(consonants, first, end);

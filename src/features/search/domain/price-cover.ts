@@ -74,7 +74,7 @@ export function pricerFor(
   }: Reading,
 ): (cover: Cover, kind: TextKind) => number {
   const letters = words.join('').length;
-  const isShort = letters < MIN_LETTERS.guess;
+  const isShort = letters < MIN_LETTERS.guess && !/\d/.test(words.join(''));
 
   return (cover, kind) => {
     if (isScattered) {
@@ -86,8 +86,10 @@ export function pricerFor(
     const isLoose = cover.isGuess && cover.cost > COST.sound;
 
     if (isParted && cover.cost >= COST.otherVowel) return Infinity;
-    if (ignoresAnyWord && (isPart || cover.isGuess || kind !== 'name'))
-      return Infinity;
+    if (ignoresAnyWord) {
+      if (isPart || cover.isGuess) return Infinity;
+      if (kind === 'alias' && wordsCost >= COST.omittedWord) return Infinity;
+    }
     if (kind === 'address' && letters < fewestForAddress(cover))
       return Infinity;
     if (isShort && isLoose && (isPart || kind !== 'name')) return Infinity;
