@@ -1,4 +1,4 @@
-import { isAbsolute, relative, resolve } from 'node:path';
+import { relative, resolve } from 'node:path';
 import { parseArgs, type ParseArgsConfig } from 'node:util';
 
 type Options = NonNullable<ParseArgsConfig['options']>;
@@ -22,8 +22,9 @@ export const SHIPPED_BUNDLE = 'assets/bundle.json';
 /** npm runs scripts in the project's root, wherever the path was typed. */
 export function typedPath(path: string | undefined, fallback = '.'): string {
   if (path === undefined) return fallback;
-  if (isAbsolute(path)) return path;
-  return relative('.', resolve(process.env.INIT_CWD ?? '.', path)) || '.';
+  const absolute = resolve(process.env.INIT_CWD ?? '.', path);
+  const short = relative('.', absolute);
+  return short === '' || short.startsWith('..') ? absolute : short;
 }
 
 function report<Given extends Options>(command: Command<Given>): string {

@@ -1,5 +1,6 @@
 import { DAY_TYPES, type DayType } from '@/features/network/domain/day-type';
-import { foldText } from '@/features/search/domain/fold-text';
+
+import { lettersOf } from './letters-of';
 
 /** In this order, since a range's words hold the name of a single day. */
 const PHRASES: [string, DayType[]][] = [
@@ -13,10 +14,10 @@ const PHRASES: [string, DayType[]][] = [
 ];
 
 function daysNamedIn(text: string): DayType[] {
-  let rest = foldText(text);
+  let rest = lettersOf(text);
   const named = new Set<DayType>();
   for (const [phrase, days] of PHRASES) {
-    const without = rest.replaceAll(foldText(phrase), ' ');
+    const without = rest.replaceAll(lettersOf(phrase), ' ');
     if (without !== rest) days.forEach((day) => named.add(day));
     rest = without;
   }

@@ -1,6 +1,5 @@
-import { foldText } from '@/features/search/domain/fold-text';
-
 import { openTable, type RowOf, rowsUnder, type Table } from '../tables/tables';
+import { lettersOf } from './letters-of';
 
 /** The stations that a whole cell may name, the likeliest first. */
 export type StationsNamed = (text: string) => readonly string[];
@@ -8,7 +7,7 @@ export type StationsNamed = (text: string) => readonly string[];
 /** Honorifics, such as (ره), and "dispatch from" or "arrival" before a name. */
 const TRIMMINGS = /\( ?(ره|ع|عج|س|ص) ?\)|^(اعزام از|در[یي]افت) /g;
 
-const keyOf = (name: string): string => foldText(name.replace(TRIMMINGS, ''));
+const keyOf = (name: string): string => lettersOf(name.replace(TRIMMINGS, ''));
 
 export function readStationNames(
   folder: string,

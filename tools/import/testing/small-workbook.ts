@@ -10,7 +10,7 @@ export const at = (hours: number, minutes: number) =>
   (hours * 60 + minutes) / 1440 - 1e-9;
 
 /** Line 1 eastwards, with the operator's habits of layout and spelling. */
-export const eastward = (title = 'روزهاي شنبه تا پنجشنبه') => [
+export const eastward = (title = 'روزهاي شنبه تا پنج شنبه') => [
   ['جمعه ها و روزهاي تعطيل تابستان 82'],
   [title, null, null, null, null, null, null, null, at(0, 15)],
   [null, 'هدوي', 'اعزام از ماموت', at(0, 3), 'مركزي (ره)', 'شهيد كلاهدوز'],
@@ -21,7 +21,7 @@ export const eastward = (title = 'روزهاي شنبه تا پنجشنبه') =>
 ];
 
 export const westward = () => [
-  ['هدوي', 'شهيد كلاهدوز', 'ميدان قديم', 'غربي'],
+  ['هدوي', 'شهيدكلاهدوز', 'ميدان\u200cقديم', 'غـربي'],
   [10, at(6, 10), at(6, 14), at(6, 17)],
 ];
 
