@@ -1,0 +1,72 @@
+import bundle from '../assets/bundle.json';
+import { expect, test } from './support/test';
+
+const rowsOf = (page) => page.getByRole('button', { name: /, Line \d/ });
+const scrollBy = (page, pixels) =>
+  rowsOf(page)
+    .first()
+    .evaluate((row, by) => {
+      let list = row;
+      while (getComputedStyle(list).overflowY !== 'auto')
+        list = list.parentElement;
+      list.scrollTop += by;
+    }, pixels);
+
+test('scrolling reaches every station, drawing only a window of them', async ({
+  page,
+}) => {
+  await page.goto('/stations');
+  const seen = new Set();
+  let mostAtOnce = 0;
+  await expect(async () => {
+    const labels = await rowsOf(page).evaluateAll((rows) =>
+      rows.map((row) => row.ariaLabel),
+    );
+    labels.forEach((label) => seen.add(label));
+    mostAtOnce = Math.max(mostAtOnce, labels.length);
+    await scrollBy(page, 500);
+    expect(seen.size).toBe(bundle.stations.length);
+  }).toPass({ intervals: [150], timeout: 60_000 });
+  expect(mostAtOnce).toBeLessThan(60);
+});
+
+test('back from a station keeps the place, the query and the filters', async ({
+  page,
+}) => {
+  await page.goto('/stations');
+  await page.getByRole('textbox').fill('Shahid');
+  for (const name of ['Line 1', 'Line 2', 'Line 3'])
+    await page.getByRole('checkbox', { name }).click();
+  await expect(rowsOf(page).nth(12)).toBeAttached();
+  const name = await rowsOf(page).nth(12).getAttribute('aria-label');
+  const row = page.getByRole('button', { name });
+  await row.scrollIntoViewIfNeeded();
+  const before = await row.boundingBox();
+
+  await row.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect.poll(() => row.boundingBox()).toEqual(before);
+  await expect(page.getByRole('textbox')).toHaveValue('Shahid');
+  await expect(page.getByRole('checkbox', { name: 'Line 2' })).toBeChecked();
+});
+
+test('a search from far down the list shows its best match', async ({
+  page,
+}) => {
+  await page.goto('/stations');
+  await expect(rowsOf(page).nth(12)).toBeAttached();
+  await scrollBy(page, 1000);
+  await page.getByRole('textbox').pressSequentially('Shahr-e Rey');
+  await expect(rowsOf(page).first()).toHaveAccessibleName(/^Shahr-e Rey, /);
+  await expect(rowsOf(page).first()).toBeInViewport();
+  await expect(page.getByRole('textbox')).toBeFocused();
+});
+
+test('a station can be filtered and opened by keyboard', async ({ page }) => {
+  await page.goto('/stations');
+  await page.getByRole('textbox').fill('Tajrish');
+  await page.getByRole('checkbox', { name: 'Lift' }).press('Enter');
+  await expect(page.getByRole('checkbox', { name: 'Lift' })).toBeChecked();
+  await rowsOf(page).first().press('Enter');
+  await expect(page.getByRole('heading', { name: 'Tajrish' })).toBeVisible();
+});

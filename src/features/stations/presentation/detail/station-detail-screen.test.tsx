@@ -1,0 +1,59 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { renderApp } from '@/testing/render-app';
+
+const press = (name, role = 'button') =>
+  fireEvent.press(screen.getByRole(role, { name }));
+
+it('gives the Persian address too, to show to a driver', async () => {
+  await renderApp('/station/imam-khomeini');
+  expect(screen.getByText('Imam Khomeini Square')).toBeVisible();
+  expect(screen.getByText('میدان امام خمینی')).toBeVisible();
+  expect(screen.getByText('Free Wi-Fi')).toBeVisible();
+});
+
+it('says that nothing is listed, never that nothing exists', async () => {
+  await renderApp('/station/fakhrizadeh');
+  expect(screen.getByText(/^No facilities have been reported/)).toBeVisible();
+  press('Nearby places', 'tab');
+  expect(screen.getByText(/^No places are listed/)).toBeVisible();
+  press('Taxi', 'tab');
+  expect(screen.getByText(/^No taxi lines are listed/)).toBeVisible();
+  press('Bus', 'tab');
+  expect(screen.getByText(/^No bus lines are listed/)).toBeVisible();
+});
+
+it('dates each taxi line', async () => {
+  await renderApp('/station/chitgar');
+  press('Taxi', 'tab');
+  expect(screen.getByText('میدان ونک')).toBeVisible();
+  expect(screen.getAllByText('Reported 27 August 2025').length).toBe(2);
+});
+
+it("gives a bus's number and both ends", async () => {
+  await renderApp('/station/tajrish', { deviceLanguage: 'fa' });
+  press('اتوبوس', 'tab');
+  expect(screen.getByText('اتوبوس خط ۲۱۸')).toBeVisible();
+  expect(screen.getByText('میدان جماران – میدان درکه')).toBeVisible();
+});
+
+it.each([
+  ['From here', '/plan'],
+  ['To here', '/plan'],
+  ['Show on the map', '/geo-map?station=tajrish'],
+  [/Towards Kahrizak/, '/timetable/tajrish?line=1&towards=kahrizak'],
+])('leads from %s to %s', async (name, url) => {
+  const { app } = await renderApp('/station/tajrish');
+  press(name);
+  expect(app.getPathnameWithParams()).toBe(url);
+});
+
+it.each(['/station/gone', '/timetable/__proto__', '/geo-map?station=gone'])(
+  'offers the station list at %s',
+  async (url) => {
+    const { app } = await renderApp(url);
+    expect(screen.getByText(/not in the current data/)).toBeVisible();
+    press('Open the station list');
+    expect(app.getPathname()).toBe('/stations');
+  },
+);

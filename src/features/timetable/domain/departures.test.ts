@@ -1,0 +1,124 @@
+import { formatServiceTime } from '@/core/domain/minutes';
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { DAY_TYPES } from '@/features/network/domain/day-type';
+import { stationOf } from '@/features/network/domain/lookup';
+
+import { boardsAt, findBoard, hasTimetable } from './boards';
+import {
+  departuresOn,
+  departuresToday,
+  expressStopIds,
+  groupByHour,
+  shortEndIds,
+  stillToCome,
+} from './departures';
+
+const boardsOf = (id, bundle = shippedBundle) =>
+  boardsAt(bundle, stationOf(bundle, id));
+const timesOf = (trains) => trains.map(({ time }) => formatServiceTime(time));
+const weekdayTrains = (id, line, towards) =>
+  departuresOn(
+    shippedBundle,
+    findBoard(boardsOf(id), line, towards),
+    'SAT_WED',
+  );
+
+describe('the shipped timetable', () => {
+  it('gives an interchange four boards and a terminus one', () => {
+    const named = (id) =>
+      boardsOf(id).map(({ line, towards }) => `${line.id} ${towards.id}`);
+    expect(named('imam-khomeini')).toEqual([
+      '1 kahrizak',
+      '1 tajrish',
+      '2 farhangsara',
+      '2 sadeghiyeh',
+    ]);
+    expect(named('tajrish')).toEqual(['1 kahrizak']);
+  });
+
+  it("starts line 1's day at Imam Khomeini at 06:06 and 05:52", () => {
+    const first = (towards) =>
+      timesOf(weekdayTrains('imam-khomeini', '1', towards))[0];
+    expect([first('kahrizak'), first('tajrish')]).toEqual(['06:06', '05:52']);
+  });
+
+  it("puts every stop but a train's last on exactly one board", () => {
+    for (const day of DAY_TYPES) {
+      const listed = shippedBundle.stations
+        .flatMap(({ id }) => boardsOf(id))
+        .flatMap((board) => departuresOn(shippedBundle, board, day));
+      const stops = shippedBundle.timetable.reduce(
+        (sum, { stationIds, starts }) =>
+          sum + (stationIds.length - 1) * starts[day].length,
+        0,
+      );
+      expect(listed.length).toBe(stops);
+    }
+  });
+
+  it('marks a short train before its end, and drops it there', () => {
+    const before = weekdayTrains('imam-khomeini', '1', 'kahrizak');
+    const atEnd = weekdayTrains('shahr-e-rey', '1', 'kahrizak');
+    expect(shortEndIds(before)).toEqual(['shahr-e-rey']);
+    expect(atEnd.length).toBe(
+      before.filter(({ endsShortAtId }) => endsShortAtId === null).length,
+    );
+  });
+
+  it('names the stops of an express, which leaves no other', () => {
+    expect(expressStopIds(weekdayTrains('golshahr', '5'))).toEqual([
+      'karaj',
+      'eram-e-sabz',
+      'sadeghiyeh',
+    ]);
+    const skipped = weekdayTrains('chitgar', '5', 'sadeghiyeh');
+    expect(skipped.length).toBeGreaterThan(0);
+    expect(skipped.filter(({ isExpress }) => isExpress)).toEqual([]);
+  });
+
+  it('finds no board for a line or direction that is not there', () => {
+    const boards = boardsOf('imam-khomeini');
+    expect(findBoard(boards, '7', undefined)).toBeUndefined();
+    expect(findBoard(boards, '1', 'sadeghiyeh')).toBeUndefined();
+    expect(findBoard(boards, undefined, 'sadeghiyeh').line.id).toBe('2');
+  });
+});
+
+describe('trains that run past midnight', () => {
+  const bundle = {
+    ...shippedBundle,
+    timetable: [
+      {
+        lineId: '1',
+        express: false,
+        stationIds: ['tajrish', 'gheytariyeh', 'kahrizak'],
+        offsets: [0, 10, 60],
+        starts: { SAT_WED: [], THU: [1420, 1435, 1460], FRI_HOL: [420, 1440] },
+      },
+    ],
+  };
+  const board = findBoard(boardsOf('gheytariyeh', bundle), '1', 'kahrizak');
+  const days = { yesterday: 'THU', today: 'FRI_HOL', tomorrow: 'SAT_WED' };
+  const fridayAt = (time) => departuresToday(bundle, board, { days, time });
+
+  it("lists yesterday's first, until they have gone", () => {
+    expect(timesOf(fridayAt(5))).toEqual(['00:05', '00:30', '07:10', '24:10']);
+    expect(timesOf(fridayAt(31))).toEqual(['07:10', '24:10']);
+  });
+
+  it('keeps last night and tonight in separate hours', () => {
+    expect(groupByHour(fridayAt(0)).map(([hour]) => hour)).toEqual([0, 7, 24]);
+  });
+
+  it('counts a train that leaves this minute as still to come', () => {
+    const coming = (time) => stillToCome(fridayAt(time), { days, time });
+    expect(timesOf(coming(430))).toEqual(['07:10', '24:10']);
+    expect(timesOf(coming(431))).toEqual(['24:10']);
+  });
+
+  it('tells a line with no trains today from one with no timetable', () => {
+    expect(departuresOn(bundle, board, 'SAT_WED')).toEqual([]);
+    expect(hasTimetable(bundle, board.line)).toBe(true);
+    expect(hasTimetable(bundle, boardsOf('farhangsara')[0].line)).toBe(false);
+  });
+});
