@@ -37,7 +37,7 @@ export const timetable = catalogue(
     noMoreTrains: 'امروز دیگر قطاری نیست',
     firstTomorrow: 'اولین قطار فردا ساعت {{time}} است.',
     next: 'قطار بعدی',
-    nextAt: 'قطار بعدی {{time}}، {{wait}}',
+    nextAt: 'قطار بعدی {{time}} ({{wait}})',
     now: 'هم‌اکنون',
     wait: '{{duration}} دیگر',
     firstAndLast: 'اولین قطار {{first}}، آخرین قطار {{last}}',

@@ -51,7 +51,8 @@ export function BoardGlance({ board, now }: Props): ReactNode {
     if (coming.length > 0) return `${t('next')} ${words.wait(coming[0], now)}`;
     if (!hasTimetable(bundle, board.line)) return t('notPublished');
     const over = t(today.length > 0 ? 'noMoreTrains' : 'noTrainsToday');
-    return `${over}. ${words.firstTomorrow(board, now) ?? ''}`.trim();
+    const tomorrow = words.firstTomorrow(board, now);
+    return tomorrow === undefined ? over : `${over}. ${tomorrow}`;
   }
 
   const status = describe();

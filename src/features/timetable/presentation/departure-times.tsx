@@ -60,7 +60,7 @@ export function DepartureTimes({
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { minWidth: 72, paddingHorizontal: 6, paddingVertical: space.tight },
+  cell: { minWidth: 80, paddingHorizontal: 6, paddingVertical: space.tight },
   marked: { flexDirection: 'row', alignItems: 'center' },
   next: {
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
+import { Button } from '@/core/widgets/button';
 import { EmptyLine } from '@/core/widgets/empty-line';
 import { Screen } from '@/core/widgets/screen';
 import { SearchCard } from '@/core/widgets/search-card';
@@ -43,6 +44,10 @@ export function StationListScreen(): ReactNode {
     [bundle, found, filter],
   );
   const total = bundle.stations.length;
+  const clearFilters = {
+    label: t('clearFilters'),
+    onPress: () => setFilter(NO_FILTER),
+  };
 
   function whyEmpty(): ReactElement {
     if (found.length === 0) {
@@ -54,14 +59,25 @@ export function StationListScreen(): ReactNode {
     return (
       <EmptyLine
         text={t(query.trim() === '' ? unreported : 'hiddenByFilters')}
-        action={{
-          label: t('clearFilters'),
-          onPress: () => setFilter(NO_FILTER),
-        }}
+        action={clearFilters}
       />
     );
   }
 
+  const header = (
+    <>
+      <FilterChips filter={filter} onChange={setFilter} />
+      {/* A chosen chip may have scrolled out of sight. */}
+      {shown.length > 0 && shown.length < found.length && (
+        <Button
+          kind="small"
+          icon="filter-alt-off"
+          {...clearFilters}
+          style={styles.clear}
+        />
+      )}
+    </>
+  );
   return (
     <Screen>
       <View style={styles.top}>
@@ -89,7 +105,7 @@ export function StationListScreen(): ReactNode {
         items={shown}
         keyOf={keyOf}
         renderItem={renderRow}
-        header={<FilterChips filter={filter} onChange={setFilter} />}
+        header={header}
         empty={shown.length === 0 ? whyEmpty() : undefined}
       />
     </Screen>
@@ -100,6 +116,7 @@ const styles = StyleSheet.create({
   top: { gap: space.snug, padding: space.gutter, paddingBottom: space.snug },
   search: { flexDirection: 'row', gap: space.snug },
   field: { flex: 1 },
+  clear: { marginVertical: space.tight },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
