@@ -29,7 +29,7 @@ const EXTRA_WORD_COST: Record<WordRole, number> = {
   filler: 3,
   title: 10,
   road: 10,
-  kind: COST.slip,
+  kind: Infinity,
   plain: Infinity,
 };
 

@@ -32,6 +32,10 @@ test.each(['', ' ', 'qwerty', 'ققققق', '.*'])(
   },
 );
 
+test('a kind of place is not dropped to match a stray word', () => {
+  expect(namesFor('Ministry of Oil')).not.toContain('میدان اول قائم');
+});
+
 test('a bundle without places finds none', () => {
   expect(searchPlaces({ ...shippedBundle, places: [] }, 'پارک')).toEqual([]);
 });
