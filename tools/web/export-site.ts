@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 /** Writes the production web build into a folder. */
-export function exportSite(folder: string): void {
+export function exportSite(folder: string, project = '.'): void {
   execFileSync(
     process.execPath,
     [
@@ -12,6 +12,10 @@ export function exportSite(folder: string): void {
       '--output-dir',
       folder,
     ],
-    { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1' } },
+    {
+      cwd: project,
+      stdio: 'inherit',
+      env: { ...process.env, EXPO_OFFLINE: '1' },
+    },
   );
 }

@@ -25,7 +25,7 @@ export function TabBar({
   const t = useStrings('common');
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View testID="tab-bar" role="tablist" style={styles.tabs}>
         {TABS.map(({ route, icon, label }) => {
           const isOpen = state.routes[state.index].name === route;
           const tone = isOpen ? 'ink' : 'muted';
