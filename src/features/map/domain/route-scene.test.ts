@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+
+import { LANGUAGES } from '@/core/domain/language';
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { standardRoute } from '@/features/routing/domain/standard-route';
+
+import { diagramOf } from './diagram';
+import { encloses, holds } from './geometry';
+import { routeScene } from './route-scene';
+import { nameCollisions } from './testing/collisions';
+
+const diagram = diagramOf(shippedBundle);
+const ids = shippedBundle.stations.map(({ id }) => id);
+
+const legsOf = (fromId, toId) =>
+  untimedJourney(shippedBundle, standardRoute(shippedBundle, fromId, toId).XX).legs;
+
+test('only the stretch that is ridden is in full colour, either way round', () => {
+  for (const legs of [
+    legsOf('tajrish', 'qolhak'),
+    legsOf('qolhak', 'tajrish'),
+  ]) {
+    const { scene } = routeScene(
+      diagram,
+      legs,
+      { width: 358, height: 280 },
+      'en',
+    );
+    const ridden = scene.strokes.filter(({ isDimmed }) => !isDimmed);
+    expect(ridden.map(({ points }) => points.map((p) => p.stationId))).toEqual([
+      ['tajrish', 'gheytariyeh', 'shahid-sadr', 'qolhak'],
+    ]);
+  }
+});
+
+test('any route fits its picture, with its start, changes and end named apart', () => {
+  fc.assert(
+    fc.property(
+      fc.shuffledSubarray(ids, { minLength: 2, maxLength: 2 }),
+      fc.constantFrom(...LANGUAGES),
+      fc.constantFrom(288, 358, 608),
+      ([fromId, toId], language, width) => {
+        const legs = legsOf(fromId, toId);
+        const size = { width, height: 280 };
+        const { scene, window } = routeScene(diagram, legs, size, language);
+        const strokes = scene.strokes.filter(({ isDimmed }) => !isDimmed);
+        expect(scene.labels.map(({ stationId }) => stationId)).toEqual(
+          expect.arrayContaining([fromId, ...legs.map((l) => l.toStationId)]),
+        );
+        expect(nameCollisions({ ...scene, strokes })).toEqual([]);
+        expect(scene.labels.every(({ box }) => encloses(window, box))).toBe(
+          true,
+        );
+        expect(scene.dots.every((dot) => holds(window, dot))).toBe(true);
+      },
+    ),
+    { seed: 5, numRuns: Number(process.env.RUNS ?? 400) },
+  );
+});
