@@ -16,9 +16,10 @@ import {
   openingView,
   rescued,
   revealing,
-  stopNear,
+  stationTapped,
 } from './framing';
 import { holds } from './geometry';
+import { networkScene } from './network-scene';
 
 const diagram = diagramOf(shippedBundle);
 const viewport = { width: 390, height: 780 };
@@ -73,8 +74,21 @@ test('no pans and zooms can lose the map', () => {
 
 test('a tap picks the nearest station within a finger’s width', () => {
   const { x, y } = screenPointOf(opening, tajrish);
-  expect(stopNear(diagram, opening, { x: x - 20, y: y + 3 })).toBe(tajrish);
-  expect(stopNear(diagram, opening, { x: x - 40, y })).toBeUndefined();
+  const noNames = { names: [], namesScale: 1 };
+  const tapped = (at) => stationTapped(diagram, opening, at, noNames);
+  expect(tapped({ x: x - 20, y: y + 3 })).toBe('tajrish');
+  expect(tapped({ x: x - 40, y })).toBeUndefined();
+});
+
+test('a tap on a name picks its station, whichever dot is nearest', () => {
+  const { scale } = opening;
+  const options = { scale, language: 'en', textScale: 1, viewportWidth: 390 };
+  const names = networkScene(diagram, options).labels;
+  const { box } = names.find(({ text }) => text === 'Haftom-e Tir');
+  const tap = { x: box.right - 20 + opening.x, y: box.top + 2 + opening.y };
+  expect(
+    stationTapped(diagram, opening, tap, { names, namesScale: scale }),
+  ).toBe('shohada-ye-haftom-e-tir');
 });
 
 test('the map moves for the sheet only if the sheet hides the station', () => {

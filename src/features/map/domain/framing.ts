@@ -13,14 +13,17 @@ import {
   grown,
   holds,
   nearestTo,
+  scaled,
   sizeOf,
   type Box,
   type Point,
 } from './geometry';
 import { DETAIL_FROM, END_ROOM } from './network-scene';
+import type { Label } from './place-labels';
 
 // `area` is the part of the screen that no card covers.
 
+const DOT_REACH = 10;
 const FINGER_REACH = 28;
 const MAX_FIT_SCALE = 8;
 /** A network that fits only below this scale opens on its centre instead. */
@@ -90,13 +93,21 @@ export function rescued({ stops }: Diagram, camera: Camera, area: Box): Camera {
   return aimed(nearest, middle, camera.scale);
 }
 
-/** The nearest station within a finger's width of a tap. */
-export function stopNear(
+/**
+ * The station whose dot or name was tapped, or else the nearest within a
+ * finger's width. `names` were placed at `namesScale`.
+ */
+export function stationTapped(
   { stops }: Diagram,
   camera: Camera,
   tap: Point,
-): Stop | undefined {
-  const nearest = nearestTo(gridPointAt(camera, tap), stops);
+  { names, namesScale }: { names: readonly Label[]; namesScale: number },
+): string | undefined {
+  const onGrid = gridPointAt(camera, tap);
+  const nearest = nearestTo(onGrid, stops);
   const away = distanceBetween(screenPointOf(camera, nearest), tap);
-  return away <= FINGER_REACH ? nearest : undefined;
+  if (away <= DOT_REACH) return nearest.station.id;
+  const name = names.find(({ box }) => holds(box, scaled(onGrid, namesScale)));
+  if (name) return name.stationId;
+  return away <= FINGER_REACH ? nearest.station.id : undefined;
 }

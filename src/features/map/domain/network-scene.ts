@@ -40,6 +40,8 @@ export const END_ROOM = 26;
 
 const SMALL_TEXT = { en: 10.5, fa: 11 };
 const SCREEN_MARGIN = 3;
+/** The largest radius that a dot's minutes still cover. */
+const UNDER_MINUTES = 7;
 /** While colour means time, it must not also mean a line. */
 const PLAIN_TRACK = '#C4C4C9';
 
@@ -50,7 +52,12 @@ function dotOf(stop: Stop, trackWidth: number, options: SceneOptions): Dot {
   const reachedIn = minutes?.get(at.stationId);
   if (reachedIn !== undefined) {
     const fill = colourOfMinutes(reachedIn);
-    return { ...at, radius: radius + 0.5, ringWidth: 0.75, fill };
+    return {
+      ...at,
+      radius: Math.min(radius + 0.5, UNDER_MINUTES),
+      ringWidth: 0.75,
+      fill,
+    };
   }
   const ring = stop.isInterchange ? undefined : stop.colour;
   return { ...at, radius, ringWidth: trackWidth * 0.42, ring };
@@ -58,7 +65,9 @@ function dotOf(stop: Stop, trackWidth: number, options: SceneOptions): Dot {
 
 /** While the whole width of the map is on screen, so must its names be. */
 function frameOf(bounds: Box, { scale, viewportWidth }: SceneOptions): Box {
-  const isWhole = sizeOf(bounds).width * scale <= viewportWidth;
+  const isWhole =
+    scale < DETAIL_FROM.allNames &&
+    sizeOf(bounds).width * scale <= viewportWidth;
   const half = isWhole ? viewportWidth / 2 - SCREEN_MARGIN : Infinity;
   const middle = centreOf(bounds).x * scale;
   return {

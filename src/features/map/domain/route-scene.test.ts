@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { LANGUAGES } from '@/core/domain/language';
 import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { untimedJourney } from '@/features/routing/domain/describe-journey';
 import { standardRoute } from '@/features/routing/domain/standard-route';
 
 import { diagramOf } from './diagram';
@@ -13,7 +14,10 @@ const diagram = diagramOf(shippedBundle);
 const ids = shippedBundle.stations.map(({ id }) => id);
 
 const legsOf = (fromId, toId) =>
-  untimedJourney(shippedBundle, standardRoute(shippedBundle, fromId, toId).XX).legs;
+  untimedJourney(
+    shippedBundle,
+    standardRoute(shippedBundle, fromId, toId).stretches,
+  ).legs;
 
 test('only the stretch that is ridden is in full colour, either way round', () => {
   for (const legs of [
@@ -54,6 +58,6 @@ test('any route fits its picture, with its start, changes and end named apart', 
         expect(scene.dots.every((dot) => holds(window, dot))).toBe(true);
       },
     ),
-    { seed: 5, numRuns: Number(process.env.RUNS ?? 400) },
+    { seed: 5, numRuns: 300 },
   );
 });

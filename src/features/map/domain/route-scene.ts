@@ -30,7 +30,7 @@ const MAX_SCALE = 8;
 const PADDING = { across: 56, down: 30 };
 const RIDE_WIDTH = 5;
 /** A name with no room beside its dot tries again this much further out. */
-const DETOURS = [0, 8, 18, 30];
+const DETOURS = [0, 8, 16, 24, 32, 44, 56];
 
 function rideOf(diagram: Diagram, leg: RouteLeg): Track {
   const track = diagram.trackOf(leg.lineId);

@@ -1,5 +1,5 @@
 import type { TrackPoint } from './diagram';
-import { distanceBetween, type Point } from './geometry';
+import { distanceBetween, type Box, type Point } from './geometry';
 
 const CORNER_RADIUS = 10;
 
@@ -33,4 +33,8 @@ export function circlePath({ x, y }: Point, radius: number): string {
   const r = short(radius);
   const half = (across: number): string => `a${r} ${r} 0 1 0 ${across} 0`;
   return `M${pair({ x: x - r, y })}${half(2 * r)}${half(-2 * r)}z`;
+}
+
+export function boxPath({ left, top, right, bottom }: Box): string {
+  return `M${pair({ x: left, y: top })}H${short(right)}V${short(bottom)}H${short(left)}z`;
 }

@@ -54,7 +54,7 @@ test('a tap on a station opens its sheet, and a tap on paper closes it', async (
   };
   await tap(screenPointOf(openingView(diagram, area), diagram.stopOf('saadi')));
   expect(sheetTitle()).toBe(stationOf(shippedBundle, 'saadi').nameEn);
-  await tap({ x: 30, y: 600 });
+  await tap({ x: 30, y: 560 });
   expect(sheetTitle()).toBeUndefined();
 });
 

@@ -59,7 +59,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
       {isMeasured && (
         <NetworkMap
           // Turning the phone starts from the opening view again.
-          key={viewport.width}
+          key={`${areas.area.left} ${areas.area.right}`}
           ref={map}
           viewport={viewport}
           area={areas.area}

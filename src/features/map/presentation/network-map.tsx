@@ -10,7 +10,7 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useStrings } from '@/core/i18n/use-language';
+import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { motion } from '@/core/theme';
 import { DirectionView } from '@/core/widgets/direction-view';
 import { useBundle } from '@/features/network/presentation/use-bundle';
@@ -21,10 +21,11 @@ import {
   closeUpOf,
   limitsOf,
   revealing,
-  stopNear,
+  stationTapped,
   wholeMap,
 } from '../domain/framing';
 import type { Box, Point, Size } from '../domain/geometry';
+import { networkScene } from '../domain/network-scene';
 import type { MinutesByStation } from '../domain/time-bands';
 import { useCamera } from './camera/use-camera';
 import { useMapGestures } from './camera/use-map-gestures';
@@ -53,23 +54,41 @@ export const NetworkMap = memo(function NetworkMap({
   ref,
   area,
   onTap,
-  ...drawing
+  viewport,
+  selectedId,
+  minutes,
 }: Props): ReactNode {
   const t = useStrings('map');
+  const language = useLanguage();
   const diagram = diagramOf(useBundle());
   const textScale = clamp(useWindowDimensions().fontScale, 1, 2);
   const limits = useMemo(
     () => limitsOf(diagram, area, textScale),
     [diagram, area, textScale],
   );
-  const rig = useCamera(diagram, drawing.viewport, area);
+  const rig = useCamera(diagram, viewport, area);
   const { live, glideTo } = rig;
+  const [{ scale }, viewportWidth] = [rig.drawn, viewport.width];
+  const scene = useMemo(
+    () =>
+      networkScene(diagram, {
+        scale,
+        language,
+        textScale,
+        viewportWidth,
+        minutes,
+      }),
+    [diagram, scale, language, textScale, viewportWidth, minutes],
+  );
 
   const surface = useRef<View>(null);
   useWheelZoom(surface, rig, limits);
   const pick = useCallback(
-    (at: Point) => onTap(at, stopNear(diagram, live.get(), at)?.station.id),
-    [onTap, diagram, live],
+    (at: Point) => {
+      const drawing = { names: scene.labels, namesScale: scale };
+      onTap(at, stationTapped(diagram, live.get(), at, drawing));
+    },
+    [onTap, diagram, live, scene, scale],
   );
   const gestures = useMapGestures(rig, limits, pick);
 
@@ -97,7 +116,13 @@ export const NetworkMap = memo(function NetworkMap({
           aria-label={t('networkMap')}
           style={styles.surface}
         >
-          <MovingMap {...drawing} {...{ diagram, rig, textScale }} />
+          <MovingMap
+            scene={scene}
+            rig={rig}
+            bounds={diagram.bounds}
+            viewport={viewport}
+            selectedId={selectedId}
+          />
         </View>
       </GestureDetector>
     </DirectionView>

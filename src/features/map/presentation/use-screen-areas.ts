@@ -17,6 +17,7 @@ interface ScreenAreas {
 
 const SEARCH_CARD = space.gutter + 54;
 const BANNER = space.snug + 48;
+const LEAST_CLEAR = 60;
 const DOCK = space.gutter + size.floatingPanel;
 
 /** `covered` is the height that the sheet and its key take; 0 when closed. */
@@ -25,21 +26,24 @@ export function useScreenAreas(viewport: Size, covered: number): ScreenAreas {
   const isRtl = useLanguage() === 'fa';
   const { width, height } = viewport;
   const isDocked = width >= size.wideScreen;
-  const area = useMemo(
-    () => ({
-      left,
-      right: width - right,
-      top: top + (isDocked ? space.gutter : SEARCH_CARD),
-      bottom: height - (isDocked ? space.gutter : BANNER),
-    }),
-    [top, left, right, width, height, isDocked],
-  );
-  const clear = useMemo(() => {
-    if (covered === 0) return area;
-    if (isDocked) {
-      return isRtl ? { ...area, right: width - DOCK } : { ...area, left: DOCK };
+  const area = useMemo(() => {
+    if (!isDocked) {
+      const bottom = height - BANNER;
+      return { left, right: width - right, top: top + SEARCH_CARD, bottom };
     }
-    return { ...area, bottom: Math.max(area.top + 60, height - covered) };
-  }, [area, covered, isDocked, isRtl, width, height]);
+    return {
+      left: left + (isRtl ? 0 : DOCK),
+      right: width - right - (isRtl ? DOCK : 0),
+      top: top + space.gutter,
+      bottom: height - space.gutter,
+    };
+  }, [top, left, right, width, height, isDocked, isRtl]);
+  const clear = useMemo(() => {
+    if (covered === 0 || isDocked) return area;
+    return {
+      ...area,
+      bottom: Math.max(area.top + LEAST_CLEAR, height - covered),
+    };
+  }, [area, covered, isDocked, height]);
   return { isDocked, area, clear };
 }

@@ -40,7 +40,9 @@ export function nameCollisions({ labels, strokes, dots, badges }) {
   ];
   return labels.flatMap(({ stationId, box }, index) =>
     [
-      marks.find((mark) => isNear(box, mark) && gapToBox(box, mark) < mark.radius)?.id,
+      marks.find(
+        (mark) => isNear(box, mark) && gapToBox(box, mark) < mark.radius,
+      )?.id,
       labels.slice(0, index).find((other) => boxesMeet(box, other.box))?.text,
     ]
       .filter(Boolean)

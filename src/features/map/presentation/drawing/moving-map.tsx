@@ -2,47 +2,33 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useLanguage } from '@/core/i18n/use-language';
-
 import { windowOf } from '../../domain/camera';
-import type { Diagram } from '../../domain/diagram';
-import type { Size } from '../../domain/geometry';
-import { networkScene } from '../../domain/network-scene';
-import type { MinutesByStation } from '../../domain/time-bands';
+import type { Box, Size } from '../../domain/geometry';
+import type { Scene } from '../../domain/scene';
 import type { CameraRig } from '../camera/use-camera';
 import { movingLayer, OVERSCAN } from './moving-layer';
 import { SceneDrawing } from './scene-drawing';
 import { SelectionMark } from './selection-mark';
 
 interface Props {
-  readonly diagram: Diagram;
+  /** Made for the rig's drawn camera. */
+  readonly scene: Scene;
   readonly rig: CameraRig;
+  readonly bounds: Box;
   readonly viewport: Size;
-  readonly textScale: number;
   readonly selectedId: string | undefined;
-  readonly minutes: MinutesByStation | undefined;
 }
 
-export function MovingMap(props: Props): ReactNode {
-  const { diagram, viewport, textScale, selectedId, minutes } = props;
-  const { live, drawn } = props.rig;
-  const { scale } = drawn;
-  const language = useLanguage();
-  const viewportWidth = viewport.width;
-  const scene = useMemo(
-    () =>
-      networkScene(diagram, {
-        scale,
-        language,
-        textScale,
-        viewportWidth,
-        minutes,
-      }),
-    [diagram, scale, language, textScale, viewportWidth, minutes],
-  );
+export function MovingMap({
+  scene,
+  rig: { live, drawn },
+  bounds,
+  viewport,
+  selectedId,
+}: Props): ReactNode {
   const window = useMemo(
-    () => windowOf(drawn, viewport, diagram.bounds, OVERSCAN),
-    [drawn, viewport, diagram],
+    () => windowOf(drawn, viewport, bounds, OVERSCAN),
+    [drawn, viewport, bounds],
   );
   const cameraStyle = useAnimatedStyle(() => {
     const camera = live.get();
@@ -63,10 +49,15 @@ export function MovingMap(props: Props): ReactNode {
       <View
         testID="map-drawing"
         collapsable={false}
-        style={[styles.layer, { transform: [{ scale: 1 / scale }] }]}
+        style={[styles.layer, { transform: [{ scale: 1 / drawn.scale }] }]}
       >
         <SceneDrawing scene={scene} window={window} />
-        {selected && <SelectionMark dot={selected} isHollow={!!minutes} />}
+        {selected && (
+          <SelectionMark
+            dot={selected}
+            isHollow={selected.fill !== undefined}
+          />
+        )}
       </View>
     </Animated.View>
   );

@@ -12,7 +12,7 @@ import {
   type Box,
 } from '../../domain/geometry';
 import type { Dot, Scene, Stroke } from '../../domain/scene';
-import { circlePath, trackPath } from '../../domain/svg-paths';
+import { boxPath, circlePath, trackPath } from '../../domain/svg-paths';
 
 /** The paper that shows on each side of a line where it crosses another. */
 const CASING = 1.5;
@@ -81,6 +81,13 @@ export function SceneShapes({ scene, window }: Props): ReactNode {
         .map((stroke) => (
           <StrokePaths key={stroke.id} stroke={stroke} />
         ))}
+      {/* Names avoid only the lines in full colour, so they blank the rest. */}
+      {scene.strokes.some(({ isDimmed }) => isDimmed) && (
+        <Path
+          d={scene.labels.map(({ box }) => boxPath(box)).join('')}
+          fill={colours.paper}
+        />
+      )}
       {dotPaths(scene.dots.filter((dot) => holds(near, dot)))}
     </Svg>
   );

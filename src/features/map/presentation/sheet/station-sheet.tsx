@@ -107,11 +107,21 @@ export const StationActions = memo(function StationActions({
         <TimeFromOrigin reach={reach} stationId={station.id} />
       )}
       <ButtonRow>
-        <Button label={common('fromHere')} onPress={leave(planFrom)} />
-        <Button kind="main" label={common('toHere')} onPress={leave(planTo)} />
+        <Button
+          label={common('fromHere')}
+          onPress={leave(planFrom)}
+          style={styles.action}
+        />
+        <Button
+          kind="main"
+          label={common('toHere')}
+          onPress={leave(planTo)}
+          style={styles.action}
+        />
         <Button
           label={t('details')}
           onPress={leave((id) => router.push(`/station/${id}`))}
+          style={styles.action}
         />
       </ButtonRow>
       <Tap
@@ -138,4 +148,6 @@ export const StationActions = memo(function StationActions({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.snug },
   text: { flex: 1 },
+  // Narrow enough for the three to share a row on a small phone.
+  action: { paddingHorizontal: space.snug },
 });
