@@ -1,7 +1,9 @@
 export type GtfsRow = (string | number)[];
 
 /** Each file's rows, the first being its header. */
-export type GtfsFiles = Record<string, GtfsRow[]>;
+export type GtfsFiles = Record<string, Iterable<GtfsRow>>;
+
+export const columns = (names: string): string[] => names.split(' ');
 
 /** A stop is one line's platforms at a station. Ids hold no colon. */
 export function stopId(stationId: string, lineId: string): string {

@@ -1,7 +1,7 @@
 import type { Bundle } from '@/features/network/domain/bundle';
 import { SAME_LINE_CHANGE } from '@/features/routing/domain/rules';
 
-import { type GtfsFiles, stopId } from './gtfs-files';
+import { columns, type GtfsFiles, stopId } from './gtfs-files';
 
 const AGENCY_ID = 'metro';
 const ROUTE_TYPE = { metro: 1, rail: 2 };
@@ -13,8 +13,6 @@ function textColourOn(colour: string): string {
   const [red, green, blue] = Buffer.from(colour.slice(1), 'hex');
   return 0.299 * red + 0.587 * green + 0.114 * blue > 128 ? '000000' : 'FFFFFF';
 }
-
-const columns = (names: string): string[] => names.split(' ');
 
 function stopFiles({ stations, transfers }: Bundle): GtfsFiles {
   const withinLines = stations.flatMap(({ id, lineIds }) =>

@@ -1,37 +1,51 @@
 import { formatServiceTime } from '@/core/domain/minutes';
-import type { Bundle } from '@/features/network/domain/bundle';
-import { DAY_TYPES } from '@/features/network/domain/day-type';
+import type { Bundle, StopPattern } from '@/features/network/domain/bundle';
+import { DAY_TYPES, type DayType } from '@/features/network/domain/day-type';
 import {
   lineOf,
   stationOf,
   terminusTowards,
 } from '@/features/network/domain/lookup';
 
-import { type GtfsFiles, type GtfsRow, stopId } from './gtfs-files';
+import { columns, type GtfsFiles, type GtfsRow, stopId } from './gtfs-files';
 
-export function tripFiles(bundle: Bundle): GtfsFiles {
-  const trips: GtfsRow[] = [
-    ['route_id', 'service_id', 'trip_id', 'trip_headsign', 'direction_id'],
-  ];
-  const stopTimes: GtfsRow[] = [
-    ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'],
-  ];
-  for (const { lineId, stationIds, offsets, starts } of bundle.timetable) {
-    const line = lineOf(bundle, lineId);
-    const towards = terminusTowards(line, stationIds[0], stationIds[1]);
-    const direction = Number(towards === line.stationIds[0]);
-    const end = stationOf(bundle, stationIds[stationIds.length - 1]);
-    const stops = stationIds.map((id) => stopId(id, lineId));
-    for (const dayType of DAY_TYPES) {
-      for (const start of starts[dayType]) {
-        const tripId = trips.length;
-        trips.push([lineId, dayType, tripId, end.nameFa, direction]);
-        stops.forEach((stop, at) => {
-          const time = `${formatServiceTime(start + offsets[at])}:00`;
-          stopTimes.push([tripId, time, time, stop, at + 1]);
-        });
-      }
+interface Trip {
+  readonly pattern: StopPattern;
+  readonly dayType: DayType;
+  readonly start: number;
+}
+
+function tripRow(bundle: Bundle, trip: Trip, index: number): GtfsRow {
+  const { lineId, stationIds } = trip.pattern;
+  const line = lineOf(bundle, lineId);
+  const towards = terminusTowards(line, stationIds[0], stationIds[1]);
+  const direction = Number(towards === line.stationIds[0]);
+  const end = stationOf(bundle, stationIds[stationIds.length - 1]);
+  return [lineId, trip.dayType, index + 1, end.nameFa, direction];
+}
+
+/** Made as they are written, since there may be millions. */
+function* stopTimeRows(trips: readonly Trip[]): Generator<GtfsRow> {
+  yield columns('trip_id arrival_time departure_time stop_id stop_sequence');
+  for (const [index, { pattern, start }] of trips.entries()) {
+    for (const [at, id] of pattern.stationIds.entries()) {
+      const time = `${formatServiceTime(start + pattern.offsets[at])}:00`;
+      yield [index + 1, time, time, stopId(id, pattern.lineId), at + 1];
     }
   }
-  return { 'trips.txt': trips, 'stop_times.txt': stopTimes };
+}
+
+export function tripFiles(bundle: Bundle): GtfsFiles {
+  const trips = bundle.timetable.flatMap((pattern) =>
+    DAY_TYPES.flatMap((dayType) =>
+      pattern.starts[dayType].map((start) => ({ pattern, dayType, start })),
+    ),
+  );
+  return {
+    'trips.txt': [
+      columns('route_id service_id trip_id trip_headsign direction_id'),
+      ...trips.map((trip, index) => tripRow(bundle, trip, index)),
+    ],
+    'stop_times.txt': stopTimeRows(trips),
+  };
 }
