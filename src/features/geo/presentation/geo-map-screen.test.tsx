@@ -8,7 +8,7 @@ import { passTime, renderApp } from '@/testing/render-app';
 
 // A stand-in: it shows what the library is asked for, not that it would draw.
 jest.mock('react-native-maps', () => {
-  const { View } = require('react-native');
+  const { View } = jest.requireActual('react-native');
   return {
     __esModule: true,
     PROVIDER_GOOGLE: 'google',

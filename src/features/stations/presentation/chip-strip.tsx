@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -11,23 +11,27 @@ import { size, space } from '@/core/theme';
 interface Props {
   readonly label: string;
   readonly role?: 'group' | 'radiogroup';
-  readonly children: ReactNode;
+  /** How many fit a phone's width. The rest follow the first paint. */
+  readonly inView?: number;
+  readonly children: readonly ReactNode[];
 }
 
 /** Chips that scroll sideways on a phone, and wrap where there is room. */
 export function ChipStrip({
   label,
   role = 'group',
+  inView = 4,
   children,
 }: Props): ReactNode {
   const wraps = useWindowDimensions().width >= size.content;
+  const drawn = useDeferredValue(Infinity, wraps ? Infinity : inView);
   const chips = (
     <View
       role={role}
       aria-label={label}
       style={[styles.chips, wraps && styles.wrapping]}
     >
-      {children}
+      {children.slice(0, drawn)}
     </View>
   );
   if (wraps) return chips;

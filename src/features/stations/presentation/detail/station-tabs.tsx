@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
@@ -22,6 +22,8 @@ const TABS = Object.keys(PANELS) as Tab[];
 export function StationTabs({ station }: { station: Station }): ReactNode {
   const t = useStrings('stations');
   const [tab, setTab] = useState<Tab>('timetable');
+  // The panel starts low on the page, so it follows the first paint.
+  const isPanelDue = useDeferredValue(true, false);
   const Panel = PANELS[tab];
   return (
     <View>
@@ -33,7 +35,7 @@ export function StationTabs({ station }: { station: Station }): ReactNode {
         onChange={setTab}
       />
       <View role="tabpanel" aria-label={t(tab)}>
-        <Panel station={station} />
+        {isPanelDue && <Panel station={station} />}
       </View>
     </View>
   );

@@ -37,7 +37,7 @@ export const FilterChips = memo(function FilterChips({
     onChange({ ...filter, facilityCodes: toggled(facilityCodes, code) });
   return (
     <View style={styles.strips}>
-      <ChipStrip label={t('lineFilter')}>
+      <ChipStrip label={t('lineFilter')} inView={8}>
         {oneLinePerNumber(bundle.lines).map((line) => {
           const isChosen = lineNumbers.includes(line.number);
           return (

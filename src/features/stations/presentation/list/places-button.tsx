@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.inner,
+    paddingVertical: space.hair,
     borderRadius: radius.card,
     borderCurve: 'continuous',
     backgroundColor: colours.tint,
