@@ -75,15 +75,9 @@ export function createDownloads(
   async function writeFile(bundle: Bundle): Promise<DownloadPointer> {
     const { version } = bundle.meta;
     const text = JSON.stringify(bundle);
-    try {
-      await bundleFiles.write(version, text);
-      const isWhole = (await bundleFiles.read(version)) === text;
-      if (!isWhole) throw new Error('The file was cut short');
-    } catch (error) {
-      // A full disk needs the room back, for the rider's own records.
-      await bundleFiles.remove(version);
-      throw error;
-    }
+    await bundleFiles.write(version, text);
+    const isWhole = (await bundleFiles.read(version)) === text;
+    if (!isWhole) throw new Error('The file was cut short');
     return { version, checksum: await sha256(text), validatedBy: appVersion };
   }
 
@@ -103,6 +97,10 @@ export function createDownloads(
       ResultAsync.fromPromise(writeFile(bundle), () => 'writeFailed')
         .andThen((pointer) => pointers.change(ONLY_KEY, () => pointer))
         .map(() => tidy(bundle))
-        .mapErr(() => 'notStored'),
+        .mapErr(async () => {
+          // A full disk needs the room back, for the rider's own records.
+          await bundleFiles.remove(bundle.meta.version).catch(() => {});
+          return 'notStored' as const;
+        }),
   };
 }

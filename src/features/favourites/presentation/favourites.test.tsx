@@ -1,0 +1,116 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { memoryStorage } from '@/core/storage/testing/memory-storage';
+import { press, restartApp } from '@/testing/actions';
+import { passTime, renderApp } from '@/testing/render-app';
+
+import { storedFavourites } from '../testing/stored-favourites';
+import { swipeRow } from '../testing/swipe';
+
+const EMPTY = 'No favourites yet — tap ★ on a station';
+const NOT_SAVED = /^The change was not saved/;
+const WORK = ['tajrish', 'qolhak', 'Work'];
+
+const openWith = (stars, trips) =>
+  renderApp('/favourites', {
+    storage: memoryStorage(storedFavourites(stars, trips)),
+  });
+const fillDisk = ({ storage }) =>
+  ['setItem', 'removeItem'].map((method) =>
+    jest.spyOn(storage, method).mockRejectedValueOnce(new Error('Full')),
+  );
+const type = (text) =>
+  fireEvent.changeText(screen.getByLabelText('Trip name'), text);
+
+it('keeps one star through a restart, until it is swiped away', async () => {
+  const { services } = await renderApp('/station/tajrish');
+  const star = screen.getByRole('button', { name: 'Add to favourites' });
+  fireEvent.press(star);
+  fireEvent.press(star);
+  await passTime(0);
+
+  await restartApp('/favourites', services);
+  await swipeRow(-40);
+  expect(screen.getAllByText('Tajrish')).toHaveLength(1);
+  await swipeRow();
+  expect(screen.getByText(EMPTY)).toBeVisible();
+  expect(services.storage.items.size).toBe(0);
+});
+
+it('undoes a deletion', async () => {
+  const { services } = await openWith([], [WORK]);
+  const before = new Map(services.storage.items);
+  await press('Delete: Work');
+  expect(screen.queryByText('Work')).toBeNull();
+  await press('Undo');
+  expect(screen.getByText('Work')).toBeVisible();
+  expect(services.storage.items).toEqual(before);
+});
+
+it('asks before it replaces a trip, and not for the way back', async () => {
+  const { services } = await openWith([], [WORK]);
+  await press('Work, Tajrish to Qolhak');
+  expect(screen).toHavePathnameWithParams('/route?from=tajrish&to=qolhak');
+  await press('Save trip');
+  expect(screen.getByText(/already saved as “Work”/)).toBeVisible();
+  await press('Cancel');
+  expect(services.storage.items.get('saved-trips/tajrish/qolhak')).toContain(
+    'Work',
+  );
+  await press('Save trip');
+  await press('Replace');
+
+  await restartApp('/route?from=qolhak&to=tajrish', services);
+  await press('Save trip');
+  await restartApp('/favourites', services);
+  expect(screen.getByText('Tajrish to Qolhak')).toBeVisible();
+  expect(screen.getByText('Qolhak to Tajrish')).toBeVisible();
+  expect(screen.queryByText('Work')).toBeNull();
+});
+
+it('renames on a long press, and loses no typed text on the way', async () => {
+  const { services } = await openWith([], [WORK]);
+  fireEvent(screen.getByText('Work'), 'longPress');
+  type(' ');
+  await press('Save');
+  expect(screen.getByText('Type a name.')).toBeVisible();
+  type('a'.repeat(41));
+  await press('Save');
+  expect(screen.getByText('Use at most 40 characters.')).toBeVisible();
+
+  type('$t(save) {{name}}');
+  fireEvent(screen.getByText('Rename trip'), 'requestClose');
+  await press('Keep editing');
+  fillDisk(services);
+  await press('Save');
+  expect(screen.getByText(NOT_SAVED)).toBeVisible();
+  await press('Save');
+  expect(screen.getByLabelText('Delete: $t(save) {{name}}')).toBeVisible();
+});
+
+it('lets a record of a removed station only be deleted', async () => {
+  await openWith(['gone'], [['tajrish', 'gone', 'Old']]);
+  expect(screen.getAllByText('Station removed')).toHaveLength(2);
+  expect(screen.getAllByRole('button')).toHaveLength(2);
+  await press('Delete: Station removed');
+  await press('Delete: Old');
+  expect(screen.getByText(EMPTY)).toBeVisible();
+});
+
+it('shows a failed write, and leaves the row as it is stored', async () => {
+  const { services } = await openWith(['tajrish']);
+  fillDisk(services);
+  await swipeRow();
+  expect(screen.getByText(NOT_SAVED)).toBeVisible();
+  expect(screen.getByText('Tajrish')).toBeVisible();
+});
+
+it('does not call the list empty when it could not be read', async () => {
+  const storage = memoryStorage(storedFavourites(['tajrish']));
+  const read = jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error());
+  await renderApp('/favourites', { storage });
+  expect(screen.queryByText(EMPTY)).toBeNull();
+  read.mockRestore();
+  await press('Try again');
+  expect(screen.getByText('Tajrish')).toBeVisible();
+});

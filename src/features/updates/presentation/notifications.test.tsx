@@ -1,0 +1,103 @@
+import { screen } from 'expo-router/testing-library';
+
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { press, restartApp } from '@/testing/actions';
+import { clockAt } from '@/testing/fake-services';
+import { passTime, renderApp } from '@/testing/render-app';
+
+import { fakeFeed } from '../testing/fake-feed';
+import { fakeNotifier } from '../testing/fake-notifier';
+import { CHANGES, nextBundle, notice, release } from '../testing/releases';
+
+const CHECK = 'Check for data update';
+const next = nextBundle(shippedBundle);
+const toggle = (name) => screen.getByRole('switch', { name });
+const bodies = ({ notifier }) => notifier.shown.map(({ body }) => body);
+
+async function openSettings(changes = {}) {
+  const feed = fakeFeed(release(shippedBundle));
+  const { services } = await renderApp('/settings', { feed, ...changes });
+  await passTime(50);
+  return services;
+}
+
+async function publish(services, bundle, notices) {
+  services.feed.release = release(bundle, { notices });
+  await press(CHECK);
+}
+
+it('asks for nothing and sends nothing while the toggles are off', async () => {
+  const services = await openSettings();
+  await publish(services, next, [notice('a')]);
+  expect(toggle('Data updates')).not.toBeChecked();
+  expect(toggle('Service notices')).not.toBeChecked();
+  expect(screen.getByText('Notice a')).toBeVisible();
+  expect(services.notifier.askPermission).not.toHaveBeenCalled();
+  expect(bodies(services)).toEqual([]);
+});
+
+it('reverts a refused toggle, and links to system settings', async () => {
+  const { notifier } = await openSettings({
+    notifier: fakeNotifier('refused'),
+  });
+  await press('Data updates', 'switch');
+  expect(toggle('Data updates')).not.toBeChecked();
+  await press('Open system settings');
+  expect(notifier.openSettings).toHaveBeenCalled();
+});
+
+it('notifies once of new data', async () => {
+  const services = await openSettings();
+  await press('Data updates', 'switch');
+  await publish(services, next, [notice('a')]);
+  await restartApp('/settings', services);
+  expect(bodies(services)).toEqual([`Data updated ${CHANGES.date}`]);
+});
+
+it('notifies once of each notice, when it comes into force', async () => {
+  const services = await openSettings();
+  await press('Service notices', 'switch');
+  const notices = [
+    notice('now'),
+    notice('soon', { validFrom: '2027-01-09T08:02:00+03:30' }),
+    notice('over', { validUntil: '2027-01-09T07:00:00+03:30' }),
+  ];
+  await publish(services, next, notices);
+  expect(bodies(services)).toEqual(['Notice now']);
+  await passTime(120_000);
+  await restartApp('/settings', services);
+  expect(bodies(services)).toEqual(['Notice now', 'Notice soon']);
+});
+
+it('sends nothing once permission is taken back, and turns the toggles off', async () => {
+  const services = await openSettings();
+  await press('Data updates', 'switch');
+  await press('Service notices', 'switch');
+  services.notifier.answer = 'refused';
+  await publish(services, next, [notice('a')]);
+  expect(bodies(services)).toEqual([]);
+  await restartApp('/settings', services);
+  expect(toggle('Data updates')).not.toBeChecked();
+  expect(toggle('Service notices')).not.toBeChecked();
+});
+
+it('shows a notice on the routes it touches, through days offline', async () => {
+  const services = await openSettings();
+  const validUntil = '2027-03-01T00:00:00+03:30';
+  await publish(services, shippedBundle, [
+    notice('line', { lineIds: ['1'], validUntil }),
+    notice('station', { stationIds: ['qolhak'], validUntil }),
+    notice('elsewhere', { lineIds: ['2'], validUntil }),
+    notice('over'),
+  ]);
+  services.feed.release = null;
+  for (const day of ['2027-01-16', '2027-02-20']) {
+    jest.setSystemTime(Date.now() + 30 * 86_400_000);
+    const clock = clockAt(`${day}T08:00:00+03:30`);
+    await restartApp('/route?from=tajrish&to=qolhak', { ...services, clock });
+    const shown = screen
+      .getAllByText(/^Notice /)
+      .map(({ props }) => props.children);
+    expect(shown).toEqual(['Notice line', 'Notice station']);
+  }
+});

@@ -1,0 +1,144 @@
+import { act, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { formatsIn } from '@/core/i18n/formats';
+import { stringsIn } from '@/core/i18n/strings';
+import { memoryStorage } from '@/core/storage/testing/memory-storage';
+import { storedFavourites } from '@/features/favourites/testing/stored-favourites';
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { press, restartApp } from '@/testing/actions';
+import { passTime, renderApp } from '@/testing/render-app';
+
+import { fakeFeed } from '../testing/fake-feed';
+import {
+  CHANGES,
+  faultyReleases,
+  nextBundle,
+  release,
+} from '../testing/releases';
+
+const CHECK = 'Check for data update';
+const OLD_DATE = formatsIn.en.date(shippedBundle.meta.publishedAt);
+const FAILED = `Update failed, using data from ${OLD_DATE}`;
+const next = nextBundle(shippedBundle);
+const faulty = faultyReleases(shippedBundle);
+const favourites = storedFavourites([CHANGES.renamed.id, CHANGES.removed.id]);
+
+async function open(url, published, changes = {}) {
+  const { services } = await renderApp(url, {
+    feed: fakeFeed(published),
+    storage: memoryStorage(favourites),
+    ...changes,
+  });
+  await passTime(50);
+  return services;
+}
+
+it('applies a good update at once, and keeps it through a restart offline', async () => {
+  const services = await open('/settings', release(shippedBundle));
+  expect(
+    screen.getByText(/^Last successful check: 9 January 2027, 08:00/),
+  ).toBeVisible();
+  await press(CHECK);
+  expect(screen.getByText('Your data is up to date')).toBeVisible();
+  expect(services.feed.fetchBundle).not.toHaveBeenCalled();
+
+  services.feed.release = release(next);
+  await press(CHECK);
+  expect(screen.getByText('New data installed')).toBeVisible();
+  expect(screen.getByText(`Data updated ${CHANGES.date}`)).toBeVisible();
+
+  services.feed.release = null;
+  services.storage.items.delete('query-cache');
+  await restartApp('/favourites', services);
+  expect(screen.getByText(CHANGES.renamed.nameEn)).toBeVisible();
+  expect(screen.getByText('Station removed')).toBeVisible();
+});
+
+it.each([...Object.entries(faulty), ['a network error', null]])(
+  'keeps the old data and every favourite after %s',
+  async (_, published) => {
+    const services = await open('/settings', release(shippedBundle));
+    services.feed.release = published;
+    await press(CHECK);
+    const cause = stringsIn(
+      'en',
+      'settings',
+    )(published?.failure ?? 'noConnection');
+    expect(screen.getAllByText(FAILED)).toHaveLength(2);
+    expect(screen.getByText(cause)).toBeVisible();
+
+    await restartApp('/settings', services);
+    expect(screen.getByText(`Data updated ${OLD_DATE}`)).toBeVisible();
+    expect(Object.fromEntries(services.storage.items)).toMatchObject(
+      favourites,
+    );
+  },
+);
+
+it('does not go back to a lower version', async () => {
+  const services = await open('/settings', release(next));
+  services.feed.release = release(shippedBundle);
+  await press(CHECK);
+  expect(screen.getByText('Your data is up to date')).toBeVisible();
+  expect(screen.getByText(`Data updated ${CHANGES.date}`)).toBeVisible();
+});
+
+it('does not show data that it could not store', async () => {
+  const services = await open('/settings', null);
+  services.feed.release = release(next);
+  jest
+    .spyOn(services.bundleFiles, 'write')
+    .mockRejectedValue(new Error('Full'));
+  await press(CHECK);
+  expect(screen.getByText(/could not be stored/)).toBeVisible();
+  expect(screen.getByText(`Data updated ${OLD_DATE}`)).toBeVisible();
+});
+
+it('reports a bad bundle at launch, but no connection only in Settings', async () => {
+  const services = await open('/favourites', faulty['a bad checksum']);
+  expect(screen.getByText(FAILED)).toBeVisible();
+  services.feed.release = null;
+  await restartApp('/favourites', services);
+  expect(screen.queryByText(FAILED)).toBeNull();
+  await press('Settings', 'tab');
+  expect(screen.getByText(FAILED)).toBeVisible();
+});
+
+it('shows the screen and its progress during the one update that runs', async () => {
+  const feed = fakeFeed(release(next));
+  feed.fetchBundle.mockReturnValue(new Promise(() => {}));
+  await open('/settings', null, { feed });
+  await press('Downloading new data…');
+  await returnToApp();
+  expect(feed.fetchManifest).toHaveBeenCalledTimes(1);
+});
+
+it('checks again on return to the app, at most once an hour', async () => {
+  const { feed } = await open('/favourites', release(shippedBundle));
+  await returnToApp();
+  expect(feed.fetchManifest).toHaveBeenCalledTimes(1);
+  await passTime(3_600_000);
+  await returnToApp();
+  expect(feed.fetchManifest).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  '{',
+  'null',
+  '{"timestamp":1,"buster":"1","clientState":{"queries":[{"queryKey":["manifest"],"queryHash":"[\\"manifest\\"]","state":{"data":{"notices":7},"dataUpdatedAt":1}}]}}',
+])('updates although the cache holds %s', async (cache) => {
+  const storage = memoryStorage({ 'query-cache': cache });
+  const services = await open('/settings', null, { storage });
+  services.feed.release = release(next);
+  await press(CHECK);
+  expect(screen.getByText(`Data updated ${CHANGES.date}`)).toBeVisible();
+});
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+async function returnToApp() {
+  const { calls } = AppState.addEventListener.mock;
+  await act(async () => calls.forEach(([, listener]) => listener('active')));
+  await passTime(50);
+}

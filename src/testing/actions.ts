@@ -1,0 +1,17 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { passTime, renderApp } from './render-app';
+
+/** Presses a control, and waits for storage and the screens to follow. */
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await passTime(50);
+}
+
+/** Kills the app, and opens it again on the same device. */
+export async function restartApp(url, services) {
+  screen.unmount();
+  const restarted = await renderApp(url, services);
+  await passTime(50);
+  return restarted;
+}
