@@ -1,3 +1,15 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+const { version, extra } = getConfig(__dirname).exp;
+
+// These are written into the code as it is compiled, and Metro's cache does not
+// know it. A build would otherwise keep the values of the build before it.
+config.cacheVersion = JSON.stringify([
+  process.env.EXPO_PUBLIC_FEED_URL ?? '',
+  version,
+  extra,
+]);
+
+module.exports = config;
