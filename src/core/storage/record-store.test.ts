@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isText } from '../domain/record-kind';
 import formatOne from './fixtures/format-1.json';

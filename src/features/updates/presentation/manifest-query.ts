@@ -64,6 +64,11 @@ export function refreshManifest(
   feed: ContentFeed,
   { loadFeedReader }: Services,
 ): ResultAsync<Manifest, UpdateFailure> {
+  // After the clock is put back, a cached manifest would pass for a fresh one.
+  void queryClient.invalidateQueries({
+    queryKey: [MANIFEST],
+    refetchType: 'none',
+  });
   return askFeed(() =>
     queryClient.fetchQuery({
       queryKey: [MANIFEST],

@@ -84,6 +84,14 @@ it('does not go back to a lower version', async () => {
   expect(screen.getByText(`Data updated ${CHANGES.date}`)).toBeVisible();
 });
 
+it("asks the feed although the device's clock was put back", async () => {
+  const services = await open('/settings', release(shippedBundle));
+  jest.setSystemTime(Date.now() - 86_400_000);
+  services.feed.release = release(next);
+  await press(CHECK);
+  expect(screen.getByText(`Data updated ${CHANGES.date}`)).toBeVisible();
+});
+
 it('does not show data that it could not store', async () => {
   const services = await open('/settings', null);
   services.feed.release = release(next);

@@ -65,8 +65,6 @@ export async function startFeedServer(serveRest?) {
       replies.set(MANIFEST_PATH, send(JSON.stringify(manifest)));
       replies.set(BUNDLE_PATH, send(body));
     },
-    /** From now on, the feed drops every connection. */
-    cutOff: () => replies.set(MANIFEST_PATH, (response) => response.destroy()),
     close() {
       server.close();
       server.closeAllConnections();

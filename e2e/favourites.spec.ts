@@ -1,0 +1,103 @@
+import { storedFavourites } from '../src/features/favourites/testing/stored-favourites';
+import { seedStorage, swipeAway, touch } from './support/records';
+import { expect, LOCALES, test } from './support/test';
+
+const EMPTY = 'No favourites yet — tap ★ on a station';
+const WORK = ['tajrish', 'baharestan', 'Work'];
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function star(page) {
+  await button(page, 'Add to favourites').click();
+  await expect(button(page, 'Remove from favourites')).toBeVisible();
+}
+
+test('a star survives a restart, until it is swiped away', async ({ page }) => {
+  await page.goto('/station/tajrish');
+  await star(page);
+  await page.goto('/favourites');
+  await swipeAway(button(page, 'Tajrish, Line 1'));
+  await expect(page.getByText(EMPTY)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(EMPTY)).toBeVisible();
+});
+
+test('a short drag with a mouse neither deletes nor opens, and a click opens', async ({
+  page,
+}) => {
+  await seedStorage(page, storedFavourites(['tajrish']));
+  await page.goto('/favourites');
+  const row = button(page, 'Tajrish, Line 1');
+  await row.hover();
+  const { x, y, width } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 50, y + 30, { steps: 10 });
+  await page.mouse.up();
+  await page.waitForTimeout(500);
+  await expect(page).toHaveURL(/favourites$/);
+  await row.click();
+  await expect(page).toHaveURL(/station\/tajrish$/);
+});
+
+test('a trip is saved, renamed by a long press, re-planned and replaced', async ({
+  page,
+}) => {
+  await page.goto('/route?from=tajrish&to=baharestan');
+  await button(page, 'Save trip').click();
+  await expect(page.getByText('Trip saved to Favourites')).toBeVisible();
+
+  await page.goto('/favourites');
+  await touch(button(page, 'Tajrish to Baharestan'), { holdMs: 1000 });
+  await page.getByLabel('Trip name').fill('<b>Work</b>');
+  await page.keyboard.press('Enter');
+  await button(page, '<b>Work</b>, Tajrish to Baharestan').click();
+  await expect(page).toHaveURL(/route\?from=tajrish&to=baharestan$/);
+
+  await button(page, 'Save trip').click();
+  await expect(page.getByText('saved as “<b>Work</b>”')).toBeVisible();
+  await button(page, 'Replace').click();
+  await page.goBack();
+  await expect(button(page, 'Delete: Tajrish to Baharestan')).toBeVisible();
+});
+
+test("two tabs keep each other's stars", async ({ page, context }) => {
+  const other = await context.newPage();
+  await page.goto('/station/tajrish');
+  await other.goto('/station/baharestan');
+  await expect(button(other, 'Add to favourites')).toBeVisible();
+  await star(page);
+  await star(other);
+  await page.goto('/favourites');
+  await expect(page.getByRole('button', { name: /^Delete: / })).toHaveCount(2);
+});
+
+test('a star that does not fit in storage is reported, and not shown', async ({
+  page,
+}) => {
+  await page.goto('/station/tajrish');
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`filler-${size}`, 'x'.repeat(size));
+      } catch {}
+    }
+  });
+  await button(page, 'Add to favourites').click();
+  await expect(page.getByText('The change was not saved.')).toBeVisible();
+  await expect(button(page, 'Add to favourites')).toBeVisible();
+});
+
+test.describe('in Persian', () => {
+  test.use({ locale: LOCALES.fa });
+
+  test('a swipe to the right deletes too, and can be undone', async ({
+    page,
+  }) => {
+    await seedStorage(page, storedFavourites([], [WORK]));
+    await page.goto('/favourites');
+    const row = page.getByRole('button', { name: /^Work/ });
+    await touch(row, { slide: 150 });
+    await expect(row).toBeHidden();
+    await button(page, 'بازگردانی').click();
+    await expect(row).toBeVisible();
+  });
+});
