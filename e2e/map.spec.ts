@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import bundle from '../assets/bundle.json';
 import { textWidth } from '../src/features/map/domain/text-width';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LANGUAGES } from '@/core/domain/language';
 import { shippedBundle } from '@/features/network/data/shipped-bundle';

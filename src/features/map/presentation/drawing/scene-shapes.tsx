@@ -8,7 +8,6 @@ import {
   boxesMeet,
   grown,
   holds,
-  sizeOf,
   type Box,
 } from '../../domain/geometry';
 import type { Dot, Scene, Stroke } from '../../domain/scene';
@@ -66,8 +65,10 @@ interface Props {
 
 /** Only as large as the window: Android draws an SVG into a bitmap of its size. */
 export function SceneShapes({ scene, window }: Props): ReactNode {
-  const { left, top } = window;
-  const { width, height } = sizeOf(window);
+  // Phones cut an SVG's size to whole pixels, which would shift it off its names.
+  const [left, top] = [Math.floor(window.left), Math.floor(window.top)];
+  const width = Math.ceil(window.right) - left;
+  const height = Math.ceil(window.bottom) - top;
   const near = grown(window, 12);
   return (
     <Svg
