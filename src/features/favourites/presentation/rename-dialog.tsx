@@ -78,6 +78,8 @@ export function RenameDialog({ trip, onClose }: Props): ReactNode {
         // Well over the limit, so that a pasted name is refused and not cut.
         maxLength={MAX_LABEL_LENGTH * 10}
         returnKeyType="done"
+        // The keyboard stays when the name is refused. The web has no `submitBehavior`.
+        blurOnSubmit={false}
         onChangeText={(text) => {
           setTyped(text);
           setFault(undefined);
