@@ -12,7 +12,7 @@ export interface Records<Item> {
 }
 
 /** Returns the new record, nothing to delete it, or its argument to keep it. */
-export type Edit<Item> = (stored: Item | undefined) => Item | undefined;
+type Edit<Item> = (stored: Item | undefined) => Item | undefined;
 
 /** Edits what is stored now, and gives the record as it was before. */
 export type ChangeRecord<Item> = (

@@ -6,9 +6,9 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { AppState } from 'react-native';
 
 import { useStrings } from '../i18n/use-language';
+import { onEachOpening } from '../platform/on-each-opening';
 import { useServices } from '../services';
 import { useProvided } from '../use-provided';
 import { useShowBanner } from '../widgets/banner';
@@ -30,14 +30,10 @@ export function RecordsProvider({
   const { storage } = useServices();
   const [stores] = useState(() => createRecordStores(storage));
   useEffect(() => {
-    const loadAll = (): void =>
-      Object.values(stores).forEach((store) => void store.load());
-    loadAll();
     // Another browser tab may have written while this one was hidden.
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') loadAll();
-    });
-    return () => appState.remove();
+    return onEachOpening(() =>
+      Object.values(stores).forEach((store) => void store.load()),
+    );
   }, [stores]);
   return <StoresContext value={stores}>{children}</StoresContext>;
 }

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { onEachOpening } from '@/core/platform/on-each-opening';
 import { useServices } from '@/core/services';
 import { AppText } from '@/core/widgets/app-text';
 import { useShowBanner } from '@/core/widgets/banner';
@@ -54,12 +55,7 @@ export function NotificationSettings(): ReactNode {
       if (current === 'granted' || !isAnyOn) return;
       changeSettings({ notifyDataUpdates: false, notifyServiceNotices: false });
     };
-    const look = (): void => void notifier.permission().then(follow, () => {});
-    look();
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') look();
-    });
-    return () => appState.remove();
+    return onEachOpening(() => notifier.permission().then(follow, () => {}));
   }, [isWatching, isAnyOn, notifier, changeSettings]);
 
   async function turn(toggle: Toggle, isOn: boolean): Promise<void> {

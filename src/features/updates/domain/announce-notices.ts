@@ -4,7 +4,7 @@ import type { RecordStore } from '@/core/storage/record-store';
 import type { ServiceNotice } from './manifest';
 import { isInForce } from './service-notices';
 
-export interface AnnouncedNotice {
+interface AnnouncedNotice {
   readonly noticeId: string;
   readonly validUntil: string;
 }

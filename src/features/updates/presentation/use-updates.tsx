@@ -8,8 +8,8 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { AppState } from 'react-native';
 
+import { onEachOpening } from '@/core/platform/on-each-opening';
 import { useServices } from '@/core/services';
 
 import type { ContentFeed } from '../domain/content-feed';
@@ -89,15 +89,10 @@ function FeedUpdates({
 
   useEffect(() => {
     const { restored, stop } = persistManifest(queryClient, services);
-    const checkOnceRestored = (): void =>
-      void restored.then(() => checkIfDue());
-    checkOnceRestored();
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') checkOnceRestored();
-    });
+    const stopChecking = onEachOpening(() => restored.then(() => checkIfDue()));
     return () => {
       stop();
-      appState.remove();
+      stopChecking();
     };
   }, [queryClient, services]);
 
