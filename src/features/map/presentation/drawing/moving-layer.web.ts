@@ -1,5 +1,5 @@
 /** A browser paints only the tiles it needs, so it can draw further ahead. */
-export const OVERSCAN = 900;
+export const OVERSCAN = 600;
 
 /** Has the compositor move the map, with no repaint. */
 export const movingLayer = { willChange: 'transform' };
