@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,14 +14,13 @@ import { size, space } from '@/core/theme';
 import { findStation } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { centreOf, type Size } from '../domain/geometry';
+import type { Size } from '../domain/geometry';
 import { floating } from './floating';
-import { MapControls } from './map-controls';
+import { MapFoot } from './map-foot';
 import { MapSearch } from './map-search';
 import { NetworkMap, type MapHandle } from './network-map';
 import { SheetFrame } from './sheet/sheet-frame';
 import { StationActions, StationHeader } from './sheet/station-sheet';
-import { TimeKey } from './time-key';
 import { useReach } from './use-reach';
 import { useScreenAreas } from './use-screen-areas';
 import { useSelection } from './use-selection';
@@ -39,7 +44,9 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
 
   const [sheetHeight, setSheetHeight] = useState(0);
   const isOpen = station !== undefined && selection?.phase !== 'closing';
-  const covered = isOpen ? sheetHeight + (reach ? KEY_HEIGHT : 0) : 0;
+  // The sheet is painted first; the mark and the cards follow a frame later.
+  const markedId = useDeferredValue(isOpen ? station.id : undefined);
+  const covered = markedId ? sheetHeight + (reach ? KEY_HEIGHT : 0) : 0;
   const areas = useScreenAreas(viewport, covered);
   const { isDocked } = areas;
   const settledId = selection?.phase === 'open' ? station?.id : undefined;
@@ -47,9 +54,6 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
     if (settledId) map.current?.reveal(settledId, areas.clear);
   }, [settledId, areas.clear]);
 
-  const timeKey = reach && (
-    <TimeKey reach={reach} onClose={() => setOriginId(null)} />
-  );
   const margins = {
     paddingTop: insets.top + space.gutter,
     paddingHorizontal: Math.max(insets.left, insets.right) + space.gutter,
@@ -63,7 +67,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
           ref={map}
           viewport={viewport}
           area={areas.area}
-          selectedId={isOpen ? station.id : undefined}
+          selectedId={markedId}
           minutes={reach?.minutes}
           onTap={onTap}
         />
@@ -72,21 +76,14 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
         <View style={[styles.search, isDocked && styles.docked]}>
           <MapSearch onFocus={close} onFound={onFound} />
         </View>
-        {isOpen && !isDocked ? (
-          <View
-            style={[floating.frame, styles.foot, { marginBottom: sheetHeight }]}
-          >
-            {timeKey}
-          </View>
-        ) : (
-          <View style={[floating.frame, styles.foot, isOpen && styles.beside]}>
-            <MapControls
-              onZoom={(by) => map.current?.zoomBy(by, centreOf(areas.clear))}
-              onFit={() => map.current?.showWhole(areas.clear)}
-              timeKey={timeKey}
-            />
-          </View>
-        )}
+        <MapFoot
+          map={map}
+          clear={areas.clear}
+          isDocked={isDocked}
+          sheetHeight={markedId ? sheetHeight : null}
+          reach={reach}
+          onTimesFrom={setOriginId}
+        />
       </View>
       {station && selection && (
         <SheetFrame
@@ -113,6 +110,4 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
 const styles = StyleSheet.create({
   search: { zIndex: 1 },
   docked: { width: size.floatingPanel },
-  foot: { flex: 1, justifyContent: 'flex-end', paddingBottom: space.snug },
-  beside: { marginStart: size.floatingPanel + space.gutter },
 });
