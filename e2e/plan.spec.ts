@@ -39,6 +39,9 @@ test('a trip is planned by keyboard alone', async ({ page }) => {
     await page.keyboard.type(name);
     await enter('button', new RegExp(`^${name}, Line`));
   }
+  await tabTo(page.getByRole('radio', { name: 'Thursday' }));
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('radio', { name: 'Thursday' })).toBeChecked();
   await enter('button', 'Plan');
   await enter('button', 'Route guide');
   await expect(page.getByRole('listitem')).toHaveCount(2);

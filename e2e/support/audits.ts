@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 /** What axe rates serious or critical, contrast included. */
 export async function seriousViolations(page) {

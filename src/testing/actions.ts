@@ -4,7 +4,13 @@ import { passTime, renderApp } from './render-app';
 
 /** Presses a control, and waits for storage and the screens to follow. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getAllByRole(role, { name })[0]);
+  await passTime(50);
+}
+
+export async function typeInto(label, text) {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await passTime(50);
 }
 

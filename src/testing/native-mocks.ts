@@ -12,3 +12,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// A collapsible opens only once its contents have been measured.
+jest
+  .requireActual('@react-native/jest-preset/jest/MockNativeMethods')
+  .default.measure.mockImplementation((report) => report(0, 0, 300, 200));

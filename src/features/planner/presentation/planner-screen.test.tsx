@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { okAsync, ResultAsync } from 'neverthrow';
 
 import { clockAt, fixedLocation } from '@/testing/fake-services';
-import { press, typeInto } from '@/testing/gestures';
+import { press, typeInto } from '@/testing/actions';
 import { passTime, renderApp } from '@/testing/render-app';
 
 const UNAVAILABLE = 'Location unavailable — choose a start station';
@@ -56,7 +56,7 @@ describe('the fields', () => {
     await typeInto('To', 'کاخ نیاوران');
     await press(/^کاخ نیاوران, /);
     expect(field('To')).toHaveDisplayValue('Aghdasiyeh');
-    expect(screen.getByText(/^Nearest station to کاخ/)).toBeVisible();
+    expect(screen.getByText(/^Nearest station to \u2068کاخ/)).toBeVisible();
   });
 
   it('offer recent stations after a restart', async () => {

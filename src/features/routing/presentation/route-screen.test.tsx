@@ -2,7 +2,7 @@ import { screen, within } from 'expo-router/testing-library';
 import { errAsync } from 'neverthrow';
 
 import { clockAt } from '@/testing/fake-services';
-import { press } from '@/testing/gestures';
+import { press } from '@/testing/actions';
 import { passTime, renderApp } from '@/testing/render-app';
 
 const open = (query, now = '2027-01-09T08:00', services = {}) =>
