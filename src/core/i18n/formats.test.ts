@@ -20,9 +20,9 @@ it('writes durations and distances in the unit that suits them', () => {
   expect(fa.distance(5240)).toBe('۵٫۲ کیلومتر');
 });
 
-it('leaves inserted text as it is', () => {
+it('leaves inserted text as it is, isolated when in the other script', () => {
   const name = '<b>7 $t(back) {{name}}';
   expect(stringsIn('fa', 'common')('holidayToday', { name })).toBe(
-    `امروز تعطیل است: ${name}`,
+    `امروز تعطیل است: \u2068${name}\u2069`,
   );
 });

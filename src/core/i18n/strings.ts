@@ -42,17 +42,26 @@ const resourcesIn = (language: Language) =>
     Object.entries(catalogues).map(([name, pair]) => [name, pair[language]]),
   );
 
-/** Numbers take the language's digits; a rider's own text stays as typed. */
-const localDigits: FormatterModule = {
+const OTHER_SCRIPT = { en: /[\u0600-\u06FF]/, fa: /[A-Za-z]/ };
+
+/**
+ * Numbers take the language's digits. Text stays as it is, but is isolated if
+ * it runs the other way, or it would drag its neighbours out of order.
+ */
+function fitInto(language: Language, value: string | number): string {
+  if (typeof value === 'number') return digitsIn(language, value);
+  return OTHER_SCRIPT[language].test(value) ? `\u2068${value}\u2069` : value;
+}
+
+const insertions: FormatterModule = {
   type: 'formatter',
   init: () => {},
   add: () => {},
   addCached: () => {},
-  format: (value, _format, language) =>
-    typeof value === 'number' ? digitsIn(language as Language, value) : value,
+  format: (value, _format, language) => fitInto(language as Language, value),
 };
 
-const i18n = createInstance().use(localDigits);
+const i18n = createInstance().use(insertions);
 void i18n.init({
   resources: { en: resourcesIn('en'), fa: resourcesIn('fa') },
   lng: 'en',
