@@ -5,6 +5,7 @@ import {
   type TouchableOpacityProps,
 } from 'react-native';
 
+import { spaceKeyProps } from '../platform/space-key';
 import { size } from '../theme';
 
 interface Props extends Omit<TouchableOpacityProps, 'role' | 'aria-label'> {
@@ -26,6 +27,7 @@ export function Tap({
       aria-label={label}
       // The phones' TouchableOpacity drops the newer `role`.
       accessibilityRole={role}
+      {...spaceKeyProps(role)}
       {...touchable}
       style={[styles.target, style]}
     />

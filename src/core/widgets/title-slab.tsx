@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStrings } from '../i18n/use-language';
-import { colours, radius, space } from '../theme';
+import { colours, radius, size, space, typeScale } from '../theme';
 import { AppText } from './app-text';
 import { RoundButton } from './round-button';
 
@@ -18,7 +18,20 @@ interface Props {
   readonly footer?: ReactNode;
 }
 
-const LONG_TITLE_LENGTH = 18;
+const SLAB_MARGINS = 4 * space.gutter;
+const BUTTON_ROOM = size.target + space.inner;
+/** A bold letter's usual width, as a share of the font size. */
+const LETTER_WIDTH = 0.6;
+
+/** Large on one line where that fits, and never so large that a word splits. */
+function sizeToFit(title: string, room: number): keyof typeof typeScale {
+  const fits = (text: string, tried: 'title' | 'heading'): boolean =>
+    text.length * LETTER_WIDTH * typeScale[tried].fontSize <= room;
+  if (fits(title, 'title')) return 'title';
+  return title.split(' ').every((word) => fits(word, 'heading'))
+    ? 'heading'
+    : 'row';
+}
 
 /** A screen opened from a link has nothing behind it, so it goes home. */
 function goBack(): void {
@@ -34,6 +47,9 @@ export function TitleSlab({
   footer,
 }: Props): ReactNode {
   const t = useStrings('common');
+  const buttons = Number(hasBackButton) + Number(Boolean(actions));
+  const room =
+    useWindowDimensions().width - SLAB_MARGINS - buttons * BUTTON_ROOM;
   return (
     <View style={styles.slab}>
       <View style={styles.head}>
@@ -48,7 +64,7 @@ export function TitleSlab({
         <View style={styles.text}>
           <AppText
             role="heading"
-            size={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+            size={sizeToFit(title, room)}
             weight="bold"
             maxFontSizeMultiplier={1.5}
           >

@@ -13,7 +13,7 @@ import {
   lineNamesAt,
 } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { LongList } from '@/features/stations/presentation/long-list';
+import { LongList } from '@/core/widgets/long-list';
 import { openStation } from '@/features/stations/presentation/open-station';
 
 import { outwardsFrom, type ListedMarker } from '../domain/framing';

@@ -7,7 +7,7 @@ import {
   PLACE_CATEGORIES,
   type PlaceCategory,
 } from '@/features/network/domain/place-category';
-import { ChipStrip } from '@/features/stations/presentation/chip-strip';
+import { ChipStrip } from '@/core/widgets/chip-strip';
 
 import { CATEGORY_ICONS } from './category-icons';
 

@@ -13,7 +13,7 @@ import type { Place } from '@/features/network/domain/bundle';
 import type { PlaceCategory } from '@/features/network/domain/place-category';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { warmPlaceSearch } from '@/features/search/domain/search-places';
-import { LongList } from '@/features/stations/presentation/long-list';
+import { LongList } from '@/core/widgets/long-list';
 
 import { listPlaces } from '../domain/list-places';
 import { CategoryChips } from './category-chips';

@@ -28,7 +28,7 @@ export function Ride({ leg, colour }: Props): ReactNode {
     formats.duration(leg.rideMinutes),
   ].join(t('separator'));
   const text = (
-    <AppText size="detail" tone="muted" style={ladderStyles.name}>
+    <AppText size="detail" tone="muted" style={styles.summaryText}>
       {summary}
     </AppText>
   );
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.tight,
   },
+  summaryText: { flexShrink: 1 },
   stop: { paddingBottom: space.inner },
   // Centred on the rail, in the column before the text.
   dot: {

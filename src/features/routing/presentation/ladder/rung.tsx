@@ -83,10 +83,12 @@ export const ladderStyles = StyleSheet.create({
   spread: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: space.snug,
+    columnGap: space.snug,
   },
-  name: { flexShrink: 1 },
+  // Takes the room beside the time, or a line of its own when text is large.
+  name: { flexGrow: 1, flexBasis: '60%', maxWidth: '100%' },
 });
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ import {
   toggled,
   type StationFilter,
 } from '../../domain/station-filter';
-import { ChipStrip } from '../chip-strip';
+import { ChipStrip } from '@/core/widgets/chip-strip';
 
 interface Props {
   readonly filter: StationFilter;

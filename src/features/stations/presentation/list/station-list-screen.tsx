@@ -17,7 +17,7 @@ import {
 
 import { listStations } from '../../domain/list-stations';
 import { NO_FILTER, passesFilter } from '../../domain/station-filter';
-import { LongList } from '../long-list';
+import { LongList } from '@/core/widgets/long-list';
 import { FilterChips } from './filter-chips';
 import { PlacesButton } from './places-button';
 import { StationRow } from './station-row';

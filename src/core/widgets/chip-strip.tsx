@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 
-import { size, space } from '@/core/theme';
+import { size, space } from '../theme';
 
 interface Props {
   readonly label: string;

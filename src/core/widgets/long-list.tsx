@@ -12,9 +12,9 @@ import {
   type ListRenderItem,
 } from 'react-native';
 
-import { space } from '@/core/theme';
-import { Divider } from '@/core/widgets/list-row';
-import { useEndPadding } from '@/core/widgets/screen';
+import { space } from '../theme';
+import { Divider } from './list-row';
+import { useEndPadding } from './screen';
 
 interface Props<Item> {
   /** Memoise it: a new array is a new result, shown from its top. */
