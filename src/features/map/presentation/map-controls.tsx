@@ -11,6 +11,7 @@ import { CreditsButton } from './credits-button';
 import { floating } from './floating';
 
 interface Props {
+  readonly isDocked: boolean;
   readonly onZoom: (factor: number) => void;
   readonly onFit: () => void;
   /** Takes the place of the data's date. */
@@ -19,11 +20,19 @@ interface Props {
 
 const ZOOM_STEP = 1.8;
 
-/** Like the map whose corners they use, these keep their sides in Persian. */
-export function MapControls({ onZoom, onFit, timeKey }: Props): ReactNode {
+/** On a phone these use the map's empty corners, so Persian does not mirror them. */
+export function MapControls({
+  isDocked,
+  onZoom,
+  onFit,
+  timeKey,
+}: Props): ReactNode {
   const t = useStrings('map');
   return (
-    <DirectionView direction="ltr" style={[floating.frame, styles.row]}>
+    <DirectionView
+      direction={isDocked ? undefined : 'ltr'}
+      style={[floating.frame, styles.row]}
+    >
       <DirectionView
         style={[floating.frame, timeKey ? styles.key : styles.date]}
       >

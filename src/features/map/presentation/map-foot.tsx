@@ -39,6 +39,7 @@ export const MapFoot = memo(function MapFoot(props: Props): ReactNode {
   return (
     <View style={[floating.frame, styles.foot, isOpen && styles.beside]}>
       <MapControls
+        isDocked={isDocked}
         onZoom={(by) => map.current?.zoomBy(by, centreOf(clear))}
         onFit={() => map.current?.showWhole(clear)}
         timeKey={timeKey}

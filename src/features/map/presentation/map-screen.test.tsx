@@ -76,12 +76,12 @@ test('a search that finds nothing says so', async () => {
 
 test('"From here" and "To here" each fill one field and keep the other', async () => {
   const app = await openMap();
-  await find('tajrish', /^Tajrish/);
+  await find('tajrish', /^Tajrish,/);
   press('From here');
   expect(app.getPathname()).toBe('/plan');
   fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
   expect(sheetTitle()).toBeUndefined();
-  await find('karaj', /^Karaj/);
+  await find('karaj', /^Karaj,/);
   press('To here');
   await passTime(0);
   expect(screen.getByLabelText('From').props.value).toBe('Tajrish');
@@ -90,7 +90,7 @@ test('"From here" and "To here" each fill one field and keep the other', async (
 
 test('"Details" opens the station', async () => {
   const app = await openMap();
-  await find('tajrish', /^Tajrish/);
+  await find('tajrish', /^Tajrish,/);
   press('Details');
   await passTime(0);
   expect(app.getPathname()).toBe('/station/tajrish');
@@ -99,7 +99,7 @@ test('"Details" opens the station', async () => {
 test('the back button closes the sheet', async () => {
   await openMap();
   const listen = jest.spyOn(BackHandler, 'addEventListener');
-  await find('tajrish', /^Tajrish/);
+  await find('tajrish', /^Tajrish,/);
   const [, onBack] = listen.mock.lastCall;
   act(() => expect(onBack()).toBe(true));
   await passTime(1000);
@@ -108,13 +108,13 @@ test('the back button closes the sheet', async () => {
 
 test('travel times stay on the map, and each sheet tells its own', async () => {
   await openMap();
-  await find('tajrish', /^Tajrish/);
+  await find('tajrish', /^Tajrish,/);
   fireEvent.press(screen.getByRole('switch', { checked: false }));
   expect(screen.getByRole('switch', { checked: true })).toBeTruthy();
   expect(screen.getByText('Minutes from Tajrish, leaving now')).toBeTruthy();
   expect(screen.getAllByTestId('map-minutes', HIDDEN)).not.toEqual([]);
 
-  await find('mosalla', /^Mosalla/);
+  await find('mosalla', /^Mosalla,/);
   expect(screen.getByText(/^\d+ min from Tajrish$/)).toBeTruthy();
   press('Hide travel times');
   expect(screen.queryAllByTestId('map-minutes', HIDDEN)).toEqual([]);
