@@ -81,7 +81,7 @@ test('"From here" and "To here" each fill one field and keep the other', async (
   expect(app.getPathname()).toBe('/plan');
   fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
   expect(sheetTitle()).toBeUndefined();
-  await find('karaj', /^Karaj,/);
+  await find('karaj', /^Karaj, Line/);
   press('To here');
   await passTime(0);
   expect(screen.getByLabelText('From').props.value).toBe('Tajrish');
