@@ -14,6 +14,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     swDest: join(folder, 'service-worker.js'),
     navigateFallback: '/index.html',
+    skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
