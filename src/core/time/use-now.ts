@@ -2,11 +2,12 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '../services';
+import type { Clock } from './clock';
 
 const MINUTE_MS = 60_000;
 
-/** The start of this minute. Refreshes as it turns, and on return to the app. */
-export function useNow(): number {
+/** Reads the clock again as each minute turns, and on return to the app. */
+function useClockReading(read: (clock: Clock) => number): number {
   const { clock } = useServices();
   const subscribe = useCallback(
     (refresh: () => void) => {
@@ -25,8 +26,17 @@ export function useNow(): number {
     },
     [clock],
   );
-  return useSyncExternalStore(
-    subscribe,
-    () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS,
+  return useSyncExternalStore(subscribe, () => read(clock));
+}
+
+/** The start of this minute. */
+export function useNow(): number {
+  return useClockReading(
+    (clock) => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS,
   );
+}
+
+/** Follows a device that changes zone, as a visitor's does on landing. */
+export function useUtcOffset(): number {
+  return useClockReading((clock) => clock.utcOffsetMinutes());
 }

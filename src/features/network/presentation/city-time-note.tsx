@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
-import { useServices } from '@/core/services';
-import { useNow } from '@/core/time/use-now';
+import { useNow, useUtcOffset } from '@/core/time/use-now';
 import { Note } from '@/core/widgets/note';
 
 import { localTimeAt } from '../domain/calendar';
@@ -16,10 +15,10 @@ export function CityTimeNote(): ReactNode {
   const language = useLanguage();
   const formats = useFormats();
   const { city } = useBundle();
-  const { clock } = useServices();
+  const deviceOffset = useUtcOffset();
   const now = useNow();
   const [follows, setFollows] = useTimeZoneChoice();
-  if (clock.utcOffsetMinutes() === city.utcOffsetMinutes) return null;
+  if (deviceOffset === city.utcOffsetMinutes) return null;
 
   const values = {
     city: nameIn(language, city),

@@ -1,8 +1,7 @@
 import { createContext, useMemo, useState, type ReactNode } from 'react';
 
 import type { ServiceTime } from '@/core/domain/minutes';
-import { useServices } from '@/core/services';
-import { useNow } from '@/core/time/use-now';
+import { useNow, useUtcOffset } from '@/core/time/use-now';
 import { useProvided } from '@/core/use-provided';
 
 import {
@@ -43,12 +42,10 @@ export interface Today extends ServiceDay {
 /** The day and minute on the device, or in the city if the rider asked. */
 export function useToday(): Today {
   const bundle = useBundle();
-  const { clock } = useServices();
+  const deviceOffset = useUtcOffset();
   const [followsCityTime] = useTimeZoneChoice();
   const now = useNow();
-  const offset = followsCityTime
-    ? bundle.city.utcOffsetMinutes
-    : clock.utcOffsetMinutes();
+  const offset = followsCityTime ? bundle.city.utcOffsetMinutes : deviceOffset;
   return useMemo(() => {
     const { date, time } = localTimeAt(now, offset);
     return {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { useServices } from '@/core/services';
+import { useUtcOffset } from '@/core/time/use-now';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { Disc } from '@/core/widgets/disc';
@@ -18,11 +18,9 @@ import { useSettings } from './use-settings';
 function LastCheck(): ReactNode {
   const t = useStrings('settings');
   const formats = useFormats();
-  const { clock } = useServices();
+  const deviceOffset = useUtcOffset();
   const { lastCheckAt } = useSettings();
-  const at =
-    lastCheckAt &&
-    localTimeAt(Date.parse(lastCheckAt), clock.utcOffsetMinutes());
+  const at = lastCheckAt && localTimeAt(Date.parse(lastCheckAt), deviceOffset);
   return (
     <AppText size="caption" tone="muted">
       {at
