@@ -68,6 +68,7 @@ const config: ExpoConfig = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single' },
   plugins: [
     ['expo-router', { sitemap: false }],

@@ -17,6 +17,20 @@ const phone = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/native-mocks.ts'],
+  // As Metro compiles the app.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: {
+          name: 'metro',
+          bundler: 'metro',
+          platform,
+          supportsReactCompiler: true,
+        },
+      },
+    ],
+  },
   moduleNameMapper,
   testMatch,
   testPathIgnorePatterns: ['/domain/'],

@@ -12,4 +12,10 @@ config.cacheVersion = JSON.stringify([
   extra,
 ]);
 
+// Each module is loaded when first used, which shortens the launch. So a module
+// cannot count on being loaded for its side effects alone.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

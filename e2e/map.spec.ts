@@ -162,7 +162,7 @@ test('with travel times on, the map shows minutes and still moves', async ({
   await expect(
     page.getByText('Minutes from Tajrish, leaving now'),
   ).toBeVisible();
-  expect(await page.getByTestId('map-minutes').count()).toBeGreaterThan(50);
+  await expect(page.getByTestId('map-minutes').nth(50)).toBeAttached();
   const before = await restingCamera(page);
   await moveFingers(page, [
     { x: 200, y: 350 },

@@ -1,19 +1,23 @@
+import { storedFavourites } from '../src/features/favourites/testing/stored-favourites';
+import { seedStorage } from './support/records';
 import { expect, LOCALES, test } from './support/test';
 
-test('a trip is planned with the network off', async ({ page, context }) => {
-  await page.goto('/plan');
-  await page.getByRole('heading').waitFor();
-  await page.evaluate(() =>
-    Promise.all([...document.fonts].map((font) => font.load())),
-  );
-  await context.setOffline(true);
-  await page.getByRole('textbox', { name: 'From' }).fill('taj');
-  await page.getByRole('button', { name: /^Tajrish, Line 1/ }).click();
-  await page.getByRole('textbox', { name: 'To' }).fill('bahares');
-  await page.getByRole('button', { name: /^Baharestan, Line 2/ }).click();
-  await page.getByRole('button', { name: 'Plan' }).click();
-  await expect(page.getByRole('heading')).toHaveText('Arrive 08:49');
-  await expect(page).toHaveURL('/route?from=tajrish&to=baharestan');
+test.describe('with the network off', () => {
+  // The browser asks again for the tab's icon at each new address.
+  test.use({ expectedErrors: /ERR_INTERNET_DISCONNECTED/ });
+
+  test('a trip is planned', async ({ page, context }) => {
+    await page.goto('/plan');
+    await page.getByRole('heading').waitFor();
+    await context.setOffline(true);
+    await page.getByRole('textbox', { name: 'From' }).fill('taj');
+    await page.getByRole('button', { name: /^Tajrish, Line 1/ }).click();
+    await page.getByRole('textbox', { name: 'To' }).fill('bahares');
+    await page.getByRole('button', { name: /^Baharestan, Line 2/ }).click();
+    await page.getByRole('button', { name: 'Plan' }).click();
+    await expect(page.getByRole('heading')).toHaveText('Arrive 08:49');
+    await expect(page).toHaveURL('/route?from=tajrish&to=baharestan');
+  });
 });
 
 test('a trip is planned by keyboard alone', async ({ page }) => {
@@ -45,6 +49,29 @@ test('a trip is planned by keyboard alone', async ({ page }) => {
   await enter('button', 'Plan');
   await enter('button', 'Route guide');
   await expect(page.getByRole('listitem')).toHaveCount(2);
+});
+
+test('a result drawn ahead leaves nothing behind in another trip', async ({
+  page,
+}) => {
+  await seedStorage(
+    page,
+    storedFavourites([], [['tajrish', 'baharestan', 'Work']]),
+  );
+  await page.goto('/plan');
+  await page.getByRole('textbox', { name: 'From' }).fill('Sadeghiyeh');
+  await page.getByRole('button', { name: /^Sadeghiyeh, Line/ }).click();
+  await page.getByRole('textbox', { name: 'To' }).fill('Chitgar');
+  await page.getByRole('button', { name: /^Chitgar, Line/ }).click();
+  await page.getByRole('radio', { name: 'Arrive by' }).click();
+  await expect(page.getByText('By 08:00', { exact: true })).toBeAttached();
+
+  await page.getByRole('tab', { name: 'Favourites' }).click();
+  await page.getByRole('button', { name: /^Work/ }).click();
+  await expect(page).toHaveURL('/route?from=tajrish&to=baharestan');
+  await expect(page.getByRole('heading')).toHaveText('Arrive 08:49');
+  await page.goBack();
+  await expect(page.getByRole('heading').first()).toHaveText('Favourites');
 });
 
 test('a screen reader hears the route in order', async ({ page }) => {

@@ -37,8 +37,8 @@ test('back from a station keeps the place, the query and the filters', async ({
   await page.getByRole('textbox').fill('Shahid');
   for (const name of ['Line 1', 'Line 2', 'Line 3'])
     await page.getByRole('checkbox', { name }).click();
-  await expect(rowsOf(page).nth(12)).toBeAttached();
-  const name = await rowsOf(page).nth(12).getAttribute('aria-label');
+  await expect(rowsOf(page).nth(9)).toBeAttached();
+  const name = await rowsOf(page).nth(9).getAttribute('aria-label');
   const row = page.getByRole('button', { name });
   await row.scrollIntoViewIfNeeded();
   const before = await row.boundingBox();
@@ -54,7 +54,7 @@ test('a search from far down the list shows its best match', async ({
   page,
 }) => {
   await page.goto('/stations');
-  await expect(rowsOf(page).nth(12)).toBeAttached();
+  await expect(rowsOf(page).nth(9)).toBeAttached();
   await scrollBy(page, 1000);
   await page.getByRole('textbox').pressSequentially('Shahr-e Rey');
   await expect(rowsOf(page).first()).toHaveAccessibleName(/^Shahr-e Rey, /);

@@ -44,27 +44,29 @@ export const latinText = (page) =>
 
 /** Scales text as a phone's setting does: not icons, badges, tabs or the map. */
 export const doubleText = (page) =>
-  page.locator('body [lang], input').evaluateAll((elements) =>
-    elements
-      .filter(
-        (element) =>
-          !element.closest(
-            '[role=img], [aria-hidden=true], [data-testid=tab-bar]',
-          ),
-      )
-      .map((element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontSize, lineHeight };
-      })
-      .forEach(({ element, fontSize, lineHeight }) => {
-        element.style.fontSize = `${parseFloat(fontSize) * 2}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
-      }),
-  );
+  page
+    .locator('body [dir]:not(:has(*), :empty), input')
+    .evaluateAll((elements) =>
+      elements
+        .filter(
+          (element) =>
+            !element.closest(
+              '[role=img], [aria-hidden=true], [data-testid=tab-bar]',
+            ),
+        )
+        .map((element) => {
+          const { fontSize, lineHeight } = getComputedStyle(element);
+          return { element, fontSize, lineHeight };
+        })
+        .forEach(({ element, fontSize, lineHeight }) => {
+          element.style.fontSize = `${parseFloat(fontSize) * 2}px`;
+          element.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
+        }),
+    );
 
 /** Text that is cut off by the screen's edge or by a box that does not scroll. */
 export const clippedText = (page) =>
-  page.locator('body [lang]').evaluateAll((elements) => {
+  page.locator('body [dir]:not(:has(*), :empty)').evaluateAll((elements) => {
     function isClipped(element) {
       const range = document.createRange();
       range.selectNodeContents(element);

@@ -12,7 +12,7 @@ export function startAlignment(_layout: Direction): TextStyle['textAlign'] {
   return 'left';
 }
 
-export function scriptProps(script: Language): TextProps {
+export function scriptProps(script: Language, _layout: Language): TextProps {
   return { accessibilityLanguage: script };
 }
 

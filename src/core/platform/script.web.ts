@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 import {
+  directionOf,
   otherLanguage,
   type Direction,
   type Language,
@@ -16,9 +17,15 @@ export function startAlignment(layout: Direction): TextStyle['textAlign'] {
   return layout === 'rtl' ? 'right' : 'left';
 }
 
-/** react-native-web derives `dir` from `lang`. */
-export function scriptProps(script: Language): { lang: Language } {
-  return { lang: script };
+/** `lang` only where it differs: react-native-web parses it on every render. */
+export function scriptProps(
+  script: Language,
+  layout: Language,
+): { dir: Direction; lang?: Language } {
+  return {
+    dir: directionOf(script),
+    lang: script === layout ? undefined : script,
+  };
 }
 
 export function scriptStyle(_script: Language): TextStyle {

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { CSSProperties, ReactNode } from 'react';
+import { useDeferredValue, type CSSProperties, type ReactNode } from 'react';
 
 const open: CSSProperties = {
   display: 'flex',
@@ -12,5 +12,8 @@ const closed: CSSProperties = { ...open, contentVisibility: 'hidden' };
 
 /** A browser only covers a closed tab, where the keyboard could still go. */
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
-  return <div style={useIsFocused() ? open : closed}>{children}</div>;
+  const isFocused = useIsFocused();
+  // Closing lags a frame, so a tab drawn ahead is laid out and a tap waits less.
+  const wasFocused = useDeferredValue(isFocused, true);
+  return <div style={isFocused || wasFocused ? open : closed}>{children}</div>;
 }

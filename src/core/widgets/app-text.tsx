@@ -59,7 +59,7 @@ export function AppText({
   const script = ownScript ?? language;
   return (
     <Text
-      {...scriptProps(script)}
+      {...scriptProps(script, language)}
       {...text}
       style={[
         styleFor(language, { size, weight, tone, isCentred, script }),

@@ -19,7 +19,7 @@ import { useEndPadding } from './screen';
 interface Props<Item> {
   /** Memoise it: a new array is a new result, shown from its top. */
   readonly items: readonly Item[];
-  readonly keyOf: (item: Item) => string;
+  /** Rows hold no state of their own. */
   readonly renderItem: ListRenderItem<Item>;
   readonly header?: ReactElement;
   readonly empty?: ReactElement;
@@ -27,10 +27,12 @@ interface Props<Item> {
 
 const SCREENFUL = 6;
 
+/** A new result rewrites the rows' text, which costs less than new rows. */
+const byPlace = (_item: unknown, index: number): string => String(index);
+
 /** A virtualised list whose cost per keystroke is one screenful of rows. */
 export function LongList<Item>({
   items,
-  keyOf,
   renderItem,
   header,
   empty,
@@ -40,26 +42,32 @@ export function LongList<Item>({
   // FlatList would redraw its whole window at once. Cutting a new result
   // short shrinks the window, which then grows again in small batches.
   const isSettled = useDeferredValue(items) === items;
+  const hasScrolled = useRef(false);
   const drawnItems = useRef(items);
 
   useEffect(() => {
     if (drawnItems.current === items) return;
     drawnItems.current = items;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a layout, which a list already at its top can skip.
+    if (hasScrolled.current)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [items]);
 
   return (
     <FlatList
       ref={list}
       data={isSettled ? items : items.slice(0, SCREENFUL)}
-      keyExtractor={keyOf}
+      keyExtractor={byPlace}
       renderItem={renderItem}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={SCREENFUL}
-      windowSize={5}
+      onScroll={({ nativeEvent }) => {
+        hasScrolled.current = nativeEvent.contentOffset.y !== 0;
+      }}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       // On the web, keyboardDismissMode also blurs on the scroll to the top.

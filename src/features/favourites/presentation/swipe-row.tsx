@@ -1,3 +1,6 @@
+// The compiler may lift a callback out of a worklet, where a phone cannot call it.
+'use no memo';
+
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

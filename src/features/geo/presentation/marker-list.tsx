@@ -53,8 +53,6 @@ function MarkerRow({ station, metres }: ListedMarker): ReactNode {
   );
 }
 
-const keyOf = ({ station }: ListedMarker): string => station.id;
-
 const renderRow: ListRenderItem<ListedMarker> = ({ item }) => (
   <MarkerRow {...item} />
 );
@@ -73,7 +71,6 @@ export function MarkerList({ stations, centre, reason }: Props): ReactNode {
   return (
     <LongList
       items={markers}
-      keyOf={keyOf}
       renderItem={renderRow}
       header={<Note icon="info" text={t(reason)} />}
     />

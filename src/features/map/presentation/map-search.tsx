@@ -5,10 +5,8 @@ import { EmptyLine } from '@/core/widgets/empty-line';
 import { SearchCard } from '@/core/widgets/search-card';
 import type { Station } from '@/features/network/domain/bundle';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import {
-  searchStations,
-  warmStationSearch,
-} from '@/features/search/domain/search-stations';
+import { searchStations } from '@/features/search/domain/search-stations';
+import { soleMatch } from '@/features/search/domain/sole-match';
 import { StationSuggestion } from '@/features/search/presentation/station-suggestion';
 
 interface Props {
@@ -16,7 +14,7 @@ interface Props {
   readonly onFound: (stationId: string) => void;
 }
 
-const MAX_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 6;
 
 export const MapSearch = memo(function MapSearch({
   onFocus,
@@ -41,19 +39,15 @@ export const MapSearch = memo(function MapSearch({
       label={t('search')}
       value={query}
       onChangeText={setQuery}
-      onFocus={() => {
-        onFocus();
-        warmStationSearch(bundle);
+      onFocus={onFocus}
+      onSubmitEditing={() => {
+        const station = soleMatch(bundle, query);
+        if (station) pick(station);
       }}
-      onSubmitEditing={() => matches[0] && pick(matches[0].station)}
     >
       {matches.length > 0
-        ? matches.map((match) => (
-            <StationSuggestion
-              key={match.station.id}
-              match={match}
-              onPick={pick}
-            />
+        ? matches.map((match, at) => (
+            <StationSuggestion key={at} match={match} onPick={pick} />
           ))
         : !isBlank && <EmptyLine text={common('noStationFound')} />}
     </SearchCard>

@@ -44,8 +44,9 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
 
   const [sheetHeight, setSheetHeight] = useState(0);
   const isOpen = station !== undefined && selection?.phase !== 'closing';
-  // The sheet is painted first; the mark and the cards follow a frame later.
+  // The sheet is painted first; the mark, cards and colours follow a frame later.
   const markedId = useDeferredValue(isOpen ? station.id : undefined);
+  const minutes = useDeferredValue(reach?.minutes);
   const covered = markedId ? sheetHeight + (reach ? KEY_HEIGHT : 0) : 0;
   const areas = useScreenAreas(viewport, covered);
   const { isDocked } = areas;
@@ -68,7 +69,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
           viewport={viewport}
           area={areas.area}
           selectedId={markedId}
-          minutes={reach?.minutes}
+          minutes={minutes}
           onTap={onTap}
         />
       )}

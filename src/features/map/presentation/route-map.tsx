@@ -1,4 +1,10 @@
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
@@ -26,11 +32,20 @@ export const RouteMap = memo(function RouteMap({ legs }: Props): ReactNode {
   const bundle = useBundle();
   // Drawn once it has been measured, and so after the screen's first paint.
   const [width, setWidth] = useState(0);
+  // Another journey's picture follows its ladder, and never holds it up.
+  const drawn = useDeferredValue(
+    useMemo(() => ({ bundle, legs }), [bundle, legs]),
+  );
   const picture = useMemo(
     () =>
       width > 0 &&
-      routeScene(diagramOf(bundle), legs, { width, height: HEIGHT }, language),
-    [bundle, legs, width, language],
+      routeScene(
+        diagramOf(drawn.bundle),
+        drawn.legs,
+        { width, height: HEIGHT },
+        language,
+      ),
+    [drawn, width, language],
   );
   const nameOf = (id: string): string =>
     nameIn(language, stationOf(bundle, id));

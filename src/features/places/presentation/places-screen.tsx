@@ -12,14 +12,11 @@ import { TitleSlab } from '@/core/widgets/title-slab';
 import type { Place } from '@/features/network/domain/bundle';
 import type { PlaceCategory } from '@/features/network/domain/place-category';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { warmPlaceSearch } from '@/features/search/domain/search-places';
 import { LongList } from '@/core/widgets/long-list';
 
 import { listPlaces } from '../domain/list-places';
 import { CategoryChips } from './category-chips';
 import { PlaceRow } from './place-row';
-
-const keyOf = ({ id }: Place): string => id;
 
 const renderRow: ListRenderItem<Place> = ({ item }) => (
   <PlaceRow place={item} />
@@ -61,12 +58,7 @@ export function PlacesScreen(): ReactNode {
             : t('manyPlaces', { total: places.length })}
         </AppText>
       </TitleSlab>
-      <SearchCard
-        label={t('search')}
-        value={query}
-        onChangeText={setQuery}
-        onFocus={() => warmPlaceSearch(bundle)}
-      />
+      <SearchCard label={t('search')} value={query} onChangeText={setQuery} />
       <CategoryChips chosen={category} onChange={setCategory} />
     </View>
   );
@@ -74,7 +66,6 @@ export function PlacesScreen(): ReactNode {
     <Screen>
       <LongList
         items={places}
-        keyOf={keyOf}
         renderItem={renderRow}
         header={header}
         empty={places.length === 0 ? whyEmpty() : undefined}

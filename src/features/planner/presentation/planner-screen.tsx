@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { MINUTES_PER_DAY, parseServiceTime } from '@/core/domain/minutes';
 import { useStrings } from '@/core/i18n/use-language';
+import { useDrawAhead } from '@/core/shell/use-draw-ahead';
 import { Button } from '@/core/widgets/button';
 import { ButtonRow } from '@/core/widgets/button-row';
 import { ScrollingScreen } from '@/core/widgets/screen';
@@ -11,7 +12,7 @@ import type { DayType } from '@/features/network/domain/day-type';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { DayPicker } from '@/features/network/presentation/day-picker';
 import { useToday } from '@/features/network/presentation/use-today';
-import { writeTripLink } from '@/features/routing/domain/trip-link';
+import { tripAddress } from '@/features/routing/domain/trip-link';
 
 import { EndField } from './end-field';
 import { useNearestStation } from './use-nearest-station';
@@ -36,6 +37,23 @@ export function PlannerScreen(): ReactNode {
   const isTimeBad =
     when.kind !== 'now' && (time === null || time > MINUTES_PER_DAY);
 
+  function resultAddress(fromStationId: string, toStationId: string): string {
+    return tripAddress({
+      fromStationId,
+      toStationId,
+      dayType,
+      when:
+        when.kind === 'now' || time === null ? null : { kind: when.kind, time },
+    });
+  }
+
+  const isComplete =
+    from && to && from.stationId !== to.stationId && !isTimeBad;
+  useDrawAhead(
+    isComplete ? resultAddress(from.stationId, to.stationId) : null,
+    'soon',
+  );
+
   function plan(): void {
     const [fromId, toId] = [fields.settle('from'), fields.settle('to')];
     const isRefused = !fromId || !toId || fromId === toId || isTimeBad;
@@ -44,14 +62,7 @@ export function PlannerScreen(): ReactNode {
     fields.close();
     if (isRefused) return;
 
-    const params = writeTripLink({
-      fromStationId: fromId,
-      toStationId: toId,
-      dayType,
-      when:
-        when.kind === 'now' || time === null ? null : { kind: when.kind, time },
-    });
-    router.navigate({ pathname: '/route', params: { ...params } });
+    router.navigate(resultAddress(fromId, toId));
     remember([toId, fromId]);
   }
 

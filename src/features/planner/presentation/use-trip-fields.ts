@@ -3,8 +3,8 @@ import { Keyboard } from 'react-native';
 
 import { findStation } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { soleMatch } from '@/features/search/domain/sole-match';
 
-import { soleMatch } from '../domain/sole-match';
 import {
   stationEnd,
   type Side,

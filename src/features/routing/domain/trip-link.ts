@@ -34,6 +34,14 @@ export function writeTripLink(link: TripLink): TripParams {
   };
 }
 
+/** Ids, day types and times hold nothing that a URL must escape. */
+export function tripAddress(link: TripLink): string {
+  const query = Object.entries(writeTripLink(link))
+    .filter(([, value]) => value !== undefined)
+    .map((pair) => pair.join('='));
+  return `/route?${query.join('&')}`;
+}
+
 /** Leaves the station ids for the router to check against the network. */
 export function readTripLink(
   params: Partial<Record<keyof TripParams, string | string[]>>,

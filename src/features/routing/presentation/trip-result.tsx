@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { Note } from '@/core/widgets/note';
@@ -31,8 +31,6 @@ export function TripResult({ trip }: { trip: Trip }): ReactNode {
   const t = useStrings('route');
   const bundle = useBundle();
   const [chosenKind, setChosenKind] = useState<TripOption['kind'] | null>(null);
-  // What lies below the ladder waits for a second pass, so the answer is first.
-  const isSettled = useDeferredValue(true, false);
 
   const options = tripOptions(trip.advice);
   const option = options.find(({ kind }) => kind === chosenKind) ?? options[0];
@@ -68,16 +66,12 @@ export function TripResult({ trip }: { trip: Trip }): ReactNode {
       />
       <JourneyLadder journey={journey} />
       <RouteGuide journey={journey} />
-      {isSettled && (
-        <>
-          {!isUrgent && !trip.advice.tomorrow && <LastTrainNote trip={trip} />}
-          <RouteMap legs={journey.legs} />
-          <SaveTripButton
-            fromStationId={trip.request.fromStationId}
-            toStationId={trip.request.toStationId}
-          />
-        </>
-      )}
+      {!isUrgent && !trip.advice.tomorrow && <LastTrainNote trip={trip} />}
+      <SaveTripButton
+        fromStationId={trip.request.fromStationId}
+        toStationId={trip.request.toStationId}
+      />
+      <RouteMap legs={journey.legs} />
     </ScrollingScreen>
   );
 }

@@ -14,8 +14,3 @@ const indexOf = oncePer(({ places, city }: Bundle) =>
 export function searchPlaces(bundle: Bundle, query: string): Place[] {
   return search(indexOf(bundle), query).map(({ item }) => item);
 }
-
-/** Builds the index now, so that the first keystroke does not wait for it. */
-export function warmPlaceSearch(bundle: Bundle): void {
-  indexOf(bundle);
-}

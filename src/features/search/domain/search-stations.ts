@@ -40,8 +40,3 @@ export function searchStations(bundle: Bundle, query: string): StationMatch[] {
       : { station: item, matchedBy: kind },
   );
 }
-
-/** Builds the index now, so that the first keystroke does not wait for it. */
-export function warmStationSearch(bundle: Bundle): void {
-  indexOf(bundle);
-}

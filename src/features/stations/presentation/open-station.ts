@@ -1,5 +1,9 @@
 import { router } from 'expo-router';
 
+export function stationAddress(id: string): string {
+  return `/station/${id}`;
+}
+
 export function openStation(id: string): void {
-  router.navigate({ pathname: '/station/[id]', params: { id } });
+  router.navigate(stationAddress(id));
 }

@@ -8,7 +8,7 @@ import { AppText } from '@/core/widgets/app-text';
 import { groupByHour } from '../domain/departures';
 import { DepartureTimes } from './departure-times';
 
-const HOURS_DRAWN_FIRST = 5;
+const HOURS_DRAWN_FIRST = 3;
 
 /** A row for each hour. Those below the fold follow the first paint. */
 export function HourRows({

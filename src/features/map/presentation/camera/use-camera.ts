@@ -1,4 +1,7 @@
-import { useCallback, useState } from 'react';
+// The compiler may lift a callback out of a worklet, where a phone cannot call it.
+'use no memo';
+
+import { startTransition, useCallback, useState } from 'react';
 import {
   Easing,
   useAnimatedReaction,
@@ -61,6 +64,11 @@ export function useCamera(
   const live = useSharedValue<Camera>(drawn);
   const requested = useSharedValue<Camera>(drawn);
   const { bounds } = diagram;
+  // The old drawing is still on screen, so a tap or the sheet may go first.
+  const redraw = useCallback(
+    (camera: Camera) => startTransition(() => setDrawn(camera)),
+    [],
+  );
 
   useAnimatedReaction(
     () => live.get(),
@@ -68,7 +76,7 @@ export function useCamera(
       const now = { x, y, scale };
       if (stillCovers(requested.get(), now, viewport, bounds, OVERSCAN)) return;
       requested.set(now);
-      scheduleOnRN(setDrawn, now);
+      scheduleOnRN(redraw, now);
     },
     [viewport, bounds],
   );
@@ -77,8 +85,8 @@ export function useCamera(
     const { x, y, scale } = live.get();
     if (scale === requested.get().scale) return;
     requested.set({ x, y, scale });
-    setDrawn({ x, y, scale });
-  }, [live, requested]);
+    redraw({ x, y, scale });
+  }, [live, requested, redraw]);
 
   const settle = useCallback(() => {
     sharpen();

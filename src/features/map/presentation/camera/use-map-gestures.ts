@@ -1,3 +1,6 @@
+// The compiler may lift a callback out of a worklet, where a phone cannot call it.
+'use no memo';
+
 import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, useSharedValue } from 'react-native-reanimated';

@@ -5,7 +5,9 @@ import Modal from 'react-native-modal';
 import { colours, motion, radius, size, space } from '@/core/theme';
 
 import type { Selection } from '../use-selection';
-import { moveFocusTo } from './sheet-platform';
+import { moveFocusTo, provideBackButton } from './sheet-platform';
+
+provideBackButton();
 
 interface Props {
   readonly label: string;

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ListRenderItem } from 'react-native';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useDrawAhead } from '@/core/shell/use-draw-ahead';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
@@ -10,19 +11,15 @@ import { Screen } from '@/core/widgets/screen';
 import { SearchCard } from '@/core/widgets/search-card';
 import { DataDate } from '@/features/network/presentation/data-date';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import {
-  warmStationSearch,
-  type StationMatch,
-} from '@/features/search/domain/search-stations';
+import type { StationMatch } from '@/features/search/domain/search-stations';
 
 import { listStations } from '../../domain/list-stations';
 import { NO_FILTER, passesFilter } from '../../domain/station-filter';
 import { LongList } from '@/core/widgets/long-list';
+import { stationAddress } from '../open-station';
 import { FilterChips } from './filter-chips';
 import { PlacesButton } from './places-button';
 import { StationRow } from './station-row';
-
-const keyOf = ({ station }: StationMatch): string => station.id;
 
 const renderRow: ListRenderItem<StationMatch> = ({ item }) => (
   <StationRow station={item.station} alias={item.alias} />
@@ -42,6 +39,11 @@ export function StationListScreen(): ReactNode {
   const shown = useMemo(
     () => found.filter(({ station }) => passesFilter(bundle, station, filter)),
     [bundle, found, filter],
+  );
+  // Any other station reuses the drawn screen, and only changes its text.
+  useDrawAhead(
+    shown.length > 0 ? stationAddress(shown[0].station.id) : null,
+    'atPause',
   );
   const total = bundle.stations.length;
   const clearFilters = {
@@ -87,7 +89,6 @@ export function StationListScreen(): ReactNode {
               label={t('search')}
               value={query}
               onChangeText={setQuery}
-              onFocus={() => warmStationSearch(bundle)}
             />
           </View>
           <PlacesButton query={query} />
@@ -103,7 +104,6 @@ export function StationListScreen(): ReactNode {
       </View>
       <LongList
         items={shown}
-        keyOf={keyOf}
         renderItem={renderRow}
         header={header}
         empty={shown.length === 0 ? whyEmpty() : undefined}

@@ -1,5 +1,6 @@
 import type { Bundle, Station } from '@/features/network/domain/bundle';
-import { searchStations } from '@/features/search/domain/search-stations';
+
+import { searchStations } from './search-stations';
 
 /** The station that typed text names, when it can name no other. */
 export function soleMatch(bundle: Bundle, text: string): Station | undefined {

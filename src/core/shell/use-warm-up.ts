@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import Modal from 'react-native-modal';
+
+import type { Bundle } from '@/features/network/domain/bundle';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+import { adviseTrip } from '@/features/routing/domain/advise-trip';
+import { warmRouting } from '@/features/routing/domain/warm-routing';
+import { searchPlaces } from '@/features/search/domain/search-places';
+import { searchStations } from '@/features/search/domain/search-stations';
+
+/** Leaves the first screen, and any tap, room between the steps. */
+const GAP_MS = 100;
+
+// A throwaway question builds its index and has its code compiled, which is
+// most of what the rider's first one would otherwise wait for.
+const STEPS: readonly ((bundle: Bundle) => unknown)[] = [
+  (bundle) => searchStations(bundle, bundle.stations[0].nameEn.slice(0, 3)),
+  (bundle) => searchPlaces(bundle, bundle.stations[0].nameFa.slice(0, 3)),
+  // Modules load on first use, and the station sheet's is slow to.
+  () => Modal,
+  warmRouting,
+  (bundle) =>
+    adviseTrip(bundle, {
+      fromStationId: bundle.stations[0].id,
+      toStationId: bundle.stations[bundle.stations.length - 1].id,
+      days: { yesterday: 'THU', today: 'FRI_HOL', tomorrow: 'SAT_WED' },
+      when: { kind: 'leaveAt', time: 0 },
+    }),
+];
+
+/** Readies search and routing once the app is up, and again for new data. */
+export function useWarmUp(isDue: boolean): void {
+  const bundle = useBundle();
+  useEffect(() => {
+    if (!isDue) return;
+    let timer = setTimeout(run, GAP_MS, 0);
+    function run(step: number): void {
+      STEPS[step](bundle);
+      if (step + 1 < STEPS.length) timer = setTimeout(run, GAP_MS, step + 1);
+    }
+    return () => clearTimeout(timer);
+  }, [bundle, isDue]);
+}
