@@ -23,7 +23,7 @@ export const fixedLocation = (position) => ({
   readPosition: () => okAsync(position),
 });
 
-export const deniedLocation = {
+const deniedLocation = {
   askPermission: () => errAsync('denied'),
   readPosition: () => errAsync('denied'),
 };

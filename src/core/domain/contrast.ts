@@ -16,11 +16,6 @@ function contrastWithWhite(channels: Channels): number {
   return 1.05 / (0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05);
 }
 
-/** Whether black text reads better than white on a "#RRGGBB" colour. */
-export function isLightColour(colour: string): boolean {
-  return contrastWithWhite(channelsOf(colour)) < READABLE_CONTRAST;
-}
-
 /**
  * A fill and a text tone with a contrast of 4.5:1, for a "#RRGGBB" colour.
  * White reads better on strong colours, so they darken a shade to carry it.

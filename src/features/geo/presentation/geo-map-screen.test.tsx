@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { stationOf } from '@/features/network/domain/lookup';
+import { press } from '@/testing/actions';
 import { fakeConnectivity } from '@/testing/fake-services';
 import { passTime, renderApp } from '@/testing/render-app';
 
@@ -18,7 +19,6 @@ jest.mock('react-native-maps', () => {
 });
 
 const URL = '/geo-map?station=tajrish';
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const buildWithKeys = (hasGoogleMapsKey) =>
   Object.assign(Constants.expoConfig, { extra: { hasGoogleMapsKey } });
 
@@ -38,7 +38,7 @@ describe("without this platform's key", () => {
     const { app } = await renderApp(URL, { connectivity });
     act(() => connectivity.set(false));
     expect(screen.queryByText('Gheytariyeh')).toBeNull();
-    press('Open the network map');
+    await press('Open the network map');
     expect(app.getPathname()).toBe('/');
   });
 });
@@ -62,7 +62,7 @@ describe('with a key', () => {
     const { app } = await renderApp(URL);
     const markers = screen.getAllByTestId('marker');
     fireEvent.press(markers.find(({ props }) => props.title === 'Kahrizak'));
-    press(/^Kahrizak, Line 1/);
+    await press(/^Kahrizak, Line 1/);
     expect(app.getPathname()).toBe('/station/kahrizak');
   });
 

@@ -7,6 +7,7 @@ import {
 
 import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { stationOf } from '@/features/network/domain/lookup';
+import { press } from '@/testing/actions';
 import { passTime, renderApp } from '@/testing/render-app';
 
 import { screenPointOf } from '../domain/camera';
@@ -14,7 +15,6 @@ import { diagramOf } from '../domain/diagram';
 import { openingView } from '../domain/framing';
 
 const HIDDEN = { includeHiddenElements: true };
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const sheetTitle = () => screen.queryByRole('heading')?.props.children;
 
 async function openMap(overrides) {
@@ -28,7 +28,7 @@ async function openMap(overrides) {
 
 async function find(query, suggestion) {
   fireEvent.changeText(screen.getByLabelText('Find a station'), query);
-  press(suggestion);
+  await press(suggestion);
   await passTime(500);
 }
 
@@ -77,12 +77,12 @@ test('a search that finds nothing says so', async () => {
 test('"From here" and "To here" each fill one field and keep the other', async () => {
   const app = await openMap();
   await find('tajrish', /^Tajrish,/);
-  press('From here');
+  await press('From here');
   expect(app.getPathname()).toBe('/plan');
   fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
   expect(sheetTitle()).toBeUndefined();
   await find('karaj', /^Karaj, Line/);
-  press('To here');
+  await press('To here');
   await passTime(0);
   expect(screen.getByLabelText('From').props.value).toBe('Tajrish');
   expect(screen.getByLabelText('To').props.value).toBe('Karaj');
@@ -91,7 +91,7 @@ test('"From here" and "To here" each fill one field and keep the other', async (
 test('"Details" opens the station', async () => {
   const app = await openMap();
   await find('tajrish', /^Tajrish,/);
-  press('Details');
+  await press('Details');
   await passTime(0);
   expect(app.getPathname()).toBe('/station/tajrish');
 });
@@ -116,13 +116,13 @@ test('travel times stay on the map, and each sheet tells its own', async () => {
 
   await find('mosalla', /^Mosalla,/);
   expect(screen.getByText(/^\d+ min from Tajrish$/)).toBeTruthy();
-  press('Hide travel times');
+  await press('Hide travel times');
   expect(screen.queryAllByTestId('map-minutes', HIDDEN)).toEqual([]);
 });
 
 test('the credits are the bundle’s', async () => {
   await openMap();
-  press('Credits');
+  await press('Credits');
   expect(shippedBundle.credits).not.toEqual([]);
   for (const { labelEn } of shippedBundle.credits) {
     expect(screen.getByText(labelEn)).toBeTruthy();

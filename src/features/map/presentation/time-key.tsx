@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isLightColour } from '@/core/domain/contrast';
+import { readableOn } from '@/core/domain/contrast';
 import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { radius, space } from '@/core/theme';
@@ -40,10 +40,13 @@ export function TimeKey({ reach, onClose }: Props): ReactNode {
               key={from}
               size="caption"
               weight="bold"
-              tone={isLightColour(colour) ? 'ink' : 'paper'}
+              tone={readableOn(colour).tone}
               isCentred
               allowFontScaling={false}
-              style={[styles.band, { backgroundColor: colour }]}
+              style={[
+                styles.band,
+                { backgroundColor: readableOn(colour).fill },
+              ]}
             >
               {index === TIME_BANDS.length - 1
                 ? t('andOver', { minutes: from })

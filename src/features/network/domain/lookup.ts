@@ -41,3 +41,12 @@ export function terminusTowards(
     ? stationIds[stationIds.length - 1]
     : stationIds[0];
 }
+
+/** The first line of each number, which stands for its branches. */
+export function oneLinePerNumber(lines: readonly Line[]): Line[] {
+  return lines
+    .filter(
+      (line) => line === lines.find(({ number }) => number === line.number),
+    )
+    .sort((a, b) => a.number - b.number);
+}

@@ -9,7 +9,7 @@ import { radius, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 
 import type { Bundle, Line, Station } from '../domain/bundle';
-import { lineOf } from '../domain/lookup';
+import { lineOf, oneLinePerNumber } from '../domain/lookup';
 import { useBundle } from './use-bundle';
 
 interface Props {
@@ -36,14 +36,12 @@ export function LineBadge({ line, size = 'dot' }: Props): ReactNode {
   );
 }
 
-/** A branch shares its parent's number and colour, so they share a dot. */
 export function LineDots({ station }: { station: Station }): ReactNode {
   const bundle = useBundle();
   const lines = station.lineIds.map((id) => lineOf(bundle, id));
-  const byNumber = new Map(lines.map((line) => [line.number, line]));
   return (
     <View style={styles.dots}>
-      {[...byNumber.values()].map((line) => (
+      {oneLinePerNumber(lines).map((line) => (
         <LineBadge key={line.id} line={line} />
       ))}
     </View>

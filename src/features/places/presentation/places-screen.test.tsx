@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { press } from '@/testing/actions';
 import { renderApp } from '@/testing/render-app';
 
 jest.mock('@/features/network/data/shipped-bundle', () => {
@@ -13,8 +14,6 @@ jest.mock('@/features/network/data/shipped-bundle', () => {
 
 const type = (text) =>
   fireEvent.changeText(screen.getByLabelText('Search places'), text);
-const press = (name, role = 'button') =>
-  fireEvent.press(screen.getByRole(role, { name }));
 
 it('offers all 16 categories, and all of them at once', async () => {
   await renderApp('/places');
@@ -24,25 +23,25 @@ it('offers all 16 categories, and all of them at once', async () => {
 
 it("gives a place's category, station and distance", async () => {
   const { app } = await renderApp('/places');
-  press('Medical', 'radio');
+  await press('Medical', 'radio');
   expect(screen.getByText('1 place')).toBeVisible();
   expect(screen.getByText('Medical, 240 m from Tajrish station')).toBeVisible();
-  press('Open station');
+  await press('Open station');
   expect(app.getPathname()).toBe('/station/tajrish');
 });
 
 it('offers every category when the chosen one has no match', async () => {
   await renderApp('/places');
-  press('Medical', 'radio');
+  await press('Medical', 'radio');
   type('بازار');
   expect(screen.getByText('Nothing in this category matches.')).toBeVisible();
-  press('Show all categories');
+  await press('Show all categories');
   expect(screen.getByText('بازار تجریش')).toBeVisible();
 });
 
 it("groups a station's places under their categories", async () => {
   await renderApp('/station/tajrish');
-  press('Nearby places', 'tab');
+  await press('Nearby places', 'tab');
   expect(screen.getByRole('heading', { name: 'Commercial' })).toBeVisible();
   expect(screen.getByText('1.5 km')).toBeVisible();
 });

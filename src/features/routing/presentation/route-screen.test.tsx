@@ -1,6 +1,7 @@
 import { screen, within } from 'expo-router/testing-library';
 import { errAsync } from 'neverthrow';
 
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { clockAt } from '@/testing/fake-services';
 import { press } from '@/testing/actions';
 import { passTime, renderApp } from '@/testing/render-app';
@@ -95,6 +96,36 @@ it('says when leaving later arrives at the same time', async () => {
   await press('Show that train');
   sees('Leave 10:15, in 1 h 30 min');
   sees('Arrive 12:00');
+});
+
+it('offers other trains when the usual route has none left', async () => {
+  await open('from=tajrish&to=shahid-navab-e-safavi', '2027-01-09T22:00');
+  expect(screen.getByLabelText(/^Other trains still get there/)).toBeChecked();
+  sees('Arrive 23:01');
+  expect(screen.queryByText('No more trains today')).toBeNull();
+});
+
+it('marks the times as rough on a line with no timetable', async () => {
+  const lineId = '4-mehrabad';
+  const stops = ['bimeh', 'mehrabad-1-2', 'mehrabad-4-6'];
+  const edges = [stops, [...stops].reverse()].flatMap((ids) =>
+    ids
+      .slice(1)
+      .map((toStationId, at) => ({
+        fromStationId: ids[at],
+        toStationId,
+        lineId,
+        rideMinutes: 2,
+      })),
+  );
+  const timetable = shippedBundle.timetable.filter(
+    (trains) => trains.lineId !== lineId,
+  );
+  await open('from=bimeh&to=mehrabad-4-6', undefined, {
+    shippedBundle: { ...shippedBundle, timetable, edges },
+  });
+  sees('Arrive about 08:07');
+  sees(/has no timetable, so its times are rough/);
 });
 
 it('shares the guide as text', async () => {

@@ -4,6 +4,7 @@ import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
 import type { Station } from '@/features/network/domain/bundle';
+import { addressIn } from '@/features/network/presentation/address-in';
 import {
   LineDots,
   lineNamesAt,
@@ -25,8 +26,7 @@ export function StationSuggestion({ match, onPick }: Props): ReactNode {
   const formats = useFormats();
   const { station, matchedBy, alias } = match;
   const name = nameIn(language, station);
-  const address = language === 'fa' ? station.address : station.addressEn;
-  const reason = matchedBy === 'address' ? address : alias;
+  const reason = matchedBy === 'address' ? addressIn(language, station) : alias;
   return (
     <SuggestionRow
       label={formats.list([name, lineNamesAt(bundle, station, language)])}

@@ -7,10 +7,10 @@ import { useServices } from '@/core/services';
 import { AppText } from '@/core/widgets/app-text';
 import { useShowBanner } from '@/core/widgets/banner';
 import { Divider } from '@/core/widgets/list-row';
+import { ToggleRow } from '@/core/widgets/toggle-row';
 import { Note } from '@/core/widgets/note';
 import type { Permission } from '@/features/updates/domain/notifier';
 
-import { ToggleRow } from './toggle-row';
 import { useChangeSettings, useSettings } from './use-settings';
 
 type Toggle = 'notifyDataUpdates' | 'notifyServiceNotices';

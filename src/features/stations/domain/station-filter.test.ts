@@ -1,9 +1,10 @@
 import { shippedBundle as bundle } from '@/features/network/data/shipped-bundle';
 
+import { oneLinePerNumber } from '@/features/network/domain/lookup';
+
 import {
   facilitiesAt,
   NO_FILTER,
-  oneLinePerNumber,
   passesFilter,
   reportedFacilities,
 } from './station-filter';

@@ -2,7 +2,6 @@ import { oncePer } from '@/core/domain/once-per';
 import type {
   Bundle,
   Facility,
-  Line,
   Station,
 } from '@/features/network/domain/bundle';
 import { lineOf } from '@/features/network/domain/lookup';
@@ -36,15 +35,6 @@ export function toggled<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item)
     ? items.filter((other) => other !== item)
     : [...items, item];
-}
-
-/** The first line of each number, which stands for its branches. */
-export function oneLinePerNumber(lines: readonly Line[]): Line[] {
-  return lines
-    .filter(
-      (line) => line === lines.find(({ number }) => number === line.number),
-    )
-    .sort((a, b) => a.number - b.number);
 }
 
 /** The facilities that some station has, since any other would find nothing. */

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import { press } from '@/testing/actions';
 import { clockAt } from '@/testing/fake-services';
 import { passTime, renderApp } from '@/testing/render-app';
 
@@ -25,8 +26,6 @@ jest.mock('@/features/network/data/shipped-bundle', () => {
 
 const openAt = (time, url = '/timetable/tajrish') =>
   renderApp(url, { clock: clockAt(`${time}:00+03:30`) });
-const press = (name, role = 'button') =>
-  fireEvent.press(screen.getByRole(role, { name }));
 const highlighted = () => screen.queryByLabelText(/^Next train, /);
 
 it('moves the highlight on as the minute turns', async () => {
@@ -41,7 +40,7 @@ it('moves the highlight on as the minute turns', async () => {
 it('folds the hours that have gone until they are asked for', async () => {
   await openAt('2027-01-09T08:00');
   expect(screen.queryByText('06:00')).toBeNull();
-  press('Show earlier trains');
+  await press('Show earlier trains');
   expect(screen.getByText('06:00')).toBeVisible();
 });
 
@@ -55,7 +54,7 @@ it('marks and explains short and express trains', async () => {
 
 it('highlights nothing on another day type', async () => {
   await openAt('2027-01-09T08:00');
-  press('Friday and holidays', 'radio');
+  await press('Friday and holidays', 'radio');
   expect(screen.getByText('10:00')).toBeVisible();
   expect(highlighted()).toBeNull();
   expect(screen.queryByText('No more trains today')).toBeNull();
@@ -75,20 +74,20 @@ it("offers Thursday's late train just after midnight", async () => {
 
 it('keeps the line and direction in the URL', async () => {
   const { app } = await openAt('2027-01-09T08:00', '/timetable/imam-khomeini');
-  press('Towards Tajrish', 'radio');
+  await press('Towards Tajrish', 'radio');
   expect(app.getSearchParams()).toMatchObject({
     line: '1',
     towards: 'tajrish',
   });
   expect(screen.getByText('No trains this way on these days.')).toBeVisible();
-  press('Line 2', 'radio');
+  await press('Line 2', 'radio');
   expect(screen.getByText('No timetable published')).toBeVisible();
 });
 
 it('says so when a link names a line that is not there', async () => {
   await openAt('2027-01-09T08:00', '/timetable/tajrish?line=9');
   expect(screen.getByText(/does not serve this station/)).toBeVisible();
-  press('Towards Kahrizak', 'radio');
+  await press('Towards Kahrizak', 'radio');
   expect(screen.queryByText(/does not serve this station/)).toBeNull();
 });
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isLightColour } from '@/core/domain/contrast';
+import { readableOn } from '@/core/domain/contrast';
 import { useFormats } from '@/core/i18n/use-language';
 import { radius } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
@@ -53,13 +53,14 @@ export const NumberBadge = memo(function NumberBadge({
   badge: Badge;
 }): ReactNode {
   const { x, y, value, colour, kind } = badge;
+  const { fill, tone } = readableOn(colour);
   const width = badge.radius * 2;
   const height = kind === 'line' ? width : width - 4;
   return (
     <AppText
       testID={`map-${kind}`}
       weight="bold"
-      tone={isLightColour(colour) ? 'ink' : 'paper'}
+      tone={tone}
       isCentred
       allowFontScaling={false}
       style={[
@@ -72,7 +73,7 @@ export const NumberBadge = memo(function NumberBadge({
           width,
           height,
           lineHeight: height,
-          backgroundColor: colour,
+          backgroundColor: fill,
         },
       ]}
     >

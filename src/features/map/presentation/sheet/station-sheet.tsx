@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
-import { colours, space } from '@/core/theme';
+import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { ButtonRow } from '@/core/widgets/button-row';
-import { Icon } from '@/core/widgets/icon';
 import { RoundButton } from '@/core/widgets/round-button';
-import { Tap } from '@/core/widgets/tap';
 import { TitleSlab } from '@/core/widgets/title-slab';
+import { ToggleRow } from '@/core/widgets/toggle-row';
 import type { Station } from '@/features/network/domain/bundle';
 import { stationOf } from '@/features/network/domain/lookup';
+import { addressIn } from '@/features/network/presentation/address-in';
 import {
   LineDots,
   lineNamesAt,
@@ -100,7 +100,7 @@ export const StationActions = memo(function StationActions({
       {/* The origin's sheet is short, to leave room for the coloured map. */}
       {!isOrigin && (
         <AppText size="detail" tone="muted">
-          {language === 'fa' ? station.address : station.addressEn}
+          {addressIn(language, station)}
         </AppText>
       )}
       {reach && !isOrigin && (
@@ -124,23 +124,12 @@ export const StationActions = memo(function StationActions({
           style={styles.action}
         />
       </ButtonRow>
-      <Tap
-        role="switch"
-        aria-checked={isOrigin}
+      <ToggleRow
+        icon="schedule"
         label={t('showTimes')}
-        onPress={() => onTimesFrom(isOrigin ? null : station.id)}
-        style={styles.row}
-      >
-        <Icon name="schedule" colour={colours.muted} />
-        <AppText size="row" style={styles.text}>
-          {t('showTimes')}
-        </AppText>
-        <Icon
-          name={isOrigin ? 'toggle-on' : 'toggle-off'}
-          size={48}
-          colour={isOrigin ? colours.success : colours.muted}
-        />
-      </Tap>
+        isOn={isOrigin}
+        onChange={(isOn) => onTimesFrom(isOn ? station.id : null)}
+      />
     </>
   );
 });

@@ -3,7 +3,7 @@
 const isRough = (bundle, lineId) =>
   !bundle.timetable.some((pattern) => pattern.lineId === lineId);
 
-export function changeMinutes(bundle, stationId, fromLineId, toLineId) {
+function changeMinutes(bundle, stationId, fromLineId, toLineId) {
   if (fromLineId === toLineId) return 2;
   return bundle.transfers.find(
     (t) =>

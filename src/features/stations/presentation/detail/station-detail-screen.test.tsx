@@ -1,9 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import { press } from '@/testing/actions';
 import { renderApp } from '@/testing/render-app';
-
-const press = (name, role = 'button') =>
-  fireEvent.press(screen.getByRole(role, { name }));
 
 it('gives the Persian address too, to show to a driver', async () => {
   await renderApp('/station/imam-khomeini');
@@ -15,24 +13,24 @@ it('gives the Persian address too, to show to a driver', async () => {
 it('says that nothing is listed, never that nothing exists', async () => {
   await renderApp('/station/fakhrizadeh');
   expect(screen.getByText(/^No facilities have been reported/)).toBeVisible();
-  press('Nearby places', 'tab');
+  await press('Nearby places', 'tab');
   expect(screen.getByText(/^No places are listed/)).toBeVisible();
-  press('Taxi', 'tab');
+  await press('Taxi', 'tab');
   expect(screen.getByText(/^No taxi lines are listed/)).toBeVisible();
-  press('Bus', 'tab');
+  await press('Bus', 'tab');
   expect(screen.getByText(/^No bus lines are listed/)).toBeVisible();
 });
 
 it('dates each taxi line', async () => {
   await renderApp('/station/chitgar');
-  press('Taxi', 'tab');
+  await press('Taxi', 'tab');
   expect(screen.getByText('میدان ونک')).toBeVisible();
   expect(screen.getAllByText('Reported 27 August 2025').length).toBe(2);
 });
 
 it("gives a bus's number and both ends", async () => {
   await renderApp('/station/tajrish', { deviceLanguage: 'fa' });
-  press('اتوبوس', 'tab');
+  await press('اتوبوس', 'tab');
   expect(screen.getByText('اتوبوس خط ۲۱۸')).toBeVisible();
   expect(screen.getByText('میدان جماران – میدان درکه')).toBeVisible();
 });
@@ -44,7 +42,7 @@ it.each([
   [/Towards Kahrizak/, '/timetable/tajrish?line=1&towards=kahrizak'],
 ])('leads from %s to %s', async (name, url) => {
   const { app } = await renderApp('/station/tajrish');
-  press(name);
+  await press(name);
   expect(app.getPathnameWithParams()).toBe(url);
 });
 
@@ -53,7 +51,7 @@ it.each(['/station/gone', '/timetable/__proto__', '/geo-map?station=gone'])(
   async (url) => {
     const { app } = await renderApp(url);
     expect(screen.getByText(/not in the current data/)).toBeVisible();
-    press('Open the station list');
+    await press('Open the station list');
     expect(app.getPathname()).toBe('/stations');
   },
 );

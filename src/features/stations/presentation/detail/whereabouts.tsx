@@ -10,9 +10,8 @@ import { RoundButton } from '@/core/widgets/round-button';
 import type { Station } from '@/features/network/domain/bundle';
 import { lineOf } from '@/features/network/domain/lookup';
 import { LineBadge } from '@/features/network/presentation/line-badge';
+import { addressIn } from '@/features/network/presentation/address-in';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-
-import { addressIn } from '../address-in';
 
 /** A station's lines and address. The Persian is there to show to a driver. */
 export function Whereabouts({ station }: { station: Station }): ReactNode {

@@ -7,11 +7,11 @@ import { colours, radius, space } from '@/core/theme';
 import { Chip } from '@/core/widgets/chip';
 import { Icon, knownIcon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
+import { oneLinePerNumber } from '@/features/network/domain/lookup';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import {
-  oneLinePerNumber,
   reportedFacilities,
   toggled,
   type StationFilter,

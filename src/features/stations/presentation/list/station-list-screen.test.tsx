@@ -1,13 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { press } from '@/testing/actions';
 import { renderApp } from '@/testing/render-app';
 
 const total = shippedBundle.stations.length;
 const type = (text) =>
   fireEvent.changeText(screen.getByLabelText('Station or street'), text);
-const press = (name, role = 'button') =>
-  fireEvent.press(screen.getByRole(role, { name }));
 
 it('opens with the count, the date and one screenful of rows', async () => {
   await renderApp('/stations');
@@ -19,7 +18,7 @@ it('opens with the count, the date and one screenful of rows', async () => {
 it("reads out a row's name, lines, address and facilities", async () => {
   const { app } = await renderApp('/stations');
   type('Eram-e Sabz');
-  press(
+  await press(
     'Eram-e Sabz, Line 4, Line 5, Eram-e Sabz (approximate address), ' +
       'Restroom, Lift, ATM, Food outlet, Café, Shop',
   );
@@ -36,16 +35,16 @@ it('offers to clear a search that finds nothing', async () => {
   await renderApp('/stations');
   type('zzqqxx');
   expect(screen.getByText(/^No station matches/)).toBeVisible();
-  press('Clear search');
+  await press('Clear search');
   expect(screen.getByText(`${total} stations`)).toBeVisible();
 });
 
 it('blames the filters when they hide a match, and keeps the query', async () => {
   await renderApp('/stations');
   type('Kahrizak');
-  press('Line 3', 'checkbox');
+  await press('Line 3', 'checkbox');
   expect(screen.getByText(/^The filters hide/)).toBeVisible();
-  press('Clear filters');
+  await press('Clear filters');
   expect(screen.getByLabelText(/^Kahrizak, Line 1/)).toBeVisible();
   expect(screen.getByDisplayValue('Kahrizak')).toBeVisible();
 });
@@ -53,7 +52,7 @@ it('blames the filters when they hide a match, and keeps the query', async () =>
 it('takes the query along to Places Search', async () => {
   await renderApp('/stations');
   type('برج میلاد');
-  press('Places');
+  await press('Places');
   expect(screen.getByLabelText('Search places')).toHaveDisplayValue(
     'برج میلاد',
   );

@@ -8,15 +8,15 @@ import { AppText } from '@/core/widgets/app-text';
 import { Icon, knownIcon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
 import type { Station } from '@/features/network/domain/bundle';
-import { lineOf } from '@/features/network/domain/lookup';
+import { lineOf, oneLinePerNumber } from '@/features/network/domain/lookup';
 import {
   LineBadge,
   lineNamesAt,
 } from '@/features/network/presentation/line-badge';
+import { addressIn } from '@/features/network/presentation/address-in';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { facilitiesAt, oneLinePerNumber } from '../../domain/station-filter';
-import { addressIn } from '../address-in';
+import { facilitiesAt } from '../../domain/station-filter';
 import { openStation } from '../open-station';
 
 interface Props {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colours, radius, space } from '@/core/theme';
-import { AppText } from '@/core/widgets/app-text';
-import { Disc } from '@/core/widgets/disc';
-import type { IconName } from '@/core/widgets/icon';
-import { ListRow } from '@/core/widgets/list-row';
-import { Tap } from '@/core/widgets/tap';
+import { colours, radius, space } from '../theme';
+import { AppText } from './app-text';
+import { Disc } from './disc';
+import type { IconName } from './icon';
+import { ListRow } from './list-row';
+import { Tap } from './tap';
 
 interface Props {
   readonly icon: IconName;

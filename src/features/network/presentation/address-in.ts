@@ -1,6 +1,7 @@
 import type { Language } from '@/core/domain/language';
 import { stringsIn } from '@/core/i18n/strings';
-import type { Station } from '@/features/network/domain/bundle';
+
+import type { Station } from '../domain/bundle';
 
 /** The address, which says so where only the locality is known. */
 export function addressIn(language: Language, station: Station): string {
