@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '../i18n/use-language';
@@ -16,43 +16,60 @@ export const TABS = [
   { route: 'settings', icon: 'settings', label: 'settingsTab' },
 ] as const;
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  readonly tab: (typeof TABS)[number];
+  readonly isOpen: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  tab,
+  isOpen,
+  navigation,
+}: TabProps): ReactNode {
+  const label = useStrings('common')(tab.label);
+  const tone = isOpen ? 'ink' : 'muted';
+  return (
+    <Tap
+      role="tab"
+      label={label}
+      aria-selected={isOpen}
+      onPress={() => navigation.navigate(tab.route)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isOpen && styles.openPill]}>
+        <Icon name={tab.icon} colour={colours[tone]} />
+      </View>
+      <AppText
+        size="caption"
+        tone={tone}
+        isCentred
+        maxFontSizeMultiplier={1.1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Tap>
+  );
+});
+
 /** Our own, because the stock bar's labels clip Persian letters. */
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactNode {
-  const t = useStrings('common');
+  const openRoute = state.routes[state.index].name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View testID="tab-bar" role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, icon, label }) => {
-          const isOpen = state.routes[state.index].name === route;
-          const tone = isOpen ? 'ink' : 'muted';
-          return (
-            <Tap
-              key={route}
-              role="tab"
-              label={t(label)}
-              aria-selected={isOpen}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, isOpen && styles.openPill]}>
-                <Icon name={icon} colour={colours[tone]} />
-              </View>
-              <AppText
-                size="caption"
-                tone={tone}
-                isCentred
-                maxFontSizeMultiplier={1.1}
-                style={styles.label}
-              >
-                {t(label)}
-              </AppText>
-            </Tap>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.route}
+            tab={tab}
+            isOpen={tab.route === openRoute}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

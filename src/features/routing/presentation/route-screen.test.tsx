@@ -109,14 +109,12 @@ it('marks the times as rough on a line with no timetable', async () => {
   const lineId = '4-mehrabad';
   const stops = ['bimeh', 'mehrabad-1-2', 'mehrabad-4-6'];
   const edges = [stops, [...stops].reverse()].flatMap((ids) =>
-    ids
-      .slice(1)
-      .map((toStationId, at) => ({
-        fromStationId: ids[at],
-        toStationId,
-        lineId,
-        rideMinutes: 2,
-      })),
+    ids.slice(1).map((toStationId, at) => ({
+      fromStationId: ids[at],
+      toStationId,
+      lineId,
+      rideMinutes: 2,
+    })),
   );
   const timetable = shippedBundle.timetable.filter(
     (trains) => trains.lineId !== lineId,
