@@ -1,7 +1,7 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
+import type { DaysAround } from '@/features/network/domain/calendar';
 import { travelTimesFrom } from '@/features/routing/domain/travel-times';
-import type { TravelDays } from '@/features/routing/domain/trip-advice';
 
 import type { MinutesByStation } from './time-bands';
 
@@ -20,7 +20,7 @@ const MIDDAY: ServiceTime = 12 * 60;
 export function reachFrom(
   bundle: Bundle,
   originId: string,
-  days: TravelDays,
+  days: DaysAround,
   now: ServiceTime,
 ): Reach {
   const leavingAt = (leavesAt: ServiceTime): Reach => {

@@ -1,9 +1,10 @@
 import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import type { ServiceTime } from '@/core/domain/minutes';
+import type { DaysAround } from '@/features/network/domain/calendar';
 
 import type { TimedJourney } from './journey';
 import { END_OF_SERVICE, journeyFor } from './service-days';
-import type { TravelDays, TripAdvice, When } from './trip-advice';
+import type { TripAdvice, When } from './trip-advice';
 import type { Way } from './way';
 
 /** The last time that a rider can ask for: 47:59. */
@@ -15,7 +16,7 @@ const LAST_TIME = 2 * MINUTES_PER_DAY - 1;
  */
 export function adjacentTimes(
   ways: readonly Way[],
-  days: TravelDays,
+  days: DaysAround,
   asked: When,
 ): Pick<TripAdvice, 'earlier' | 'later'> {
   const arrivalShown = (when: When): ServiceTime | null =>

@@ -3,6 +3,7 @@ import type { Result } from 'neverthrow';
 
 import type { Minutes } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
+import type { DaysAround } from '@/features/network/domain/calendar';
 import { findStation } from '@/features/network/domain/lookup';
 
 import { adjacentTimes } from './adjacent-times';
@@ -16,7 +17,6 @@ import { standardRoute } from './standard-route';
 import type {
   Offer,
   Shortfall,
-  TravelDays,
   TripAdvice,
   TripFailure,
   TripRequest,
@@ -36,14 +36,14 @@ function offer(
 
 function offerToday(
   way: Way,
-  days: TravelDays,
+  days: DaysAround,
   journey: TimedJourney,
 ): Offer<TimedJourney> {
   const when: When = { kind: 'arriveBy', time: journey.arrive };
   return offer(journey, journeyFor(way, days, when));
 }
 
-function offerTomorrow(way: Way, days: TravelDays): Offer<TimedJourney> | null {
+function offerTomorrow(way: Way, days: DaysAround): Offer<TimedJourney> | null {
   const first = way.leaveAt(days.tomorrow, 0);
   return first && offer(first, way.arriveBy(days.tomorrow, first.arrive));
 }

@@ -1,10 +1,11 @@
 import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import type { ServiceTime } from '@/core/domain/minutes';
+import type { DaysAround } from '@/features/network/domain/calendar';
 import type { DayType } from '@/features/network/domain/day-type';
 
 import type { TimedJourney } from './journey';
 import { NEVER } from './rules';
-import type { TravelDays, When } from './trip-advice';
+import type { When } from './trip-advice';
 import type { Way } from './way';
 
 /** A deadline that every train meets. */
@@ -34,7 +35,7 @@ function asOfToday(journey: TimedJourney | null): TimedJourney | null {
  */
 export function journeyFor(
   way: Way,
-  days: TravelDays,
+  days: DaysAround,
   { kind, time }: When,
 ): TimedJourney | null {
   const late = asOfToday(way[kind](days.yesterday, time + MINUTES_PER_DAY));
@@ -57,7 +58,7 @@ export function lastStartOn(way: Way, day: DayType): ServiceTime | null {
 /** Yesterday's last start while that is still to come, and otherwise today's. */
 export function lastStartAsOf(
   way: Way,
-  days: TravelDays,
+  days: DaysAround,
   time: ServiceTime,
 ): ServiceTime | null {
   const late = dayBefore(lastStartOn(way, days.yesterday));

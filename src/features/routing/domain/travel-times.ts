@@ -1,13 +1,13 @@
 import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import type { ServiceTime } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
+import type { DaysAround } from '@/features/network/domain/calendar';
 import type { DayType } from '@/features/network/domain/day-type';
 
 import { dayTimetable } from './day-timetable';
 import { platformsAt } from './platforms';
 import { NEVER } from './rules';
 import { scan } from './scan';
-import type { TravelDays } from './trip-advice';
 
 /**
  * The soonest arrival at every station, by id, as a time of today: subtract
@@ -17,7 +17,7 @@ import type { TravelDays } from './trip-advice';
 export function travelTimesFrom(
   bundle: Bundle,
   stationId: string,
-  days: TravelDays,
+  days: DaysAround,
   time: ServiceTime,
 ): ReadonlyMap<string, ServiceTime> {
   const origins = platformsAt(bundle, stationId);

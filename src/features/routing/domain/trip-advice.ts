@@ -1,13 +1,7 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
-import type { DayType } from '@/features/network/domain/day-type';
+import type { DaysAround } from '@/features/network/domain/calendar';
 
 import type { Journey, TimedJourney } from './journey';
-
-export interface TravelDays {
-  readonly yesterday: DayType;
-  readonly today: DayType;
-  readonly tomorrow: DayType;
-}
 
 export interface When {
   readonly kind: 'leaveAt' | 'arriveBy';
@@ -17,7 +11,7 @@ export interface When {
 export interface TripRequest {
   readonly fromStationId: string;
   readonly toStationId: string;
-  readonly days: TravelDays;
+  readonly days: DaysAround;
   readonly when: When;
 }
 

@@ -1,8 +1,8 @@
 import { MINUTES_PER_DAY, type ServiceTime } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
+import type { DaysAround } from '@/features/network/domain/calendar';
 import type { DayType } from '@/features/network/domain/day-type';
 import { terminusTowards } from '@/features/network/domain/lookup';
-import type { TravelDays } from '@/features/routing/domain/trip-advice';
 
 import type { Board } from './boards';
 
@@ -42,7 +42,7 @@ export function departuresOn(
 }
 
 export interface Moment {
-  readonly days: TravelDays;
+  readonly days: DaysAround;
   readonly time: ServiceTime;
 }
 
