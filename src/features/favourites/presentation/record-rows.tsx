@@ -6,6 +6,8 @@ import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { findStation } from '@/features/network/domain/lookup';
 import { lineNamesAt } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { tripAddress } from '@/features/routing/domain/trip-link';
+import { openStation } from '@/features/stations/presentation/open-station';
 
 import type { FavouriteStation, SavedTrip } from '../domain/records';
 import { FavouriteRow } from './favourite-row';
@@ -27,7 +29,7 @@ export function StarRow({ star, onDelete }: StarProps): ReactNode {
       {...row}
       title={nameIn(language, station)}
       detail={lineNamesAt(bundle, station, language)}
-      onOpen={() => router.navigate(`/station/${station.id}`)}
+      onOpen={() => openStation(station.id)}
     />
   );
 }
@@ -57,7 +59,16 @@ export function TripRow({ trip, onRename, onDelete }: TripProps): ReactNode {
       {...row}
       detail={ends === trip.label ? undefined : ends}
       onRename={onRename}
-      onOpen={() => router.navigate(`/route?from=${from.id}&to=${to.id}`)}
+      onOpen={() =>
+        router.navigate(
+          tripAddress({
+            fromStationId: from.id,
+            toStationId: to.id,
+            dayType: null,
+            when: null,
+          }),
+        )
+      }
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +19,7 @@ import {
 } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
+import { openStation } from '@/features/stations/presentation/open-station';
 
 import type { Reach } from '../../domain/reach';
 
@@ -120,7 +120,7 @@ export const StationActions = memo(function StationActions({
         />
         <Button
           label={t('details')}
-          onPress={leave((id) => router.push(`/station/${id}`))}
+          onPress={leave(openStation)}
           style={styles.action}
         />
       </ButtonRow>
