@@ -15,7 +15,7 @@ import { openTable } from '../tables/tables';
 import { guideLists } from './guide-lists';
 import { lineLists } from './line-lists';
 import { fromTable, tableErrorFor } from './origins';
-import { locatePlaces } from './place-list';
+import { locatePlaces, placeOf } from './place-list';
 import { cityInstant, readRelease } from './release';
 import { sha256 } from './sha256';
 import { stationLists } from './station-lists';
@@ -52,7 +52,7 @@ function readNetwork(folder: string): Network {
     ...stationLists(folder, stations, lines.rows),
     ...lineLists(folder, lines),
     ...guideLists(folder),
-    places: fromTable(places, ({ row, ...place }) => place),
+    places: fromTable(places, placeOf),
   };
   const checked = checkNetwork(bundleSchema.omit({ schematic: true }), draft);
   if (checked.isErr()) {

@@ -32,6 +32,20 @@ function nearestInBands(
   }
 }
 
+export function placeOf(place: RowOf<'places'>): Place {
+  const { id, name, name_en, aliases, kind, category, lat, lng } = place;
+  return {
+    id,
+    name,
+    ...(name_en && { nameEn: name_en }),
+    ...(aliases && { aliases }),
+    ...(kind && { kind }),
+    category,
+    lat,
+    lng,
+  };
+}
+
 /** Adds each place's nearest station and its distance. */
 export function locatePlaces(
   places: readonly Place[],

@@ -7,18 +7,28 @@ import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { addDays } from '@/features/network/domain/calendar';
 import {
+  NOTICE_EFFECTS,
   type ServiceNotice,
   serviceNoticeSchema,
 } from '@/features/updates/domain/manifest';
 
 import { cityInstant } from '../build/release';
 import { columnOf } from '../build/origins';
-import { type Cell, cell, idCell, listOf, textCell } from '../tables/cells';
+import {
+  blankOr,
+  type Cell,
+  cell,
+  idCell,
+  listOf,
+  oneOf,
+  textCell,
+} from '../tables/cells';
 import { parseDate } from '../tables/parse-date';
 import { parseTime } from '../tables/parse-time';
 import { readTable } from '../tables/read-table';
 import { TableError } from '../tables/table-error';
 import { refuseRepeats } from '../tables/tables';
+import { effectCause } from './effect-cause';
 
 /** A date, with or without a time on the city's clocks. */
 function instantCell({ city }: Bundle, usualTime: number): Cell<string> {
@@ -57,6 +67,7 @@ export function readNotices(folder: string, bundle: Bundle): ServiceNotice[] {
       valid_until: instantCell(bundle, MINUTES_PER_DAY),
       lines: idsAmong(bundle.lines),
       stations: idsAmong(bundle.stations),
+      effect: blankOr(oneOf(NOTICE_EFFECTS)).optional(),
     }),
   );
   refuseRepeats({ file, rows }, 'id');
@@ -69,10 +80,15 @@ export function readNotices(folder: string, bundle: Bundle): ServiceNotice[] {
       validUntil: cells.valid_until,
       lineIds: cells.lines,
       stationIds: cells.stations,
+      ...(cells.effect && { effect: cells.effect }),
     });
-    if (notice.success) return notice.data;
-    const [{ path, message }] = notice.error.issues;
-    const cause = `${columnOf(String(path[0]))}: ${message}`;
-    throw new TableError(file, cells.row, cause);
+    if (!notice.success) {
+      const [{ path, message }] = notice.error.issues;
+      const cause = `${columnOf(String(path[0]))}: ${message}`;
+      throw new TableError(file, cells.row, cause);
+    }
+    const cause = effectCause(notice.data, bundle);
+    if (cause) throw new TableError(file, cells.row, cause);
+    return notice.data;
   });
 }

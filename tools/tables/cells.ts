@@ -59,6 +59,13 @@ export const textCell = z
     'That is a spreadsheet’s error: type the text again',
   );
 
+/** Texts separated by upright bars, since a text may hold a comma. */
+export const textsCell = z
+  .string()
+  .transform((text) => text.split('|').map((each) => each.trim()))
+  .transform((texts) => [...new Set(texts.filter(Boolean))])
+  .pipe(z.array(textCell));
+
 export const idCell = z
   .string()
   .transform((text) => toLatinDigits(text).toLowerCase())

@@ -2,7 +2,10 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
-import { PLACE_CATEGORIES } from '@/features/network/domain/place-category';
+import {
+  PLACE_CATEGORIES,
+  PLACE_KINDS,
+} from '@/features/network/domain/place-category';
 
 import {
   blankOr,
@@ -12,6 +15,7 @@ import {
   idCell,
   listOf,
   oneOf,
+  textsCell,
   textCell,
   wholeCell,
   yesNoCell,
@@ -75,6 +79,9 @@ const TABLES = {
   places: z.object({
     id: idCell,
     name: textCell,
+    name_en: blankOr(textCell).optional(),
+    aliases: blankOr(textsCell).optional(),
+    kind: blankOr(oneOf(PLACE_KINDS)).optional(),
     category: oneOf(PLACE_CATEGORIES),
     ...position,
   }),

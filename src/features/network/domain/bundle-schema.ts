@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PLACE_CATEGORIES } from './place-category';
+import { PLACE_CATEGORIES, PLACE_KINDS } from './place-category';
 import { schematicSchema } from './schematic-schema';
 
 /** Raised when an app that reads the old format would misread the new one. */
@@ -65,6 +65,21 @@ const stopPattern = z.object({
   }),
 });
 
+export const SERVICE_EFFECTS = ['replaces', 'adds'] as const;
+
+/** Trains in place of some lines' usual ones, or besides them, on some dates. */
+const specialService = z.object({
+  id,
+  ...labels,
+  /** Service days, both included. */
+  fromDate: z.iso.date(),
+  untilDate: z.iso.date(),
+  effect: z.enum(SERVICE_EFFECTS),
+  lineIds: z.array(id).min(1),
+  /** A date's day type picks each pattern's `starts`. */
+  timetable: z.array(stopPattern),
+});
+
 export const bundleSchema = z.object({
   format: z.literal(BUNDLE_FORMAT),
   meta: z.object({
@@ -82,6 +97,7 @@ export const bundleSchema = z.object({
   lines: z.array(line).min(1),
   stations: z.array(station).min(2),
   timetable: z.array(stopPattern),
+  specialServices: z.array(specialService).optional(),
   /** Directed, and stated only for lines with no timetable. */
   edges: z.array(
     z.object({
@@ -111,6 +127,10 @@ export const bundleSchema = z.object({
     z.object({
       id,
       name: text,
+      nameEn: text.optional(),
+      /** Other names, in either script. */
+      aliases: z.array(text).max(50).optional(),
+      kind: z.enum(PLACE_KINDS).optional(),
       category: z.enum(PLACE_CATEGORIES),
       ...position,
       nearestStationId: id.optional(),

@@ -8,6 +8,7 @@ export type DataMeta = Bundle['meta'];
 export type Line = Bundle['lines'][number];
 export type Station = Bundle['stations'][number];
 export type StopPattern = Bundle['timetable'][number];
+export type SpecialService = NonNullable<Bundle['specialServices']>[number];
 export type Holiday = Bundle['holidays'][number];
 export type Facility = Bundle['facilities'][number];
 export type Place = Bundle['places'][number];

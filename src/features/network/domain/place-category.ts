@@ -17,3 +17,5 @@ export const PLACE_CATEGORIES = [
   'amenity',
 ] as const;
 export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
+
+export const PLACE_KINDS = ['neighbourhood', 'sight'] as const;

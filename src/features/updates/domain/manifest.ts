@@ -8,6 +8,8 @@ export const MAX_BUNDLE_BYTES = 10_000_000;
 const instant = z.iso.datetime({ offset: true });
 const noticeText = z.string().max(1000).regex(/\S/, 'Must not be blank');
 
+export const NOTICE_EFFECTS = ['closed', 'suspended'] as const;
+
 export const serviceNoticeSchema = z
   .object({
     id,
@@ -18,6 +20,8 @@ export const serviceNoticeSchema = z
     /** With no line and no station, the notice is about the whole network. */
     lineIds: z.array(id).default([]),
     stationIds: z.array(id).default([]),
+    /** An effect that a later release adds leaves the notice as text. */
+    effect: z.enum(NOTICE_EFFECTS).optional().catch(undefined),
   })
   .refine(
     (notice) => Date.parse(notice.validFrom) < Date.parse(notice.validUntil),
