@@ -9,6 +9,7 @@ import { map } from './catalogues/map';
 import { places } from './catalogues/places';
 import { planner } from './catalogues/planner';
 import { route } from './catalogues/route';
+import { search } from './catalogues/search';
 import { settings } from './catalogues/settings';
 import { stations } from './catalogues/stations';
 import { timetable } from './catalogues/timetable';
@@ -21,6 +22,7 @@ const catalogues = {
   places,
   planner,
   route,
+  search,
   settings,
   stations,
   timetable,

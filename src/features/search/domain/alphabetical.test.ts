@@ -24,6 +24,7 @@ test.each([
   ],
   ['has آ before ا', ['آهنگ', 'ابن سینا']],
   ['files a hamza with alef', ['تئاتر شهر', 'تجریش']],
+  ['takes numbers by their size', ['منطقه ۲', 'منطقه 9', 'منطقه ۱۰']],
   ['goes word by word', ['شهر ری', 'شهر زیبا', 'شهران']],
 ])('the Persian order %s', (_, names) => {
   expect(resorted('fa', names)).toEqual(names);

@@ -24,7 +24,10 @@ const FILED_AS: Record<string, string> = {
   '-': ' ',
 };
 
-/** Orders names as the language's dictionaries do. */
+/** Numbers are padded to this many digits, so that 2 comes before 10. */
+const NUMBER_WIDTH = 6;
+
+/** Orders names as the language's dictionaries do, and numbers by their size. */
 export function compareNames(
   language: Language,
 ): (a: string, b: string) => number {
@@ -33,7 +36,10 @@ export function compareNames(
   const keyOf = (name: string): string => {
     let key = keys.get(name);
     if (key === undefined) {
-      const ranks = [...toLatinDigits(name).toLowerCase()]
+      const padded = toLatinDigits(name).replace(/\d+/g, (number) =>
+        number.padStart(NUMBER_WIDTH, '0'),
+      );
+      const ranks = [...padded.toLowerCase()]
         .map((letter) => alphabet.indexOf(FILED_AS[letter] ?? letter))
         .filter((rank) => rank >= 0);
       key = String.fromCharCode(...ranks);

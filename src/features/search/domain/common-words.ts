@@ -16,12 +16,14 @@ interface Term {
 export interface Meaning extends Term {
   readonly cost: number;
   readonly isGuess: boolean;
+  readonly isUnfinished: boolean;
 }
 
 const MIN_SOUND_LETTERS = 4;
 const MIN_SLIP_LETTERS = 5;
 const MIN_UNFINISHED_LETTERS = 3;
-const UNFINISHED_COST = 16;
+const UNFINISHED_COST = 2;
+const PLURAL = /(?:ies|s|های?)$/;
 
 const glossaryOf = oncePer((entries: typeof ENTRIES) => {
   const terms = (Object.keys(entries) as WordRole[]).flatMap((role) =>
@@ -52,6 +54,9 @@ export function meaningsOf(
   const typed = words.join('');
   const takesPrefix = mayBeUnfinished && typed.length >= MIN_UNFINISHED_LETTERS;
   const hits = findSpelt(index, typed);
+  const singular = typed.replace(PLURAL, (end) => (end === 'ies' ? 'y' : ''));
+  if (singular !== typed && singular.length >= MIN_UNFINISHED_LETTERS)
+    hits.push(...findSpelt(index, singular).filter((hit) => !hit.isUnfinished));
   if (hits.every((hit) => hit.isUnfinished)) {
     if (typed.length >= MIN_SOUND_LETTERS)
       hits.push(...findBySound(index, words, false));
@@ -66,8 +71,8 @@ export function meaningsOf(
     const term = terms[index.phraseOf[hit.first]];
     const cost = hit.isUnfinished ? UNFINISHED_COST : hit.cost;
     if (cost < (meanings.get(term.synonyms)?.cost ?? Infinity)) {
-      const isGuess = hit.isGuess || hit.isUnfinished;
-      meanings.set(term.synonyms, { ...term, cost, isGuess });
+      const { isGuess, isUnfinished } = hit;
+      meanings.set(term.synonyms, { ...term, cost, isGuess, isUnfinished });
     }
   }
   return [...meanings.values()];

@@ -17,6 +17,10 @@ export const COST = {
   /** Matching only a part of a name, and that by a guess. */
   guessedPart: 20,
   otherKeyboard: 19,
+  /** A typed word that the name lacks: "the", a title or road, or any other. */
+  extraFiller: 3,
+  extraTitle: 10,
+  extraWord: 45,
   /** The query's words are spread over several of an item's texts. */
   scattered: 44,
   address: 50,
@@ -24,6 +28,11 @@ export const COST = {
   /** A neighbouring key, a swap, a doubled letter or a dropped one. */
   likelySlip: 53,
   slip: 56,
+  /** For the order alone: a part of a station's name comes before a place's. */
+  place: 30,
+  similarPlace: 4,
+  /** A place that is neither a neighbourhood nor a sight. */
+  minorPlace: 2,
 } as const;
 
 /** A guess is shown only when it costs at most this much above the best. */

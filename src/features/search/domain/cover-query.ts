@@ -1,8 +1,8 @@
 import { meaningsOf } from './common-words';
 import { COST } from './costs';
+import { asExtraWord, UNMET, type ExtraWord } from './extra-words';
 import { hitsFor } from './find-hits';
 import type { Hit, TextIndex } from './text-index';
-import type { WordRole } from './vocabulary';
 
 /** One way to account for the query's words so far. */
 export interface Cover {
@@ -13,6 +13,8 @@ export interface Cover {
   readonly cost: number;
   readonly isUnfinished: boolean;
   readonly isGuess: boolean;
+  /** The bits of `UNMET`, for typed words that the phrase does not hold. */
+  readonly unmet: number;
 }
 
 export interface CoverOptions {
@@ -24,15 +26,6 @@ export interface CoverOptions {
   readonly groupOf?: readonly number[];
 }
 
-/** What it costs to pass over a word of the query that the name lacks. */
-const EXTRA_WORD_COST: Record<WordRole, number> = {
-  filler: 3,
-  title: 10,
-  road: 10,
-  kind: Infinity,
-  plain: Infinity,
-};
-
 /** How many typed words may be one written word. */
 const LONGEST_RUN = 3;
 const NO_PHRASE = -1;
@@ -43,11 +36,14 @@ const NOTHING: Cover = {
   cost: 0,
   isUnfinished: false,
   isGuess: false,
+  unmet: 0,
 };
 
 /** An unfinished word is a likelier reading than a guess. */
 const burdenOf = (cover: Cover): number =>
-  cover.cost + (cover.isUnfinished || cover.isGuess ? COST.prefix : 0);
+  cover.cost +
+  (cover.isUnfinished || cover.isGuess ? COST.prefix : 0) +
+  (cover.unmet & UNMET.word ? COST.slip : 0);
 
 function keepCheaper(
   covers: Map<number, Cover>,
@@ -88,36 +84,33 @@ export function coverQuery(
       cost: before.cost + hit.cost,
       isUnfinished: before.isUnfinished || hit.isUnfinished,
       isGuess: before.isGuess || hit.isGuess,
+      unmet: before.unmet | (hit.isDoubtful ? UNMET.word : 0),
     });
   };
 
-  const passOver = (from: number, to: number, cost: number): void => {
-    const isGuess = cost >= EXTRA_WORD_COST.title;
+  const passOver = (from: number, to: number, extra: ExtraWord): void =>
     reached[from].forEach((cover, group) =>
       keepCheaper(reached[to], group, {
         ...cover,
-        cost: cover.cost + cost,
-        isGuess: cover.isGuess || isGuess,
+        cost: cover.cost + extra.cost,
+        isGuess: cover.isGuess || extra.isGuess,
+        unmet: cover.unmet | extra.unmet,
       }),
     );
-  };
 
   for (let from = 0; from < words.length; from++) {
     if (reached[from].size === 0) continue;
     const furthest = Math.min(words.length, from + LONGEST_RUN);
     for (let to = from + 1; to <= furthest; to++) {
-      const run = words.slice(from, to);
+      const typed = words.slice(from, to);
       const isLast = to === words.length;
-      const meanings = meaningsOf(run, isLast && from > 0, forgivesSlips);
-      for (const hit of hitsFor(index, run, meanings, isLast, forgivesSlips)) {
+      const meanings = meaningsOf(typed, isLast, forgivesSlips);
+      const run = { words: typed, meanings, isFirst: from === 0, isLast };
+      for (const hit of hitsFor(index, run, forgivesSlips)) {
         extend(from, to, hit);
       }
-      const extraCost = Math.min(
-        ignoresAnyWord ? EXTRA_WORD_COST.filler * run.length : Infinity,
-        impliedWords.includes(run.join('')) ? EXTRA_WORD_COST.title : Infinity,
-        ...meanings.map(({ role, cost }) => EXTRA_WORD_COST[role] + cost),
-      );
-      if (extraCost < Infinity) passOver(from, to, extraCost);
+      const extra = asExtraWord(run, impliedWords, ignoresAnyWord);
+      if (extra) passOver(from, to, extra);
     }
   }
 

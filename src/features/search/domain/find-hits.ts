@@ -5,7 +5,28 @@ import { findSlips } from './find-slips';
 import type { Hit, TextIndex } from './text-index';
 import { findSpelt } from './text-index';
 
+/** Typed words that are taken as one. */
+export interface TypedRun {
+  readonly words: string[];
+  readonly meanings: Meaning[];
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+}
+
 const MIN_SHORTENED_LETTERS = 3;
+/** Shorter names are often one letter from each other. */
+const MIN_LETTERS_TO_TRUST_A_SLIP = 6;
+
+/** Latin letters that stand for another sound only now and then. */
+const LOOSE_SPELLINGS: [RegExp, string][] = [
+  // English has no ق.
+  [/g(?!h)/, 'q'],
+  [/k(?!h)/, 'q'],
+  // Arabic says the ه of بقیه‌الله as t, and has its own ث and ذ.
+  [/t(?=[aou]ll?ah?$)/, ''],
+  [/th/, 's'],
+  [/dh/, 'z'],
+];
 
 /** The commonest spelling, so that a slip in another one is still one slip. */
 const respell = (typed: string): string =>
@@ -15,52 +36,67 @@ const respell = (typed: string): string =>
     .replace(/ee/g, 'i')
     .replace(/ei/g, 'ey');
 
-/** Everything that a run of typed words, taken as one, may stand for. */
-export function hitsFor(
-  index: TextIndex,
-  run: string[],
-  meanings: Meaning[],
-  isLast: boolean,
-  forgivesSlips: boolean,
-): Hit[] {
-  const typed = run.join('');
-  const mayBeShortened = isLast || typed.length >= MIN_SHORTENED_LETTERS;
-  const spelt = findSpelt(index, typed);
-  // A word that is right as it stands is not taken for a misspelling.
-  const isKnown = spelt.some((hit) => !hit.isUnfinished);
-  const hits = spelt
-    .filter((hit) => mayBeShortened || !hit.isUnfinished)
-    .concat(
-      findBySound(index, run, isLast).filter(
-        (hit) => !(isKnown && hit.isGuess),
-      ),
-    );
-  for (const { role, synonyms, cost, isGuess } of meanings) {
-    if (role === 'filler') continue;
-    for (const synonym of synonyms) {
-      if (synonym === typed || /^\D$/.test(synonym)) continue;
-      for (const hit of findSpelt(index, synonym)) {
-        if (!hit.isUnfinished)
-          hits.push({ ...hit, cost: cost + COST.synonym, isGuess });
-      }
-    }
-  }
-  if (!forgivesSlips) return hits;
+function findSynonyms(index: TextIndex, { words, meanings }: TypedRun): Hit[] {
+  const typed = words.join('');
+  return meanings.flatMap(({ role, synonyms, cost, isGuess, isUnfinished }) =>
+    synonyms
+      .filter((word) => role !== 'filler' && word !== typed)
+      .filter((word) => !/^\D$/.test(word))
+      .flatMap((word) => findSpelt(index, word))
+      .filter((hit) => !hit.isUnfinished)
+      .map((hit) => ({
+        ...hit,
+        cost: cost + COST.synonym,
+        isGuess,
+        isUnfinished,
+      })),
+  );
+}
+
+function findMistyped(index: TextIndex, { words, isLast }: TypedRun): Hit[] {
+  const typed = words.join('');
   const spellings = [...new Set([typed, respell(typed)])];
-  // English has no ق, so riders also write it as a plain g or k.
-  const softened = [/g(?!h)/, /k(?!h)/]
-    .filter((letter) => letter.test(typed))
-    .flatMap((letter) =>
+  return LOOSE_SPELLINGS.filter(([letters]) => letters.test(typed))
+    .flatMap((swap) =>
       findBySound(
         index,
-        run.map((word) => word.replace(letter, 'q')),
+        words.map((word) => word.replace(...swap)),
         false,
       ),
     )
     .filter((hit) => !hit.isGuess)
-    .map((hit) => ({ ...hit, cost: COST.likelySlip, isGuess: true }));
-  return hits.concat(
-    softened,
-    ...spellings.map((text) => findSlips(index, text, isLast)),
-  );
+    .map((hit): Hit => ({ ...hit, cost: COST.likelySlip, isGuess: true }))
+    .concat(...spellings.map((text) => findSlips(index, text, isLast)));
+}
+
+/** Everything that a run of typed words may stand for. */
+export function hitsFor(
+  index: TextIndex,
+  run: TypedRun,
+  forgivesSlips: boolean,
+): Hit[] {
+  const { words, isFirst, isLast } = run;
+  const typed = words.join('');
+  const isLong = typed.length >= MIN_SHORTENED_LETTERS;
+  const spelt = findSpelt(index, typed);
+  // A word that is right as it stands is not taken for a misspelling.
+  const isKnown = spelt.some((hit) => !hit.isUnfinished);
+  // "Pars" starts Parsian, but "Pars hospital" is not Parsian Hospital.
+  const doubtsShortened = !isLast || (isKnown && isLong && !isFirst);
+  const doubtsSlips = isKnown || typed.length < MIN_LETTERS_TO_TRUST_A_SLIP;
+
+  return [
+    ...spelt.filter((hit) => isLast || isLong || !hit.isUnfinished),
+    ...findBySound(index, words, isLast).filter(
+      (hit) => !(isKnown && hit.isGuess),
+    ),
+    ...findSynonyms(index, run),
+    ...(forgivesSlips ? findMistyped(index, run) : []),
+  ].map((hit) => {
+    const isDoubtful =
+      hit.cost >= COST.otherVowel
+        ? doubtsSlips || hit.isUnfinished
+        : doubtsShortened && hit.isUnfinished;
+    return isDoubtful ? { ...hit, isDoubtful } : hit;
+  });
 }

@@ -10,6 +10,7 @@ export type TextKind = 'name' | 'alias' | 'address';
 /** A name that lacks only such words has still been said in full. */
 const MINOR_WORD_COST: Partial<Record<WordRole, number>> = {
   filler: 0.25,
+  stop: 1,
   title: 1,
   road: 2,
   kind: 3,
@@ -29,12 +30,14 @@ interface Omission {
   readonly wordsCost: number;
   /** For being only a part of the text, or else 0. */
   readonly partCost: number;
+  /** It names a word that is not a general one. */
+  readonly namesMajorWord: boolean;
 }
 
 function omissionOf(index: TextIndex, cover: Cover, kind: TextKind): Omission {
   if (kind === 'address') {
     const wordsCost = cover.isUnfinished ? COST.unfinishedAddress : 0;
-    return { wordsCost, partCost: COST.address };
+    return { wordsCost, partCost: COST.address, namesMajorWord: false };
   }
   const roles = wordRoles();
   const first = index.firstWordOf[cover.phrase];
@@ -42,20 +45,24 @@ function omissionOf(index: TextIndex, cover: Cover, kind: TextKind): Omission {
   let wordsCost = cover.isUnfinished ? COST.unfinishedWord : 0;
   let partCost = cover.isUnfinished ? COST.prefix : 0;
   let hasMajorWord = false;
+  let namesMajorWord = false;
   for (let at = 0; at < count; at++) {
-    const minorCost =
-      MINOR_WORD_COST[roles.get(index.words[first + at]) ?? 'plain'];
+    const role = roles.get(index.words[first + at]);
+    const minorCost = MINOR_WORD_COST[role ?? 'plain'];
     // A name made of general words alone is told by its last one.
     const isMajor: boolean =
       minorCost === undefined || (at === count - 1 && !hasMajorWord);
     hasMajorWord ||= isMajor;
-    if (cover.named & (1 << at)) continue;
+    if (cover.named & (1 << at)) {
+      namesMajorWord ||= role === undefined;
+      continue;
+    }
     wordsCost += minorCost ?? COST.omittedWord;
     if (!isMajor) continue;
     const isAfterQuery = (cover.named & ((1 << at) - 1)) !== 0;
     partCost = Math.max(partCost, isAfterQuery ? COST.prefix : COST.innerWords);
   }
-  return { wordsCost, partCost };
+  return { wordsCost, partCost, namesMajorWord };
 }
 
 /**
@@ -81,14 +88,21 @@ export function pricerFor(
       const isSure = !cover.isGuess && !cover.isUnfinished;
       return isSure ? cover.cost + COST.scattered : Infinity;
     }
-    const { wordsCost, partCost } = omissionOf(index, cover, kind);
+    const { wordsCost, partCost, namesMajorWord } = omissionOf(
+      index,
+      cover,
+      kind,
+    );
     const isPart = partCost > 0;
     const isLoose = cover.isGuess && cover.cost > COST.sound;
 
-    if (isParted && cover.cost >= COST.otherVowel) return Infinity;
+    if (isParted && (cover.cost >= COST.otherVowel || (isPart && isLoose)))
+      return Infinity;
     if (ignoresAnyWord) {
-      if (isPart || cover.isGuess) return Infinity;
-      if (kind === 'alias' && wordsCost >= COST.omittedWord) return Infinity;
+      const namesOneWord = (cover.named & (cover.named - 1)) === 0;
+      if (cover.isUnfinished) return Infinity;
+      if (namesOneWord && !namesMajorWord) return Infinity;
+      if (isPart && (namesOneWord || !namesMajorWord)) return Infinity;
     }
     if (kind === 'address' && letters < fewestForAddress(cover))
       return Infinity;

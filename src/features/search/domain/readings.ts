@@ -15,16 +15,20 @@ export interface Reading {
   /** With general words parted from the names that they were typed against. */
   readonly isParted?: boolean;
   readonly forgivesSlips?: boolean;
-  /** For a whole name inside a sentence. */
+  /** For a name inside a sentence, or beside a word that it lacks. */
   readonly ignoresAnyWord?: boolean;
 }
 
 const LINE_NUMBER = /(?:^|\s)(?:line|خط)\s*[\d۰-۹٠-٩](?=\s|$)/gi;
+/** The "-e" or "-ye" that joins a word to the next, which is yet to be typed. */
+const OPEN_EZAFE = /(\S)[\s-]+(?:ye?|e|i)\s*$/i;
 const MIN_LETTERS_FOR_A_RETYPED_SLIP = 7;
 
 /** The plainest reading first. */
 export function readingsOf(query: string): Reading[] {
-  const words = wordsOf(query.replace(LINE_NUMBER, ' '));
+  const words = wordsOf(
+    query.replace(LINE_NUMBER, ' ').replace(OPEN_EZAFE, '$1'),
+  );
   const parted = words.flatMap(partGeneralWords);
   const retyped = [
     ...new Set(onOtherKeyboards(query).map((text) => wordsOf(text).join(' '))),

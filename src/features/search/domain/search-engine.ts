@@ -1,6 +1,7 @@
 import { wordRoles } from './common-words';
 import { GUESS_MARGIN } from './costs';
 import { coverQuery } from './cover-query';
+import { FIT, fitOf, type Fit } from './fit';
 import { wordsOf } from './fold-text';
 import type { TextKind } from './price-cover';
 import { pricerFor } from './price-cover';
@@ -14,6 +15,8 @@ export interface Entry<Item> {
   readonly item: Item;
   readonly kind: TextKind;
   readonly text: string;
+  /** The word "station" may be added to it. */
+  readonly isStop: boolean;
 }
 
 export interface SearchIndex<Item> {
@@ -24,10 +27,14 @@ export interface SearchIndex<Item> {
   readonly impliedWords: string[];
 }
 
-interface Candidate {
-  readonly entry: number;
+/** How well an entry fits a query. */
+export interface Match<Item> {
+  readonly entry: Entry<Item>;
+  /** The entry's place in the index. */
+  readonly at: number;
   readonly cost: number;
   readonly isGuess: boolean;
+  readonly fit: Fit;
 }
 
 /** Longer than any name or address that a rider would type or paste. */
@@ -52,55 +59,58 @@ export function buildSearchIndex<Item>(
   };
 }
 
-function candidatesFor<Item>(
-  index: SearchIndex<Item>,
+function matchesFor<Item>(
+  { texts, entries, itemOf, impliedWords }: SearchIndex<Item>,
   reading: Reading,
-): Candidate[] {
-  const {
-    words,
-    forgivesSlips = false,
-    ignoresAnyWord = false,
-    isScattered,
-  } = reading;
+): Match<Item>[] {
+  const { words, forgivesSlips = false, ignoresAnyWord = false } = reading;
   if (words.join('') === '' || words.length > MAX_QUERY_WORDS) return [];
 
-  const priceOf = pricerFor(index.texts, reading);
-  return coverQuery(index.texts, words, {
-    forgivesSlips,
-    ignoresAnyWord,
-    impliedWords: index.impliedWords,
-    groupOf: isScattered ? index.itemOf : undefined,
-  }).map((cover) => ({
-    entry: cover.phrase,
-    cost: priceOf(cover, index.entries[cover.phrase].kind),
-    isGuess: cover.isGuess,
-  }));
+  const priceOf = pricerFor(texts, reading);
+  const groupOf = reading.isScattered ? itemOf : undefined;
+  const options = { forgivesSlips, ignoresAnyWord, impliedWords, groupOf };
+  const matches: Match<Item>[] = [];
+  for (const cover of coverQuery(texts, words, options)) {
+    const { phrase: at, isGuess } = cover;
+    const entry = entries[at];
+    const cost = priceOf(cover, entry.kind);
+    if (cost === Infinity) continue;
+    const fit = fitOf(texts, reading, cover, entry);
+    matches.push({ entry, at, cost, isGuess, fit });
+  }
+  return matches;
 }
 
-/** The entry that fits best for each item that fits, best first. */
+/** For each wanted item that fits, its best match. They come in no order. */
 export function search<Item>(
   index: SearchIndex<Item>,
   query: string,
-): Entry<Item>[] {
+  isWanted: (item: Item) => boolean,
+): Match<Item>[] {
   const text = query.trim();
   if (text.length > MAX_QUERY_LENGTH) return [];
 
-  let candidates: Candidate[] = [];
+  const matches: Match<Item>[] = [];
   let best = Infinity;
+  let bestSure = Infinity;
   for (const reading of readingsOf(text)) {
-    if (best < reading.floor) continue;
-    candidates = candidates.concat(candidatesFor(index, reading));
-    best = candidates.reduce((least, { cost }) => Math.min(least, cost), best);
+    if (bestSure < reading.floor) continue;
+    for (const match of matchesFor(index, reading)) {
+      if (!isWanted(match.entry.item)) continue;
+      matches.push(match);
+      best = Math.min(best, match.cost);
+      if (match.fit !== FIT.similar) bestSure = Math.min(bestSure, match.cost);
+    }
   }
 
-  const byItem = new Map<number, Candidate>();
-  for (const candidate of candidates) {
-    if (candidate.isGuess && candidate.cost > best + GUESS_MARGIN) continue;
-    const item = index.itemOf[candidate.entry];
-    if (candidate.cost < (byItem.get(item)?.cost ?? Infinity))
-      byItem.set(item, candidate);
+  const byItem = new Map<Item, Match<Item>>();
+  for (const match of matches) {
+    const { entry, fit, cost, isGuess } = match;
+    const bar = fit === FIT.similar ? best : bestSure;
+    if (isGuess && cost > bar + GUESS_MARGIN) continue;
+    const rival = byItem.get(entry.item);
+    if (!rival || (fit - rival.fit || cost - rival.cost) < 0)
+      byItem.set(entry.item, match);
   }
-  return [...byItem.values()]
-    .sort((a, b) => a.cost - b.cost || a.entry - b.entry)
-    .map(({ entry }) => index.entries[entry]);
+  return [...byItem.values()];
 }

@@ -56,11 +56,11 @@ export function consonantsOf(sounds: string): string {
 
 /**
  * Marks the letters whose sound depends on their place in the word: a first
- * alef carries any vowel, as ع does, and a last h is often silent.
+ * alef or ع carries any vowel, and a last h is often silent.
  */
 function placedSoundsOf(word: string): string {
   return soundsOf(word)
-    .replace(/^ا/, 'ع')
+    .replace(/^[اع]/, 'ء')
     .replace(/ه$/, 'ة')
     .replace(/h$/, 'x');
 }
@@ -74,16 +74,17 @@ interface SoftSound {
 }
 
 const SOFT_SOUNDS: Record<string, SoftSound> = {
-  a: { partners: /[aاع]/, latin: 0.75, persian: 0 },
-  e: { partners: /[eعة]/, latin: 0.25, persian: 0 },
-  i: { partners: /[iیع]/, latin: 0.75, persian: 0.75 },
-  o: { partners: /[ouوع]/, latin: 1, persian: 0 },
+  a: { partners: /[aاعء]/, latin: 0.75, persian: 0 },
+  e: { partners: /[eعءة]/, latin: 0.25, persian: 0 },
+  i: { partners: /[iیء]/, latin: 0.75, persian: 0.75 },
+  o: { partners: /[ouوعء]/, latin: 1, persian: 0 },
   u: { partners: /[ouvو]/, latin: 1, persian: 0.5 },
   v: { partners: /[vouو]/, latin: 2, persian: 3 },
   h: { partners: /[hxهة]/, latin: 1.5, persian: 2 },
   x: { partners: /[hxهة]/, latin: 0.25, persian: 1 },
-  ا: { partners: /[aاع]/, latin: 1.25, persian: 1 },
-  ع: { partners: /[aeiouاع]/, latin: 0.25, persian: 1 },
+  ا: { partners: /[aاعء]/, latin: 1.25, persian: 1 },
+  ع: { partners: /[aeiouاعء]/, latin: 0.25, persian: 1 },
+  ء: { partners: /[aeiouاعء]/, latin: 0.25, persian: 1 },
   و: { partners: /[ouvو]/, latin: 2, persian: 1.5 },
   ی: { partners: /[iی]/, latin: 1.25, persian: 1 },
   ه: { partners: /[hxهة]/, latin: 1.5, persian: 2 },
@@ -118,6 +119,8 @@ function unexplained(own: Vowels, other: Vowels, slotCount: number): number {
       if (partner >= 0) rest = rest.slice(partner);
       else if (soft[other.script] > 0) total += soft[other.script];
       else if (unwritten-- <= 0) total += 1;
+      // These are consonants too, when a vowel follows.
+      if (partner >= 0 && 'vhi'.includes(sound)) unwritten = 1;
     }
   }
   return total;

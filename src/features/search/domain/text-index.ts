@@ -33,6 +33,8 @@ export interface Hit {
   readonly isUnfinished: boolean;
   /** It takes a slip or an unusual spelling to read the query this way. */
   readonly isGuess: boolean;
+  /** The typed word could as well be another name, so this only resembles it. */
+  readonly isDoubtful?: boolean;
 }
 
 export const PHRASE_BREAK = '\n';

@@ -41,10 +41,10 @@ const NUMBERS = [...ONES, ...TEN_TO_TWENTY, ...TWENTIES]
   .concat('30 سی thirty', '40 چهل chehel forty');
 
 export const ENTRIES = {
+  /** Says that a station is meant. */
+  stop: ['ایستگاه station stn stop', 'مترو متروی metro subway underground'],
   /** Says nothing about which place is meant. */
   filler: [
-    'ایستگاه station stn stop',
-    'مترو متروی metro subway underground',
     'و o va and',
     'the',
     'of',
@@ -87,8 +87,13 @@ export const ENTRIES = {
     'دانشکده faculty college',
     'ورزشگاه استادیوم varzeshgah stadium',
     'پارک بوستان boustan park garden',
+    'باغ garden',
     'فرودگاه foroudgah airport',
     'پایانه ترمینال payaneh terminal terminals',
+    'مدرسه دبیرستان school',
+    'کلیسا کلیسای church cathedral',
+    'دادگاه دادسرا court courthouse',
+    'تالار hall',
     'شهر shahr city',
     'مجتمع مجموعه complex',
     'شهرک shahrak town township',
@@ -120,6 +125,21 @@ export const ENTRIES = {
     'مرکز centre center',
     'منطقه district',
     'باغوحش zoo',
+    'قلب heart cardiac',
+    'چشم چشمپزشکی eye',
+    'کودکان اطفال children childrens',
+    'زنان بانوان women womens',
+    'پزشکی medical',
+    'علوم science sciences',
+    'هنر هنرهای art arts',
+    'ملی national',
+    'بزرگ grand great big',
+    'مرکزی central',
+    'بینالمللی international',
+    'صنعتی industrial',
+    'ورزشی sport sports',
+    'جنگلی forest',
+    'دریاچه lake',
     'شمال شمالی north northern',
     'جنوب جنوبی south southern',
     'شرق شرقی east eastern',

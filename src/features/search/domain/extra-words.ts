@@ -1,0 +1,42 @@
+import { COST } from './costs';
+import type { TypedRun } from './find-hits';
+import type { WordRole } from './vocabulary';
+
+/** A bit for each kind of typed word that a name may fail to account for. */
+export const UNMET = { stop: 1, city: 2, word: 4 } as const;
+
+/** The price of passing over a typed word that the name lacks. */
+export interface ExtraWord {
+  readonly cost: number;
+  readonly isGuess: boolean;
+  readonly unmet: number;
+}
+
+const TITLE = { cost: COST.extraTitle, isGuess: true, unmet: UNMET.word };
+
+const BY_ROLE: Partial<Record<WordRole, ExtraWord>> = {
+  filler: { cost: COST.extraFiller, isGuess: false, unmet: 0 },
+  stop: { cost: COST.extraFiller, isGuess: false, unmet: UNMET.stop },
+  title: TITLE,
+  road: TITLE,
+};
+
+/** The cheapest way to pass over a run of the query, if it may be. */
+export function asExtraWord(
+  { words, meanings }: TypedRun,
+  impliedWords: readonly string[],
+  ignoresAnyWord: boolean,
+): ExtraWord | undefined {
+  const ways = meanings.flatMap(({ role, cost, isUnfinished }) => {
+    const way = BY_ROLE[role];
+    if (!way) return [];
+    // Half a word may be the start of a longer name just as well.
+    const base = isUnfinished ? TITLE : way;
+    return [{ ...base, cost: base.cost + cost }];
+  });
+  if (impliedWords.includes(words.join('')))
+    ways.push({ ...TITLE, unmet: UNMET.city });
+  if (ignoresAnyWord && words.length === 1)
+    ways.push({ ...TITLE, cost: COST.extraWord });
+  return ways.sort((a, b) => a.cost - b.cost).at(0);
+}

@@ -1,0 +1,59 @@
+import { wordRoles } from './common-words';
+import type { Cover } from './cover-query';
+import { UNMET } from './extra-words';
+import type { TextKind } from './price-cover';
+import type { Reading } from './readings';
+import type { TextIndex } from './text-index';
+import type { WordRole } from './vocabulary';
+
+/** How much of a name the query is, the closest first. */
+export const FIT = {
+  /** The whole name, letter for letter. */
+  spelt: 0,
+  /** The whole name, in another spelling, order or language. */
+  said: 1,
+  /** The whole name but for its titles and road words. */
+  short: 2,
+  /** The name accounts for every typed word, but has more or takes a guess. */
+  part: 3,
+  similar: 4,
+} as const;
+
+export type Fit = (typeof FIT)[keyof typeof FIT];
+
+const FIT_WITHOUT: Partial<Record<WordRole, Fit>> = {
+  filler: FIT.said,
+  title: FIT.short,
+  road: FIT.short,
+};
+
+export function fitOf(
+  { words, firstWordOf, letters }: TextIndex,
+  reading: Reading,
+  { phrase, named, unmet, isUnfinished, isGuess }: Cover,
+  { kind, isStop }: { kind: TextKind; isStop: boolean },
+): Fit {
+  // A street is long, so a station on it is only one of the ways to get there.
+  if (kind === 'address' || reading.isScattered) return FIT.similar;
+  if (unmet & UNMET.word || (unmet & UNMET.stop && !isStop)) return FIT.similar;
+
+  const [first, end] = [firstWordOf[phrase], firstWordOf[phrase + 1] - 1];
+  const roles = wordRoles();
+  let fit: Fit = isUnfinished ? FIT.part : FIT.said;
+  for (let at = first; fit < FIT.part && at < end; at++) {
+    if (named & (1 << (at - first))) continue;
+    const without = FIT_WITHOUT[roles.get(words[at]) ?? 'plain'] ?? FIT.part;
+    if (without > fit) fit = without;
+  }
+  // The city's name adds nothing to a whole name, but "Tehran hotel" is no other hotel.
+  if (fit === FIT.part && unmet & UNMET.city) return FIT.similar;
+  if (isGuess) return FIT.part;
+  if (fit !== FIT.said) return fit;
+  const written = letters.text.slice(
+    letters.offsets[first],
+    letters.offsets[end],
+  );
+  return written === reading.words.join('') && !reading.isRetyped
+    ? FIT.spelt
+    : FIT.said;
+}
