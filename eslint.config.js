@@ -1,5 +1,10 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+
+/* global __dirname */
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -10,6 +15,63 @@ const forbidImports = (files, regex, message) => ({
     'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
   },
 });
+
+/** Each feature may import only those before it, so there can be no circle. */
+const FEATURES = [
+  'preferences',
+  'network',
+  'location',
+  'routing',
+  'search',
+  'updates',
+  'closures',
+  'advice',
+  'timetable',
+  'map',
+  'geo',
+  'favourites',
+  'planner',
+  'places',
+  'stations',
+  'station-detail',
+  'trip',
+  'home',
+  'settings',
+];
+
+// Read from the disk, so that a feature missing from the order can import none.
+const featureZones = readdirSync(join(__dirname, 'src/features')).map(
+  (name) => ({
+    target: `src/features/${name}`,
+    from: 'src/features',
+    except: [name, ...FEATURES.slice(0, Math.max(0, FEATURES.indexOf(name)))],
+    message: 'A feature imports only those before it in eslint.config.js.',
+  }),
+);
+
+const layerZones = [
+  {
+    target: 'src/core',
+    from: 'src/features',
+    message: 'Core knows no feature.',
+  },
+  {
+    target: ['src/core', 'src/features'],
+    from: ['src/shell', 'src/app'],
+    message: 'Only routes import the shell and its wiring.',
+  },
+  {
+    target: ['src/core/domain/**', 'src/features/*/domain/**'],
+    from: ['src/core/*.*', 'src/core/!(domain)/**'],
+    except: ['**/storage/record-store.ts'],
+    message: 'Domain code takes only the pure parts of core.',
+  },
+  {
+    target: 'src',
+    from: ['tools', 'src/testing'],
+    message: 'Tools and test support stay out of the app.',
+  },
+];
 
 module.exports = defineConfig([
   { ignores: ['dist/', 'dist-*/', '.expo/', 'android/', 'ios/'] },
@@ -25,19 +87,29 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
     },
   },
+  {
+    files: ['src/**'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...featureZones, ...layerZones] },
+      ],
+    },
+  },
   forbidImports(
     ['src/**/domain/**'],
-    '^(react|expo|@expo|@react-native|@tanstack|axios|node:)|/(data|presentation|widgets|tools)/',
+    '^(react|expo|@expo|@react-native|@tanstack|axios|node:)|/(data|presentation)/',
     'Domain code is pure: no React, Expo, I/O or outer layer.',
   ),
   forbidImports(
     ['src/features/*/data/**'],
-    '/(presentation|widgets|tools)/',
+    '/(presentation|widgets)/',
     'Adapters point at the domain, not at screens.',
   ),
   forbidImports(
     ['src/features/*/presentation/**'],
-    '/(data|tools)/',
-    'Screens reach adapters through useServices().',
+    '/data/',
+    'Screens reach adapters through their ports.',
   ),
 ]);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { keepSiteOffline } from '@/core/platform/offline-site';
-import { AppRoot } from '@/core/shell/app-root';
-import { deviceServices } from '@/core/wiring';
+import { AppRoot } from '@/shell/app-root';
+import { deviceServices } from '@/shell/wiring';
 
 keepSiteOffline();
 

@@ -1,1 +1,1 @@
-export { RouteScreen as default } from '@/features/routing/presentation/route-screen';
+export { RouteScreen as default } from '@/features/trip/presentation/route-screen';

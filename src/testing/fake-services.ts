@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { errAsync, okAsync } from 'neverthrow';
 
 import { memoryStorage } from '@/core/storage/testing/memory-storage';
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { fakeNotifier } from '@/features/updates/testing/fake-notifier';
 import { memoryFiles } from '@/features/updates/testing/memory-files';
 import { sha256 } from '@/features/updates/testing/sha256';
+
+import { frozenBundle } from './frozen-bundle';
 
 /** A clock that starts at an ISO time, in its zone, and follows jest's timers. */
 export function clockAt(iso) {
@@ -47,7 +48,7 @@ export function fakeConnectivity(isOnline = true) {
 /** An ordinary Saturday morning on an English phone. */
 export const fakeServices = (overrides = {}) => ({
   appVersion: '1.0.0',
-  bundledDataDate: shippedBundle.meta.publishedAt,
+  bundledDataDate: frozenBundle.meta.publishedAt,
   bundleFiles: memoryFiles(),
   clock: clockAt('2027-01-09T08:00:00+03:30'),
   connectivity: fakeConnectivity(),
@@ -60,7 +61,7 @@ export const fakeServices = (overrides = {}) => ({
   notifier: fakeNotifier(),
   sha256,
   shareText: jest.fn(() => okAsync('offered')),
-  shippedBundle,
+  shippedBundle: frozenBundle,
   storage: memoryStorage(),
   ...overrides,
 });

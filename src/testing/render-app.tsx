@@ -1,7 +1,7 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 
 import { unstable_settings } from '@/app/_layout';
-import { AppRoot } from '@/core/shell/app-root';
+import { AppRoot } from '@/shell/app-root';
 
 import { fakeServices } from './fake-services';
 

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { buildBundle } from '../build/build-bundle';
 import { smallTables } from '../tables/testing/small-tables';
@@ -67,8 +67,8 @@ test('a feed that would cover no day is refused', () => {
 });
 
 test('the real feed holds every train, with unique keys and no loose reference', () => {
-  const feed = feedOf(shippedBundle);
-  const starts = shippedBundle.timetable.flatMap((it) =>
+  const feed = feedOf(frozenBundle);
+  const starts = frozenBundle.timetable.flatMap((it) =>
     Object.values(it.starts).flat(),
   );
   expect(feed.trips).toHaveLength(starts.length);

@@ -1,10 +1,10 @@
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { answerLines } from './answer-lines';
 
 async function answersTo(...chunks) {
   const answers = [];
-  for await (const line of answerLines(shippedBundle, chunks)) {
+  for await (const line of answerLines(frozenBundle, chunks)) {
     answers.push(JSON.parse(line));
   }
   return answers;

@@ -1,1 +1,1 @@
-export { MapScreen as default } from '@/features/map/presentation/map-screen';
+export { MapScreen as default } from '@/features/home/presentation/map-screen';

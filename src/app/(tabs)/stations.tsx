@@ -1,1 +1,1 @@
-export { StationListScreen as default } from '@/features/stations/presentation/list/station-list-screen';
+export { StationListScreen as default } from '@/features/stations/presentation/station-list-screen';

@@ -1,1 +1,1 @@
-export { StationDetailScreen as default } from '@/features/stations/presentation/detail/station-detail-screen';
+export { StationDetailScreen as default } from '@/features/station-detail/presentation/station-detail-screen';

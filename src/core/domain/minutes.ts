@@ -8,6 +8,9 @@ export type ServiceTime = number;
 
 export const MINUTES_PER_DAY = 1440;
 
+/** 47:59, the latest time of a service day. */
+export const LAST_SERVICE_MINUTE: ServiceTime = 2 * MINUTES_PER_DAY - 1;
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** "HH:MM" as a timetable has it: ten past midnight is "24:10". */
@@ -32,5 +35,5 @@ export function parseServiceTime(text: string): ServiceTime | null {
   );
   if (!match) return null;
   const time = Number(match[1]) * 60 + Number(match[2] ?? 0);
-  return time < 2 * MINUTES_PER_DAY ? time : null;
+  return time <= LAST_SERVICE_MINUTE ? time : null;
 }

@@ -2,6 +2,7 @@ import { createInstance, type FormatterModule, type TFunction } from 'i18next';
 
 import { digitsIn } from '../domain/digits';
 import type { Language } from '../domain/language';
+import { closures } from './catalogues/closures';
 import { common } from './catalogues/common';
 import { favourites } from './catalogues/favourites';
 import { geo } from './catalogues/geo';
@@ -13,8 +14,10 @@ import { search } from './catalogues/search';
 import { settings } from './catalogues/settings';
 import { stations } from './catalogues/stations';
 import { timetable } from './catalogues/timetable';
+import { underWay } from './catalogues/under-way';
 
 const catalogues = {
+  closures,
   common,
   favourites,
   geo,
@@ -26,6 +29,7 @@ const catalogues = {
   settings,
   stations,
   timetable,
+  underWay,
 };
 
 type Catalogues = typeof catalogues;

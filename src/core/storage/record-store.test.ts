@@ -1,9 +1,7 @@
 import * as fc from 'fast-check';
 
 import { isText } from '../domain/record-kind';
-import formatOne from './fixtures/format-1.json';
 import { createRecordStore } from './record-store';
-import { createRecordStores } from './record-stores';
 import { memoryStorage } from './testing/memory-storage';
 
 const kind = {
@@ -26,17 +24,6 @@ const UNREADABLE = [
   ['under the wrong key', stored(note('c'))],
   ['of a newer format', stored(note('b'), 2)],
 ];
-
-it('reads every record that format 1 stored', async () => {
-  const stores = Object.values(createRecordStores(memoryStorage(formatOne)));
-  const loaded = await Promise.all(stores.map((store) => store.load()));
-  const records = Object.values(formatOne).map(
-    (text) => JSON.parse(text).record,
-  );
-  expect(loaded.flatMap(({ items }) => items)).toEqual(
-    expect.arrayContaining(records),
-  );
-});
 
 describe.each(UNREADABLE)('a record that is %s', (_, text) => {
   const damaged = () =>

@@ -7,18 +7,14 @@ import {
   type ReactNode,
 } from 'react';
 
+import type { RecordKind } from '../domain/record-kind';
 import { useStrings } from '../i18n/use-language';
 import { onEachOpening } from '../platform/on-each-opening';
 import { useServices } from '../services';
 import { useProvided } from '../use-provided';
 import { useShowBanner } from '../widgets/banner';
-import type { ChangeRecord, Records } from './record-store';
-import {
-  createRecordStores,
-  type RecordName,
-  type RecordNamed,
-  type RecordStores,
-} from './record-stores';
+import type { ChangeRecord, Records, RecordStore } from './record-store';
+import { createRecordStores, type RecordStores } from './record-stores';
 
 const StoresContext = createContext<RecordStores | null>(null);
 
@@ -29,31 +25,27 @@ export function RecordsProvider({
 }): ReactNode {
   const { storage } = useServices();
   const [stores] = useState(() => createRecordStores(storage));
-  useEffect(() => {
-    // Another browser tab may have written while this one was hidden.
-    return onEachOpening(() =>
-      Object.values(stores).forEach((store) => void store.load()),
-    );
-  }, [stores]);
+  // Another browser tab may have written while this one was hidden.
+  useEffect(() => onEachOpening(stores.reload), [stores]);
   return <StoresContext value={stores}>{children}</StoresContext>;
 }
 
-export function useRecordStores(): RecordStores {
-  return useProvided(StoresContext);
+export function useRecordStore<Item>(
+  kind: RecordKind<Item>,
+): RecordStore<Item> {
+  return useProvided(StoresContext).storeOf(kind);
 }
 
-export function useRecords<Name extends RecordName>(
-  name: Name,
-): Records<RecordNamed<Name>> {
-  const store = useRecordStores()[name];
+export function useRecords<Item>(kind: RecordKind<Item>): Records<Item> {
+  const store = useRecordStore(kind);
   return useSyncExternalStore(store.subscribe, store.snapshot);
 }
 
 /** Changes a record on the rider's behalf, and tells them if that fails. */
-export function useChangeRecord<Name extends RecordName>(
-  name: Name,
-): ChangeRecord<RecordNamed<Name>> {
-  const store = useRecordStores()[name];
+export function useChangeRecord<Item>(
+  kind: RecordKind<Item>,
+): ChangeRecord<Item> {
+  const store = useRecordStore(kind);
   const t = useStrings('settings');
   const showBanner = useShowBanner();
   return useCallback(

@@ -1,7 +1,7 @@
-import bundle from '@assets/bundle.json';
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
 
 import { faultyReleases, release } from '@/features/updates/testing/releases';
+import bundle from '@/testing/fixtures/frozen-bundle.json';
 
 // The twelve acceptance checks, written once. `rider` is the phone app under
 // jest-expo (acceptance.test.tsx) or the web build (e2e/acceptance.spec.ts).

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { useRecords, useRecordStores } from '@/core/storage/use-records';
+import { useRecords, useRecordStore } from '@/core/storage/use-records';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { EmptyLine } from '@/core/widgets/empty-line';
@@ -13,6 +13,8 @@ import { Screen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
 
 import {
+  savedTripKind,
+  starKind,
   newestFirst,
   type FavouriteStation,
   type SavedTrip,
@@ -24,9 +26,10 @@ import { useDeleteWithUndo } from './use-delete-with-undo';
 export function FavouritesScreen(): ReactNode {
   const t = useStrings('favourites');
   const common = useStrings('common');
-  const stores = useRecordStores();
-  const trips = useRecords('trips');
-  const stars = useRecords('stars');
+  const tripStore = useRecordStore(savedTripKind);
+  const starStore = useRecordStore(starKind);
+  const trips = useRecords(savedTripKind);
+  const stars = useRecords(starKind);
   const { deleteStar, deleteTrip, undo } = useDeleteWithUndo();
   const [renaming, setRenaming] = useState<SavedTrip>();
 
@@ -46,7 +49,7 @@ export function FavouritesScreen(): ReactNode {
           text={t('readFailed')}
           action={{
             label: common('tryAgain'),
-            onPress: () => [stores.trips.load(), stores.stars.load()],
+            onPress: () => [tripStore.load(), starStore.load()],
           }}
         />
       )}

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
+import { tripAddress } from '@/features/advice/domain/trip-link';
 import { findStation } from '@/features/network/domain/lookup';
 import { lineNamesAt } from '@/features/network/presentation/line-badge';
+import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { tripAddress } from '@/features/routing/domain/trip-link';
-import { openStation } from '@/features/stations/presentation/open-station';
 
 import type { FavouriteStation, SavedTrip } from '../domain/records';
 import { FavouriteRow } from './favourite-row';

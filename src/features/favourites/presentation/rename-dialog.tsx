@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { useRecordStores } from '@/core/storage/use-records';
+import { useRecordStore } from '@/core/storage/use-records';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { Dialog } from '@/core/widgets/dialog';
 import { TextBox } from '@/core/widgets/text-box';
 
-import { tripKey, type SavedTrip } from '../domain/records';
+import { savedTripKind, tripKey, type SavedTrip } from '../domain/records';
 import {
   MAX_LABEL_LENGTH,
   readLabel,
@@ -23,7 +23,7 @@ export function RenameDialog({ trip, onClose }: Props): ReactNode {
   const t = useStrings('favourites');
   const common = useStrings('common');
   const writeFailed = useStrings('settings')('writeFailed');
-  const { trips } = useRecordStores();
+  const trips = useRecordStore(savedTripKind);
   const [typed, setTyped] = useState(trip.label);
   const [fault, setFault] = useState<LabelFault | 'writeFailed'>();
   const [isAsking, setIsAsking] = useState(false);

@@ -10,7 +10,12 @@ import { Dialog } from '@/core/widgets/dialog';
 import { stationOf } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { tripKey, type SavedTrip, type TripPair } from '../domain/records';
+import {
+  savedTripKind,
+  tripKey,
+  type SavedTrip,
+  type TripPair,
+} from '../domain/records';
 import { defaultLabel } from '../domain/trip-label';
 import { useStamp } from './use-stamp';
 
@@ -22,7 +27,7 @@ export function SaveTripButton({
   const common = useStrings('common');
   const language = useLanguage();
   const bundle = useBundle();
-  const changeTrip = useChangeRecord('trips');
+  const changeTrip = useChangeRecord(savedTripKind);
   const showBanner = useShowBanner();
   const stamp = useStamp();
   const [existing, setExisting] = useState<SavedTrip>();

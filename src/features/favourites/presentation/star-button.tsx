@@ -4,13 +4,14 @@ import { useStrings } from '@/core/i18n/use-language';
 import { useChangeRecord, useRecords } from '@/core/storage/use-records';
 import { RoundButton } from '@/core/widgets/round-button';
 
+import { starKind } from '../domain/records';
 import { useStamp } from './use-stamp';
 
 export function StarButton({ stationId }: { stationId: string }): ReactNode {
   const t = useStrings('favourites');
-  const changeStar = useChangeRecord('stars');
+  const changeStar = useChangeRecord(starKind);
   const stamp = useStamp();
-  const isStarred = useRecords('stars').items.some(
+  const isStarred = useRecords(starKind).items.some(
     (star) => star.stationId === stationId,
   );
   return (

@@ -5,6 +5,8 @@ import type { ChangeRecord } from '@/core/storage/record-store';
 import { useChangeRecord } from '@/core/storage/use-records';
 
 import {
+  savedTripKind,
+  starKind,
   tripKey,
   type FavouriteStation,
   type SavedTrip,
@@ -19,8 +21,8 @@ interface Deletes {
 
 /** A swipe is easily made by accident, so the last deletion can be undone. */
 export function useDeleteWithUndo(): Deletes {
-  const changeStar = useChangeRecord('stars');
-  const changeTrip = useChangeRecord('trips');
+  const changeStar = useChangeRecord(starKind);
+  const changeTrip = useChangeRecord(savedTripKind);
   const [undo, setUndo] = useState<() => void>();
   const forget = useCallback(() => setUndo(undefined), []);
   useFocusEffect(useCallback(() => forget, [forget]));

@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { stationOf } from '@/features/network/domain/lookup';
 import { press } from '@/testing/actions';
 import { fakeConnectivity } from '@/testing/fake-services';
+import { frozenBundle } from '@/testing/frozen-bundle';
 import { passTime, renderApp } from '@/testing/render-app';
 
 // A stand-in: it shows what the library is asked for, not that it would draw.
@@ -48,13 +48,13 @@ describe('with a key', () => {
 
   it("asks for Google's map at the station, with every marker", async () => {
     await renderApp(URL);
-    const { lat, lng } = stationOf(shippedBundle, 'tajrish');
+    const { lat, lng } = stationOf(frozenBundle, 'tajrish');
     expect(screen.getByTestId('map').props).toMatchObject({
       provider: 'google',
       initialRegion: { latitude: lat, longitude: lng },
     });
     expect(screen.getAllByTestId('marker').length).toBe(
-      shippedBundle.stations.length,
+      frozenBundle.stations.length,
     );
   });
 

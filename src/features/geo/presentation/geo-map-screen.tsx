@@ -11,8 +11,8 @@ import { EmptyLine } from '@/core/widgets/empty-line';
 import { Screen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
 import { findStation } from '@/features/network/domain/lookup';
+import { UnknownStationScreen } from '@/features/network/presentation/unknown-station-screen';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { UnknownStationScreen } from '@/features/stations/presentation/unknown-station-screen';
 
 import { MapView } from './map-view';
 import { useSchematicLink } from './use-schematic-link';

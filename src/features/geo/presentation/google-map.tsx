@@ -9,13 +9,14 @@ import NativeMap, {
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
+import { Button } from '@/core/widgets/button';
 import { DirectionView } from '@/core/widgets/direction-view';
 import { Note } from '@/core/widgets/note';
 import { useEndPadding } from '@/core/widgets/screen';
 import { findStation, lineOf } from '@/features/network/domain/lookup';
 import { lineNamesAt } from '@/features/network/presentation/line-badge';
+import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { StationRow } from '@/features/stations/presentation/list/station-row';
 
 import { regionAround } from '../domain/framing';
 import type { MapViewProps } from './map-view-props';
@@ -71,7 +72,12 @@ export function GoogleMap({ stations, centre }: MapViewProps): ReactNode {
         </NativeMap>
       </DirectionView>
       <View style={[styles.foot, endPadding]}>
-        {chosen && <StationRow station={chosen} />}
+        {chosen && (
+          <Button
+            label={nameIn(language, chosen)}
+            onPress={() => openStation(chosen.id)}
+          />
+        )}
         {tiles === 'overdue' && (
           <Note
             icon="cloud-off"

@@ -6,15 +6,15 @@ import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
 import { Disc } from '@/core/widgets/disc';
 import { ListRow } from '@/core/widgets/list-row';
+import { LongList } from '@/core/widgets/long-list';
 import { Note } from '@/core/widgets/note';
 import { Tap } from '@/core/widgets/tap';
 import {
   LineDots,
   lineNamesAt,
 } from '@/features/network/presentation/line-badge';
+import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { LongList } from '@/core/widgets/long-list';
-import { openStation } from '@/features/stations/presentation/open-station';
 
 import { outwardsFrom, type ListedMarker } from '../domain/framing';
 import type { MapViewProps } from './map-view-props';

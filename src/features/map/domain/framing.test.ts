@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import {
   gridPointAt,
@@ -21,7 +21,7 @@ import {
 import { holds } from './geometry';
 import { networkScene } from './network-scene';
 
-const diagram = diagramOf(shippedBundle);
+const diagram = diagramOf(frozenBundle);
 const viewport = { width: 390, height: 780 };
 const area = { left: 0, top: 68, right: 390, bottom: 724 };
 const limits = limitsOf(diagram, area, 1);

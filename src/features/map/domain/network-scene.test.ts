@@ -1,12 +1,12 @@
 import { LANGUAGES } from '@/core/domain/language';
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { diagramOf, isLandmark } from './diagram';
 import { distanceBetween, distanceToSegment } from './geometry';
 import { DETAIL_FROM, networkScene } from './network-scene';
 import { nameCollisions } from './testing/collisions';
 
-const diagram = diagramOf(shippedBundle);
+const diagram = diagramOf(frozenBundle);
 const segments = diagram.tracks.flatMap(({ line, points }) =>
   points.slice(1).map((to, index) => ({ line, from: points[index], to })),
 );
@@ -24,7 +24,7 @@ const PHONE_SCALE = 3.3;
 describe('the shipped layout', () => {
   test('every station is placed', () => {
     expect(diagram.stops.map(({ station }) => station.id).sort()).toEqual(
-      shippedBundle.stations.map(({ id }) => id).sort(),
+      frozenBundle.stations.map(({ id }) => id).sort(),
     );
   });
 
@@ -112,7 +112,7 @@ describe.each(LANGUAGES)('names in %s', (language) => {
     (textScale) => {
       const scale = DETAIL_FROM.closest * textScale;
       expect(namedIn(sceneAt(scale, { language, textScale }))).toHaveLength(
-        shippedBundle.stations.length,
+        frozenBundle.stations.length,
       );
     },
   );

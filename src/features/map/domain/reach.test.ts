@@ -1,18 +1,18 @@
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { reachFrom } from './reach';
 import { colourOfMinutes, TIME_BANDS } from './time-bands';
 
 const days = { yesterday: 'SAT_WED', today: 'SAT_WED', tomorrow: 'SAT_WED' };
-const reachAt = (hour) => reachFrom(shippedBundle, 'tajrish', days, hour * 60);
+const reachAt = (hour) => reachFrom(frozenBundle, 'tajrish', days, hour * 60);
 
 test('in the morning every station is reached, later the further it is', () => {
   const { minutes, isNow } = reachAt(8);
-  const alongLine = shippedBundle.lines[0].stationIds.map((id) =>
+  const alongLine = frozenBundle.lines[0].stationIds.map((id) =>
     minutes.get(id),
   );
   expect(isNow).toBe(true);
-  expect(minutes.size).toBe(shippedBundle.stations.length);
+  expect(minutes.size).toBe(frozenBundle.stations.length);
   expect(alongLine[0]).toBe(0);
   expect(alongLine).toEqual([...alongLine].sort((a, b) => a - b));
 });

@@ -1,22 +1,22 @@
 import * as fc from 'fast-check';
 
 import { LANGUAGES } from '@/core/domain/language';
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { untimedJourney } from '@/features/routing/domain/describe-journey';
 import { standardRoute } from '@/features/routing/domain/standard-route';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { diagramOf } from './diagram';
 import { encloses, holds } from './geometry';
 import { routeScene } from './route-scene';
 import { nameCollisions } from './testing/collisions';
 
-const diagram = diagramOf(shippedBundle);
-const ids = shippedBundle.stations.map(({ id }) => id);
+const diagram = diagramOf(frozenBundle);
+const ids = frozenBundle.stations.map(({ id }) => id);
 
 const legsOf = (fromId, toId) =>
   untimedJourney(
-    shippedBundle,
-    standardRoute(shippedBundle, fromId, toId).stretches,
+    frozenBundle,
+    standardRoute(frozenBundle, fromId, toId).stretches,
   ).legs;
 
 test('only the stretch that is ridden is in full colour, either way round', () => {

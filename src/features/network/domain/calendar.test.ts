@@ -1,4 +1,4 @@
-import bundle from '@assets/bundle.json';
+import bundle from '@/testing/fixtures/frozen-bundle.json';
 
 import { daysAround, localTimeAt, serviceDayOn } from './calendar';
 

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
-import { shippedBundle } from '../data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
+
 import { readBundle } from './read-bundle';
 
-const text = JSON.stringify(shippedBundle);
+const text = JSON.stringify(frozenBundle);
 
 function readEdited(edit) {
   const bundle = JSON.parse(text);
@@ -19,12 +20,12 @@ const edge = (fromStationId, toStationId) => ({
 });
 
 test('the shipped bundle is read as it is', () => {
-  expect(readBundle(text)._unsafeUnwrap()).toEqual(shippedBundle);
+  expect(readBundle(text)._unsafeUnwrap()).toEqual(frozenBundle);
 });
 
 test('a field that a later release adds is passed over', () => {
   const read = readEdited((it) => (it.stations[0].exits = 3));
-  expect(read._unsafeUnwrap()).toEqual(shippedBundle);
+  expect(read._unsafeUnwrap()).toEqual(frozenBundle);
 });
 
 test.each([

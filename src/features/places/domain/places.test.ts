@@ -1,17 +1,17 @@
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { stationOf } from '@/features/network/domain/lookup';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { listPlaces } from './list-places';
 import { placesNear } from './places-near';
 
-const tajrish = stationOf(shippedBundle, 'tajrish');
+const tajrish = stationOf(frozenBundle, 'tajrish');
 const { lat, lng } = tajrish;
 const place = (id, name, category, nearestStationId?, distanceM?) => ({
   ...{ id, name, category, nearestStationId, distanceM },
   ...{ lat: lat + 0.001, lng },
 });
 const bundle = {
-  ...shippedBundle,
+  ...frozenBundle,
   places: [
     place('far', 'درمانگاه قدس', 'medical', 'tajrish', 900),
     place('gym', 'ورزشگاه قدس', 'sport', 'tajrish', 500),

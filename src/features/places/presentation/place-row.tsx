@@ -11,9 +11,9 @@ import { Disc } from '@/core/widgets/disc';
 import { ListRow } from '@/core/widgets/list-row';
 import type { Place } from '@/features/network/domain/bundle';
 import { stationNearPlace } from '@/features/network/domain/distance';
+import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
-import { openStation } from '@/features/stations/presentation/open-station';
 
 import { CATEGORY_ICONS } from './category-icons';
 

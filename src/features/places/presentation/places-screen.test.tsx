@@ -3,13 +3,18 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { press } from '@/testing/actions';
 import { renderApp } from '@/testing/render-app';
 
-jest.mock('@/features/network/data/shipped-bundle', () => {
+jest.mock('@/testing/frozen-bundle', () => {
   const near = { lat: 35.8, lng: 51.43, nearestStationId: 'tajrish' };
   const places = [
     { id: 'a', name: 'بیمارستان شهدا', category: 'medical', distanceM: 240 },
     { id: 'b', name: 'بازار تجریش', category: 'commercial', distanceM: 1500 },
   ].map((place) => ({ ...place, ...near }));
-  return { shippedBundle: { ...require('@assets/bundle.json'), places } };
+  return {
+    frozenBundle: {
+      ...require('@/testing/fixtures/frozen-bundle.json'),
+      places,
+    },
+  };
 });
 
 const type = (text) =>

@@ -3,18 +3,18 @@ import { useState, type ReactNode } from 'react';
 
 import { MINUTES_PER_DAY, parseServiceTime } from '@/core/domain/minutes';
 import { useStrings } from '@/core/i18n/use-language';
-import { useDrawAhead } from '@/core/shell/use-draw-ahead';
 import { Button } from '@/core/widgets/button';
 import { ButtonRow } from '@/core/widgets/button-row';
 import { ScrollingScreen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
+import { tripAddress } from '@/features/advice/domain/trip-link';
 import type { DayType } from '@/features/network/domain/day-type';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { DayPicker } from '@/features/network/presentation/day-picker';
 import { useToday } from '@/features/network/presentation/use-today';
-import { tripAddress } from '@/features/routing/domain/trip-link';
 
 import { EndField } from './end-field';
+import { useDrawAhead } from './use-draw-ahead';
 import { useNearestStation } from './use-nearest-station';
 import { useRecentStations } from './use-recent-stations';
 import { useTripFields } from './use-trip-fields';
@@ -49,10 +49,7 @@ export function PlannerScreen(): ReactNode {
 
   const isComplete =
     from && to && from.stationId !== to.stationId && !isTimeBad;
-  useDrawAhead(
-    isComplete ? resultAddress(from.stationId, to.stationId) : null,
-    'soon',
-  );
+  useDrawAhead(isComplete ? resultAddress(from.stationId, to.stationId) : null);
 
   function plan(): void {
     const [fromId, toId] = [fields.settle('from'), fields.settle('to')];

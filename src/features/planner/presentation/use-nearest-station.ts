@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useServices } from '@/core/services';
+import { locate } from '@/features/location/domain/locate';
+import { useLocationSource } from '@/features/location/presentation/use-location-source';
 import { nearestStation } from '@/features/network/domain/distance';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { locate } from '../domain/locate';
 import type { TripFields } from './use-trip-fields';
 
 interface NearestStationSearch {
@@ -14,7 +14,7 @@ interface NearestStationSearch {
 
 /** Fills From from the device's position, unless the rider fills it first. */
 export function useNearestStation(fields: TripFields): NearestStationSearch {
-  const { location } = useServices();
+  const location = useLocationSource();
   const { stations } = useBundle();
   const from = fields.ends.from ?? fields.typed.from;
   const [attempt, setAttempt] = useState<{ from: unknown; failed: boolean }>();

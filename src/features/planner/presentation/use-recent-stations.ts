@@ -1,11 +1,11 @@
 import { useCallback, useMemo } from 'react';
 
 import { ONLY_KEY } from '@/core/domain/record-kind';
-import { useRecords, useRecordStores } from '@/core/storage/use-records';
+import { useRecords, useRecordStore } from '@/core/storage/use-records';
 import { findStation } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { withRecent } from '../domain/recent-stations';
+import { recentStationsKind, withRecent } from '../domain/recent-stations';
 
 interface Recents {
   /** Newest first, and all in the active bundle. */
@@ -16,8 +16,8 @@ interface Recents {
 
 export function useRecentStations(): Recents {
   const bundle = useBundle();
-  const store = useRecordStores().recents;
-  const stored = useRecords('recents').items.at(0);
+  const store = useRecordStore(recentStationsKind);
+  const stored = useRecords(recentStationsKind).items.at(0);
   const stationIds = useMemo(
     () => stored?.stationIds.filter((id) => findStation(bundle, id)) ?? [],
     [stored, bundle],

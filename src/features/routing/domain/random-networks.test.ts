@@ -2,7 +2,8 @@ import { deepStrictEqual, ok } from 'node:assert';
 
 import * as fc from 'fast-check';
 
-import { adviseTrip } from './advise-trip';
+import { adviseTrip } from '@/features/advice/domain/advise-trip';
+
 import { agreementOn } from './testing/agreement';
 import {
   everyPair,

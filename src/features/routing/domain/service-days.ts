@@ -5,8 +5,12 @@ import type { DayType } from '@/features/network/domain/day-type';
 
 import type { TimedJourney } from './journey';
 import { NEVER } from './rules';
-import type { When } from './trip-advice';
 import type { Way } from './way';
+
+export interface When {
+  readonly kind: 'leaveAt' | 'arriveBy';
+  readonly time: ServiceTime;
+}
 
 /** A deadline that every train meets. */
 export const END_OF_SERVICE: ServiceTime = NEVER / 2;

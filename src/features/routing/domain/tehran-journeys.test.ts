@@ -1,7 +1,7 @@
 import { formatServiceTime, parseServiceTime } from '@/core/domain/minutes';
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { adviseTrip } from '@/features/advice/domain/advise-trip';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
-import { adviseTrip } from './advise-trip';
 import journeys from './fixtures/tehran-journeys.json';
 import { wayByAnyTrains } from './way';
 
@@ -10,14 +10,14 @@ const clock = (time) => (time == null ? null : formatServiceTime(time));
 test.each(journeys)('$from to $to on $day at $at', (row) => {
   const { from, to, day } = row;
   const time = parseServiceTime(row.at);
-  const advice = adviseTrip(shippedBundle, {
+  const advice = adviseTrip(frozenBundle, {
     fromStationId: from,
     toStationId: to,
     days: { yesterday: day, today: day, tomorrow: day },
     when: { kind: 'leaveAt', time },
   })._unsafeUnwrap();
   const { journey } = advice.route;
-  const soonest = wayByAnyTrains(shippedBundle, from, to).leaveAt(day, time);
+  const soonest = wayByAnyTrains(frozenBundle, from, to).leaveAt(day, time);
 
   expect(row).toMatchObject({
     minutes: advice.minutes,

@@ -1,11 +1,11 @@
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { DAY_TYPES } from '@/features/network/domain/day-type';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { agreementOn } from './testing/agreement';
 
 // Every sixth origin by default; ROUTING_ALL_PAIRS=1 takes them all.
 const stride = process.env.ROUTING_ALL_PAIRS ? 1 : 6;
-const ids = shippedBundle.stations.map(({ id }) => id);
+const ids = frozenBundle.stations.map(({ id }) => id);
 const origins = ids
   .map((from, i) => ({
     from,
@@ -13,7 +13,7 @@ const origins = ids
     time: 300 + ((i * 397) % 1060),
   }))
   .filter((_, i) => i % stride === 0);
-const agreement = agreementOn(shippedBundle);
+const agreement = agreementOn(frozenBundle);
 
 test.each(origins)(
   'every trip from $from on $day at minute $time agrees with brute force',

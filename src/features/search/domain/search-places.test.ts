@@ -1,26 +1,26 @@
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import queries from './fixtures/place-queries.json';
 import { searchPlaces } from './search-places';
 
 const namesFor = (query) =>
-  searchPlaces(shippedBundle, query).map(({ name }) => name);
+  searchPlaces(frozenBundle, query).map(({ name }) => name);
 
 test.each(queries)('$q finds $first first', ({ q, first }) => {
   expect(namesFor(q)[0]).toBe(first);
 });
 
 test('every place ranks first for its own name', () => {
-  const names = shippedBundle.places.map(({ name }) => name);
+  const names = frozenBundle.places.map(({ name }) => name);
   expect(names.filter((name) => namesFor(name)[0] !== name)).toEqual([]);
 });
 
 test('an English word for a kind of place finds all of that kind', () => {
-  const hospitals = shippedBundle.places.filter(({ name }) =>
+  const hospitals = frozenBundle.places.filter(({ name }) =>
     name.startsWith('بیمارستان'),
   );
   expect(hospitals.length).toBeGreaterThan(100);
-  expect(searchPlaces(shippedBundle, 'hospital')).toEqual(
+  expect(searchPlaces(frozenBundle, 'hospital')).toEqual(
     expect.arrayContaining(hospitals),
   );
 });
@@ -37,5 +37,5 @@ test('a kind of place is not dropped to match a stray word', () => {
 });
 
 test('a bundle without places finds none', () => {
-  expect(searchPlaces({ ...shippedBundle, places: [] }, 'پارک')).toEqual([]);
+  expect(searchPlaces({ ...frozenBundle, places: [] }, 'پارک')).toEqual([]);
 });

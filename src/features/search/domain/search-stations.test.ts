@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import queries from './fixtures/station-queries.json';
 import { searchStations } from './search-stations';
@@ -14,7 +14,7 @@ import {
   slipsOf,
 } from './testing/mistakes';
 
-const { stations } = shippedBundle;
+const { stations } = frozenBundle;
 const SEED = 1405;
 
 const casesOf = (queriesOf) =>
@@ -101,7 +101,7 @@ test.each(['7', '۷', '٧', 'هفت', 'هفتم', 'seven', '7th', 'haft'])(
 );
 
 test('a name ranks before an alias, and an alias before an address', () => {
-  const matches = searchStations(shippedBundle, 'مولوی');
+  const matches = searchStations(frozenBundle, 'مولوی');
   expect(matches.map(({ station, ...how }) => [station.id, how])).toEqual([
     ['mowlavi', { matchedBy: 'name' }],
     ['meydan-e-mohammadiyeh', { matchedBy: 'alias', alias: 'مولوی' }],
@@ -126,7 +126,7 @@ test('a station stays among the results all the while its name is typed', () => 
 
 test('another bundle is searched by its own names', () => {
   const renamed = { ...stations[0], nameEn: 'Juniper Hill' };
-  const bundle = { ...shippedBundle, stations: [renamed, stations[1]] };
+  const bundle = { ...frozenBundle, stations: [renamed, stations[1]] };
   expect(searchStations(bundle, 'juniper')).toEqual([
     { station: renamed, matchedBy: 'name' },
   ]);

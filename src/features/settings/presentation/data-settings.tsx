@@ -10,10 +10,9 @@ import { Note } from '@/core/widgets/note';
 import { localTimeAt } from '@/features/network/domain/calendar';
 import { DataDate } from '@/features/network/presentation/data-date';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { useSettings } from '@/features/preferences/presentation/use-settings';
 import { useUpdateFailedText } from '@/features/updates/presentation/use-report-update';
 import { useUpdates } from '@/features/updates/presentation/use-updates';
-
-import { useSettings } from './use-settings';
 
 function LastCheck(): ReactNode {
   const t = useStrings('settings');

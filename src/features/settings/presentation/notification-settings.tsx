@@ -3,22 +3,24 @@ import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { onEachOpening } from '@/core/platform/on-each-opening';
-import { useServices } from '@/core/services';
 import { AppText } from '@/core/widgets/app-text';
 import { useShowBanner } from '@/core/widgets/banner';
 import { Divider } from '@/core/widgets/list-row';
-import { ToggleRow } from '@/core/widgets/toggle-row';
 import { Note } from '@/core/widgets/note';
+import { ToggleRow } from '@/core/widgets/toggle-row';
+import {
+  useChangeSettings,
+  useSettings,
+} from '@/features/preferences/presentation/use-settings';
 import type { Permission } from '@/features/updates/domain/notifier';
-
-import { useChangeSettings, useSettings } from './use-settings';
+import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
 
 type Toggle = 'notifyDataUpdates' | 'notifyServiceNotices';
 
 function PermissionNote({ permission }: { permission: Permission }): ReactNode {
   const t = useStrings('settings');
   const showBanner = useShowBanner();
-  const { openSettings } = useServices().notifier;
+  const { openSettings } = useUpdateServices().notifier;
   if (permission === 'granted') return null;
   const note = { icon: 'notifications-off', tone: 'warning' } as const;
   if (permission === 'unsupported') {
@@ -40,7 +42,7 @@ function PermissionNote({ permission }: { permission: Permission }): ReactNode {
 
 export function NotificationSettings(): ReactNode {
   const t = useStrings('settings');
-  const { notifier } = useServices();
+  const { notifier } = useUpdateServices();
   const settings = useSettings();
   const changeSettings = useChangeSettings();
   const [permission, setPermission] = useState<Permission | null>(null);

@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { LANGUAGES } from '@/core/domain/language';
 import { stringsIn } from '@/core/i18n/strings';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
-import { useServices } from '@/core/services';
-import { useRecords, useRecordStores } from '@/core/storage/use-records';
+import { useRecords, useRecordStore } from '@/core/storage/use-records';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Note } from '@/core/widgets/note';
 import { ScrollingScreen } from '@/core/widgets/screen';
 import { SegmentedControl } from '@/core/widgets/segmented-control';
 import { TitleSlab } from '@/core/widgets/title-slab';
-import { AllServiceNotices } from '@/features/updates/presentation/service-notices';
+import { AllServiceNotices } from '@/features/closures/presentation/service-notices';
+import { settingsKind } from '@/features/preferences/domain/settings';
+import { useChangeSettings } from '@/features/preferences/presentation/use-settings';
+import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
 
 import { DataSettings } from './data-settings';
 import { NotificationSettings } from './notification-settings';
-import { useChangeSettings } from './use-settings';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
   value: language,
@@ -45,10 +46,10 @@ export function SettingsScreen(): ReactNode {
   const common = useStrings('common');
   const language = useLanguage();
   const changeSettings = useChangeSettings();
-  const { status } = useRecords('settings');
-  const { load } = useRecordStores().settings;
+  const { status } = useRecords(settingsKind);
+  const { load } = useRecordStore(settingsKind);
   const formats = useFormats();
-  const { appVersion, bundledDataDate } = useServices();
+  const { appVersion, bundledDataDate } = useUpdateServices();
   return (
     <ScrollingScreen>
       <TitleSlab title={common('settingsTab')} />

@@ -1,4 +1,4 @@
-import { shippedBundle as bundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle as bundle } from '@/testing/frozen-bundle';
 
 import { listStations } from './list-stations';
 

@@ -1,6 +1,5 @@
-import { shippedBundle as bundle } from '@/features/network/data/shipped-bundle';
-
 import { oneLinePerNumber } from '@/features/network/domain/lookup';
+import { frozenBundle as bundle } from '@/testing/frozen-bundle';
 
 import {
   facilitiesAt,

@@ -1,7 +1,7 @@
 import { formatServiceTime } from '@/core/domain/minutes';
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { DAY_TYPES } from '@/features/network/domain/day-type';
 import { stationOf } from '@/features/network/domain/lookup';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { boardsAt, findBoard, hasTimetable } from './boards';
 import {
@@ -13,15 +13,11 @@ import {
   stillToCome,
 } from './departures';
 
-const boardsOf = (id, bundle = shippedBundle) =>
+const boardsOf = (id, bundle = frozenBundle) =>
   boardsAt(bundle, stationOf(bundle, id));
 const timesOf = (trains) => trains.map(({ time }) => formatServiceTime(time));
 const weekdayTrains = (id, line, towards) =>
-  departuresOn(
-    shippedBundle,
-    findBoard(boardsOf(id), line, towards),
-    'SAT_WED',
-  );
+  departuresOn(frozenBundle, findBoard(boardsOf(id), line, towards), 'SAT_WED');
 
 describe('the shipped timetable', () => {
   it('gives an interchange four boards and a terminus one', () => {
@@ -44,10 +40,10 @@ describe('the shipped timetable', () => {
 
   it("puts every stop but a train's last on exactly one board", () => {
     for (const day of DAY_TYPES) {
-      const listed = shippedBundle.stations
+      const listed = frozenBundle.stations
         .flatMap(({ id }) => boardsOf(id))
-        .flatMap((board) => departuresOn(shippedBundle, board, day));
-      const stops = shippedBundle.timetable.reduce(
+        .flatMap((board) => departuresOn(frozenBundle, board, day));
+      const stops = frozenBundle.timetable.reduce(
         (sum, { stationIds, starts }) =>
           sum + (stationIds.length - 1) * starts[day].length,
         0,
@@ -86,7 +82,7 @@ describe('the shipped timetable', () => {
 
 describe('trains that run past midnight', () => {
   const bundle = {
-    ...shippedBundle,
+    ...frozenBundle,
     timetable: [
       {
         lineId: '1',

@@ -5,7 +5,7 @@ import { clockAt } from '@/testing/fake-services';
 import { passTime, renderApp } from '@/testing/render-app';
 
 // Line 1 gets a few trains from Tajrish, and no other line has a timetable.
-jest.mock('@/features/network/data/shipped-bundle', () => {
+jest.mock('@/testing/frozen-bundle', () => {
   const train = (stationIds, starts, express = false) => ({
     lineId: '1',
     express,
@@ -21,7 +21,12 @@ jest.mock('@/features/network/data/shipped-bundle', () => {
     train(['shahr-e-rey'], { SAT_WED: [490] }),
     train(['kahrizak'], { SAT_WED: [510], FRI_HOL: [600] }, true),
   ];
-  return { shippedBundle: { ...require('@assets/bundle.json'), timetable } };
+  return {
+    frozenBundle: {
+      ...require('@/testing/fixtures/frozen-bundle.json'),
+      timetable,
+    },
+  };
 });
 
 const openAt = (time, url = '/timetable/tajrish') =>

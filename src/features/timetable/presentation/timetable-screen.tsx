@@ -13,9 +13,9 @@ import { findStation } from '@/features/network/domain/lookup';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { DayPicker } from '@/features/network/presentation/day-picker';
 import { LineBadge } from '@/features/network/presentation/line-badge';
+import { UnknownStationScreen } from '@/features/network/presentation/unknown-station-screen';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
-import { UnknownStationScreen } from '@/features/stations/presentation/unknown-station-screen';
 
 import { boardsAt, findBoard, hasTimetable } from '../domain/boards';
 import { BoardPicker } from './board-picker';

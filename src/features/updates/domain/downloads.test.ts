@@ -1,6 +1,6 @@
 import { createRecordStore } from '@/core/storage/record-store';
 import { memoryStorage } from '@/core/storage/testing/memory-storage';
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { memoryFiles } from '../testing/memory-files';
 import { nextBundle } from '../testing/releases';
@@ -9,7 +9,7 @@ import { downloadPointerKind } from './download-pointer';
 import { createDownloads } from './downloads';
 import { feedReader } from './feed-reader';
 
-const second = nextBundle(shippedBundle);
+const second = nextBundle(frozenBundle);
 const third = nextBundle(second);
 const SECOND = second.meta.version;
 const settle = () => new Promise(setImmediate);
@@ -28,7 +28,7 @@ async function deviceWithSecond() {
     bundleFiles: memoryFiles(),
     loadFeedReader: jest.fn(async () => feedReader),
     sha256,
-    shippedBundle,
+    shippedBundle: frozenBundle,
     storage: memoryStorage(),
   };
   await launch(device).install(second);
@@ -55,7 +55,7 @@ it("leaves alone a later app's download that it cannot read", async () => {
     ...third,
     format: 2,
   });
-  expect(await launch(device).openActive()).toBe(shippedBundle);
+  expect(await launch(device).openActive()).toBe(frozenBundle);
   await settle();
   expect(await device.bundleFiles.versions()).toEqual([third.meta.version]);
 });
@@ -72,7 +72,7 @@ it.each([
   async (_, damage) => {
     const device = await deviceWithSecond();
     damage(device.bundleFiles.files);
-    expect(await launch(device).openActive()).toBe(shippedBundle);
+    expect(await launch(device).openActive()).toBe(frozenBundle);
     await launch(device).install(second);
     expect(await launch(device).openActive()).toEqual(second);
   },
@@ -82,7 +82,7 @@ it('keeps the download through a launch on which storage fails', async () => {
   const device = await deviceWithSecond();
   jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error());
   jest.spyOn(device.bundleFiles, 'read').mockRejectedValueOnce(new Error());
-  for (const active of [shippedBundle, shippedBundle, second]) {
+  for (const active of [frozenBundle, frozenBundle, second]) {
     expect(await launch(device).openActive()).toEqual(active);
     await settle();
   }

@@ -1,7 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { download } from '../data/download';
 import { httpFeed } from '../data/http-feed';
@@ -18,7 +18,7 @@ import { faultyReleases, nextBundle, release } from '../testing/releases';
 import { checksumOf, sha256 } from '../testing/sha256';
 import { feedReader } from './feed-reader';
 
-const next = nextBundle(shippedBundle);
+const next = nextBundle(frozenBundle);
 const good = release(next);
 
 /** Reads a real host that has the good release, but for what `alter` does. */
@@ -53,7 +53,7 @@ it('checks the exact bytes, a byte-order mark included', async () => {
   );
 });
 
-it.each(Object.entries(faultyReleases(shippedBundle)))(
+it.each(Object.entries(faultyReleases(frozenBundle)))(
   'refuses %s',
   async (_, faulty) => {
     const { error } = await readFrom((server) => server.publish(faulty));

@@ -61,7 +61,7 @@ function fetchBundle(
 
 /**
  * Everything that needs the schema library. The app imports only its type, and
- * gets it from `Services.loadFeedReader`, so that none of it runs at start-up.
+ * gets it from `DownloadServices.loadFeedReader`, so that none of it runs at start-up.
  */
 export const feedReader = {
   checkManifest,

@@ -6,11 +6,10 @@ import {
 } from '@tanstack/react-query-persist-client';
 import type { ResultAsync } from 'neverthrow';
 
-import type { Services } from '@/core/services';
-
 import { askFeed, FeedError, type ContentFeed } from '../domain/content-feed';
 import type { Manifest, ServiceNotice } from '../domain/manifest';
 import type { UpdateFailure } from '../domain/update-failure';
+import type { UpdateServices } from './use-update-services';
 
 const MANIFEST = 'manifest';
 const CACHE_FORMAT = '1';
@@ -19,7 +18,7 @@ const NO_NOTICES: readonly ServiceNotice[] = [];
 /** A damaged cache reads as an empty one, which the next check fills. */
 async function readCache(
   text: string,
-  { loadFeedReader }: Services,
+  { loadFeedReader }: UpdateServices,
 ): Promise<PersistedClient> {
   try {
     const cache: PersistedClient = JSON.parse(text);
@@ -37,7 +36,7 @@ async function readCache(
 /** Restores the last manifest, then saves each new one until it is stopped. */
 export function persistManifest(
   queryClient: QueryClient,
-  services: Services,
+  services: UpdateServices,
 ): { restored: Promise<void>; stop: () => void } {
   const [stop, restored] = persistQueryClient({
     queryClient,
@@ -62,7 +61,7 @@ export function persistManifest(
 export function refreshManifest(
   queryClient: QueryClient,
   feed: ContentFeed,
-  { loadFeedReader }: Services,
+  { loadFeedReader }: UpdateServices,
 ): ResultAsync<Manifest, UpdateFailure> {
   // After the clock is put back, a cached manifest would pass for a fresh one.
   void queryClient.invalidateQueries({

@@ -1,22 +1,25 @@
 import { useEffect } from 'react';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
-import { useServices } from '@/core/services';
-import { useRecordStores } from '@/core/storage/use-records';
+import { useRecordStore } from '@/core/storage/use-records';
 import { useNow } from '@/core/time/use-now';
-import { useSettings } from '@/features/settings/presentation/use-settings';
+import { useSettings } from '@/features/preferences/presentation/use-settings';
 
-import { announceNotices } from '../domain/announce-notices';
+import {
+  announcedNoticeKind,
+  announceNotices,
+} from '../domain/announce-notices';
 import { notifyIfAllowed } from '../domain/notifier';
 import { noticeText } from '../domain/service-notices';
 import { useKnownNotices } from './manifest-query';
+import { useUpdateServices } from './use-update-services';
 
 /** Sends a notification as each service notice comes into force. */
 export function NoticeAnnouncer(): null {
   const t = useStrings('settings');
   const language = useLanguage();
-  const { notifier } = useServices();
-  const { announced } = useRecordStores();
+  const { notifier } = useUpdateServices();
+  const announced = useRecordStore(announcedNoticeKind);
   const isWanted = useSettings().notifyServiceNotices;
   const notices = useKnownNotices();
   const now = useNow();

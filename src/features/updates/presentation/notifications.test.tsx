@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { press, restartApp } from '@/testing/actions';
 import { clockAt } from '@/testing/fake-services';
+import { frozenBundle } from '@/testing/frozen-bundle';
 import { passTime, renderApp } from '@/testing/render-app';
 
 import { fakeFeed } from '../testing/fake-feed';
@@ -10,12 +10,12 @@ import { fakeNotifier } from '../testing/fake-notifier';
 import { CHANGES, nextBundle, notice, release } from '../testing/releases';
 
 const CHECK = 'Check for data update';
-const next = nextBundle(shippedBundle);
+const next = nextBundle(frozenBundle);
 const toggle = (name) => screen.getByRole('switch', { name });
 const bodies = ({ notifier }) => notifier.shown.map(({ body }) => body);
 
 async function openSettings(changes = {}) {
-  const feed = fakeFeed(release(shippedBundle));
+  const feed = fakeFeed(release(frozenBundle));
   const { services } = await renderApp('/settings', { feed, ...changes });
   await passTime(50);
   return services;
@@ -84,7 +84,7 @@ it('sends nothing once permission is taken back, and turns the toggles off', asy
 it('shows a notice on the routes it touches, through days offline', async () => {
   const services = await openSettings();
   const validUntil = '2027-03-01T00:00:00+03:30';
-  await publish(services, shippedBundle, [
+  await publish(services, frozenBundle, [
     notice('line', { lineIds: ['1'], validUntil }),
     notice('station', { stationIds: ['qolhak'], validUntil }),
     notice('elsewhere', { lineIds: ['2'], validUntil }),

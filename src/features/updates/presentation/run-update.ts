@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { okAsync, type Result, type ResultAsync } from 'neverthrow';
 
-import type { Services } from '@/core/services';
 import type { Bundle } from '@/features/network/domain/bundle';
 
 import { askFeed, type ContentFeed } from '../domain/content-feed';
@@ -10,6 +9,7 @@ import type { Manifest } from '../domain/manifest';
 import type { UpdateFailure } from '../domain/update-failure';
 import { refreshManifest } from './manifest-query';
 import { activeBundleQuery } from './use-active-bundle';
+import type { UpdateServices } from './use-update-services';
 
 /** The bundle that was installed, or null if the active one is the newest. */
 export type UpdateResult = Result<Bundle | null, UpdateFailure>;
@@ -18,7 +18,7 @@ interface Parts {
   readonly downloads: Downloads;
   readonly feed: ContentFeed;
   readonly queryClient: QueryClient;
-  readonly services: Services;
+  readonly services: UpdateServices;
 }
 
 /** Asks the feed, and makes a newer bundle the one that every screen shows. */

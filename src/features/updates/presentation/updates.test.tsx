@@ -5,8 +5,8 @@ import { formatsIn } from '@/core/i18n/formats';
 import { stringsIn } from '@/core/i18n/strings';
 import { memoryStorage } from '@/core/storage/testing/memory-storage';
 import { storedFavourites } from '@/features/favourites/testing/stored-favourites';
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { press, restartApp } from '@/testing/actions';
+import { frozenBundle } from '@/testing/frozen-bundle';
 import { passTime, renderApp } from '@/testing/render-app';
 
 import { fakeFeed } from '../testing/fake-feed';
@@ -18,10 +18,10 @@ import {
 } from '../testing/releases';
 
 const CHECK = 'Check for data update';
-const OLD_DATE = formatsIn.en.date(shippedBundle.meta.publishedAt);
+const OLD_DATE = formatsIn.en.date(frozenBundle.meta.publishedAt);
 const FAILED = `Update failed, using data from ${OLD_DATE}`;
-const next = nextBundle(shippedBundle);
-const faulty = faultyReleases(shippedBundle);
+const next = nextBundle(frozenBundle);
+const faulty = faultyReleases(frozenBundle);
 const favourites = storedFavourites([CHANGES.renamed.id, CHANGES.removed.id]);
 
 async function open(url, published, changes = {}) {
@@ -35,7 +35,7 @@ async function open(url, published, changes = {}) {
 }
 
 it('applies a good update at once, and keeps it through a restart offline', async () => {
-  const services = await open('/settings', release(shippedBundle));
+  const services = await open('/settings', release(frozenBundle));
   expect(
     screen.getByText(/^Last successful check: 9 January 2027, 08:00/),
   ).toBeVisible();
@@ -58,7 +58,7 @@ it('applies a good update at once, and keeps it through a restart offline', asyn
 it.each([...Object.entries(faulty), ['a network error', null]])(
   'keeps the old data and every favourite after %s',
   async (_, published) => {
-    const services = await open('/settings', release(shippedBundle));
+    const services = await open('/settings', release(frozenBundle));
     services.feed.release = published;
     await press(CHECK);
     const cause = stringsIn(
@@ -78,14 +78,14 @@ it.each([...Object.entries(faulty), ['a network error', null]])(
 
 it('does not go back to a lower version', async () => {
   const services = await open('/settings', release(next));
-  services.feed.release = release(shippedBundle);
+  services.feed.release = release(frozenBundle);
   await press(CHECK);
   expect(screen.getByText('Your data is up to date')).toBeVisible();
   expect(screen.getByText(`Data updated ${CHANGES.date}`)).toBeVisible();
 });
 
 it("asks the feed although the device's clock was put back", async () => {
-  const services = await open('/settings', release(shippedBundle));
+  const services = await open('/settings', release(frozenBundle));
   jest.setSystemTime(Date.now() - 86_400_000);
   services.feed.release = release(next);
   await press(CHECK);
@@ -123,7 +123,7 @@ it('shows the screen and its progress during the one update that runs', async ()
 });
 
 it('checks again on return to the app, at most once an hour', async () => {
-  const { feed } = await open('/favourites', release(shippedBundle));
+  const { feed } = await open('/favourites', release(frozenBundle));
   await returnToApp();
   expect(feed.fetchManifest).toHaveBeenCalledTimes(1);
   await passTime(3_600_000);

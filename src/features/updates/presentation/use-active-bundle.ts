@@ -5,15 +5,16 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useServices } from '@/core/services';
-import { useRecordStores } from '@/core/storage/use-records';
+import { useRecordStore } from '@/core/storage/use-records';
 import type { Bundle } from '@/features/network/domain/bundle';
 
+import { downloadPointerKind } from '../domain/download-pointer';
 import { createDownloads, type Downloads } from '../domain/downloads';
+import { useUpdateServices } from './use-update-services';
 
 export function useDownloads(): Downloads {
-  const services = useServices();
-  const pointers = useRecordStores().download;
+  const services = useUpdateServices();
+  const pointers = useRecordStore(downloadPointerKind);
   return useMemo(
     () => createDownloads(services, pointers),
     [services, pointers],

@@ -1,14 +1,17 @@
 import { ONLY_KEY } from '@/core/domain/record-kind';
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { useServices } from '@/core/services';
-import { useRecordStores } from '@/core/storage/use-records';
+import { useRecordStore } from '@/core/storage/use-records';
 import { useShowBanner } from '@/core/widgets/banner';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { withSettings } from '@/features/settings/domain/settings';
+import {
+  settingsKind,
+  withSettings,
+} from '@/features/preferences/domain/settings';
 
 import { notifyIfAllowed } from '../domain/notifier';
 import { isConnectionFailure } from '../domain/update-failure';
 import type { UpdateResult } from './run-update';
+import { useUpdateServices } from './use-update-services';
 
 export type CheckKind = 'manual' | 'silent';
 
@@ -28,8 +31,8 @@ export function useReportUpdate(): (
   const formats = useFormats();
   const failedText = useUpdateFailedText();
   const showBanner = useShowBanner();
-  const { clock, notifier } = useServices();
-  const { settings } = useRecordStores();
+  const { clock, notifier } = useUpdateServices();
+  const settings = useRecordStore(settingsKind);
 
   return (result, kind) => {
     if (result.isErr()) {

@@ -10,7 +10,6 @@ import {
 } from 'react';
 
 import { onEachOpening } from '@/core/platform/on-each-opening';
-import { useServices } from '@/core/services';
 
 import type { ContentFeed } from '../domain/content-feed';
 import type { UpdateFailure } from '../domain/update-failure';
@@ -19,6 +18,7 @@ import { NoticeAnnouncer } from './notice-announcer';
 import { runUpdate } from './run-update';
 import { useDownloads } from './use-active-bundle';
 import { useReportUpdate, type CheckKind } from './use-report-update';
+import { useUpdateServices } from './use-update-services';
 
 /** A phone may keep the app alive for days, so returning to it also checks. */
 const RECHECK_AFTER_MS = 60 * 60_000;
@@ -45,7 +45,7 @@ interface Props {
 }
 
 export function UpdatesProvider({ children }: Props): ReactNode {
-  const { feed } = useServices();
+  const { feed } = useUpdateServices();
   return feed ? <FeedUpdates feed={feed}>{children}</FeedUpdates> : children;
 }
 
@@ -53,7 +53,7 @@ function FeedUpdates({
   feed,
   children,
 }: Props & { feed: ContentFeed }): ReactNode {
-  const services = useServices();
+  const services = useUpdateServices();
   const queryClient = useQueryClient();
   const downloads = useDownloads();
   // It starts busy, because the launch check is about to begin.

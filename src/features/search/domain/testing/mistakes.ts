@@ -1,9 +1,9 @@
-import { shippedBundle } from '@/features/network/data/shipped-bundle';
+import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { searchStations } from '../search-stations';
 
 export const idsFor = (query: string) =>
-  searchStations(shippedBundle, query).map(({ station }) => station.id);
+  searchStations(frozenBundle, query).map(({ station }) => station.id);
 
 const ROWS = [
   'qwertyuiop',

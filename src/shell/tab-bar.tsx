@@ -1,0 +1,99 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStrings } from '@/core/i18n/use-language';
+import { colours, radius, size, space } from '@/core/theme';
+import { AppText } from '@/core/widgets/app-text';
+import { Icon } from '@/core/widgets/icon';
+import { Tap } from '@/core/widgets/tap';
+
+export const TABS = [
+  { route: 'index', icon: 'map', label: 'mapTab' },
+  { route: 'plan', icon: 'alt-route', label: 'planTab' },
+  { route: 'stations', icon: 'subway', label: 'stationsTab' },
+  { route: 'favourites', icon: 'star', label: 'favouritesTab' },
+  { route: 'settings', icon: 'settings', label: 'settingsTab' },
+] as const;
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  readonly tab: (typeof TABS)[number];
+  readonly isOpen: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  tab,
+  isOpen,
+  navigation,
+}: TabProps): ReactNode {
+  const label = useStrings('common')(tab.label);
+  const tone = isOpen ? 'ink' : 'muted';
+  return (
+    <Tap
+      role="tab"
+      label={label}
+      aria-selected={isOpen}
+      onPress={() => navigation.navigate(tab.route)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isOpen && styles.openPill]}>
+        <Icon name={tab.icon} colour={colours[tone]} />
+      </View>
+      <AppText
+        size="caption"
+        tone={tone}
+        isCentred
+        maxFontSizeMultiplier={1.1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Tap>
+  );
+});
+
+/** Our own, because the stock bar's labels clip Persian letters. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const openRoute = state.routes[state.index].name;
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View testID="tab-bar" role="tablist" style={styles.tabs}>
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.route}
+            tab={tab}
+            isOpen={tab.route === openRoute}
+            navigation={navigation}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colours.tint,
+    backgroundColor: colours.paper,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.content },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: space.snug,
+    paddingBottom: space.tight,
+  },
+  pill: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.hair,
+    borderRadius: radius.card,
+  },
+  openPill: { backgroundColor: colours.brandWash },
+  label: { fontSize: 12 },
+});

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+import type { Language } from '@/core/domain/language';
+import { useFontsReady } from '@/core/platform/use-fonts-ready';
+import { useRecords } from '@/core/storage/use-records';
+import type { Bundle } from '@/features/network/domain/bundle';
+import { settingsKind } from '@/features/preferences/domain/settings';
+import { useActiveBundle } from '@/features/updates/presentation/use-active-bundle';
+import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
+
+/** Storage that never answers must not leave the screen blank for good. */
+const PATIENCE_MS = 3000;
+
+/** Null until it is known, so that no screen flashes the wrong language or date. */
+export function useLaunch(): { language: Language; bundle: Bundle } | null {
+  const { deviceLanguage, shippedBundle } = useUpdateServices();
+  const areFontsReady = useFontsReady();
+  const settings = useRecords(settingsKind);
+  const bundle = useActiveBundle();
+  const isKnown = settings.status !== 'loading' && bundle !== undefined;
+  const [isOverdue, setIsOverdue] = useState(false);
+
+  useEffect(() => {
+    if (isKnown) return;
+    const timer = setTimeout(() => setIsOverdue(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [isKnown]);
+
+  if (!areFontsReady || !(isKnown || isOverdue)) return null;
+  return {
+    language: settings.items.at(0)?.language ?? deviceLanguage,
+    bundle: bundle ?? shippedBundle,
+  };
+}
