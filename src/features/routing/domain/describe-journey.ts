@@ -26,6 +26,8 @@ function describeLeg(
   const line = lineOf(bundle, lineId);
   const terminus = terminusTowards(line, from.stationId, to.stationId);
   const lastStop = stationIds[stationIds.length - 1];
+  const position = stationIds.indexOf(from.stationId);
+  const end = stationIds.indexOf(to.stationId) + 1;
   const isRough = train
     ? pattern === null
     : !bundle.timetable.some((listed) => listed.lineId === lineId);
@@ -44,7 +46,10 @@ function describeLeg(
     waitMinutes:
       train && (leg > 0 || isRough) ? train.depart - train.ready : null,
     isRough,
-    patternIndex,
+    specialServiceId: null,
+    stationIds: stationIds.slice(position, end),
+    offsets: board.run.offsets.slice(position, end),
+    passedStationIds: [],
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 
-/** One ride on one train. */
+/** One ride on one train. Plain JSON that outlives the bundle it came from. */
 export interface Leg {
   readonly lineId: string;
   readonly fromStationId: string;
@@ -16,14 +16,19 @@ export interface Leg {
   readonly rideMinutes: Minutes;
   /** The stations called at after boarding, the last included. */
   readonly stops: number;
-  /** From the previous train to this platform; 0 on the first leg. */
+  /** From the previous train, extra minutes included; 0 on the first leg. */
   readonly walkMinutes: Minutes;
   /** On the platform, after the walk. Null if untimed, or first and not rough. */
   readonly waitMinutes: Minutes | null;
   /** True on a line with no timetable, where the times are estimates. */
   readonly isRough: boolean;
-  /** The train's place in `bundle.timetable`; null if untimed or rough. */
-  readonly patternIndex: number | null;
+  readonly specialServiceId: string | null;
+  /** The train's stops by its timetable, from boarding to alighting. */
+  readonly stationIds: readonly string[];
+  /** For each of those, the minutes since the train's first stop. */
+  readonly offsets: readonly Minutes[];
+  /** Those that it passes without stopping, because they are closed. */
+  readonly passedStationIds: readonly string[];
 }
 
 export interface Journey {
@@ -45,8 +50,43 @@ export interface TimedJourney extends Journey {
   readonly arrive: ServiceTime;
 }
 
-/** A stop on a leg. `legCalls` lists them, from boarding to alighting. */
+export interface StandardRoute {
+  /** Rides + walks + the assumed wait at each change. */
+  readonly minutes: Minutes;
+  /** With typical run times, and no clock times. */
+  readonly journey: Journey;
+}
+
+/** A train stopping at a station. */
 export interface Call {
   readonly stationId: string;
   readonly time: ServiceTime | null;
+}
+
+/** A train that can be boarded at a station. */
+export interface Departure {
+  readonly lineId: string;
+  /** The terminus of the line in the direction of travel. */
+  readonly towardsStationId: string;
+  /** Short of that terminus if the train turns early or meets a suspension. */
+  readonly endsAtStationId: string;
+  /** Where it stops after this station. */
+  readonly callsAtIds: readonly string[];
+  readonly time: ServiceTime;
+  readonly express: boolean;
+  readonly specialServiceId: string | null;
+  /** True for a late train of yesterday's, which leaves after midnight. */
+  readonly isYesterdays: boolean;
+}
+
+/** When a leg's train is at one of its `stationIds`. */
+export function timeAt(leg: Leg, position: number): ServiceTime | null {
+  const { depart, offsets } = leg;
+  return depart === null ? null : depart + offsets[position] - offsets[0];
+}
+
+export function legCalls(leg: Leg): Call[] {
+  return leg.stationIds
+    .map((stationId, position) => ({ stationId, time: timeAt(leg, position) }))
+    .filter(({ stationId }) => !leg.passedStationIds.includes(stationId));
 }

@@ -18,3 +18,9 @@ export const NOTABLE_DELAY: Minutes = 10;
  * without a JIT is only quick with small integers.
  */
 export const NEVER: ServiceTime = 100_000 * MINUTES_PER_DAY;
+
+/** A deadline that every train meets. */
+export const END_OF_SERVICE: ServiceTime = NEVER / 2;
+
+/** The end of a closure that does not end: past NEVER at any stop of a run. */
+export const FOREVER: ServiceTime = NEVER * 2;

@@ -1,0 +1,106 @@
+import type { ServiceTime } from '@/core/domain/minutes';
+import type { Bundle, Line } from '@/features/network/domain/bundle';
+
+import { closedStations, holdsAt, runsOver, suspendedStretch } from './closure';
+import type { Closure } from './closure';
+import { timeAt } from './journey';
+import type { Leg } from './journey';
+
+function closedEndOf(leg: Leg, line: Line, closure: Closure): string[] {
+  const closed = closedStations(closure, line);
+  const end = [0, leg.stationIds.length - 1].find((position) => {
+    if (!closed.includes(leg.stationIds[position])) return false;
+    return holdsAt(closure, timeAt(leg, position) ?? closure.from);
+  });
+  return end === undefined ? [] : [leg.stationIds[end]];
+}
+
+/** The stations before the first of a leg's lost hops, and after the last. */
+function lostHopsOf(leg: Leg, line: Line, closure: Closure): string[] {
+  const stretch = suspendedStretch(closure, line);
+  if (!stretch) return [];
+  const positions = leg.stationIds.map((id) => line.stationIds.indexOf(id));
+  const ends: number[] = [];
+  for (let to = 1; to < positions.length; to++) {
+    const [a, b] = [positions[to - 1], positions[to]];
+    if (a < 0 || b < 0 || !runsOver(stretch, a, b)) continue;
+    const leaves = timeAt(leg, to - 1) ?? closure.from;
+    const arrives = timeAt(leg, to) ?? closure.until;
+    if (leaves < closure.until && arrives > closure.from) ends.push(a, b);
+  }
+  if (ends.length === 0) return [];
+  return [
+    line.stationIds[Math.max(stretch.first, Math.min(...ends))],
+    line.stationIds[Math.min(stretch.last, Math.max(...ends))],
+  ];
+}
+
+/** A closure cut down to the platform or the stretch where legs first meet it. */
+export function partInTheWay(
+  bundle: Bundle,
+  closure: Closure,
+  legs: readonly Leg[],
+): Closure | null {
+  const stationsMet = closure.effect === 'closed' ? closedEndOf : lostHopsOf;
+  for (const leg of legs) {
+    // A stored leg may be on a line that the bundle no longer has.
+    const line = bundle.lines.find(({ id }) => id === leg.lineId);
+    const stationIds = line ? stationsMet(leg, line, closure) : [];
+    if (stationIds.length > 0) {
+      return { ...closure, lineIds: [leg.lineId], stationIds };
+    }
+  }
+  return null;
+}
+
+/**
+ * Whether legs board or alight where a closure has closed, or ride where it has
+ * suspended. Passing a closed station is no hindrance. A leg without clock
+ * times is judged by place alone.
+ */
+export function isInTheWay(
+  bundle: Bundle,
+  closure: Closure,
+  legs: readonly Leg[],
+): boolean {
+  return partInTheWay(bundle, closure, legs) !== null;
+}
+
+function shuttingPlatform(
+  closures: readonly Closure[],
+  line: Line,
+  stationId: string,
+): Closure[] {
+  const here = line.stationIds.indexOf(stationId);
+  const cutting = [here - 1, here + 1]
+    .filter((next) => line.stationIds[next] !== undefined)
+    .map((next) =>
+      closures.filter((closure) => {
+        const stretch = suspendedStretch(closure, line);
+        return stretch !== null && runsOver(stretch, here, next);
+      }),
+    );
+  return [
+    ...closures.filter((it) => closedStations(it, line).includes(stationId)),
+    ...(cutting.every((side) => side.length > 0) ? cutting.flat() : []),
+  ];
+}
+
+/**
+ * The closures that leave a station without trains at a time: each of its
+ * platforms is closed, or cut off both ways. None while any platform is served.
+ */
+export function closuresShutting(
+  bundle: Bundle,
+  closures: readonly Closure[],
+  stationId: string,
+  time: ServiceTime,
+): Closure[] {
+  const holding = closures.filter((closure) => holdsAt(closure, time));
+  if (holding.length === 0) return [];
+  const byPlatform = bundle.lines
+    .filter(({ stationIds }) => stationIds.includes(stationId))
+    .map((line) => shuttingPlatform(holding, line, stationId));
+  const isShut = byPlatform.every((shutting) => shutting.length > 0);
+  return isShut ? [...new Set(byPlatform.flat())] : [];
+}

@@ -1,0 +1,76 @@
+import type { ServiceTime } from '@/core/domain/minutes';
+
+import type { When } from '../request';
+import { NEVER } from '../rules';
+import type { DayTimetable } from './day-timetable';
+import type { Platform } from './platforms';
+import type { Route, RouteLeg } from './route';
+import { mirrorTime } from './run';
+import { scan } from './scan';
+import type { Visit } from './scan';
+import type { StopGraph } from './stop-graph';
+
+/** The legs that led to a visit, each turned round, and the last one first. */
+function retrace(arrival: Visit): RouteLeg[] {
+  const legs: RouteLeg[] = [];
+  for (let at = arrival; at.by && at.alight; at = at.by.from) {
+    legs.push({ from: at.alight.platform, to: at.by.stop.platform });
+  }
+  return legs;
+}
+
+/**
+ * Scans out for the soonest arrival and the fewest trains, then back from that
+ * arrival, through the graph's mirror, for the latest start that keeps both.
+ */
+function scanOutAndBack(
+  out: StopGraph,
+  back: StopGraph,
+  origins: readonly Platform[],
+  goals: readonly Platform[],
+  time: ServiceTime,
+): { outward: Visit; homeward: Visit } | null {
+  const outward = scan(out, {
+    origins,
+    goals,
+    time,
+    before: NEVER,
+    maxTrains: NEVER,
+    onRide: null,
+  });
+  if (!outward) return null;
+  const homeward = scan(back, {
+    origins: goals,
+    goals: origins,
+    time: mirrorTime(outward.time),
+    before: mirrorTime(time) + 1,
+    maxTrains: retrace(outward).length,
+    onRide: null,
+  });
+  return homeward && { outward, homeward };
+}
+
+/**
+ * The route of the best trains, and when to set out on it. Ties go to the
+ * fewest changes, then to the shortest time under way.
+ */
+export function routeByAnyTrains(
+  { forward, mirrored }: DayTimetable,
+  from: readonly Platform[],
+  to: readonly Platform[],
+  kind: When['kind'],
+  time: ServiceTime,
+): { route: Route; start: ServiceTime } | null {
+  if (kind === 'leaveAt') {
+    const found = scanOutAndBack(forward, mirrored, from, to, time);
+    if (!found) return null;
+    const start = mirrorTime(found.homeward.time);
+    return { route: retrace(found.homeward), start };
+  }
+  const found = scanOutAndBack(mirrored, forward, to, from, mirrorTime(time));
+  if (!found) return null;
+  const route = retrace(found.homeward)
+    .map((turned) => ({ from: turned.to, to: turned.from }))
+    .reverse();
+  return { route, start: mirrorTime(found.outward.time) };
+}

@@ -1,0 +1,103 @@
+import type { Minutes } from '@/core/domain/minutes';
+
+import { ASSUMED_WAIT, NEGLIGIBLE_GAIN, NEVER } from '../rules';
+import { passageFrom, stopsAtPosition } from './passage';
+import type { Passage } from './passage';
+import type { Platform } from './platforms';
+import type { Route } from './route';
+import { stopsByRun } from './stop-graph';
+import type { Stop, StopGraph } from './stop-graph';
+
+/** Arriving at a stop, which fixes the line one is on. */
+interface Label {
+  readonly stop: Stop;
+  readonly transfers: number;
+  readonly boardedAt: Platform;
+  readonly passage: Passage;
+  /** The end of the leg before. */
+  readonly previous: Label | null;
+}
+
+function routeTo(label: Label | null): Route {
+  if (!label) return [];
+  const last = { from: label.boardedAt, to: label.stop.platform };
+  return [...routeTo(label.previous), last];
+}
+
+/**
+ * Dijkstra's algorithm, with a bucket for each whole minute as its queue. It
+ * has no clock, so the graph's obstacles must hold at all times.
+ *
+ * "Within 2 minutes" is not transitive, so it cannot order a queue. Instead a
+ * stop is settled again whenever it is reached with fewer transfers, and the
+ * search runs on for 2 minutes after the fastest arrival.
+ */
+export function dijkstra(
+  graph: StopGraph,
+  origins: readonly Platform[],
+  goals: readonly Platform[],
+  extraMinutes: Minutes,
+): { minutes: Minutes; route: Route } | null {
+  const { nextInterchange } = graph;
+  const goalOfRun = stopsByRun(graph, goals);
+  const fewestTransfers = new Array<number>(nextInterchange.length).fill(NEVER);
+  const queue: (Label[] | undefined)[] = [];
+
+  /** Queues the next stop that matters: the goal, or else an interchange. */
+  function rideOn(label: Label, minutes: Minutes): void {
+    const { stop: from, transfers, boardedAt, passage, previous } = label;
+    const goal = goalOfRun[from.runIndex];
+    let stop = nextInterchange[from.index];
+    if (goal && goal.index > from.index && (!stop || goal.index < stop.index)) {
+      stop = goal;
+    }
+    if (!stop || stop.position > passage.last) return;
+    if (transfers >= fewestTransfers[stop.index]) return;
+    const bucket = (queue[minutes + stop.offset - from.offset] ??= []);
+    bucket.push({ stop, transfers, boardedAt, passage, previous });
+  }
+
+  function board(at: Platform, minutes: Minutes, previous: Label | null): void {
+    const transfers = previous ? previous.transfers + 1 : 0;
+    const stops = graph.stopsAt[at.index];
+    for (let s = 0; s < stops.length; s++) {
+      const stop = stops[s];
+      const passage = passageFrom(
+        graph.obstacles[stop.runIndex],
+        stop.position,
+        0,
+      );
+      if (!stopsAtPosition(passage, stop.position)) continue;
+      rideOn({ stop, transfers, boardedAt: at, passage, previous }, minutes);
+    }
+  }
+
+  for (const at of origins) board(at, 0, null);
+  let best: { label: Label; minutes: Minutes } | null = null;
+  let limit = NEVER;
+  for (let minutes = 0; minutes < queue.length && minutes <= limit; minutes++) {
+    const bucket = queue[minutes];
+    if (!bucket) continue;
+    for (let b = 0; b < bucket.length; b++) {
+      const label = bucket[b];
+      const { stop, transfers } = label;
+      if (transfers >= fewestTransfers[stop.index]) continue;
+      fewestTransfers[stop.index] = transfers;
+      const canAlight = stopsAtPosition(label.passage, stop.position);
+      if (canAlight && stop === goalOfRun[stop.runIndex]) {
+        if (!best) limit = minutes + NEGLIGIBLE_GAIN;
+        if (!best || transfers < best.label.transfers)
+          best = { label, minutes };
+        continue;
+      }
+      rideOn(label, minutes);
+      if (!canAlight) continue;
+      const changed = minutes + extraMinutes + ASSUMED_WAIT;
+      const walks = graph.changesAt[stop.platform.index];
+      for (let w = 0; w < walks.length; w++) {
+        board(walks[w].to, changed + walks[w].minutes, label);
+      }
+    }
+  }
+  return best && { minutes: best.minutes, route: routeTo(best.label) };
+}
