@@ -83,7 +83,7 @@ export function hitsFor(
   const isKnown = spelt.some((hit) => !hit.isUnfinished);
   // "Pars" starts Parsian, but "Pars hospital" is not Parsian Hospital.
   const doubtsShortened = !isLast || (isKnown && isLong && !isFirst);
-  const doubtsSlips = isKnown || typed.length < MIN_LETTERS_TO_TRUST_A_SLIP;
+  const doubtsSlips = isKnown || words.length > 1 || typed.length < MIN_LETTERS_TO_TRUST_A_SLIP;
 
   return [
     ...spelt.filter((hit) => isLast || isLong || !hit.isUnfinished),

@@ -21,6 +21,8 @@ export const FIT = {
 
 export type Fit = (typeof FIT)[keyof typeof FIT];
 
+const FEW_LETTERS = 3;
+
 const FIT_WITHOUT: Partial<Record<WordRole, Fit>> = {
   filler: FIT.said,
   title: FIT.short,
@@ -30,7 +32,7 @@ const FIT_WITHOUT: Partial<Record<WordRole, Fit>> = {
 export function fitOf(
   { words, firstWordOf, letters }: TextIndex,
   reading: Reading,
-  { phrase, named, unmet, isUnfinished, isGuess }: Cover,
+  { phrase, named, unmet, cost, isUnfinished, isGuess }: Cover,
   { kind, isStop }: { kind: TextKind; isStop: boolean },
 ): Fit {
   // A street is long, so a station on it is only one of the ways to get there.
@@ -47,13 +49,16 @@ export function fitOf(
   }
   // The city's name adds nothing to a whole name, but "Tehran hotel" is no other hotel.
   if (fit === FIT.part && unmet & UNMET.city) return FIT.similar;
+  const typed = reading.words.join('');
+  // So few letters sound like a part of many a name.
+  if (fit === FIT.part && cost > 0 && typed.length <= FEW_LETTERS) return FIT.similar;
   if (isGuess) return FIT.part;
   if (fit !== FIT.said) return fit;
   const written = letters.text.slice(
     letters.offsets[first],
     letters.offsets[end],
   );
-  return written === reading.words.join('') && !reading.isRetyped
+  return written === typed && !reading.isRetyped
     ? FIT.spelt
     : FIT.said;
 }

@@ -11,6 +11,8 @@ export interface Strip {
   readonly offsets: Int32Array;
   /** For each place in `text`, the word that starts there, or 0. */
   readonly wordAt: Int32Array;
+  /** For each opening of up to two letters that was sought, where it starts a word. */
+  readonly openings: Map<string, number[]>;
 }
 
 export interface TextIndex {
@@ -48,7 +50,7 @@ function stripOf(pieces: string[]): Strip {
     offset += pieces[word].length;
     offsets[word + 1] = offset;
   }
-  return { text, offsets, wordAt };
+  return { text, offsets, wordAt, openings: new Map() };
 }
 
 export function buildTextIndex(phrases: string[]): TextIndex {
@@ -82,16 +84,18 @@ export function buildTextIndex(phrases: string[]): TextIndex {
 }
 
 /** Where `needle` stands at the start of a word. */
-export function wordStartsOf(
-  { text, wordAt }: Strip,
-  needle: string,
-): number[] {
-  const starts: number[] = [];
-  let at = text.indexOf(needle);
-  for (; at >= 0; at = text.indexOf(needle, at + 1)) {
-    if (wordAt[at] > 0) starts.push(at);
+export function wordStartsOf({ text, wordAt, openings }: Strip, needle: string): number[] {
+  const opening = needle.slice(0, 2);
+  let starts = openings.get(opening);
+  if (!starts) {
+    starts = [];
+    let at = text.indexOf(opening);
+    for (; at >= 0; at = text.indexOf(opening, at + 1)) {
+      if (wordAt[at] > 0) starts.push(at);
+    }
+    openings.set(opening, starts);
   }
-  return starts;
+  return starts.filter((at) => text.startsWith(needle, at));
 }
 
 /** The word that holds the character before `end`, looking on from `first`. */

@@ -110,7 +110,7 @@ export const ENTRIES = {
     'حرم مرقد امامزاده shrine mausoleum tomb',
     'هتل hotel',
     'بازار bazaar market',
-    'پاساژ مرکزخرید mall shoppingcentre shoppingcenter',
+    'پاساژ مرکزخرید passage mall shoppingcentre shoppingcenter',
     'نمایشگاه exhibition fair',
     'کتابخانه library',
     'وزارت ministry',
