@@ -48,6 +48,15 @@ export function isLandmark(stop: Stop): boolean {
   return stop.isInterchange || stop.endOf.length > 0;
 }
 
+/** The part of a track from one of its stations to another, in that order. */
+export function stretchOf(track: Track, fromId: string, toId: string): Track {
+  const [from, to] = [fromId, toId].map((id) =>
+    track.points.findIndex(({ stationId }) => stationId === id),
+  );
+  const points = track.points.slice(Math.min(from, to), Math.max(from, to) + 1);
+  return { ...track, points: from < to ? points : points.reverse() };
+}
+
 function stopsOf(bundle: Bundle): Stop[] {
   const rank = (stop: Stop): number =>
     stop.endOf.length > 0 ? 0 : stop.isInterchange ? 1 : 2;

@@ -6,6 +6,7 @@ import { isLandmark, type Diagram, type Stop } from './diagram';
 import { centreOf, scaled, sizeOf, type Box } from './geometry';
 import { placeLabels, type LabelRequest } from './place-labels';
 import {
+  BADGE_RADIUS,
   labelRequestFor,
   letteringFor,
   occupancyOf,
@@ -24,6 +25,8 @@ export interface SceneOptions {
   readonly textScale: number;
   readonly viewportWidth: number;
   readonly minutes?: MinutesByStation;
+  /** Stations that are named before all others. */
+  readonly featuredIds?: readonly string[];
 }
 
 /** The scales, in pixels per grid unit, at which the map gains detail. */
@@ -126,7 +129,11 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
       isBold: isLandmark(stop),
       prefersShort: isOverview,
     });
+  const featured = (options.featuredIds ?? []).map(diagram.stopOf);
   const requests = [
+    ...featured.map((stop) =>
+      request(stop, { ...discOf(stop), radius: BADGE_RADIUS }),
+    ),
     ...stops
       .filter((stop) => !isOverview || isLandmark(stop))
       .map((stop) => request(stop, discOf(stop))),

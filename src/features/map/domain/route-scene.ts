@@ -1,9 +1,14 @@
 import type { Language } from '@/core/domain/language';
 
 import { lineBadgeAt } from './badges';
-import { fitted, windowShownBy } from './camera';
-import type { Diagram, Track, TrackPoint } from './diagram';
-import { boxAround, grown, scaled, type Box, type Size } from './geometry';
+import { clamp, fitted, windowShownBy } from './camera';
+import {
+  stretchOf,
+  type Diagram,
+  type Track,
+  type TrackPoint,
+} from './diagram';
+import { boxAround, grown, scaled, type Size } from './geometry';
 import { DETAIL_FROM } from './network-scene';
 import { octagonAlong, type Occupancy } from './occupancy';
 import { placeLabels } from './place-labels';
@@ -16,7 +21,7 @@ import {
   scaledTrack,
   type Badge,
   type Dot,
-  type Scene,
+  type Picture,
   type Stroke,
 } from './scene';
 
@@ -27,19 +32,12 @@ export interface RouteLeg {
 }
 
 const MAX_SCALE = 8;
-const PADDING = { across: 56, down: 30 };
+const SIDE_PADDING = 56;
+/** Below this scale the stations passed would merge into one. */
+const PASSED_FROM = 1.3;
 const RIDE_WIDTH = 5;
 /** A name with no room beside its dot tries again this much further out. */
 const DETOURS = [0, 8, 16, 24, 32, 44, 56];
-
-function rideOf(diagram: Diagram, leg: RouteLeg): Track {
-  const track = diagram.trackOf(leg.lineId);
-  const ends = [leg.fromStationId, leg.toStationId].map((id) =>
-    track.points.findIndex(({ stationId }) => stationId === id),
-  );
-  const points = track.points.slice(Math.min(...ends), Math.max(...ends) + 1);
-  return { ...track, points };
-}
 
 /** The line's number, as near the middle of the ride as the dots allow. */
 function badgeOn({ line }: Track, ride: Stroke, dots: Occupancy): Badge[] {
@@ -65,15 +63,18 @@ export function routeScene(
   legs: readonly RouteLeg[],
   picture: Size,
   language: Language,
-): { scene: Scene; window: Box } {
-  const rides = legs.map((leg) => rideOf(diagram, leg));
+): Picture {
+  const rides = legs.map((leg) =>
+    stretchOf(diagram.trackOf(leg.lineId), leg.fromStationId, leg.toStationId),
+  );
+  const down = clamp(picture.height / 9, 16, 60);
   const camera = fitted(
     boxAround(rides.flatMap(({ points }) => points)),
     {
-      left: PADDING.across,
-      top: PADDING.down,
-      right: picture.width - PADDING.across,
-      bottom: picture.height - PADDING.down,
+      left: SIDE_PADDING,
+      top: down,
+      right: picture.width - SIDE_PADDING,
+      bottom: picture.height - down,
     },
     MAX_SCALE,
   );
@@ -82,7 +83,7 @@ export function routeScene(
     id,
     points: scaledTrack(track.points, scale),
     colour: track.line.colour,
-    width: isDimmed ? RIDE_WIDTH / 2 : RIDE_WIDTH,
+    width: isDimmed ? clamp(scale * 1.5, 1.5, RIDE_WIDTH / 2) : RIDE_WIDTH,
     isHollow: false,
     isDimmed,
   });
@@ -99,7 +100,9 @@ export function routeScene(
     return { ...place, radius: at < 2 ? 7 : 5.5, ringWidth: at === 1 ? 5 : 2 };
   });
   const isPassed = ({ stationId }: TrackPoint): boolean =>
-    stationId !== undefined && !turningIds.has(stationId);
+    scale >= PASSED_FROM &&
+    stationId !== undefined &&
+    !turningIds.has(stationId);
   const passed = ridden.flatMap(({ points, colour: ring }) =>
     points.filter(isPassed).map(({ stationId = '', x, y }): Dot => {
       return { stationId, x, y, radius: 2.5, ringWidth: 1, ring };
@@ -132,5 +135,5 @@ export function routeScene(
     [...rest, ...ridden],
     [...passed, ...turns],
   ];
-  return { scene: { strokes, dots, badges, labels, lettering }, window };
+  return { scene: { strokes, dots, badges, labels, lettering }, window, scale };
 }

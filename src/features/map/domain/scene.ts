@@ -2,7 +2,7 @@ import { nameIn, type Language } from '@/core/domain/language';
 import { oncePer } from '@/core/domain/once-per';
 
 import type { Stop, TrackPoint } from './diagram';
-import { scaled, type Point } from './geometry';
+import { scaled, type Box, type Point } from './geometry';
 import { createOccupancy, octagonAlong, type Occupancy } from './occupancy';
 import type { Label, LabelRequest } from './place-labels';
 import { textBlocks, type Lettering, type TextBlock } from './text-blocks';
@@ -43,6 +43,13 @@ export interface Scene {
   readonly badges: readonly Badge[];
   readonly labels: readonly Label[];
   readonly lettering: Lettering;
+}
+
+/** A scene that is seen through a fixed window. */
+export interface Picture {
+  readonly scene: Scene;
+  readonly window: Box;
+  readonly scale: number;
 }
 
 export const BADGE_RADIUS = 9;

@@ -3,19 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { colours, radius } from '@/core/theme';
 
-import type { Dot } from '../../domain/scene';
+import type { Point } from '../../domain/geometry';
 
 interface Props {
-  readonly dot: Dot;
+  readonly dot: Point & { readonly radius?: number };
   /** A ring around the dot's minutes, rather than a disc over them. */
-  readonly isHollow: boolean;
+  readonly isHollow?: boolean;
 }
 
 const HALO = 44;
 
 /** A view of its own, so that choosing a station redraws nothing else. */
 export function SelectionMark({ dot, isHollow }: Props): ReactNode {
-  const across = isHollow ? 28 : Math.max(16, 2 * dot.radius + 3);
+  const across = isHollow ? 28 : Math.max(16, 2 * (dot.radius ?? 0) + 3);
   return (
     <View
       testID="map-selection"

@@ -1,0 +1,34 @@
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
+
+import { useLanguage } from '@/core/i18n/use-language';
+import { findStation } from '@/features/network/domain/lookup';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+
+import { diagramOf } from '../domain/diagram';
+import type { Size } from '../domain/geometry';
+import { networkPicture } from '../domain/network-picture';
+import { StillMap } from './still-map';
+
+interface Props {
+  readonly fromId?: string;
+  readonly toId?: string;
+}
+
+/** The whole network behind a form, with the form's stations marked. */
+export const NetworkBackdrop = memo(function NetworkBackdrop({
+  fromId,
+  toId,
+}: Props): ReactNode {
+  const language = useLanguage();
+  const bundle = useBundle();
+  const diagram = diagramOf(bundle);
+  const ids = useMemo(
+    () => [fromId, toId].flatMap((id) => findStation(bundle, id)?.id ?? []),
+    [bundle, fromId, toId],
+  );
+  const pictureFor = useCallback(
+    (size: Size) => networkPicture(diagram, size, language, ids),
+    [diagram, language, ids],
+  );
+  return <StillMap pictureFor={pictureFor} marks={ids.map(diagram.stopOf)} />;
+});
