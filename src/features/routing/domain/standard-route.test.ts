@@ -1,9 +1,14 @@
-import { standardRoute } from './standard-route';
+import { routerFor } from './router';
 import { shuttle, smallNetwork, trains } from './testing/small-network';
 
-function routeOf(bundle, from, to) {
-  const { minutes, stretches } = standardRoute(bundle, from, to);
-  return { minutes, lines: stretches.map(({ from }) => from.lineId).join(' ') };
+function routeOf(bundle, fromStationId, toStationId) {
+  const { minutes, journey } = routerFor(bundle).standardRoute({
+    fromStationId,
+    toStationId,
+    day: { dayType: 'SAT_WED' },
+    when: { kind: 'leaveAt', time: 480 },
+  });
+  return { minutes, lines: journey.legs.map(({ lineId }) => lineId).join(' ') };
 }
 
 test('the first boarding is free, and a change costs the walk plus 3', () => {

@@ -13,11 +13,17 @@ const origins = ids
     time: 300 + ((i * 397) % 1060),
   }))
   .filter((_, i) => i % stride === 0);
-const agreement = agreementOn(frozenBundle);
+const agreements = Object.fromEntries(
+  DAY_TYPES.map((dayType) => [
+    dayType,
+    agreementOn(frozenBundle, { day: { dayType } }),
+  ]),
+);
 
 test.each(origins)(
   'every trip from $from on $day at minute $time agrees with brute force',
   (origin) => {
+    const agreement = agreements[origin.day];
     const trips = ids
       .filter((id) => id !== origin.from)
       .map((to) => ({ ...origin, to }));

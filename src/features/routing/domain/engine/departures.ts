@@ -19,7 +19,7 @@ function departuresAt(day: ServiceDay, stop: Stop): Departure[] {
     const time = start + stop.offset - day.clockAhead;
     const passage = passageFrom(obstacles, position, start);
     if (time < 0 || !stopsAtPosition(passage, position)) continue;
-    const isHindered = passage.nextChance !== CLEAR.nextChance;
+    const isHindered = passage.last < CLEAR.last || passage.closed.length > 0;
     const callsAtIds = isHindered ? callsAfter(passage) : usualCalls;
     if (callsAtIds.length === 0) continue;
     departures.push({

@@ -37,6 +37,14 @@ function journeyOn(
   return start === null ? null : timedJourney(day, route, start);
 }
 
+function compare({ kind }: When, a: TimedJourney, b: TimedJourney): number {
+  const byArrival = a.arrive - b.arrive;
+  const byStart = b.depart - a.depart;
+  return kind === 'leaveAt'
+    ? byArrival || a.transfers - b.transfers || byStart
+    : byStart || a.transfers - b.transfers || byArrival;
+}
+
 /**
  * The best journey that starts today, on yesterday's late trains or on today's.
  * Never on both: that would strand the rider at a change overnight.
@@ -51,12 +59,7 @@ export function bestJourney(
   for (let i = 0; i < days.length; i++) {
     const journey = journeyOn(indexes, days[i], request, when);
     if (!journey || journey.depart < 0) continue;
-    const isBetter: boolean =
-      !best ||
-      (when.kind === 'leaveAt'
-        ? journey.arrive < best.arrive
-        : journey.depart > best.depart);
-    if (isBetter) best = journey;
+    if (!best || compare(when, journey, best) < 0) best = journey;
   }
   return best;
 }

@@ -1,109 +1,175 @@
 import { deepStrictEqual, ok } from 'node:assert';
 
-import { untimedJourney } from '../describe-journey';
-import { standardRoute } from '../standard-route';
-import { wayAlong, wayByAnyTrains } from '../way';
-import {
-  everyRide,
-  followLegs,
-  soonestFrom,
-  standardRoutesFrom,
-} from './oracle';
+import { isInTheWay, routerFor } from '../router';
+import { oracleOn } from './oracle';
 
-function remembering(compute) {
-  const answers = new Map();
-  return (...question) => {
-    const key = question.join();
-    if (!answers.has(key)) answers.set(key, compute(...question));
-    return answers.get(key);
-  };
-}
-
-const timesOf = ({ legs }) =>
-  legs.map(({ depart, arrive }) => ({ depart, arrive }));
+const text = JSON.stringify;
 
 /** Assertions that the engine and the oracle agree. (`expect` is too slow for so many.) */
-export function agreementOn(bundle) {
-  const rides = everyRide(bundle);
-  const routes = remembering((from) => standardRoutesFrom(bundle, rides, from));
-  const soonest = remembering((day, from, time) =>
-    soonestFrom(bundle, rides, day, from, time),
-  );
+export function agreementOn(bundle, conditions) {
+  const router = routerFor(bundle);
+  const oracle = oracleOn(bundle, conditions);
+  const { closures = [], avoid = [] } = conditions;
+  const request = ({ from, to, time }, kind = 'leaveAt') => ({
+    ...conditions,
+    fromStationId: from,
+    toStationId: to,
+    when: { kind, time },
+  });
 
-  function assertRideable(journey, { from, to, day }) {
-    const { legs, depart } = journey;
+  /** The soonest arrival on either service day, keeping to some legs. */
+  const arrivalAlong = (legs, time) =>
+    oracle
+      .follow(legs, time)
+      .filter((followed) => followed.length === legs.length)
+      .map((followed) => followed.at(-1)[0].at(-1).time)
+      .sort((a, b) => a - b)[0];
+
+  /** Each leg is a train that really runs and stops, and the first to get there. */
+  function assertRideable({ legs, depart }, { from, to }) {
     deepStrictEqual(
       [...legs.map((leg) => leg.fromStationId), to],
       [from, ...legs.map((leg) => leg.toStationId)],
     );
+    const calls = legs.map((leg) => router.calls(leg));
+    const isBest = (followed) =>
+      calls.every((ofLeg, i) =>
+        followed[i]?.some((it) => text(it) === text(ofLeg)),
+      );
+    ok(oracle.follow(legs, depart).some(isBest));
+    ok(legs.every((leg, i) => leg.stops === calls[i].length - 1));
+    ok(legs.every((leg, i) => leg.arrive === calls[i].at(-1).time));
+    ok(!closures.some((closure) => isInTheWay(bundle, closure, legs)));
+  }
+
+  function assertFollowed(along, trip) {
+    const asked = { ...request(trip), along };
+    const journey = router.journey(asked);
+    deepStrictEqual(journey?.arrive, arrivalAlong(along, trip.time));
     deepStrictEqual(
-      timesOf(journey),
-      followLegs(bundle, rides, day, legs, depart),
+      router.firstLegWithoutTrain(asked),
+      journey ? null : oracle.follow(along, trip.time)[0].length,
     );
+    if (!journey) return;
+    assertRideable(journey, trip);
+    const when = { kind: 'arriveBy', time: journey.arrive };
+    const latest = router.journey({ ...asked, when });
+    assertRideable(latest, trip);
+    deepStrictEqual(latest.arrive, journey.arrive);
+    ok(!(arrivalAlong(along, latest.depart + 1) <= journey.arrive));
+  }
+
+  /** Unhindered, the usual route stands. Hindered, it gives way to an open one. */
+  function assertGoesRound(route, usual, trip) {
+    const unhindered = { ...request(trip), closures: [], avoid: [] };
+    const isHindered = ({ journey: { legs: along } }) => {
+      const free = router.journey({ ...unhindered, along });
+      if (!free) return null;
+      const times = ({ legs }) =>
+        text(legs.map((it) => [it.depart, it.arrive]));
+      const hindered = router.journey({ ...request(trip), along });
+      return !hindered || times(hindered) !== times(free);
+    };
+    const meetsAny = ({ journey: { legs: along } }) => {
+      const { legs } = router.journey({ ...unhindered, along });
+      const ends = legs.flatMap((leg) => [leg.fromStationId, leg.toStationId]);
+      return (
+        avoid.some((id) => ends.includes(id)) ||
+        closures.some((closure) => isInTheWay(bundle, closure, legs))
+      );
+    };
+    if (isHindered(usual) !== null && !meetsAny(usual)) {
+      deepStrictEqual(route, usual);
+    }
+    const open = oracle.openRoutesFrom(trip.from)(trip.to);
+    if (!open) return;
+    ok(!isHindered(route));
+    ok(route.minutes <= open.fastest + 2);
   }
 
   return {
-    soonest,
-
-    standardRoute({ from, to, day, time }) {
-      const route = standardRoute(bundle, from, to);
+    standardRoute(trip) {
+      const usual = router.standardRoute({
+        ...request(trip),
+        closures: [],
+        avoid: [],
+      });
+      const expected = oracle.usualRoutesFrom(trip.from)(trip.to);
       deepStrictEqual(
-        route && {
-          minutes: route.minutes,
-          transfers: route.stretches.length - 1,
-        },
-        routes(from)(to),
+        [usual?.minutes, usual?.journey.transfers],
+        [expected?.minutes, expected?.transfers],
       );
-      if (!route) return;
-      const { legs } = untimedJourney(bundle, route.stretches);
+      const route = router.standardRoute(request(trip));
+      if (!usual) return deepStrictEqual(route, null);
+      const { legs } = route.journey;
       const spent = legs.map((leg) => leg.rideMinutes + leg.walkMinutes + 3);
       deepStrictEqual(spent.reduce((a, b) => a + b) - 3, route.minutes);
-
-      const way = wayAlong(bundle, route.stretches);
-      const follow = (start) => {
-        const times = followLegs(bundle, rides, day, legs, start);
-        return times.length === legs.length ? times : null;
-      };
-      const journey = way.leaveAt(day, time);
-      deepStrictEqual(journey && timesOf(journey), follow(time));
-      if (!journey) return;
-      const latest = way.arriveBy(day, journey.arrive);
-      assertRideable(latest, { from, to, day });
-      deepStrictEqual(latest.arrive, journey.arrive);
-      ok(!(follow(latest.depart + 1)?.at(-1).arrive <= journey.arrive));
+      assertFollowed(legs, trip);
+      if (closures.length + avoid.length > 0)
+        assertGoesRound(route, usual, trip);
     },
 
-    soonestArrival({ from, to, day, time }) {
-      const journey = wayByAnyTrains(bundle, from, to).leaveAt(day, time);
+    soonestArrival(trip) {
+      const journey = router.journey(request(trip));
       deepStrictEqual(
         journey && { arrive: journey.arrive, trains: journey.legs.length },
-        soonest(day, from, time)(to),
+        oracle.soonest(trip.from, trip.to, trip.time),
       );
       if (!journey) return null;
-      ok(journey.depart >= time);
-      assertRideable(journey, { from, to, day });
+      ok(journey.depart >= trip.time);
+      assertRideable(journey, trip);
       return journey;
     },
 
     /** A minute later, as few trains no longer arrive as soon. */
-    leavesLast(journey, { from, to, day }) {
-      const later = soonest(
-        day,
-        from,
-        journey.depart + 1,
-      )(to, journey.legs.length);
-      ok(!later || later.arrive > journey.arrive);
+    leavesLast({ depart, arrive, legs }, { from, to }) {
+      const later = oracle.soonest(from, to, depart + 1, legs.length);
+      ok(!later || later.arrive > arrive);
     },
 
-    latestStart({ from, to, day, time }) {
-      const journey = wayByAnyTrains(bundle, from, to).arriveBy(day, time);
-      const tooLate = soonest(day, from, journey ? journey.depart + 1 : 0)(to);
+    latestStart(trip) {
+      const { from, to, time } = trip;
+      const journey = router.journey(request(trip, 'arriveBy'));
+      const tooLate = oracle.soonest(
+        from,
+        to,
+        journey ? journey.depart + 1 : 0,
+      );
       ok(!tooLate || tooLate.arrive > time);
       if (!journey) return;
       ok(journey.arrive <= time);
-      assertRideable(journey, { from, to, day });
-      const fewer = soonest(day, from, journey.depart)(to, journey.transfers);
+      assertRideable(journey, trip);
+      const fewer = oracle.soonest(from, to, journey.depart, journey.transfers);
       ok(!fewer || fewer.arrive > time);
+    },
+
+    /** Asked late in the day, so that yesterday's trains have gone. */
+    lastDeparture({ from, to }) {
+      const last = router.lastDeparture(request({ from, to, time: 1400 }));
+      if (last === null) return;
+      ok(oracle.soonest(from, to, last));
+      ok(!oracle.soonest(from, to, last + 1));
+    },
+
+    arrivals({ from, time }) {
+      const arrivals = router.arrivalsFrom({
+        ...conditions,
+        fromStationId: from,
+        time,
+      });
+      for (const { id } of bundle.stations) {
+        const soonest =
+          id === from ? time : oracle.soonest(from, id, time)?.arrive;
+        deepStrictEqual(arrivals.get(id), soonest);
+      }
+    },
+
+    departures(stationId) {
+      const departures = router.departures({ ...conditions, stationId });
+      const listed = (all) =>
+        all.map((it) => text([it.time, it.lineId, it.callsAtIds])).sort();
+      deepStrictEqual(listed(departures), listed(oracle.departures(stationId)));
+      ok(departures.every(({ time }, i) => !(time < departures[i - 1]?.time)));
     },
   };
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { smallNetwork } from './small-network';
 
-const STATIONS = [...'abcdefghi'];
+export const STATIONS = [...'abcdefghi'];
 
 /** Trains run from 23:00 to about 01:30, so many pass midnight. */
 export const FIRST_START = 23 * 60;
@@ -22,12 +22,15 @@ const starts = fc.record({
   FRI_HOL: fc.constant([]),
 });
 
-const rides = fc.array(fc.integer({ min: 1, max: 9 }), {
+export const rides = fc.array(fc.integer({ min: 1, max: 9 }), {
   minLength: STATIONS.length,
   maxLength: STATIONS.length,
 });
 
-function pattern(line, { positions, isInward, pace, express = false, starts }) {
+export function pattern(
+  line,
+  { positions, isInward, pace, express = false, starts },
+) {
   const order = isInward ? [...positions].reverse() : positions;
   const offsets = [0];
   for (let i = 1; i < order.length; i++) {
@@ -37,7 +40,7 @@ function pattern(line, { positions, isInward, pace, express = false, starts }) {
 }
 
 /** A train that turns short, an express, or one at a pace of its own. */
-const extraTrain = (everyPosition, pace) =>
+export const extraTrain = (everyPosition, pace) =>
   fc
     .record({
       kind: fc.constantFrom('short', 'short', 'express', 'ownPace'),

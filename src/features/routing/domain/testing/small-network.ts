@@ -41,7 +41,13 @@ export const shuttle = (stops, times) => [
  * the first calls everywhere, or just its stops if it has no timetable.
  */
 export function smallNetwork(linesById, walkMinutes = () => 4) {
-  const bundle = { lines: [], timetable: [], edges: [], transfers: [] };
+  const bundle = {
+    holidays: [],
+    lines: [],
+    timetable: [],
+    edges: [],
+    transfers: [],
+  };
   for (const [lineId, line] of Object.entries(linesById)) {
     const isRough = typeof line === 'string';
     const { stationIds, offsets } = isRough ? readStops(line) : line[0];
