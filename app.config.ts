@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
-import bundle from './assets/bundle.json';
 import { version } from './package.json';
+import { readDataBundle } from './tools/metro/data-bundle';
 
 const APP_ID = process.env.APP_ID ?? 'org.metroroutingguide.app';
 const BRAND_GREEN = '#53C46C';
@@ -101,7 +101,9 @@ const config: ExpoConfig = {
     ['react-native-maps', mapsKeys],
   ],
   extra: {
-    bundledDataDate: bundle.meta.publishedAt,
+    bundledDataDate: readDataBundle().meta.publishedAt,
+    feedUrl: process.env.EXPO_PUBLIC_FEED_URL,
+    siteUrl: process.env.SITE_URL,
     hasGoogleMapsKey: {
       android: Boolean(mapsKeys.androidGoogleMapsApiKey),
       ios: Boolean(mapsKeys.iosGoogleMapsApiKey),

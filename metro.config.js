@@ -1,16 +1,25 @@
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
-const { version, extra } = getConfig(__dirname).exp;
+const { DATA_BUNDLE } = require('./tools/metro/data-bundle');
 
-// These are written into the code as it is compiled, and Metro's cache does not
-// know it. A build would otherwise keep the values of the build before it.
-config.cacheVersion = JSON.stringify([
-  process.env.EXPO_PUBLIC_FEED_URL ?? '',
-  version,
-  extra,
-]);
+const config = getDefaultConfig(__dirname);
+const { slug } = getConfig(__dirname).exp;
+
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === '@assets/bundle.json'
+    ? { type: 'sourceFile', filePath: DATA_BUNDLE }
+    : context.resolveRequest(context, name, platform);
+
+// Expo writes the app's config into a module as it is compiled, and the cache
+// does not know it. Kept, that module would carry the settings of an old build.
+const holdsAppConfig = ({ output }) =>
+  output.some(({ data }) => data.code.includes(slug));
+config.cacheStores = config.cacheStores.map((store) => ({
+  get: (key) => store.get(key),
+  set: async (key, module) => holdsAppConfig(module) || store.set(key, module),
+  clear: () => store.clear(),
+}));
 
 // Each module is loaded when first used, which shortens the launch. So a module
 // cannot count on being loaded for its side effects alone.

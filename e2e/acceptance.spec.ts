@@ -1,6 +1,6 @@
 import { CHECKS } from '../src/testing/acceptance/checks';
 import { feedTest } from './support/feed';
-import { swipeAway } from './support/records';
+import { swipeAway } from './support/fingers';
 import { expect } from './support/test';
 
 function webRider(page, host, shippedSite) {

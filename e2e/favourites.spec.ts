@@ -1,5 +1,6 @@
 import { storedFavourites } from '../src/features/favourites/testing/stored-favourites';
-import { seedStorage, swipeAway, touch } from './support/records';
+import { swipeAway, touch } from './support/fingers';
+import { seedStorage } from './support/records';
 import { expect, LOCALES, test } from './support/test';
 
 const EMPTY = 'No favourites yet — tap ★ on a station';

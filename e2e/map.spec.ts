@@ -1,10 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import bundle from '../assets/bundle.json';
 import { textWidth } from '../src/features/map/domain/text-width';
 import {
+  DATA_DATE,
+  frozenBundle as bundle,
+} from '../src/testing/frozen-bundle';
+import { moveFingers } from './support/fingers';
+import {
   drawnCollisions,
-  moveFingers,
   restingCamera,
   stationPoints,
   tapStation,
@@ -26,11 +29,7 @@ test('a fresh install shows the map and its date, asking no other host', async (
     if (!request.url().startsWith(baseURL)) outside.push(request.url());
   });
   await page.reload();
-  const date = new Date(bundle.meta.publishedAt).toLocaleDateString('en-GB', {
-    dateStyle: 'long',
-    timeZone: bundle.city.timeZone,
-  });
-  await expect(page.getByText(`Data updated ${date}`)).toBeVisible();
+  await expect(page.getByText(`Data updated ${DATA_DATE}`)).toBeVisible();
   await expect(names(page).filter({ hasText: 'Tajrish' })).toBeInViewport();
   expect(outside).toEqual([]);
 });

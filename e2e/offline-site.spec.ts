@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { addServiceWorker } from '../tools/web/add-service-worker';
 import { serveSite } from '../tools/web/serve-site';
+import { SITES } from './support/build-and-serve';
 import { SCREENS } from './support/screens';
 import { expect, test } from './support/test';
 
@@ -14,7 +15,7 @@ let site, server, origin;
 // A copy outside the checkout, on a server that each test may stop.
 test.beforeEach(async ({ page }) => {
   site = mkdtempSync(join(tmpdir(), 'metro-site-'));
-  cpSync('dist', site, { recursive: true });
+  cpSync(SITES.frozen, site, { recursive: true });
   server = await serveSite(site);
   origin = `http://127.0.0.1:${server.address().port}`;
   await page.goto(origin);

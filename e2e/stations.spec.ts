@@ -1,4 +1,4 @@
-import bundle from '../assets/bundle.json';
+import { frozenBundle as bundle } from '../src/testing/frozen-bundle';
 import { expect, test } from './support/test';
 
 const rowsOf = (page) => page.getByRole('button', { name: /, Line \d/ });

@@ -13,20 +13,16 @@ import {
   notice,
   release,
 } from '../src/features/updates/testing/releases';
-import {
-  checkForUpdate,
-  feedTest,
-  SHIPPED_DATE,
-  shippedBundle,
-} from './support/feed';
+import { DATA_DATE, frozenBundle } from '../src/testing/frozen-bundle';
+import { checkForUpdate, feedTest } from './support/feed';
 import { seedStorage } from './support/records';
 import { expect, test } from './support/test';
 
 const { added, removed, renamed } = CHANGES;
-const FAILED = `Update failed, using data from ${SHIPPED_DATE}`;
-const OLD_DATA = `Data updated ${SHIPPED_DATE}`;
+const FAILED = `Update failed, using data from ${DATA_DATE}`;
+const OLD_DATA = `Data updated ${DATA_DATE}`;
 const NEW_DATA = `Data updated ${CHANGES.date}`;
-const next = nextBundle(shippedBundle);
+const next = nextBundle(frozenBundle);
 
 const shown = (page, text) =>
   page.getByText(text).filter({ visible: true }).first();
@@ -126,7 +122,7 @@ feedTest.describe('with a feed', () => {
 
   const answering = (path, reply) => (feed) => feed.answer(path, reply);
   const failures = [
-    ...Object.entries(faultyReleases(shippedBundle)).map(([name, faulty]) => [
+    ...Object.entries(faultyReleases(frozenBundle)).map(([name, faulty]) => [
       name,
       (feed) => feed.publish(faulty),
     ]),

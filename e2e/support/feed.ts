@@ -1,28 +1,19 @@
-import { readFileSync } from 'node:fs';
-
 import sirv from 'sirv';
 
 import { startFeedServer } from '../../src/features/updates/testing/feed-server';
 import { release } from '../../src/features/updates/testing/releases';
-import { FEED_SITE } from './build-and-serve';
+import { frozenBundle } from '../../src/testing/frozen-bundle';
+import { SITES } from './build-and-serve';
 import { test } from './test';
-
-export const shippedBundle = JSON.parse(
-  readFileSync('assets/bundle.json', 'utf8'),
-);
-
-export const SHIPPED_DATE = new Date(
-  shippedBundle.meta.publishedAt.slice(0, 10),
-).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 /** `test` on the build that has a feed, with a real host of its own, `feed`. */
 export const feedTest = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern.
   feed: async ({}, provide) => {
     const feed = await startFeedServer(
-      sirv(FEED_SITE, { single: true, dev: true }),
+      sirv(SITES.feed, { single: true, dev: true }),
     );
-    feed.publish(release(shippedBundle));
+    feed.publish(release(frozenBundle));
     await provide(feed);
     feed.close();
   },

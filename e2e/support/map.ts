@@ -1,4 +1,4 @@
-import bundle from '../../assets/bundle.json';
+import { frozenBundle as bundle } from '../../src/testing/frozen-bundle';
 import { expect } from './test';
 
 /** Where the grid's origin is on screen, and how many pixels a unit takes. */
@@ -34,27 +34,6 @@ export async function stationPoints(page) {
 export async function tapStation(page, stationId) {
   const { x, y } = (await stationPoints(page)).get(stationId);
   await page.touchscreen.tap(x, y);
-}
-
-/** Moves each finger from its first point to its second, and lifts it at rest. */
-export async function moveFingers(page, ...fingers) {
-  const session = await page.context().newCDPSession(page);
-  const send = (type, share) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: fingers.map(([from, to], id) => ({
-        id,
-        x: from.x + (to.x - from.x) * share,
-        y: from.y + (to.y - from.y) * share,
-      })),
-    });
-  await send('touchStart', 0);
-  for (let step = 1; step <= 20; step++) await send('touchMove', step / 20);
-  await page.waitForTimeout(200);
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
 }
 
 /** Names whose real letters touch another name, a number, a dot or a line. */

@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { SATURDAY_MORNING } from '../../src/testing/frozen-bundle';
+
 export { expect };
 
 export const LOCALES = { en: 'en-GB', fa: 'fa-IR' };
@@ -7,7 +9,7 @@ export const LOCALES = { en: 'en-GB', fa: 'fa-IR' };
 /** Playwright's `test`, on a fixed clock, failing on any console error. */
 export const test = base.extend({
   /** An ordinary Saturday morning, unless a test says otherwise. */
-  now: ['2027-01-09T08:00:00+03:30', { option: true }],
+  now: [SATURDAY_MORNING, { option: true }],
   /** Errors that a test provokes on purpose. */
   expectedErrors: [null, { option: true }],
 
