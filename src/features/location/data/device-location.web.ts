@@ -1,6 +1,10 @@
 import { err, ok, ResultAsync } from 'neverthrow';
 
-import type { LocationFailure, LocationSource } from '../domain/locate';
+import {
+  RECENT_FIX_MS,
+  type LocationFailure,
+  type LocationSource,
+} from '../domain/locate';
 
 // expo-location's web side takes a fix of any age, and its permission request
 // waits without limit for a first fix, so this asks the browser itself.
@@ -29,7 +33,7 @@ export const deviceLocation: LocationSource = {
       .orElse((failure) => (failure === 'denied' ? err(failure) : ok())),
 
   readPosition: () =>
-    requestFix({ enableHighAccuracy: true, maximumAge: 30_000 }).map(
+    requestFix({ enableHighAccuracy: true, maximumAge: RECENT_FIX_MS }).map(
       ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude }),
     ),
 };

@@ -5,10 +5,13 @@ import type { Position } from '@/features/network/domain/distance';
 export type LocationFailure = 'denied' | 'noFix';
 
 export interface LocationSource {
-  /** Settles when the rider has answered, however long that takes. */
+  /** Settles when the rider has answered every prompt, however long that takes. */
   askPermission(): ResultAsync<void, LocationFailure>;
   readPosition(): ResultAsync<Position, LocationFailure>;
 }
+
+/** A fix this new answers at once: a rider has walked no way since. */
+export const RECENT_FIX_MS = 60_000;
 
 const FIX_LIMIT_MS = 10_000;
 
