@@ -12,6 +12,8 @@ export interface Services {
   readonly clock: Clock;
   readonly connectivity: Connectivity;
   readonly deviceLanguage: Language;
+  /** A link that opens a screen from outside the app, as `/route?from=…`. */
+  readonly linkTo: (path: string) => string;
   readonly newId: () => string;
   readonly shareText: TextSharer;
   readonly storage: KeyValueStore;

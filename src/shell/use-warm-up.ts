@@ -2,9 +2,8 @@ import { useEffect } from 'react';
 
 import type { Bundle } from '@/features/network/domain/bundle';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { warmRouting } from '@/features/routing/domain/warm-routing';
-import { searchPlaces } from '@/features/search/domain/search-places';
-import { searchStations } from '@/features/search/domain/search-stations';
+import { routerFor } from '@/features/routing/domain/router';
+import { find } from '@/features/search/domain/find';
 
 /** Leaves the first screen, and any tap, room between the steps. */
 const START_MS = 700;
@@ -13,9 +12,8 @@ const GAP_MS = 100;
 // A throwaway question builds its index and has its code compiled, which is
 // most of what the rider's first one would otherwise wait for.
 const STEPS: readonly ((bundle: Bundle) => unknown)[] = [
-  (bundle) => searchStations(bundle, bundle.stations[0].nameEn.slice(0, 3)),
-  (bundle) => searchPlaces(bundle, bundle.stations[0].nameFa.slice(0, 3)),
-  warmRouting,
+  (bundle) => find(bundle, 'a'),
+  (bundle) => routerFor(bundle).warm(),
 ];
 
 /** Readies search and routing once the app is up, and again for new data. */

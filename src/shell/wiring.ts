@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 
 import { deviceLanguage } from '@/core/i18n/device-language';
 import { deviceConnectivity } from '@/core/platform/connectivity';
+import { linkTo } from '@/core/platform/link-to';
 import { newId } from '@/core/platform/new-id';
 import { shareText } from '@/core/platform/share-text';
 import { deviceClock } from '@/core/time/clock';
@@ -15,7 +16,8 @@ import { sha256 } from '@/features/updates/data/sha256';
 
 import type { AppServices } from './services-provider';
 
-const feedUrl = process.env.EXPO_PUBLIC_FEED_URL;
+const { version = '0', extra = {} } = Constants.expoConfig ?? {};
+const { bundledDataDate, feedUrl, siteUrl } = extra;
 
 // Imported on first use, which keeps axios and zod out of start-up.
 const download = async (url: URL, maxBytes: number) =>
@@ -25,15 +27,14 @@ const loadFeedReader: AppServices['loadFeedReader'] = async () =>
 
 /** The one place that picks the real adapters. Tests pass their own. */
 export const deviceServices: AppServices = {
-  appVersion: Constants.expoConfig?.version ?? '0',
-  bundledDataDate:
-    Constants.expoConfig?.extra?.bundledDataDate ??
-    shippedBundle.meta.publishedAt,
+  appVersion: version,
+  bundledDataDate: bundledDataDate ?? shippedBundle.meta.publishedAt,
   bundleFiles,
   clock: deviceClock,
   connectivity: deviceConnectivity,
   deviceLanguage: deviceLanguage(),
   feed: feedUrl ? httpFeed(download, feedUrl, globalThis.location?.href) : null,
+  linkTo: (path) => linkTo(path, siteUrl),
   loadFeedReader,
   location: deviceLocation,
   newId,

@@ -7,7 +7,7 @@ import { fakeNotifier } from '@/features/updates/testing/fake-notifier';
 import { memoryFiles } from '@/features/updates/testing/memory-files';
 import { sha256 } from '@/features/updates/testing/sha256';
 
-import { frozenBundle } from './frozen-bundle';
+import { frozenBundle, SATURDAY_MORNING } from './frozen-bundle';
 
 /** A clock that starts at an ISO time, in its zone, and follows jest's timers. */
 export function clockAt(iso) {
@@ -50,10 +50,11 @@ export const fakeServices = (overrides = {}) => ({
   appVersion: '1.0.0',
   bundledDataDate: frozenBundle.meta.publishedAt,
   bundleFiles: memoryFiles(),
-  clock: clockAt('2027-01-09T08:00:00+03:30'),
+  clock: clockAt(SATURDAY_MORNING),
   connectivity: fakeConnectivity(),
   deviceLanguage: 'en',
   feed: null,
+  linkTo: (path) => `https://metro.example${path}`,
   loadFeedReader: async () =>
     jest.requireActual('@/features/updates/domain/feed-reader').feedReader,
   location: deniedLocation,
