@@ -6,6 +6,7 @@ export const COST = {
   synonym: 2,
   /** Another spelling of the same sounds. */
   sound: 2,
+  outline: 14,
   vowelGap: 10,
   otherVowel: 45,
   alias: 6,

@@ -2,8 +2,9 @@ import type { Meaning } from './common-words';
 import { COST } from './costs';
 import { findBySound } from './find-by-sound';
 import { findSlips } from './find-slips';
+import { outlineOf } from './outline';
 import type { Hit, TextIndex } from './text-index';
-import { findSpelt } from './text-index';
+import { findSpelt, wordEndingAt, wordStartsOf } from './text-index';
 
 /** Typed words that are taken as one. */
 export interface TypedRun {
@@ -53,6 +54,25 @@ function findSynonyms(index: TextIndex, { words, meanings }: TypedRun): Hit[] {
   );
 }
 
+/** Words that start much like the one being typed, so that none drops out midway. */
+function findOutlined({ outlines, words }: TextIndex, run: TypedRun): Hit[] {
+  const outline = run.words.map(outlineOf).join('');
+  return wordStartsOf(outlines, outline)
+    .filter((start) => !words[outlines.wordAt[start]].startsWith(run.words[0]))
+    .map((start) => ({
+      first: outlines.wordAt[start],
+      last: wordEndingAt(
+        outlines,
+        outlines.wordAt[start],
+        start + outline.length,
+      ),
+      cost: COST.outline,
+      isUnfinished: true,
+      isGuess: false,
+      isDoubtful: true,
+    }));
+}
+
 function findMistyped(index: TextIndex, { words, isLast }: TypedRun): Hit[] {
   const typed = words.join('');
   const spellings = [...new Set([typed, respell(typed)])];
@@ -83,7 +103,8 @@ export function hitsFor(
   const isKnown = spelt.some((hit) => !hit.isUnfinished);
   // "Pars" starts Parsian, but "Pars hospital" is not Parsian Hospital.
   const doubtsShortened = !isLast || (isKnown && isLong && !isFirst);
-  const doubtsSlips = isKnown || words.length > 1 || typed.length < MIN_LETTERS_TO_TRUST_A_SLIP;
+  const doubtsSlips =
+    isKnown || words.length > 1 || typed.length < MIN_LETTERS_TO_TRUST_A_SLIP;
 
   return [
     ...spelt.filter((hit) => isLast || isLong || !hit.isUnfinished),
@@ -91,6 +112,9 @@ export function hitsFor(
       (hit) => !(isKnown && hit.isGuess),
     ),
     ...findSynonyms(index, run),
+    ...(isLast && (!isFirst || typed.length > 1)
+      ? findOutlined(index, run)
+      : []),
     ...(forgivesSlips ? findMistyped(index, run) : []),
   ].map((hit) => {
     const isDoubtful =

@@ -25,6 +25,10 @@ function fewestForAddress({ cost, isGuess, isUnfinished }: Cover): number {
   return cost > 0 || isUnfinished ? 4 : 3;
 }
 
+/** A guess that takes more than the start of a word that sounds the same. */
+export const isLoose = ({ isGuess, cost }: Cover): boolean =>
+  isGuess && cost > COST.sound;
+
 interface Omission {
   /** For the words that the query leaves out. */
   readonly wordsCost: number;
@@ -94,9 +98,11 @@ export function pricerFor(
       kind,
     );
     const isPart = partCost > 0;
-    const isLoose = cover.isGuess && cover.cost > COST.sound;
 
-    if (isParted && (cover.cost >= COST.otherVowel || (isPart && isLoose)))
+    if (
+      isParted &&
+      (cover.cost >= COST.otherVowel || (isPart && isLoose(cover)))
+    )
       return Infinity;
     if (ignoresAnyWord) {
       const namesOneWord = (cover.named & (cover.named - 1)) === 0;
@@ -106,8 +112,10 @@ export function pricerFor(
     }
     if (kind === 'address' && letters < fewestForAddress(cover))
       return Infinity;
-    if (isShort && isLoose && (isPart || kind !== 'name')) return Infinity;
+    if (isShort && isLoose(cover) && (isPart || kind !== 'name'))
+      return Infinity;
     if (isRetyped) {
+      if (cover.isUnfinished && cover.unmet) return Infinity;
       if (isPart && (cover.isGuess || letters < MIN_LETTERS.retypedPart))
         return Infinity;
       if (cover.isGuess && !forgivesSlips) return Infinity;
@@ -119,7 +127,7 @@ export function pricerFor(
       partCost +
       (kind === 'alias' ? COST.alias : 0) +
       (isRetyped ? COST.otherKeyboard : 0) +
-      (isPart && isLoose ? COST.guessedPart : 0)
+      (isPart && isLoose(cover) ? COST.guessedPart : 0)
     );
   };
 }

@@ -4,7 +4,7 @@ import { coverQuery } from './cover-query';
 import { FIT, fitOf, type Fit } from './fit';
 import { wordsOf } from './fold-text';
 import type { TextKind } from './price-cover';
-import { pricerFor } from './price-cover';
+import { isLoose, pricerFor } from './price-cover';
 import type { Reading } from './readings';
 import { readingsOf } from './readings';
 import type { TextIndex } from './text-index';
@@ -71,12 +71,12 @@ function matchesFor<Item>(
   const options = { forgivesSlips, ignoresAnyWord, impliedWords, groupOf };
   const matches: Match<Item>[] = [];
   for (const cover of coverQuery(texts, words, options)) {
-    const { phrase: at, isGuess } = cover;
+    const at = cover.phrase;
     const entry = entries[at];
     const cost = priceOf(cover, entry.kind);
     if (cost === Infinity) continue;
     const fit = fitOf(texts, reading, cover, entry);
-    matches.push({ entry, at, cost, isGuess, fit });
+    matches.push({ entry, at, cost, isGuess: isLoose(cover), fit });
   }
   return matches;
 }

@@ -1,4 +1,5 @@
 import { foldText } from './fold-text';
+import { outlineOf } from './outline';
 import { consonantsOf, soundsOf } from './sounds';
 
 /**
@@ -23,6 +24,7 @@ export interface TextIndex {
   /** For each phrase, its first word. */
   readonly firstWordOf: number[];
   readonly letters: Strip;
+  readonly outlines: Strip;
   readonly consonants: Strip;
 }
 
@@ -79,12 +81,16 @@ export function buildTextIndex(phrases: string[]): TextIndex {
     phraseOf,
     firstWordOf,
     letters: stripOf(words),
+    outlines: stripOf(outlineOf(words.join(' ')).split(' ')),
     consonants: stripOf(consonants),
   };
 }
 
 /** Where `needle` stands at the start of a word. */
-export function wordStartsOf({ text, wordAt, openings }: Strip, needle: string): number[] {
+export function wordStartsOf(
+  { text, wordAt, openings }: Strip,
+  needle: string,
+): number[] {
   const opening = needle.slice(0, 2);
   let starts = openings.get(opening);
   if (!starts) {

@@ -1,9 +1,11 @@
 import { frozenBundle } from '@/testing/frozen-bundle';
 
-import { searchStations } from '../search-stations';
+import { find } from '../find';
 
 export const idsFor = (query: string) =>
-  searchStations(frozenBundle, query).map(({ station }) => station.id);
+  find(frozenBundle, query, { only: 'station' }).map(
+    ({ station }) => station.id,
+  );
 
 const ROWS = [
   'qwertyuiop',

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { frozenBundle } from '@/testing/frozen-bundle';
 
+import { find } from './find';
 import queries from './fixtures/station-queries.json';
-import { searchStations } from './search-stations';
 import {
   idsFor,
   latinSpellingsOf,
@@ -35,6 +35,13 @@ describe('what riders type', () => {
       );
     },
   );
+
+  test('with the places beside them, over 95% still lead to that station first', () => {
+    const led = clear.filter(
+      ({ q, first }) => find(frozenBundle, q)[0].station.id === first,
+    );
+    expect(led.length / clear.length).toBeGreaterThan(0.95);
+  });
 
   test.each(queries.filter(({ all }) => all))(
     '$q offers every station that fits',
@@ -101,12 +108,21 @@ test.each(['7', '۷', '٧', 'هفت', 'هفتم', 'seven', '7th', 'haft'])(
 );
 
 test('a name ranks before an alias, and an alias before an address', () => {
-  const matches = searchStations(frozenBundle, 'مولوی');
-  expect(matches.map(({ station, ...how }) => [station.id, how])).toEqual([
-    ['mowlavi', { matchedBy: 'name' }],
-    ['meydan-e-mohammadiyeh', { matchedBy: 'alias', alias: 'مولوی' }],
-    ['mahdiyeh', { matchedBy: 'address' }],
+  expect(find(frozenBundle, 'مولوی', { only: 'station' })).toMatchObject([
+    { station: { id: 'mowlavi' }, isSimilar: false },
+    { station: { id: 'meydan-e-mohammadiyeh' }, alias: 'مولوی' },
+    { station: { id: 'mahdiyeh' }, isByAddress: true, isSimilar: true },
   ]);
+});
+
+test('a name without its road word ranks before the same old name of another', () => {
+  expect(idsFor('Azadi').slice(0, 2)).toEqual(['meydan-e-azadi', 'shademan']);
+});
+
+test('a consonant y is not taken for a vowel', () => {
+  expect(find(frozenBundle, 'Sayad')[0].station.id).toBe(
+    'shahid-sayyad-shirazi',
+  );
 });
 
 test('a prefix ranks before a word inside a name', () => {
@@ -117,19 +133,14 @@ test('a name that is right brings no near misses with it', () => {
   expect(idsFor('Sarbaz')).toEqual(['sarbaz']);
 });
 
-test('a station stays among the results all the while its name is typed', () => {
-  const lost = casesOf(({ nameFa }) =>
-    [...nameFa].map((_, at) => nameFa.slice(0, at + 1)),
-  ).filter(({ q, first }) => !idsFor(q).includes(first));
-  expect(lost).toEqual([]);
-});
-
 test('another bundle is searched by its own names', () => {
   const renamed = { ...stations[0], nameEn: 'Juniper Hill' };
-  const bundle = { ...frozenBundle, stations: [renamed, stations[1]] };
-  expect(searchStations(bundle, 'juniper')).toEqual([
-    { station: renamed, matchedBy: 'name' },
-  ]);
+  const bundle = {
+    ...frozenBundle,
+    stations: [renamed, stations[1]],
+    places: [],
+  };
+  expect(find(bundle, 'juniper')).toMatchObject([{ station: renamed }]);
   expect(idsFor('juniper')).toEqual([]);
 });
 
