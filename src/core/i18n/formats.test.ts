@@ -26,3 +26,8 @@ it('leaves inserted text as it is, isolated when in the other script', () => {
     `امروز تعطیل است: \u2068${name}\u2069`,
   );
 });
+
+it('names a day by its weekday, in the calendar of each language', () => {
+  expect(formatsIn.en.day('2027-01-09')).toBe('Saturday 9 January');
+  expect(formatsIn.fa.day('2027-01-09')).toBe('شنبه ۱۹ دی');
+});

@@ -18,11 +18,28 @@ export interface Formats {
   distance(metres: number): string;
   /** Takes an ISO date, or a date and time, whose date it keeps as written. */
   date(iso: string): string;
+  /** "9 January" */
+  dayAndMonth(iso: string): string;
+  /** "Saturday 9 January" */
+  day(iso: string): string;
   list(items: readonly string[]): string;
 }
 
 function createFormats(language: Language): Formats {
   const t = stringsIn(language, 'common');
+  const calendar = stringsIn(language, 'calendar');
+  const noonOf = (iso: string): Date =>
+    new Date(`${iso.slice(0, 10)}T12:00:00`);
+  function partsOf(iso: string): { year: number; month: string; day: number } {
+    const noon = noonOf(iso);
+    const [year, month, day] =
+      language === 'fa'
+        ? [getYear(noon), getMonth(noon), getDate(noon)]
+        : [noon.getFullYear(), noon.getMonth(), noon.getDate()];
+    return { year, month: t('months').split(' ')[month], day };
+  }
+  const dayAndMonth = (iso: string): string =>
+    calendar('dayAndMonth', partsOf(iso));
   return {
     digits: (value) => digitsIn(language, value),
     time: (time) => digitsIn(language, formatWallTime(time)),
@@ -36,14 +53,13 @@ function createFormats(language: Language): Formats {
       metres < 995
         ? t('metres', { distance: Math.round(metres / 10) * 10 })
         : t('kilometres', { distance: Math.round(metres / 100) / 10 }),
-    date(iso) {
-      const noon = new Date(`${iso.slice(0, 10)}T12:00:00`);
-      const [year, month, day] =
-        language === 'fa'
-          ? [getYear(noon), getMonth(noon), getDate(noon)]
-          : [noon.getFullYear(), noon.getMonth(), noon.getDate()];
-      return t('date', { day, month: t('months').split(' ')[month], year });
-    },
+    date: (iso) => t('date', partsOf(iso)),
+    dayAndMonth,
+    day: (iso) =>
+      calendar('day', {
+        weekday: calendar('weekdays').split(' ')[noonOf(iso).getDay()],
+        dayAndMonth: dayAndMonth(iso),
+      }),
     list: (items) => items.join(t('listSeparator')),
   };
 }

@@ -3,6 +3,7 @@ import { createInstance, type FormatterModule, type TFunction } from 'i18next';
 import { digitsIn } from '../domain/digits';
 import type { Language } from '../domain/language';
 import { closures } from './catalogues/closures';
+import { calendar } from './catalogues/calendar';
 import { common } from './catalogues/common';
 import { favourites } from './catalogues/favourites';
 import { geo } from './catalogues/geo';
@@ -18,6 +19,7 @@ import { underWay } from './catalogues/under-way';
 
 const catalogues = {
   closures,
+  calendar,
   common,
   favourites,
   geo,
