@@ -8,11 +8,11 @@ import {
 } from 'react';
 
 import type { RecordKind } from '../domain/record-kind';
-import { useStrings } from '../i18n/use-language';
+import { wordsFor } from '../i18n/words';
 import { onEachOpening } from '../platform/on-each-opening';
 import { useServices } from '../services';
 import { useProvided } from '../use-provided';
-import { useShowBanner } from '../widgets/banner';
+import { useFailureBanner } from '../widgets/banner';
 import type { ChangeRecord, Records, RecordStore } from './record-store';
 import { createRecordStores, type RecordStores } from './record-stores';
 
@@ -41,18 +41,17 @@ export function useRecords<Item>(kind: RecordKind<Item>): Records<Item> {
   return useSyncExternalStore(store.subscribe, store.snapshot);
 }
 
+const WRITE_FAILED = wordsFor('settings', 'writeFailed');
+
 /** Changes a record on the rider's behalf, and tells them if that fails. */
 export function useChangeRecord<Item>(
   kind: RecordKind<Item>,
 ): ChangeRecord<Item> {
   const store = useRecordStore(kind);
-  const t = useStrings('settings');
-  const showBanner = useShowBanner();
+  const failure = useFailureBanner(WRITE_FAILED);
   return useCallback(
     (key, edit) =>
-      store
-        .change(key, edit)
-        .orTee(() => showBanner({ tone: 'danger', text: t('writeFailed') })),
-    [store, showBanner, t],
+      store.change(key, edit).andTee(failure.withdraw).orTee(failure.show),
+    [store, failure],
   );
 }

@@ -1,42 +1,75 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStrings } from '../i18n/use-language';
+import { useLanguage, useStrings } from '../i18n/use-language';
+import type { Words } from '../i18n/words';
 import { colours, radius, size, space } from '../theme';
 import { useProvided } from '../use-provided';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { RoundButton } from './round-button';
+import { Deliberate } from './tap';
 
 interface Message {
   readonly tone: 'success' | 'danger';
-  readonly text: string;
+  readonly text: Words | string;
 }
 
 const SHOWN_MS = { success: 3000, danger: 10_000 };
 
-const ShowContext = createContext<((message: Message) => void) | null>(null);
+const SetMessageContext = createContext<Dispatch<
+  SetStateAction<Message | null>
+> | null>(null);
 
-/** Shows an outcome or a failure at the top, in place of the one before. */
+/** Shows an outcome at the top, in place of the one before. */
 export function useShowBanner(): (message: Message) => void {
-  return useProvided(ShowContext);
+  return useProvided(SetMessageContext);
+}
+
+/** A failure to show, and to withdraw once a later try has worked. */
+export function useFailureBanner(text: Words): {
+  show(): void;
+  withdraw(): void;
+} {
+  const setMessage = useProvided(SetMessageContext);
+  return useMemo(
+    () => ({
+      show: () => setMessage({ tone: 'danger', text }),
+      withdraw: () =>
+        setMessage((shown) => (shown?.text === text ? null : shown)),
+    }),
+    [setMessage, text],
+  );
 }
 
 export function BannerHost({ children }: { children: ReactNode }): ReactNode {
   const t = useStrings('common');
+  const language = useLanguage();
   const { top } = useSafeAreaInsets();
   const [message, setMessage] = useState<Message | null>(null);
+  const text =
+    typeof message?.text === 'function'
+      ? message.text(language)
+      : message?.text;
 
   useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
+    if (!message || !text) return;
+    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(() => setMessage(null), SHOWN_MS[message.tone]);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [message, text]);
 
   return (
-    <ShowContext value={setMessage}>
+    <SetMessageContext value={setMessage}>
       {children}
       {message && (
         <View role="alert" style={[styles.banner, { top: top + space.gutter }]}>
@@ -51,17 +84,19 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
             tone={message.tone}
             style={styles.text}
           >
-            {message.text}
+            {text}
           </AppText>
-          <RoundButton
-            icon="close"
-            fill="none"
-            label={t('close')}
-            onPress={() => setMessage(null)}
-          />
+          <Deliberate>
+            <RoundButton
+              icon="close"
+              fill="none"
+              label={t('close')}
+              onPress={() => setMessage(null)}
+            />
+          </Deliberate>
         </View>
       )}
-    </ShowContext>
+    </SetMessageContext>
   );
 }
 

@@ -10,6 +10,7 @@ import { colours, radius, space } from '../theme';
 import { AppText } from './app-text';
 import { ButtonRow } from './button-row';
 import { DirectionView } from './direction-view';
+import { Deliberate } from './tap';
 
 interface Props {
   readonly title: string;
@@ -47,7 +48,9 @@ export function Dialog({
             </AppText>
             {children}
           </ScrollView>
-          <ButtonRow>{buttons}</ButtonRow>
+          <Deliberate>
+            <ButtonRow>{buttons}</ButtonRow>
+          </Deliberate>
         </DirectionView>
       </KeyboardAvoidingView>
     </Modal>

@@ -5,6 +5,7 @@ import { colours, radius, space } from '../theme';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
+import { Deliberate } from './tap';
 
 interface Props {
   readonly icon: IconName;
@@ -44,7 +45,11 @@ export function Note({
           </AppText>
         )}
         {text !== undefined && <AppText size="detail">{text}</AppText>}
-        {action && <Button kind="small" {...action} style={styles.action} />}
+        {action && (
+          <Deliberate>
+            <Button kind="small" {...action} style={styles.action} />
+          </Deliberate>
+        )}
       </View>
     </View>
   );

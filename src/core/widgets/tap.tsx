@@ -1,12 +1,37 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useId, type ReactNode } from 'react';
 import {
   StyleSheet,
   TouchableOpacity,
+  type GestureResponderEvent,
   type TouchableOpacityProps,
 } from 'react-native';
 
+import { isRepeatedTap, type TapMade } from '../domain/repeated-tap';
 import { spaceKeyProps } from '../platform/space-key';
 import { size } from '../theme';
+
+const DeliberateContext = createContext(false);
+
+/**
+ * Wraps controls that store, delete, send or dismiss something. Each acts once
+ * for a double tap, and not at all when it has just come under the finger.
+ */
+export function Deliberate({ children }: { children: ReactNode }): ReactNode {
+  return <DeliberateContext value>{children}</DeliberateContext>;
+}
+
+let lastTap: TapMade | undefined;
+
+/** Remembers a press, and tells whether it only repeats the one before. */
+function repeatsLastTap(
+  { nativeEvent: { pageX: x, pageY: y }, timeStamp }: GestureResponderEvent,
+  control: Pick<TapMade, 'controlId' | 'isDeliberate'>,
+): boolean {
+  const tap = { ...control, at: timeStamp, point: x || y ? { x, y } : null };
+  const isRepeat = lastTap !== undefined && isRepeatedTap(lastTap, tap);
+  lastTap = tap;
+  return isRepeat;
+}
 
 interface Props extends Omit<TouchableOpacityProps, 'role' | 'aria-label'> {
   /** What a screen reader says in place of the contents. */
@@ -19,8 +44,10 @@ export function Tap({
   label,
   role = 'button',
   style,
+  onPress,
   ...touchable
 }: Props): ReactNode {
+  const control = { controlId: useId(), isDeliberate: use(DeliberateContext) };
   return (
     <TouchableOpacity
       activeOpacity={0.6}
@@ -29,6 +56,11 @@ export function Tap({
       accessibilityRole={role}
       {...spaceKeyProps(role)}
       {...touchable}
+      onPress={(event) => {
+        if (!event?.nativeEvent || !repeatsLastTap(event, control)) {
+          onPress?.(event);
+        }
+      }}
       style={[styles.target, style]}
     />
   );

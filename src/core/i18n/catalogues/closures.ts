@@ -1,3 +1,18 @@
 import { catalogue } from '../catalogue';
 
-export const closures = catalogue({}, {});
+export const closures = catalogue(
+  {
+    avoid: 'Avoid this station today',
+    stopAvoiding: 'Stop avoiding this station',
+    noticeInForce: 'Service notice, until {{until}}',
+    noticeAhead: 'Service notice, from {{from}} until {{until}}',
+    dateAndTime: '{{date}} at {{time}}',
+  },
+  {
+    avoid: 'امروز از این ایستگاه استفاده نشود',
+    stopAvoiding: 'دوباره از این ایستگاه استفاده شود',
+    noticeInForce: 'اطلاعیهٔ سرویس‌دهی، تا {{until}}',
+    noticeAhead: 'اطلاعیهٔ سرویس‌دهی، از {{from}} تا {{until}}',
+    dateAndTime: '{{date}} ساعت {{time}}',
+  },
+);

@@ -8,6 +8,12 @@ export const settings = catalogue(
     ownLanguageName: 'English',
     appVersion: 'App version {{version}}, shipped with data from {{date}}',
 
+    trips: 'Trips',
+    extraMinutes: 'Extra time at each change',
+    noExtraMinutes: 'None',
+    less: 'One minute less',
+    more: 'One minute more',
+
     data: 'Data',
     dataVersion: 'Data version {{version}}',
     lastCheck: 'Last successful check: {{date}}, {{time}}',
@@ -57,6 +63,12 @@ export const settings = catalogue(
     language: 'زبان',
     ownLanguageName: 'فارسی',
     appVersion: 'نسخهٔ برنامه {{version}}، همراه با داده‌های {{date}}',
+
+    trips: 'سفرها',
+    extraMinutes: 'زمان اضافه در هر تعویض خط',
+    noExtraMinutes: 'هیچ',
+    less: 'یک دقیقه کمتر',
+    more: 'یک دقیقه بیشتر',
 
     data: 'داده‌ها',
     dataVersion: 'نسخهٔ داده‌ها: {{version}}',

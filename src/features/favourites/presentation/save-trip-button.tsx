@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
+import { wordsFor } from '@/core/i18n/words';
 import { useChangeRecord } from '@/core/storage/use-records';
 import { AppText } from '@/core/widgets/app-text';
 import { useShowBanner } from '@/core/widgets/banner';
@@ -44,7 +45,7 @@ export function SaveTripButton({
     ),
   });
   const confirm = (): void =>
-    showBanner({ tone: 'success', text: t('tripSaved') });
+    showBanner({ tone: 'success', text: wordsFor('favourites', 'tripSaved') });
   const dismiss = (): void => setExisting(undefined);
 
   const save = (): void =>

@@ -3,36 +3,50 @@ import type { ReactNode } from 'react';
 import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { useNow, useUtcOffset } from '@/core/time/use-now';
+import { AppText } from '@/core/widgets/app-text';
 import { Note } from '@/core/widgets/note';
+import {
+  useChangeSettings,
+  useSetting,
+} from '@/features/preferences/presentation/use-settings';
 
 import { localTimeAt } from '../domain/calendar';
 import { useBundle } from './use-bundle';
-import { useTimeZoneChoice } from './use-today';
 
-/** Shows only on a device whose clock is not the city's. */
-export function CityTimeNote(): ReactNode {
+function CityTime(): ReactNode {
   const t = useStrings('common');
   const language = useLanguage();
   const formats = useFormats();
   const { city } = useBundle();
-  const deviceOffset = useUtcOffset();
   const now = useNow();
-  const [follows, setFollows] = useTimeZoneChoice();
-  if (deviceOffset === city.utcOffsetMinutes) return null;
-
+  const followsCityTime = useSetting('followsCityTime');
+  const changeSettings = useChangeSettings();
   const values = {
     city: nameIn(language, city),
     time: formats.time(localTimeAt(now, city.utcOffsetMinutes).time),
   };
-  return (
+  return followsCityTime ? (
+    <AppText size="caption" tone="muted">
+      {t('followingCityTime', values)}
+    </AppText>
+  ) : (
     <Note
       icon="public"
-      tone={follows ? 'plain' : 'warning'}
-      text={t(follows ? 'followingCityTime' : 'cityTime', values)}
+      tone="warning"
+      text={t('cityTime', values)}
       action={{
-        label: t(follows ? 'useDeviceTime' : 'useCityTime', values),
-        onPress: () => setFollows(!follows),
+        label: t('useCityTime', values),
+        onPress: () => changeSettings({ followsCityTime: true }),
       }}
     />
   );
+}
+
+/**
+ * Shows only on a device whose clock is not the city's: an offer of the city's
+ * time, and one quiet line once the rider has taken it.
+ */
+export function CityTimeNote(): ReactNode {
+  const { city } = useBundle();
+  return useUtcOffset() === city.utcOffsetMinutes ? null : <CityTime />;
 }

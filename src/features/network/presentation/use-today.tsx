@@ -1,8 +1,8 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import type { ServiceTime } from '@/core/domain/minutes';
 import { useNow, useUtcOffset } from '@/core/time/use-now';
-import { useProvided } from '@/core/use-provided';
+import { useSetting } from '@/features/preferences/presentation/use-settings';
 
 import {
   daysAround,
@@ -13,37 +13,26 @@ import {
 } from '../domain/calendar';
 import { useBundle } from './use-bundle';
 
-type TimeZoneChoice = readonly [
-  followsCityTime: boolean,
-  setFollowsCityTime: (follows: boolean) => void,
-];
-
-const TimeZoneContext = createContext<TimeZoneChoice | null>(null);
-
 export function TimeZoneProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
-  const [follows, setFollows] = useState(false);
-  const choice = useMemo(() => [follows, setFollows] as const, [follows]);
-  return <TimeZoneContext value={choice}>{children}</TimeZoneContext>;
-}
-
-export function useTimeZoneChoice(): TimeZoneChoice {
-  return useProvided(TimeZoneContext);
+  return children;
 }
 
 export interface Today extends ServiceDay {
   readonly time: ServiceTime;
   readonly days: DaysAround;
+  /** False on another zone's clock, by which a countdown would be false. */
+  readonly isCityTime: boolean;
 }
 
 /** The day and minute on the device, or in the city if the rider asked. */
 export function useToday(): Today {
   const bundle = useBundle();
   const deviceOffset = useUtcOffset();
-  const [followsCityTime] = useTimeZoneChoice();
+  const followsCityTime = useSetting('followsCityTime');
   const now = useNow();
   const offset = followsCityTime ? bundle.city.utcOffsetMinutes : deviceOffset;
   return useMemo(() => {
@@ -52,6 +41,7 @@ export function useToday(): Today {
       ...serviceDayOn(bundle, date),
       time,
       days: daysAround(bundle, date),
+      isCityTime: offset === bundle.city.utcOffsetMinutes,
     };
   }, [bundle, now, offset]);
 }

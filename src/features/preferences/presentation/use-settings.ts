@@ -1,17 +1,19 @@
-import { useCallback } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { ONLY_KEY } from '@/core/domain/record-kind';
-import { useChangeRecord, useRecords } from '@/core/storage/use-records';
+import { useChangeRecord, useRecordStore } from '@/core/storage/use-records';
 
-import {
-  settingsKind,
-  DEFAULT_SETTINGS,
-  withSettings,
-  type Settings,
-} from '../domain/settings';
+import { settingsKind, withSettings, type Settings } from '../domain/settings';
 
-export function useSettings(): Settings {
-  return useRecords(settingsKind).items.at(0) ?? DEFAULT_SETTINGS;
+/** One setting, so that a change of another draws nothing again. */
+export function useSetting<Name extends keyof Settings>(
+  name: Name,
+): Settings[Name] {
+  const store = useRecordStore(settingsKind);
+  return useSyncExternalStore(
+    store.subscribe,
+    () => withSettings({})(store.snapshot().items.at(0))[name],
+  );
 }
 
 export function useChangeSettings(): (changes: Partial<Settings>) => void {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useFormats, useStrings } from '@/core/i18n/use-language';
+import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { useUtcOffset } from '@/core/time/use-now';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
@@ -10,7 +10,7 @@ import { Note } from '@/core/widgets/note';
 import { localTimeAt } from '@/features/network/domain/calendar';
 import { DataDate } from '@/features/network/presentation/data-date';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { useSettings } from '@/features/preferences/presentation/use-settings';
+import { useSetting } from '@/features/preferences/presentation/use-settings';
 import { useUpdateFailedText } from '@/features/updates/presentation/use-report-update';
 import { useUpdates } from '@/features/updates/presentation/use-updates';
 
@@ -18,7 +18,7 @@ function LastCheck(): ReactNode {
   const t = useStrings('settings');
   const formats = useFormats();
   const deviceOffset = useUtcOffset();
-  const { lastCheckAt } = useSettings();
+  const lastCheckAt = useSetting('lastCheckAt');
   const at = lastCheckAt && localTimeAt(Date.parse(lastCheckAt), deviceOffset);
   return (
     <AppText size="caption" tone="muted">
@@ -34,6 +34,7 @@ function LastCheck(): ReactNode {
 
 export function DataSettings(): ReactNode {
   const t = useStrings('settings');
+  const language = useLanguage();
   const bundle = useBundle();
   const updates = useUpdates();
   const failedText = useUpdateFailedText();
@@ -61,7 +62,7 @@ export function DataSettings(): ReactNode {
         <Note
           icon="sync-problem"
           tone="warning"
-          title={failedText}
+          title={failedText(language)}
           text={t(updates.failure)}
         />
       )}

@@ -2,24 +2,27 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { wordsFor } from '@/core/i18n/words';
 import { onEachOpening } from '@/core/platform/on-each-opening';
 import { AppText } from '@/core/widgets/app-text';
-import { useShowBanner } from '@/core/widgets/banner';
+import { useFailureBanner } from '@/core/widgets/banner';
 import { Divider } from '@/core/widgets/list-row';
 import { Note } from '@/core/widgets/note';
 import { ToggleRow } from '@/core/widgets/toggle-row';
 import {
   useChangeSettings,
-  useSettings,
+  useSetting,
 } from '@/features/preferences/presentation/use-settings';
 import type { Permission } from '@/features/updates/domain/notifier';
 import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
 
 type Toggle = 'notifyDataUpdates' | 'notifyServiceNotices';
 
+const SETTINGS_NOT_OPENED = wordsFor('settings', 'settingsNotOpened');
+
 function PermissionNote({ permission }: { permission: Permission }): ReactNode {
   const t = useStrings('settings');
-  const showBanner = useShowBanner();
+  const failure = useFailureBanner(SETTINGS_NOT_OPENED);
   const { openSettings } = useUpdateServices().notifier;
   if (permission === 'granted') return null;
   const note = { icon: 'notifications-off', tone: 'warning' } as const;
@@ -28,9 +31,7 @@ function PermissionNote({ permission }: { permission: Permission }): ReactNode {
   }
   if (!openSettings) return <Note {...note} text={t('refusedInBrowser')} />;
   const open = (): void =>
-    void openSettings().catch(() =>
-      showBanner({ tone: 'danger', text: t('settingsNotOpened') }),
-    );
+    void openSettings().then(failure.withdraw, failure.show);
   return (
     <Note
       {...note}
@@ -43,10 +44,11 @@ function PermissionNote({ permission }: { permission: Permission }): ReactNode {
 export function NotificationSettings(): ReactNode {
   const t = useStrings('settings');
   const { notifier } = useUpdateServices();
-  const settings = useSettings();
+  const notifiesUpdates = useSetting('notifyDataUpdates');
+  const notifiesNotices = useSetting('notifyServiceNotices');
   const changeSettings = useChangeSettings();
   const [permission, setPermission] = useState<Permission | null>(null);
-  const isAnyOn = settings.notifyDataUpdates || settings.notifyServiceNotices;
+  const isAnyOn = notifiesUpdates || notifiesNotices;
   const isWatching = isAnyOn || permission === 'refused';
 
   // Permission can be given or taken back outside the app.
@@ -77,14 +79,14 @@ export function NotificationSettings(): ReactNode {
         <ToggleRow
           icon="cloud-download"
           label={t('notifyDataUpdates')}
-          isOn={settings.notifyDataUpdates}
+          isOn={notifiesUpdates}
           onChange={(isOn) => turn('notifyDataUpdates', isOn)}
         />
         <Divider />
         <ToggleRow
           icon="campaign"
           label={t('notifyServiceNotices')}
-          isOn={settings.notifyServiceNotices}
+          isOn={notifiesNotices}
           onChange={(isOn) => turn('notifyServiceNotices', isOn)}
         />
       </View>

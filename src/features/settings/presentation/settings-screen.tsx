@@ -18,6 +18,7 @@ import { useUpdateServices } from '@/features/updates/presentation/use-update-se
 
 import { DataSettings } from './data-settings';
 import { NotificationSettings } from './notification-settings';
+import { TripSettings } from './trip-settings';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
   value: language,
@@ -68,6 +69,9 @@ export function SettingsScreen(): ReactNode {
           value={language}
           onChange={(chosen) => changeSettings({ language: chosen })}
         />
+      </Section>
+      <Section title={t('trips')}>
+        <TripSettings />
       </Section>
       <Section title={t('data')}>
         <DataSettings />

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { useRecordStore } from '@/core/storage/use-records';
 import { useNow } from '@/core/time/use-now';
-import { useSettings } from '@/features/preferences/presentation/use-settings';
+import { useSetting } from '@/features/preferences/presentation/use-settings';
 
 import {
   announcedNoticeKind,
@@ -20,7 +20,7 @@ export function NoticeAnnouncer(): null {
   const language = useLanguage();
   const { notifier } = useUpdateServices();
   const announced = useRecordStore(announcedNoticeKind);
-  const isWanted = useSettings().notifyServiceNotices;
+  const isWanted = useSetting('notifyServiceNotices');
   const notices = useKnownNotices();
   const now = useNow();
 

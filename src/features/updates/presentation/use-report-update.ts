@@ -1,7 +1,12 @@
+import { useCallback } from 'react';
+
 import { ONLY_KEY } from '@/core/domain/record-kind';
+import { formatsIn } from '@/core/i18n/formats';
+import { stringsIn } from '@/core/i18n/strings';
 import { useFormats, useStrings } from '@/core/i18n/use-language';
+import { wordsFor, type Words } from '@/core/i18n/words';
 import { useRecordStore } from '@/core/storage/use-records';
-import { useShowBanner } from '@/core/widgets/banner';
+import { useFailureBanner, useShowBanner } from '@/core/widgets/banner';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import {
   settingsKind,
@@ -16,9 +21,15 @@ import { useUpdateServices } from './use-update-services';
 export type CheckKind = 'manual' | 'silent';
 
 /** "Update failed, using data from <date>", for the active bundle. */
-export function useUpdateFailedText(): string {
-  const date = useFormats().date(useBundle().meta.publishedAt);
-  return useStrings('settings')('updateFailed', { date });
+export function useUpdateFailedText(): Words {
+  const { publishedAt } = useBundle().meta;
+  return useCallback(
+    (language) =>
+      stringsIn(language, 'settings')('updateFailed', {
+        date: formatsIn[language].date(publishedAt),
+      }),
+    [publishedAt],
+  );
 }
 
 /** Records a finished check, and tells the rider as much as its kind calls for. */
@@ -29,7 +40,7 @@ export function useReportUpdate(): (
   const t = useStrings('settings');
   const common = useStrings('common');
   const formats = useFormats();
-  const failedText = useUpdateFailedText();
+  const failure = useFailureBanner(useUpdateFailedText());
   const showBanner = useShowBanner();
   const { clock, notifier } = useUpdateServices();
   const settings = useRecordStore(settingsKind);
@@ -37,15 +48,16 @@ export function useReportUpdate(): (
   return (result, kind) => {
     if (result.isErr()) {
       if (kind === 'manual' || !isConnectionFailure(result.error)) {
-        showBanner({ tone: 'danger', text: failedText });
+        failure.show();
       }
       return;
     }
+    failure.withdraw();
     const installed = result.value;
     const lastCheckAt = new Date(clock.now()).toISOString();
     void settings.change(ONLY_KEY, withSettings({ lastCheckAt }));
     if (kind === 'manual') {
-      const text = t(installed ? 'updated' : 'upToDate');
+      const text = wordsFor('settings', installed ? 'updated' : 'upToDate');
       showBanner({ tone: 'success', text });
     }
     if (installed && settings.snapshot().items.at(0)?.notifyDataUpdates) {

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import { useRecords } from '@/core/storage/use-records';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+import { useSetting } from '@/features/preferences/presentation/use-settings';
+import type { Conditions } from '@/features/routing/domain/router';
+import { useKnownNotices } from '@/features/updates/presentation/manifest-query';
+
+import { avoidedStationKind } from '../domain/avoided';
+import { conditionsOn, type Disruptions } from '../domain/conditions-on';
+
+/** Keeps its identity until one of its parts changes. */
+export function useDisruptions(): Disruptions {
+  const bundle = useBundle();
+  const notices = useKnownNotices();
+  const avoided = useRecords(avoidedStationKind).items;
+  const extraMinutes = useSetting('extraMinutes');
+  return useMemo(
+    () => ({ bundle, notices, avoided, extraMinutes }),
+    [bundle, notices, avoided, extraMinutes],
+  );
+}
+
+export function useConditions(date: string): Required<Conditions> {
+  return conditionsOn(useDisruptions(), date);
+}
