@@ -1,7 +1,8 @@
 import {
-  useDeferredValue,
   useEffect,
+  useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -9,11 +10,11 @@ import {
   FlatList,
   Keyboard,
   StyleSheet,
+  useWindowDimensions,
   type ListRenderItem,
 } from 'react-native';
 
 import { space } from '../theme';
-import { Divider } from './list-row';
 import { useEndPadding } from './screen';
 
 interface Props<Item> {
@@ -21,11 +22,16 @@ interface Props<Item> {
   readonly items: readonly Item[];
   /** Rows hold no state of their own. */
   readonly renderItem: ListRenderItem<Item>;
+  /** A usual row's height, from which follows how many are drawn at first. */
+  readonly rowHeight?: number;
   readonly header?: ReactElement;
   readonly empty?: ReactElement;
 }
 
-const SCREENFUL = 6;
+/** About what a screen's search card, chips and bars leave for rows. */
+const ROWS_SHARE = 0.7;
+/** Longer than the gap between a quick typist's keys. */
+const SETTLE_MS = 200;
 
 /** A new result rewrites the rows' text, which costs less than new rows. */
 const byPlace = (_item: unknown, index: number): string => String(index);
@@ -34,36 +40,39 @@ const byPlace = (_item: unknown, index: number): string => String(index);
 export function LongList<Item>({
   items,
   renderItem,
+  rowHeight = 100,
   header,
   empty,
 }: Props<Item>): ReactNode {
   const list = useRef<FlatList<Item>>(null);
+  const hasScrolled = useRef(false);
   const endPadding = useEndPadding();
+  const screenful = Math.ceil(
+    (useWindowDimensions().height * ROWS_SHARE) / rowHeight,
+  );
   // FlatList would redraw its whole window at once. Cutting a new result
   // short shrinks the window, which then grows again in small batches.
-  const isSettled = useDeferredValue(items) === items;
-  const hasScrolled = useRef(false);
-  const drawnItems = useRef(items);
+  const [settled, setSettled] = useState<readonly Item[]>();
+  const first = useMemo(() => items.slice(0, screenful), [items, screenful]);
 
   useEffect(() => {
-    if (drawnItems.current === items) return;
-    drawnItems.current = items;
     // Scrolling forces a layout, which a list already at its top can skip.
     if (hasScrolled.current)
       list.current?.scrollToOffset({ offset: 0, animated: false });
+    const timer = setTimeout(() => setSettled(items), SETTLE_MS);
+    return () => clearTimeout(timer);
   }, [items]);
 
   return (
     <FlatList
       ref={list}
-      data={isSettled ? items : items.slice(0, SCREENFUL)}
+      data={settled === items ? items : first}
       keyExtractor={byPlace}
       renderItem={renderItem}
-      ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      initialNumToRender={SCREENFUL}
-      maxToRenderPerBatch={SCREENFUL}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={screenful}
       onScroll={({ nativeEvent }) => {
         hasScrolled.current = nativeEvent.contentOffset.y !== 0;
       }}

@@ -1,23 +1,47 @@
-import { oncePer } from '@/core/domain/once-per';
+import type { Language } from '@/core/domain/language';
 import type { Bundle, Place } from '@/features/network/domain/bundle';
-import type { PlaceCategory } from '@/features/network/domain/place-category';
+import {
+  PLACE_CATEGORIES,
+  type PlaceCategory,
+} from '@/features/network/domain/place-category';
+import { placeNameIn } from '@/features/network/domain/place-name';
 import { compareNames } from '@/features/search/domain/alphabetical';
-import { searchPlaces } from '@/features/search/domain/search-places';
+import { find, type Found } from '@/features/search/domain/find';
+import { foundPlace } from '@/features/search/domain/found';
 
-const alphabetical = oncePer((bundle: Bundle) => {
-  const compare = compareNames('fa');
-  return [...bundle.places].sort((a, b) => compare(a.name, b.name));
-});
+export type Scope = 'sights' | 'all' | PlaceCategory;
 
-/** In alphabetical order, or best first for a query. Null is any category. */
+function isIn(scope: Scope, { kind, category }: Place): boolean {
+  return scope === 'sights'
+    ? kind === 'sight'
+    : [category, 'all'].includes(scope);
+}
+
+/** The list opens on the first. Older data marks no sights. */
+export function scopesOf({ places }: Bundle): Scope[] {
+  const hasSights = places.some((place) => isIn('sights', place));
+  return [
+    ...(hasSights ? ['sights' as const] : []),
+    'all',
+    ...PLACE_CATEGORIES,
+  ];
+}
+
+/** In alphabetical order, or best first for a query. */
 export function listPlaces(
   bundle: Bundle,
+  language: Language,
   query: string,
-  category: PlaceCategory | null,
-): Place[] {
-  const found =
-    query.trim() === '' ? alphabetical(bundle) : searchPlaces(bundle, query);
-  return found.filter(
-    (place) => place.category === (category ?? place.category),
-  );
+  scope: Scope,
+): Found[] {
+  if (query.trim() !== '') {
+    return find(bundle, query, { only: 'place' }).filter(
+      ({ place }) => place && isIn(scope, place),
+    );
+  }
+  const compare = compareNames(language);
+  return bundle.places
+    .filter((place) => isIn(scope, place))
+    .sort((a, b) => compare(placeNameIn(language, a), placeNameIn(language, b)))
+    .map((place) => foundPlace(bundle, place));
 }

@@ -1,60 +1,78 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nameIn } from '@/core/domain/language';
-import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
-import { space } from '@/core/theme';
+import { useLanguage, useStrings } from '@/core/i18n/use-language';
+import { colours, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
-import { ButtonRow } from '@/core/widgets/button-row';
 import { Disc } from '@/core/widgets/disc';
 import { ListRow } from '@/core/widgets/list-row';
+import { RoundButton } from '@/core/widgets/round-button';
+import { useMapsApp } from '@/features/geo/presentation/use-maps-app';
 import type { Place } from '@/features/network/domain/bundle';
-import { stationNearPlace } from '@/features/network/domain/distance';
 import { openStation } from '@/features/network/presentation/open-station';
-import { useBundle } from '@/features/network/presentation/use-bundle';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
+import type { Found } from '@/features/search/domain/found';
+import { foundWordsIn } from '@/features/search/presentation/found-words';
 
 import { CATEGORY_ICONS } from './category-icons';
+import { PlaceNames } from './place-names';
+
+interface Props {
+  readonly found: Found;
+  readonly place: Place;
+}
+
+export const PLACE_ROW_HEIGHT = 150;
 
 export const PlaceRow = memo(function PlaceRow({
+  found,
   place,
-}: {
-  place: Place;
-}): ReactNode {
+}: Props): ReactNode {
   const t = useStrings('places');
-  const language = useLanguage();
-  const formats = useFormats();
   const planner = usePlanner();
-  const { station, metres } = stationNearPlace(useBundle(), place);
-  const nearest = t('nearest', {
-    distance: formats.distance(metres),
-    station: nameIn(language, station),
-  });
+  const { name, whereabouts, reason } = foundWordsIn(useLanguage(), found);
+  const mapsApp = useMapsApp(place, name);
   return (
-    <View role="group" aria-label={place.name} style={styles.result}>
-      <ListRow leading={<Disc icon={CATEGORY_ICONS[place.category]} />}>
-        <AppText size="row" weight="bold" script="fa">
-          {place.name}
-        </AppText>
-        <AppText size="detail" tone="muted">
-          {formats.list([t(place.category), nearest])}
-        </AppText>
+    <View role="group" aria-label={name} style={styles.result}>
+      <ListRow
+        leading={<Disc icon={CATEGORY_ICONS[place.category]} />}
+        trailing={<RoundButton icon="map" fill="none" {...mapsApp} />}
+      >
+        <PlaceNames place={place} isTitle />
+        {reason !== null && (
+          <AppText size="detail" tone="success">
+            {reason}
+          </AppText>
+        )}
+        <AppText size="detail">{whereabouts}</AppText>
       </ListRow>
-      <ButtonRow>
+      <View style={styles.actions}>
         <Button
           kind="small"
           label={t('routeToHere')}
-          onPress={() => planner.planToPlace(place.name, station.id, metres)}
+          onPress={() =>
+            planner.planToPlace(name, found.station.id, found.metres ?? 0)
+          }
+          style={styles.action}
         />
         <Button
           kind="small"
           label={t('openStation')}
-          onPress={() => openStation(station.id)}
+          onPress={() => openStation(found.station.id)}
+          style={styles.action}
         />
-      </ButtonRow>
+      </View>
     </View>
   );
 });
 
-const styles = StyleSheet.create({ result: { paddingBottom: space.inner } });
+const styles = StyleSheet.create({
+  result: {
+    paddingBottom: space.inner,
+    borderBottomWidth: 1,
+    borderColor: colours.tint,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

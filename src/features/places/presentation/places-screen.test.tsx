@@ -1,52 +1,61 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
-import { press } from '@/testing/actions';
+import { press, typeInto } from '@/testing/actions';
+import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { renderApp } from '@/testing/render-app';
 
-jest.mock('@/testing/frozen-bundle', () => {
-  const near = { lat: 35.8, lng: 51.43, nearestStationId: 'tajrish' };
-  const places = [
-    { id: 'a', name: 'بیمارستان شهدا', category: 'medical', distanceM: 240 },
-    { id: 'b', name: 'بازار تجریش', category: 'commercial', distanceM: 1500 },
-  ].map((place) => ({ ...place, ...near }));
-  return {
-    frozenBundle: {
-      ...require('@/testing/fixtures/frozen-bundle.json'),
-      places,
-    },
-  };
-});
+const type = (text) => typeInto('Search places', text);
 
-const type = (text) =>
-  fireEvent.changeText(screen.getByLabelText('Search places'), text);
-
-it('offers all 16 categories, and all of them at once', async () => {
+it('opens on the sights, and offers all 16 categories', async () => {
   await renderApp('/places');
-  expect(screen.getAllByRole('radio').length).toBe(17);
-  expect(screen.getByText('2 places')).toBeVisible();
+  expect(screen.getAllByRole('radio').length).toBe(18);
+  expect(screen.getByRole('radio', { name: 'Sights' })).toBeChecked();
+  expect(screen.getByText('Azadi Tower')).toBeVisible();
+  expect(screen.getByText('برج آزادی')).toBeVisible();
 });
 
-it("gives a place's category, station and distance", async () => {
+it('searches every category until one is chosen', async () => {
   const { app } = await renderApp('/places');
-  await press('Medical', 'radio');
-  expect(screen.getByText('1 place')).toBeVisible();
-  expect(screen.getByText('Medical, 240 m from Tajrish station')).toBeVisible();
+  await type('Ebn-e Sina Hospital');
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+  expect(screen.getByText('Medical, 590 m from Sadeghiyeh')).toBeVisible();
   await press('Open station');
-  expect(app.getPathname()).toBe('/station/tajrish');
+  expect(app.getPathname()).toBe('/station/sadeghiyeh');
+});
+
+it('routes to Golestan Palace, and keeps its name', async () => {
+  await renderApp('/places?q=Golestan palace');
+  await press('Route to here');
+  expect(screen.getByLabelText('To')).toHaveDisplayValue(/Panzdah-e Khordad/);
+  expect(screen.getByText(/Golestan Palace/)).toBeVisible();
+});
+
+it("opens a place in the phone's maps app", async () => {
+  await renderApp('/places?q=Golestan palace');
+  await press('Open in maps app');
+  expect(Linking.openURL.mock.lastCall[0]).toContain('35.67972,51.42028');
+});
+
+it('says that results are only similar to a place it lacks', async () => {
+  await renderApp('/places?q=Golestan bowling');
+  expect(screen.getByText('0 places')).toBeVisible();
+  expect(screen.getByRole('heading', { name: /Similar/ })).toBeVisible();
 });
 
 it('offers every category when the chosen one has no match', async () => {
   await renderApp('/places');
-  await press('Medical', 'radio');
-  type('بازار');
+  await press('Military', 'radio');
+  await type('Tochal');
   expect(screen.getByText('Nothing in this category matches.')).toBeVisible();
   await press('Show all categories');
-  expect(screen.getByText('بازار تجریش')).toBeVisible();
+  expect(screen.getByText('Tochal Cable Car')).toBeVisible();
 });
 
-it("groups a station's places under their categories", async () => {
-  await renderApp('/station/tajrish');
-  await press('Nearby places', 'tab');
-  expect(screen.getByRole('heading', { name: 'Commercial' })).toBeVisible();
-  expect(screen.getByText('1.5 km')).toBeVisible();
+it('shows Persian names alone when the data has no English ones', async () => {
+  await renderApp('/places', { shippedBundle: firstRelease });
+  expect(screen.getByText('881 places')).toBeVisible();
+  expect(screen.queryByLabelText('Sights')).toBeNull();
+  await type('Milad hospital');
+  expect(screen.getAllByText('بیمارستان میلاد').length).toBe(1);
 });

@@ -2,40 +2,49 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ListRenderItem } from 'react-native';
 
-import { useStrings } from '@/core/i18n/use-language';
+import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { EmptyLine } from '@/core/widgets/empty-line';
-import { Screen } from '@/core/widgets/screen';
-import { SearchCard } from '@/core/widgets/search-card';
-import { TitleSlab } from '@/core/widgets/title-slab';
-import type { Place } from '@/features/network/domain/bundle';
-import type { PlaceCategory } from '@/features/network/domain/place-category';
-import { useBundle } from '@/features/network/presentation/use-bundle';
 import { LongList } from '@/core/widgets/long-list';
+import { Screen } from '@/core/widgets/screen';
+import { TitleSlab } from '@/core/widgets/title-slab';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+import type { Found } from '@/features/search/domain/found';
+import { FoundHeading } from '@/features/search/presentation/found-heading';
+import { QueryCard } from '@/features/search/presentation/query-card';
 
-import { listPlaces } from '../domain/list-places';
-import { CategoryChips } from './category-chips';
-import { PlaceRow } from './place-row';
-
-const renderRow: ListRenderItem<Place> = ({ item }) => (
-  <PlaceRow place={item} />
-);
+import { listPlaces, scopesOf, type Scope } from '../domain/list-places';
+import { PLACE_ROW_HEIGHT, PlaceRow } from './place-row';
+import { ScopeChips } from './scope-chips';
 
 export function PlacesScreen(): ReactNode {
   const t = useStrings('places');
   const bundle = useBundle();
+  const language = useLanguage();
   const { q } = useLocalSearchParams();
-  const [query, setQuery] = useState(typeof q === 'string' ? q : '');
-  const [category, setCategory] = useState<PlaceCategory | null>(null);
-  const places = useMemo(
-    () => listPlaces(bundle, query, category),
-    [bundle, query, category],
+  const initialText = typeof q === 'string' ? q : '';
+  const [query, setQuery] = useState(initialText);
+  const [chosen, setChosen] = useState<Scope>();
+  const isSearching = query.trim() !== '';
+  const scopes = useMemo(() => scopesOf(bundle), [bundle]);
+  // Until the rider picks a chip, typing searches everything.
+  const scope = chosen ?? (isSearching ? 'all' : scopes[0]);
+  const results = useMemo(
+    () => listPlaces(bundle, language, query, scope),
+    [bundle, language, query, scope],
+  );
+  const total = results.filter(({ isSimilar }) => !isSimilar).length;
+
+  const renderRow: ListRenderItem<Found> = ({ item, index }) => (
+    <>
+      <FoundHeading results={results} index={index} />
+      {item.place && <PlaceRow found={item} place={item.place} />}
+    </>
   );
 
   function whyEmpty(): ReactElement {
-    const isSearching = query.trim() !== '';
-    if (category === null) {
+    if (scope === 'all') {
       return <EmptyLine text={t(isSearching ? 'noMatch' : 'none')} />;
     }
     return (
@@ -43,7 +52,7 @@ export function PlacesScreen(): ReactNode {
         text={t(isSearching ? 'noMatchInCategory' : 'noneInCategory')}
         action={{
           label: t('showAllCategories'),
-          onPress: () => setCategory(null),
+          onPress: () => setChosen('all'),
         }}
       />
     );
@@ -53,22 +62,25 @@ export function PlacesScreen(): ReactNode {
     <View style={styles.header}>
       <TitleSlab title={t('title')} hasBackButton>
         <AppText size="detail" tone="muted" aria-live="polite">
-          {places.length === 1
-            ? t('onePlace')
-            : t('manyPlaces', { total: places.length })}
+          {total === 1 ? t('onePlace') : t('manyPlaces', { total })}
         </AppText>
       </TitleSlab>
-      <SearchCard label={t('search')} value={query} onChangeText={setQuery} />
-      <CategoryChips chosen={category} onChange={setCategory} />
+      <QueryCard
+        label={t('search')}
+        initialText={initialText}
+        onQuery={setQuery}
+      />
+      <ScopeChips scopes={scopes} chosen={scope} onChange={setChosen} />
     </View>
   );
   return (
     <Screen>
       <LongList
-        items={places}
+        items={results}
         renderItem={renderRow}
+        rowHeight={PLACE_ROW_HEIGHT}
         header={header}
-        empty={places.length === 0 ? whyEmpty() : undefined}
+        empty={results.length === 0 ? whyEmpty() : undefined}
       />
     </Screen>
   );

@@ -1,35 +1,31 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ListRenderItem } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
-import { Button } from '@/core/widgets/button';
 import { EmptyLine } from '@/core/widgets/empty-line';
-import { LongList } from '@/core/widgets/long-list';
 import { Screen } from '@/core/widgets/screen';
-import { SearchCard } from '@/core/widgets/search-card';
 import { DataDate } from '@/features/network/presentation/data-date';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import type { StationMatch } from '@/features/search/domain/search-stations';
+import { QueryCard } from '@/features/search/presentation/query-card';
 
 import { listStations } from '../domain/list-stations';
 import { NO_FILTER, passesFilter } from '../domain/station-filter';
-import { FilterChips } from './filter-chips';
+import { ListControls, type Order } from './list-controls';
 import { PlacesButton } from './places-button';
-import { StationRow } from './station-row';
-
-const renderRow: ListRenderItem<StationMatch> = ({ item }) => (
-  <StationRow station={item.station} alias={item.alias} />
-);
+import { StationRows } from './station-rows';
 
 export function StationListScreen(): ReactNode {
   const t = useStrings('stations');
-  const common = useStrings('common');
+  const search = useStrings('search');
   const bundle = useBundle();
   const language = useLanguage();
   const [query, setQuery] = useState('');
+  // A new card starts empty.
+  const [cardKey, setCardKey] = useState(0);
   const [filter, setFilter] = useState(NO_FILTER);
+  const [order, setOrder] = useState<Order>('alphabetical');
   const found = useMemo(
     () => listStations(bundle, language, query),
     [bundle, language, query],
@@ -39,66 +35,56 @@ export function StationListScreen(): ReactNode {
     [bundle, found, filter],
   );
   const total = bundle.stations.length;
-  const clearFilters = {
-    label: t('clearFilters'),
-    onPress: () => setFilter(NO_FILTER),
-  };
+  const matching = shown.filter(({ isSimilar }) => !isSimilar).length;
+  const isSearching = query.trim() !== '';
+  const hasOrders = filter.lineNumbers.length === 1 && !isSearching;
+
+  function clearSearch(): void {
+    setQuery('');
+    setCardKey(cardKey + 1);
+  }
 
   function whyEmpty(): ReactElement {
     if (found.length === 0) {
-      const action = { label: t('clearSearch'), onPress: () => setQuery('') };
-      return <EmptyLine text={common('noStationFound')} action={action} />;
+      const action = { label: t('clearSearch'), onPress: clearSearch };
+      return <EmptyLine text={search('nothingFound')} action={action} />;
     }
     const unreported =
       filter.lineNumbers.length > 0 ? 'noneOnLines' : 'noneWithFacilities';
-    return (
-      <EmptyLine
-        text={t(query.trim() === '' ? unreported : 'hiddenByFilters')}
-        action={clearFilters}
-      />
-    );
+    return <EmptyLine text={t(isSearching ? 'hiddenByFilters' : unreported)} />;
   }
 
-  const header = (
-    <>
-      <FilterChips filter={filter} onChange={setFilter} />
-      {/* A chosen chip may have scrolled out of sight. */}
-      {shown.length > 0 && shown.length < found.length && (
-        <Button
-          kind="small"
-          icon="filter-alt-off"
-          {...clearFilters}
-          style={styles.clear}
-        />
-      )}
-    </>
-  );
   return (
     <Screen>
       <View style={styles.top}>
         <View style={styles.search}>
           <View style={styles.field}>
-            <SearchCard
-              label={t('search')}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <QueryCard key={cardKey} label={t('search')} onQuery={setQuery} />
           </View>
           <PlacesButton query={query} />
         </View>
         <View style={styles.summary}>
           <AppText size="caption" weight="bold" aria-live="polite">
-            {shown.length === total
+            {matching === total
               ? t('allStations', { total })
-              : t('someStations', { shown: shown.length, total })}
+              : t('someStations', { shown: matching, total })}
           </AppText>
           <DataDate />
         </View>
       </View>
-      <LongList
-        items={shown}
-        renderItem={renderRow}
-        header={header}
+      <StationRows
+        shown={shown}
+        lineNumber={
+          hasOrders && order === 'running' ? filter.lineNumbers[0] : null
+        }
+        header={
+          <ListControls
+            filter={filter}
+            onFilter={setFilter}
+            order={hasOrders ? order : null}
+            onOrder={setOrder}
+          />
+        }
         empty={shown.length === 0 ? whyEmpty() : undefined}
       />
     </Screen>
@@ -109,7 +95,6 @@ const styles = StyleSheet.create({
   top: { gap: space.snug, padding: space.gutter, paddingBottom: space.snug },
   search: { flexDirection: 'row', gap: space.snug },
   field: { flex: 1 },
-  clear: { marginVertical: space.tight },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

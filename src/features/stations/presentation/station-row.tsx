@@ -1,91 +1,69 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { labelIn, nameIn, otherLanguage } from '@/core/domain/language';
-import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import type { Language } from '@/core/domain/language';
+import { formatsIn } from '@/core/i18n/formats';
+import { stringsIn } from '@/core/i18n/strings';
+import { useLanguage } from '@/core/i18n/use-language';
 import { colours, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
-import { Icon, knownIcon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
-import type { Station } from '@/features/network/domain/bundle';
-import { lineOf, oneLinePerNumber } from '@/features/network/domain/lookup';
-import { addressIn } from '@/features/network/presentation/address-in';
-import {
-  LineBadge,
-  lineNamesAt,
-} from '@/features/network/presentation/line-badge';
+import { placeNameIn } from '@/features/network/domain/place-name';
+import { LineBadge } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
-import { useBundle } from '@/features/network/presentation/use-bundle';
+import type { Found } from '@/features/search/domain/found';
 
-import { facilitiesAt } from '../domain/station-filter';
+import { BothNames, FacilityIcons } from './row-parts';
+import { useStationFace } from './station-face';
 
-interface Props {
-  readonly station: Station;
-  /** The other name that a search found it by. */
-  readonly alias?: string;
+export const STATION_ROW_HEIGHT = 105;
+
+/** Why a search found the station, when neither its name nor address shows it. */
+function whyFound(
+  language: Language,
+  { place, metres, alias }: Found,
+): string[] {
+  if (place && metres !== null) {
+    const name = placeNameIn(language, place);
+    return [
+      stringsIn(language, 'stations')('nearestTo', {
+        place: name,
+        distance: formatsIn[language].distance(metres),
+      }),
+    ];
+  }
+  if (alias === undefined) return [];
+  return [stringsIn(language, 'search')('alsoCalled', { alias })];
 }
 
 export const StationRow = memo(function StationRow({
-  station,
-  alias,
-}: Props): ReactNode {
-  const t = useStrings('stations');
-  const bundle = useBundle();
+  found,
+}: {
+  found: Found;
+}): ReactNode {
   const language = useLanguage();
-  const formats = useFormats();
-  const other = otherLanguage(language);
-  const name = nameIn(language, station);
-  const address = addressIn(language, station);
-  const alsoCalled = alias === undefined ? [] : [t('alsoCalled', { alias })];
-  const facilities = facilitiesAt(bundle, station);
-  const lines = station.lineIds.map((id) => lineOf(bundle, id));
-  const spoken = formats.list([
-    name,
-    ...alsoCalled,
-    lineNamesAt(bundle, station, language),
-    address,
-    ...facilities.map((facility) => labelIn(language, facility)),
-  ]);
+  const face = useStationFace(found.station);
+  const why = whyFound(language, found);
   return (
     <Tap
-      label={spoken}
-      onPress={() => openStation(station.id)}
+      label={formatsIn[language].list([face.name, ...why, face.spoken])}
+      onPress={() => openStation(found.station.id)}
       style={styles.row}
     >
       <View style={styles.lines}>
-        {oneLinePerNumber(lines).map((line, index) => (
+        {face.lines.map((line, index) => (
           <LineBadge key={index} line={line} size="disc" />
         ))}
       </View>
       <View style={styles.text}>
-        <View style={styles.names}>
-          <AppText size="row" weight="bold" style={styles.name}>
-            {name}
-          </AppText>
-          <AppText
-            size="detail"
-            tone="muted"
-            script={other}
-            style={styles.name}
-          >
-            {nameIn(other, station)}
-          </AppText>
-        </View>
-        {alias !== undefined && (
+        <BothNames face={face} />
+        {why.length > 0 && (
           <AppText size="detail" tone="success">
-            {alsoCalled}
+            {why}
           </AppText>
         )}
-        <AppText size="detail">{address}</AppText>
-        {facilities.length > 0 && (
-          <View style={styles.facilities}>
-            <Icon
-              name={facilities.map(({ icon }) => knownIcon(icon))}
-              size={18}
-              colour={colours.muted}
-            />
-          </View>
-        )}
+        <AppText size="detail">{face.address}</AppText>
+        <FacilityIcons face={face} />
       </View>
     </Tap>
   );
@@ -96,16 +74,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.inner,
     paddingVertical: space.inner,
+    borderBottomWidth: 1,
+    borderColor: colours.tint,
   },
   lines: { gap: space.tight, paddingTop: space.hair },
   text: { flex: 1, gap: space.hair },
-  names: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.snug,
-  },
-  name: { flexShrink: 1 },
-  facilities: { flexDirection: 'row', paddingTop: space.tight },
 });
