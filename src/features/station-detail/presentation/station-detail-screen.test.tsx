@@ -1,5 +1,7 @@
 import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
+import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { press } from '@/testing/actions';
 import { renderApp } from '@/testing/render-app';
 
@@ -8,6 +10,40 @@ it('gives the Persian address too, to show to a driver', async () => {
   expect(screen.getByText('Imam Khomeini Square')).toBeVisible();
   expect(screen.getByText('میدان امام خمینی')).toBeVisible();
   expect(screen.getByText('Free Wi-Fi')).toBeVisible();
+});
+
+it('gives the next trains before the address and the buttons', async () => {
+  await renderApp('/station/tajrish');
+  const inOrder = screen.getAllByLabelText(
+    /Towards Kahrizak|^Show on the map|^To here/,
+  );
+  expect(inOrder.map(({ props }) => props.accessibilityLabel)).toEqual([
+    expect.stringContaining('Towards Kahrizak'),
+    'Show on the map',
+    'To here',
+  ]);
+});
+
+it("opens the station in the phone's maps app", async () => {
+  await renderApp('/station/tajrish');
+  await press('Open in maps app');
+  expect(Linking.openURL.mock.lastCall[0]).toContain('35.804649,51.433488');
+});
+
+it('names nearby places in both scripts, and leads to each', async () => {
+  const { app } = await renderApp('/station/panzdah-e-khordad');
+  await press('Nearby places', 'tab');
+  expect(screen.getByRole('heading', { name: 'Historical' })).toBeVisible();
+  expect(screen.getByText('کاخ گلستان')).toBeVisible();
+  await press(/^Golestan Palace, \d+ m$/);
+  expect(app.getPathname()).toBe('/places');
+  expect(screen.getByDisplayValue('Golestan Palace')).toBeVisible();
+});
+
+it('lists nearby places that have no English names', async () => {
+  await renderApp('/station/tajrish', { shippedBundle: firstRelease });
+  await press('Nearby places', 'tab');
+  expect(screen.getByText('امامزاده صالح')).toBeVisible();
 });
 
 it('says that nothing is listed, never that nothing exists', async () => {

@@ -1,17 +1,17 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { SegmentedControl } from '@/core/widgets/segmented-control';
 import type { Station } from '@/features/network/domain/bundle';
 import { NearbyPlaces } from '@/features/places/presentation/nearby-places';
-import { NextDepartures } from '@/features/timetable/presentation/next-departures';
 
 import { BusLines } from './bus-lines';
+import { StationTimes } from './station-times';
 import { TaxiLines } from './taxi-lines';
 
 const PANELS = {
-  timetable: NextDepartures,
+  timetable: StationTimes,
   nearby: NearbyPlaces,
   taxi: TaxiLines,
   bus: BusLines,
@@ -19,11 +19,13 @@ const PANELS = {
 type Tab = keyof typeof PANELS;
 const TABS = Object.keys(PANELS) as Tab[];
 
-export function StationTabs({ station }: { station: Station }): ReactNode {
+export const StationTabs = memo(function StationTabs({
+  station,
+}: {
+  station: Station;
+}): ReactNode {
   const t = useStrings('stations');
   const [tab, setTab] = useState<Tab>('timetable');
-  // The panel starts low on the page, so it follows the first paint.
-  const isPanelDue = useDeferredValue(true, false);
   const Panel = PANELS[tab];
   return (
     <View>
@@ -35,8 +37,8 @@ export function StationTabs({ station }: { station: Station }): ReactNode {
         onChange={setTab}
       />
       <View role="tabpanel" aria-label={t(tab)}>
-        {isPanelDue && <Panel station={station} />}
+        <Panel station={station} />
       </View>
     </View>
   );
-}
+});
