@@ -63,7 +63,7 @@ const NearbyRow = memo(function NearbyRow({
       <Tap
         label={formats.list([name, distance])}
         onPress={() =>
-          router.push({ pathname: '/places', params: { q: name } })
+          router.navigate({ pathname: '/places', params: { q: name } })
         }
         style={styles.place}
       >
