@@ -18,8 +18,8 @@ it("groups a station's places, measuring any that the bundle did not", () => {
   ];
   const near = placesNear({ ...frozenBundle, places }, tajrish);
   expect(near.map((each) => `${each.place.id} ${each.metres}`)).toEqual([
-    'gym 500',
     'unplaced 111',
     'far 900',
+    'gym 500',
   ]);
 });
