@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { scratchFolder, smallTables } from './tables/testing/small-tables';
+import { scratchFolder, plausibleTables } from './tables/testing/small-tables';
 
 /** Runs a command as npm does when it is typed in `folder`. */
 function run(folder, command, ...args) {
@@ -17,7 +17,7 @@ function run(folder, command, ...args) {
 test('a build refuses changed data until the version rises', () => {
   const folder = scratchFolder();
   const build = (edits) =>
-    run(folder, 'build', '--tables', smallTables(edits), '--out', 'b.json');
+    run(folder, 'build', '--tables', plausibleTables(edits), '--out', 'b.json');
   const bytes = () => readFileSync(join(folder, 'b.json'), 'utf8');
   expect(build({}).status).toBe(0);
   const first = bytes();
@@ -31,8 +31,32 @@ test('a build refuses changed data until the version rises', () => {
 
   expect(build({ ...renamed, release: ['3,', '4,'] }).status).toBe(0);
   expect(run(folder, 'check', 'b.json').stdout).toContain(
-    'is valid: version 4 of 2027-01-06, 2 lines, 5 stations, 6 trains',
+    'is valid: version 4 of 2027-01-06, 2 lines, 5 stations, 390 trains',
   );
+});
+
+test('a large move is printed, and stops a build until it is accepted', () => {
+  const folder = scratchFolder();
+  const build = (edits, ...more) =>
+    run(
+      folder,
+      'build',
+      '--tables',
+      plausibleTables(edits),
+      '--out',
+      'b.json',
+      ...more,
+    );
+  build({});
+  const moved = { stations: ['51.38', '51.37'], release: ['3,', '4,'] };
+  expect(build(moved)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('run again with: --accept west'),
+  });
+  expect(build(moved, '--accept', 'west')).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining('Station west is moved 903 m'),
+  });
 });
 
 test.each([

@@ -19,6 +19,11 @@ interface Command<Given extends Options> {
 export const TABLES_FOLDER = 'data';
 export const SHIPPED_BUNDLE = 'assets/bundle.json';
 
+/** Names a doubt that is true: see review/doubt.ts. */
+export const ACCEPT = { accept: { type: 'string', multiple: true } } as const;
+
+export const today = (): string => new Date().toISOString().slice(0, 10);
+
 /** npm runs scripts in the project's root, wherever the path was typed. */
 export function typedPath(path: string | undefined, fallback = '.'): string {
   if (path === undefined) return fallback;

@@ -18,18 +18,21 @@ import { fromTable, tableErrorFor } from './origins';
 import { locatePlaces, placeOf } from './place-list';
 import { cityInstant, readRelease } from './release';
 import { sha256 } from './sha256';
+import { specialLists } from './special-lists';
 import { stationLists } from './station-lists';
 
 export interface BuiltBundle {
   readonly bundle: Bundle;
   /** The file's exact content. */
   readonly text: string;
+  /** The same network, in lists that remember their rows: see origins.ts. */
+  readonly draft: Network;
 }
 
 /** At noon the date is the same on nearly every clock that shows it. */
 const PUBLISHING_TIME = 12 * 60;
 
-function readNetwork(folder: string): Network {
+function readNetwork(folder: string): { draft: Network; network: Network } {
   const release = readRelease(folder);
   const offset = release.utc_offset_minutes;
   const stations = openTable(folder, 'stations');
@@ -52,6 +55,7 @@ function readNetwork(folder: string): Network {
     ...stationLists(folder, stations, lines.rows),
     ...lineLists(folder, lines),
     ...guideLists(folder),
+    ...specialLists(folder, lines.rows),
     places: fromTable(places, placeOf),
   };
   const checked = checkNetwork(bundleSchema.omit({ schematic: true }), draft);
@@ -63,12 +67,13 @@ function readNetwork(folder: string): Network {
   }
   const network = checked.value;
   const located = locatePlaces(network.places, network.stations, places);
-  return { ...network, places: located };
+  return { draft, network: { ...network, places: located } };
 }
 
 /** Checks the tables and makes the bundle: the same tables, the same bytes. */
 export function buildBundle(folder: string): BuiltBundle {
-  const { format, meta, ...network } = readNetwork(folder);
+  const { draft, network: checked } = readNetwork(folder);
+  const { format, meta, ...network } = checked;
   const data = { ...network, schematic: buildSchematic(folder, network) };
   const checksum = sha256(JSON.stringify({ format, ...data }));
   const bundle = { format, meta: { ...meta, checksum }, ...data };
@@ -83,5 +88,5 @@ export function buildBundle(folder: string): BuiltBundle {
   if (accepted.isErr()) {
     throw new TableError(folder, null, accepted.error.cause);
   }
-  return { bundle, text };
+  return { bundle, text, draft };
 }

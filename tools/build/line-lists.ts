@@ -1,57 +1,11 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
-
-import type { Bundle, StopPattern } from '@/features/network/domain/bundle';
+import type { Bundle } from '@/features/network/domain/bundle';
 
 import type { LineRow } from '../tables/line-tables';
 import { TableError } from '../tables/table-error';
 import { openTable, type Table } from '../tables/tables';
-import {
-  readTimetable,
-  timetableFile,
-  timetableFolder,
-} from '../tables/timetable-table';
+import { timetableFolder } from '../tables/timetable-table';
 import { fromRow, fromTable } from './origins';
-
-/** Groups a line's trains, in an order that the order of rows cannot change. */
-function stopPatterns(file: string, line: LineRow): StopPattern[] {
-  const patterns = new Map<string, StopPattern>();
-  const trains = readTimetable(file, line.stationIds);
-  trains.sort((a, b) => a.calls[0].time - b.calls[0].time);
-  for (const { dayType, express, calls, row } of trains) {
-    const start = calls[0].time;
-    const stationIds = calls.map(({ stationId }) => stationId);
-    const offsets = calls.map(({ time }) => time - start);
-    const key = [express, stationIds, offsets].join();
-    const starts = { SAT_WED: [], THU: [], FRI_HOL: [] };
-    const pattern: StopPattern =
-      patterns.get(key) ??
-      fromRow(
-        { file, row },
-        { lineId: line.id, express, stationIds, offsets, starts },
-      );
-    pattern.starts[dayType].push(start);
-    patterns.set(key, pattern);
-  }
-  return [...patterns]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([, pattern]) => pattern);
-}
-
-function timetable(folder: string, lines: readonly LineRow[]): StopPattern[] {
-  const files = lines.map(({ id }) => timetableFile(folder, id));
-  const parent = timetableFolder(folder);
-  for (const name of existsSync(parent) ? readdirSync(parent) : []) {
-    // Names that start with ~ or . are a spreadsheet's lock files.
-    if (/^[^~.].*\.csv$/i.test(name) && !files.includes(join(parent, name))) {
-      const cause = 'it is not named after a line, like 1.csv';
-      throw new TableError(join(parent, name), null, cause);
-    }
-  }
-  return lines.flatMap((line, at) =>
-    existsSync(files[at]) ? stopPatterns(files[at], line) : [],
-  );
-}
+import { patternsIn } from './stop-patterns';
 
 function edges({ id: lineId, stops }: LineRow): Bundle['edges'] {
   return stops.rows.flatMap(({ station, ride_minutes, row }, at) => {
@@ -106,7 +60,7 @@ export function lineLists(
     })),
     timetable: fromRow(
       { file: timetableFolder(folder), row: null },
-      timetable(folder, lines.rows),
+      patternsIn(timetableFolder(folder), lines.rows),
     ),
     edges: fromRow({ file: lines.file, row: null }, lines.rows.flatMap(edges)),
     transfers: transfers(folder),

@@ -1,25 +1,23 @@
-import { describeBundle } from '../check/bundle-file';
 import {
+  ACCEPT,
   runCommand,
   SHIPPED_BUNDLE,
   TABLES_FOLDER,
+  today,
   typedPath,
 } from '../command';
-import { writeFiles } from '../tables/files';
-import { buildBundle } from './build-bundle';
-import { bundleMeta, checkSuccession } from './succession';
+import { writeBundle } from './write-bundle';
 
 runCommand({
-  usage: 'npm run data:build -- [--tables FOLDER] [--out BUNDLE]',
-  options: { tables: { type: 'string' }, out: { type: 'string' } },
+  usage:
+    'npm run data:build -- [--accept NAME]... [--tables FOLDER] [--out BUNDLE]',
+  options: { tables: { type: 'string' }, out: { type: 'string' }, ...ACCEPT },
   paths: [0, 0],
-  run: (options) => {
-    const out = typedPath(options.out, SHIPPED_BUNDLE);
-    const { bundle, text } = buildBundle(
-      typedPath(options.tables, TABLES_FOLDER),
-    );
-    checkSuccession(out, bundleMeta, bundle.meta);
-    writeFiles([[out, text]]);
-    return `Wrote ${out}: ${describeBundle(bundle)}, ${Buffer.byteLength(text)} bytes`;
-  },
+  run: (options) =>
+    writeBundle(typedPath(options.out, SHIPPED_BUNDLE), {
+      tablesFolder: typedPath(options.tables, TABLES_FOLDER),
+      shippedBundle: SHIPPED_BUNDLE,
+      accepted: options.accept ?? [],
+      today: today(),
+    }).join('\n'),
 });

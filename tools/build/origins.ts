@@ -1,7 +1,6 @@
 import type { BundleFault } from '@/features/network/domain/bundle-fault';
 
 import { TableError } from '../tables/table-error';
-import type { Table } from '../tables/tables';
 
 interface Origin {
   readonly file: string;
@@ -20,13 +19,18 @@ export function fromRow<Entry extends object>(
 }
 
 /** Turns each row into an entry of a list that remembers the rows. */
-export function fromTable<Item extends { row: number }, Entry>(
-  { file, rows }: Table<Item>,
+export function fromTable<Item extends Pick<Origin, 'row'>, Entry>(
+  { file, rows }: { file: string; rows: readonly Item[] },
   toEntry: (item: Item, index: number) => Entry,
 ): Entry[] {
   const list = rows.map(toEntry);
   origins.set(list, (key) => ({ file, row: rows[key as number]?.row ?? null }));
   return list;
+}
+
+/** Where an entry of a draft's list came from. A bundle that was read has no rows. */
+export function originOf(list: object, index: number): Origin {
+  return origins.get(list)?.(index) ?? { file: '', row: null };
 }
 
 /** A field as the tables spell it: nameFa is name_fa. */

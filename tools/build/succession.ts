@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { DataMeta } from '@/features/network/domain/bundle';
 import { bundleSchema } from '@/features/network/domain/bundle-schema';
+import { addDays } from '@/features/network/domain/calendar';
 import { MAX_BUNDLE_BYTES } from '@/features/updates/domain/manifest';
 
 import { readText } from '../tables/files';
@@ -14,7 +15,7 @@ export const bundleMeta = z
   .object({ meta: bundleSchema.shape.meta })
   .transform(({ meta }) => meta);
 
-function successionCause(before: DataMeta, next: DataMeta): string | undefined {
+function successionCause(before: DataMeta, next: DataMeta, today: string): string | undefined {
   const raise = `Set version to ${before.version + 1} and published to today in release.csv`;
   if (next.version < before.version) {
     return `it is version ${before.version}, and the tables are only version ${next.version}. ${raise}`;
@@ -27,26 +28,35 @@ function successionCause(before: DataMeta, next: DataMeta): string | undefined {
     return `the data has changed, but the version is still ${next.version}, so no phone would fetch it. ${raise}`;
   }
   const [was, now] = [before, next].map((it) => it.publishedAt.slice(0, 10));
-  if (now < was) {
+  // A date that has not come yet was a slip, which must not block its remedy.
+  if (now < was && was <= addDays(today, 1)) {
     return `it was published on ${was}, after the new version’s ${now}. Correct published in release.csv`;
   }
 }
 
-/** Refuses a release that cannot follow the one in a file, if there is one. */
-export function checkSuccession(
+/** The release in a bundle's or a manifest's file, if there is one. */
+export function releaseIn(
   file: string,
   metaIn: z.ZodType<DataMeta>,
-  next: DataMeta,
-): void {
-  if (!existsSync(file)) return;
+): DataMeta | undefined {
+  if (!existsSync(file)) return undefined;
   const text = readText(file, MAX_BUNDLE_BYTES);
-  let before: DataMeta;
   try {
-    before = metaIn.parse(JSON.parse(text));
+    return metaIn.parse(JSON.parse(text));
   } catch {
     const cause = 'its version cannot be read. Restore it, or delete it';
     throw new TableError(file, null, cause);
   }
-  const cause = successionCause(before, next);
+}
+
+/** Refuses a release that cannot follow the one in a file. */
+export function checkSuccession(
+  file: string,
+  metaIn: z.ZodType<DataMeta>,
+  next: DataMeta,
+  today: string,
+): void {
+  const before = releaseIn(file, metaIn);
+  const cause = before && successionCause(before, next, today);
   if (cause) throw new TableError(file, null, cause);
 }

@@ -1,4 +1,4 @@
-import type { Bundle } from '@/features/network/domain/bundle';
+import type { Bundle, StopPattern } from '@/features/network/domain/bundle';
 import { readBundle } from '@/features/network/domain/read-bundle';
 import { MAX_BUNDLE_BYTES } from '@/features/updates/domain/manifest';
 
@@ -12,10 +12,15 @@ export function readBundleFile(file: string): Bundle {
   return bundle.value;
 }
 
+/** A train counts once for each type of day that it runs on. */
+export function trainCount(patterns: readonly StopPattern[]): number {
+  return patterns.flatMap(({ starts }) => Object.values(starts).flat()).length;
+}
+
 export function describeBundle(bundle: Bundle): string {
-  const { meta, lines, stations, timetable } = bundle;
-  const trains = timetable.flatMap(({ starts }) =>
-    Object.values(starts).flat(),
-  );
-  return `version ${meta.version} of ${meta.publishedAt.slice(0, 10)}, ${lines.length} lines, ${stations.length} stations, ${trains.length} trains`;
+  const { meta, lines, stations, timetable, specialServices } = bundle;
+  const special = specialServices
+    ? `, special services: ${specialServices.length}`
+    : '';
+  return `version ${meta.version} of ${meta.publishedAt.slice(0, 10)}, ${lines.length} lines, ${stations.length} stations, ${trainCount(timetable)} trains${special}`;
 }

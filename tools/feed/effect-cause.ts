@@ -1,5 +1,9 @@
 import type { Bundle, Line } from '@/features/network/domain/bundle';
+import { addDays } from '@/features/network/domain/calendar';
 import type { ServiceNotice } from '@/features/updates/domain/manifest';
+
+/** Anything longer is more likely a mistyped year, and belongs in the tables. */
+const MAX_DAYS = 366;
 
 function closedCause(
   stationIds: readonly string[],
@@ -35,10 +39,13 @@ function suspendedCause(
 
 /** Why a notice's effect would not do what its row says, if it would not. */
 export function effectCause(
-  { effect, lineIds, stationIds }: ServiceNotice,
+  { effect, lineIds, stationIds, validFrom, validUntil }: ServiceNotice,
   bundle: Bundle,
 ): string | undefined {
   if (!effect) return undefined;
+  if (validUntil.slice(0, 10) > addDays(validFrom.slice(0, 10), MAX_DAYS)) {
+    return `an effect lasts ${MAX_DAYS} days at most: check valid_from and valid_until`;
+  }
   const lines = bundle.lines.filter(({ id }) => lineIds.includes(id));
   const causeOf = effect === 'closed' ? closedCause : suspendedCause;
   return causeOf(stationIds, lines);

@@ -30,6 +30,8 @@ import { TableError } from '../tables/table-error';
 import { refuseRepeats } from '../tables/tables';
 import { effectCause } from './effect-cause';
 
+const effectCell = oneOf(NOTICE_EFFECTS);
+
 /** A date, with or without a time on the city's clocks. */
 function instantCell({ city }: Bundle, usualTime: number): Cell<string> {
   return cell((text) => {
@@ -55,6 +57,14 @@ function idsAmong(known: readonly { id: string }[]): Cell<string[]> {
   );
 }
 
+/** Under a misspelt header, an effect would be published as mere text. */
+const noteCell = z
+  .string()
+  .refine(
+    (text) => !effectCell.safeParse(text).success,
+    'If that is the notice’s effect, name its column effect',
+  );
+
 export function readNotices(folder: string, bundle: Bundle): ServiceNotice[] {
   const file = join(folder, 'notices.csv');
   const rows = readTable(
@@ -67,8 +77,8 @@ export function readNotices(folder: string, bundle: Bundle): ServiceNotice[] {
       valid_until: instantCell(bundle, MINUTES_PER_DAY),
       lines: idsAmong(bundle.lines),
       stations: idsAmong(bundle.stations),
-      effect: blankOr(oneOf(NOTICE_EFFECTS)).optional(),
-    }),
+      effect: blankOr(effectCell).optional(),
+    }).catchall(noteCell),
   );
   refuseRepeats({ file, rows }, 'id');
   return rows.map((cells) => {

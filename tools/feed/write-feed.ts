@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 
+import type { DataMeta } from '@/features/network/domain/bundle';
 import {
   type Manifest,
   manifestSchema,
@@ -8,26 +9,28 @@ import {
 
 import { buildBundle } from '../build/build-bundle';
 import { sha256 } from '../build/sha256';
-import { bundleMeta, checkSuccession } from '../build/succession';
+import { bundleMeta, checkSuccession, releaseIn } from '../build/succession';
+import type { BuildOptions } from '../build/write-bundle';
+import { releasedBundle, review } from '../review/review';
 import { writeFiles } from '../tables/files';
 import { TableError } from '../tables/table-error';
 import { readNotices } from './read-notices';
 
-export interface FeedPaths {
-  readonly tablesFolder: string;
-  readonly feedFolder: string;
-  /** The bundle in the app, which the feed must equal or follow. */
-  readonly shippedBundle: string;
-}
+/** A new name for each version, so that no cache serves the old bytes. */
+const bundleName = ({ version }: DataMeta): string => `bundle-${version}.json`;
 
-export function writeFeed(paths: FeedPaths): Manifest {
-  const { tablesFolder, feedFolder, shippedBundle } = paths;
-  const { bundle, text } = buildBundle(tablesFolder);
+/** The feed must equal or follow both the shipped bundle and the folder's. */
+export function writeFeed(
+  feedFolder: string,
+  options: BuildOptions,
+): { manifest: Manifest; changes: string[] } {
+  const { tablesFolder, shippedBundle, today } = options;
+  const built = buildBundle(tablesFolder);
+  const { bundle, text } = built;
   const manifest: Manifest = {
     ...bundle.meta,
     checksum: sha256(text),
-    // A new name for each version, so that no cache serves the old bytes.
-    bundleUrl: `bundle-${bundle.meta.version}.json`,
+    bundleUrl: bundleName(bundle.meta),
     notices: readNotices(tablesFolder, bundle),
   };
   const manifestText = `${JSON.stringify(manifest, null, 2)}\n`;
@@ -38,12 +41,16 @@ export function writeFeed(paths: FeedPaths): Manifest {
   }
 
   const manifestFile = join(feedFolder, 'manifest.json');
-  checkSuccession(shippedBundle, bundleMeta, bundle.meta);
-  checkSuccession(manifestFile, manifestSchema, manifest);
+  const served = releaseIn(manifestFile, manifestSchema);
+  const replaced = served && join(feedFolder, bundleName(served));
+  const released = releasedBundle(bundle, replaced, shippedBundle);
+  const changes = review(built, released, options);
+  checkSuccession(shippedBundle, bundleMeta, bundle.meta, today);
+  checkSuccession(manifestFile, manifestSchema, manifest, today);
   // The manifest goes last, so it never names a bundle that is not there.
   writeFiles([
     [join(feedFolder, manifest.bundleUrl), text],
     [manifestFile, manifestText],
   ]);
-  return manifest;
+  return { manifest, changes };
 }

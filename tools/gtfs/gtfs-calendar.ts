@@ -1,8 +1,9 @@
 import type { Bundle } from '@/features/network/domain/bundle';
 import { addDays, serviceDayOn } from '@/features/network/domain/calendar';
-import { DAY_TYPES, type DayType } from '@/features/network/domain/day-type';
+import type { DayType } from '@/features/network/domain/day-type';
 
-import type { GtfsFiles } from './gtfs-files';
+import { compactDate, type GtfsFiles, type GtfsRow } from './gtfs-files';
+import { feedPeriod, type GtfsService } from './gtfs-services';
 
 const WEEKDAYS =
   'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
@@ -10,41 +11,43 @@ const A_MONDAY = '2024-01-01';
 const ADDED = 1;
 const REMOVED = 2;
 
-const compact = (date: string): string => date.replaceAll('-', '');
-
-/** A service for each type of day, from publication to the last known holiday. */
-export function calendarFiles(bundle: Bundle): GtfsFiles {
-  const first = bundle.meta.publishedAt.slice(0, 10);
-  const last = bundle.holidaysUntil;
-  if (last < first) {
-    throw new Error(
-      `The holidays end on ${last}, before the data was published, so the feed would cover no day. Extend holidays.csv and holidays_until in release.csv`,
-    );
-  }
+/** Each service's weekdays, and the dates on which it departs from them. */
+export function calendarFiles(
+  bundle: Bundle,
+  services: readonly GtfsService[],
+): GtfsFiles {
+  const [first, last] = feedPeriod(bundle);
   const withoutHolidays = { ...bundle, holidays: [] };
   const usualType = (date: string): DayType =>
     serviceDayOn(withoutHolidays, date).dayType;
   const week = WEEKDAYS.map((_, day) => usualType(addDays(A_MONDAY, day)));
-  const exceptions = bundle.holidays
-    .filter(({ date }) => date >= first && date <= last)
-    .filter(({ date }) => usualType(date) !== 'FRI_HOL')
-    .flatMap(({ date }) => [
-      [usualType(date), compact(date), REMOVED],
-      ['FRI_HOL', compact(date), ADDED],
-    ]);
+  const holidays = bundle.holidays
+    .map(({ date }) => date)
+    .filter((date) => date >= first && date <= last);
+
+  const exceptions = ({ id, dayType, isWeekly, dates }: GtfsService): GtfsRow[] =>
+    [...new Set([...(isWeekly ? holidays : []), ...dates])].sort().flatMap((date) => {
+      const isOwnType = serviceDayOn(bundle, date).dayType === dayType;
+      const runs = isWeekly ? isOwnType && !dates.includes(date) : true;
+      const runsByWeekday = isWeekly && usualType(date) === dayType;
+      if (runs === runsByWeekday) return [];
+      return [[id, compactDate(date), runs ? ADDED : REMOVED]];
+    });
   return {
     'calendar.txt': [
       ['service_id', ...WEEKDAYS, 'start_date', 'end_date'],
-      ...DAY_TYPES.map((dayType) => [
-        dayType,
-        ...week.map((type) => Number(type === dayType)),
-        compact(first),
-        compact(last),
-      ]),
+      ...services
+        .filter(({ isWeekly }) => isWeekly)
+        .map(({ id, dayType }) => [
+          id,
+          ...week.map((type) => Number(type === dayType)),
+          compactDate(first),
+          compactDate(last),
+        ]),
     ],
     'calendar_dates.txt': [
       ['service_id', 'date', 'exception_type'],
-      ...exceptions,
+      ...services.flatMap(exceptions),
     ],
   };
 }

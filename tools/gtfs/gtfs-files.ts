@@ -5,6 +5,8 @@ export type GtfsFiles = Record<string, Iterable<GtfsRow>>;
 
 export const columns = (names: string): string[] => names.split(' ');
 
+export const compactDate = (date: string): string => date.replaceAll('-', '');
+
 /** A stop is one line's platforms at a station. Ids hold no colon. */
 export function stopId(stationId: string, lineId: string): string {
   return `${stationId}:${lineId}`;

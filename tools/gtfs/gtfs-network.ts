@@ -1,7 +1,8 @@
 import type { Bundle } from '@/features/network/domain/bundle';
-import { SAME_LINE_CHANGE } from '@/features/routing/domain/rules';
+import { SAME_LINE_CHANGE } from '@/features/routing/domain/router';
 
-import { columns, type GtfsFiles, stopId } from './gtfs-files';
+import { columns, compactDate, type GtfsFiles, stopId } from './gtfs-files';
+import { feedPeriod, type GtfsService } from './gtfs-services';
 
 const AGENCY_ID = 'metro';
 const ROUTE_TYPE = { metro: 1, rail: 2 };
@@ -53,8 +54,11 @@ function stopFiles({ stations, transfers }: Bundle): GtfsFiles {
 }
 
 /** Names are Persian, and English in translations.txt. */
-export function networkFiles(bundle: Bundle, agencyUrl: string): GtfsFiles {
+export function networkFiles(bundle: Bundle, services: readonly GtfsService[], agencyUrl: string): GtfsFiles {
   const { city, lines, stations, meta } = bundle;
+  const ends = new Set(
+    services.flatMap(({ patterns }) => patterns.map((it) => it.stationIds.at(-1))),
+  );
   const agency = {
     nameFa: `متروی ${city.nameFa}`,
     nameEn: `${city.nameEn} Metro`,
@@ -94,14 +98,12 @@ export function networkFiles(bundle: Bundle, agencyUrl: string): GtfsFiles {
       ...english(
         'trips',
         'trip_headsign',
-        stations.filter(({ id }) =>
-          bundle.timetable.some(({ stationIds }) => stationIds.at(-1) === id),
-        ),
+        stations.filter(({ id }) => ends.has(id)),
       ),
     ],
     'feed_info.txt': [
-      columns('feed_publisher_name feed_publisher_url feed_lang feed_version'),
-      ['Metro Routing Guide', agencyUrl, 'fa', meta.version],
+      columns('feed_publisher_name feed_publisher_url feed_lang feed_start_date feed_end_date feed_version'),
+      ['Metro Routing Guide', agencyUrl, 'fa', ...feedPeriod(bundle).map(compactDate), meta.version],
     ],
   };
 }

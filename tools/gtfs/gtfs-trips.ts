@@ -1,6 +1,5 @@
 import { formatServiceTime } from '@/core/domain/minutes';
 import type { Bundle, StopPattern } from '@/features/network/domain/bundle';
-import { DAY_TYPES, type DayType } from '@/features/network/domain/day-type';
 import {
   lineOf,
   stationOf,
@@ -8,10 +7,11 @@ import {
 } from '@/features/network/domain/lookup';
 
 import { columns, type GtfsFiles, type GtfsRow, stopId } from './gtfs-files';
+import type { GtfsService } from './gtfs-services';
 
 interface Trip {
   readonly pattern: StopPattern;
-  readonly dayType: DayType;
+  readonly serviceId: string;
   readonly start: number;
 }
 
@@ -21,7 +21,7 @@ function tripRow(bundle: Bundle, trip: Trip, index: number): GtfsRow {
   const towards = terminusTowards(line, stationIds[0], stationIds[1]);
   const direction = Number(towards === line.stationIds[0]);
   const end = stationOf(bundle, stationIds[stationIds.length - 1]);
-  return [lineId, trip.dayType, index + 1, end.nameFa, direction];
+  return [lineId, trip.serviceId, index + 1, end.nameFa, direction];
 }
 
 /** Made as they are written, since there may be millions. */
@@ -35,10 +35,10 @@ function* stopTimeRows(trips: readonly Trip[]): Generator<GtfsRow> {
   }
 }
 
-export function tripFiles(bundle: Bundle): GtfsFiles {
-  const trips = bundle.timetable.flatMap((pattern) =>
-    DAY_TYPES.flatMap((dayType) =>
-      pattern.starts[dayType].map((start) => ({ pattern, dayType, start })),
+export function tripFiles(bundle: Bundle, services: readonly GtfsService[]): GtfsFiles {
+  const trips = services.flatMap(({ id: serviceId, dayType, patterns }) =>
+    patterns.flatMap((pattern) =>
+      pattern.starts[dayType].map((start) => ({ pattern, serviceId, start })),
     ),
   );
   return {

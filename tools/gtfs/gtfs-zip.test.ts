@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
+import { addDays, serviceDayOn } from '@/features/network/domain/calendar';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { buildBundle } from '../build/build-bundle';
@@ -29,8 +30,8 @@ test('each type of day is a service, and holidays run Friday’s', () => {
   ]);
   expect(lines(small.calendar_dates)).toEqual([
     'SAT_WED 20270123 2',
-    'FRI_HOL 20270123 1',
     'THU 20270211 2',
+    'FRI_HOL 20270123 1',
     'FRI_HOL 20270211 1',
   ]);
 });
@@ -54,6 +55,52 @@ test('a short train past midnight is signed for where it ends', () => {
     'west:1 23:58:00',
     'centre:1 24:01:00',
   ]);
+});
+
+test('the feed states its dates', () => {
+  expect(small.feed_info).toMatchObject([
+    { feed_start_date: '20270106', feed_end_date: '20270320' },
+  ]);
+});
+
+test('a name that a spreadsheet would run is refused', () => {
+  const city = { ...bundle.city, nameEn: '=1+1' };
+  expect(() => gtfsZip({ ...bundle, city })).toThrow('"=1+1" as a formula');
+});
+
+test('on every date, the feed runs the trains that the special services leave', () => {
+  const trainsOn = (lineId) => frozenBundle.timetable.filter((it) => it.lineId === lineId);
+  const once = (start) => ({ SAT_WED: [start], THU: [], FRI_HOL: [start, start + 9] });
+  const special = (id, effect, lineIds, fromDate, untilDate, timetable) =>
+    ({ id, effect, lineIds, fromDate, untilDate, timetable });
+  const specialServices = [
+    special('thin', 'replaces', ['1-parand', '5-hashtgerd'], '2027-03-18', '2027-03-27', [
+      { ...trainsOn('1-parand')[0], starts: once(600) },
+    ]),
+    special('none', 'replaces', ['1-parand'], '2027-04-01', '2027-04-01', []),
+    special('night', 'adds', ['1-parand'], '2027-03-26', '2027-03-29', [
+      { ...trainsOn('1-parand')[1], starts: once(1500) },
+    ]),
+  ];
+  const timetable = ['1-parand', '5-hashtgerd', '4-mehrabad'].flatMap(trainsOn);
+  const feed = feedOf({ ...frozenBundle, timetable, specialServices });
+  for (let date = '2027-03-15'; date < '2027-04-05'; date = addDays(date, 1)) {
+    const weekday = new Date(date).toLocaleString('en', { weekday: 'long', timeZone: 'UTC' }).toLowerCase();
+    const running = new Set(feed.calendar.filter((it) => it[weekday] === '1').map((it) => it.service_id));
+    for (const it of feed.calendar_dates) {
+      if (it.date !== date.replaceAll('-', '')) continue;
+      running[it.exception_type === '1' ? 'add' : 'delete'](it.service_id);
+    }
+    const active = specialServices.filter((it) => it.fromDate <= date && date <= it.untilDate);
+    const replaced = active.filter((it) => it.effect === 'replaces').flatMap((it) => it.lineIds);
+    const { dayType } = serviceDayOn(frozenBundle, date);
+    const expected = timetable
+      .filter((it) => !replaced.includes(it.lineId))
+      .concat(active.flatMap((it) => it.timetable))
+      .flatMap((it) => it.starts[dayType].map(() => it.lineId));
+    const routes = feed.trips.filter((it) => running.has(it.service_id)).map((it) => it.route_id);
+    expect([date, routes.sort()]).toEqual([date, expected.sort()]);
+  }
 });
 
 test('the same bundle gives the same bytes', () => {

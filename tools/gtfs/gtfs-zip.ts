@@ -3,9 +3,11 @@ import Papa from 'papaparse';
 
 import type { Bundle } from '@/features/network/domain/bundle';
 
+import { FORMULA_START } from '../tables/cells';
 import { calendarFiles } from './gtfs-calendar';
 import type { GtfsRow } from './gtfs-files';
 import { networkFiles } from './gtfs-network';
+import { gtfsServices } from './gtfs-services';
 import { tripFiles } from './gtfs-trips';
 
 /** GTFS requires the operator's site, which the bundle does not hold. */
@@ -27,12 +29,26 @@ function csvBytes(rows: Iterable<GtfsRow>): Uint8Array {
   return Buffer.concat(parts);
 }
 
+/** The build refuses these too, but a bundle may come from an earlier one. */
+function refuseFormulas({ city, lines, stations }: Bundle): void {
+  const formula = [city, ...lines, ...stations]
+    .flatMap(({ nameFa, nameEn }) => [nameFa, nameEn])
+    .concat(city.timeZone)
+    .find((name) => FORMULA_START.test(name));
+  if (formula === undefined) return;
+  throw new Error(
+    `A spreadsheet would run the name "${formula}" as a formula. Correct it in the tables, and build again`,
+  );
+}
+
 /** The bundle as a GTFS Schedule feed: the same bundle, the same bytes. */
 export function gtfsZip(bundle: Bundle, agencyUrl = OPERATOR_URL): Uint8Array {
+  refuseFormulas(bundle);
+  const services = gtfsServices(bundle);
   const files = {
-    ...networkFiles(bundle, agencyUrl),
-    ...calendarFiles(bundle),
-    ...tripFiles(bundle),
+    ...networkFiles(bundle, services, agencyUrl),
+    ...calendarFiles(bundle, services),
+    ...tripFiles(bundle, services),
   };
   const entries = Object.entries(files).map(([name, rows]) => [
     name,

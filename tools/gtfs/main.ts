@@ -1,3 +1,5 @@
+import { hasTimetable } from '@/features/network/domain/has-timetable';
+
 import { describeBundle, readBundleFile } from '../check/bundle-file';
 import { runCommand, SHIPPED_BUNDLE, typedPath } from '../command';
 import { writeFiles } from '../tables/files';
@@ -19,7 +21,7 @@ runCommand({
     }
     writeFiles([[file, gtfsZip(bundle, agencyUrl)]]);
     const untimed = bundle.lines
-      .filter(({ id }) => !bundle.timetable.some(({ lineId }) => lineId === id))
+      .filter(({ id }) => !hasTimetable(bundle, id))
       .map(({ id }) => `Line ${id} has no timetable, so it has no trips`);
     return [`Wrote ${file}: ${describeBundle(bundle)}`, ...untimed].join('\n');
   },

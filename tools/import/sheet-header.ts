@@ -1,66 +1,35 @@
-import { utils } from '@e965/xlsx';
-
 import type { LineRow } from '../tables/line-tables';
 import { TableError } from '../tables/table-error';
+import { isDaytime, isDuration, isHeading } from './cell-kinds';
 import type { Sheet, SheetCell } from './read-workbook';
-import { isDaytime } from './sheet-time';
-import type { StationsNamed } from './station-names';
+import type { StationNames } from './station-names';
 
 export interface Header {
   /** Its place among the sheet's rows. */
   readonly index: number;
   readonly line: LineRow;
-  /** In the order of travel. */
-  readonly stops: readonly { column: number; stationId: string }[];
+  /** Each station's cell, in the order of travel. */
+  readonly stops: readonly (SheetCell & { stationId: string })[];
 }
 
-interface NamedColumn {
-  readonly column: number;
-  readonly name: string;
-  readonly candidates: readonly string[];
-}
+type NamedCell = SheetCell & { readonly candidates: readonly string[] };
 
-export function namedColumns(
+export function namedCells(
   cells: readonly SheetCell[],
-  stationsNamed: StationsNamed,
-): NamedColumn[] {
-  return cells.flatMap((name, column) => {
-    if (typeof name !== 'string' || name === '') return [];
-    const candidates = stationsNamed(name);
-    return candidates.length > 0 ? [{ column, name, candidates }] : [];
+  { named }: StationNames,
+): NamedCell[] {
+  return cells.flatMap((cell) => {
+    const candidates = typeof cell.value === 'string' ? named(cell.value) : [];
+    return candidates.length > 0 ? [{ ...cell, candidates }] : [];
   });
-}
-
-/** A column of times that no station heads would be lost without a word. */
-function headlessCause(
-  rows: Sheet['rows'],
-  named: readonly NamedColumn[],
-): string | undefined {
-  const [{ cells: header }, ...body] = rows;
-  const filled = new Map<number, number>();
-  for (const { cells } of body) {
-    cells.forEach((cell, at) => {
-      if (isDaytime(cell)) filled.set(at, (filled.get(at) ?? 0) + 1);
-    });
-  }
-  const most = Math.max(...filled.values());
-  for (const [at, count] of filled) {
-    if (named.some(({ column }) => column === at)) continue;
-    const name = header[at];
-    if (typeof name === 'string' && name !== '') {
-      return `unknown station "${name}" in column ${utils.encode_col(at)}. If it is another spelling, add it to workbook-names.csv`;
-    }
-    if (count * 2 > most) {
-      return `column ${utils.encode_col(at)} holds times but names no station`;
-    }
-  }
 }
 
 /** The one line that holds these stations in this order, either way. */
 function lineThrough(
-  named: readonly NamedColumn[],
+  source: string,
+  named: readonly NamedCell[],
   lines: readonly LineRow[],
-): Omit<Header, 'index'> | string {
+): Omit<Header, 'index'> {
   const fits = lines.map((line) => {
     const places = named.map(({ candidates }) =>
       line.stationIds.indexOf(
@@ -73,47 +42,55 @@ function lineThrough(
     (a, b) => b.count - a.count,
   );
   if (count < named.length) {
-    return `"${named[places.indexOf(-1)].name}" is not on line ${line.id}. If it is now, add it to line-stations.csv`;
+    const { value, address } = named[places.indexOf(-1)];
+    const cause = `"${value}" is not on line ${line.id}. If it is now, add it to line-stations.csv`;
+    throw new TableError(source, address, cause);
   }
   if (next?.count === count) {
-    return `these stations are on both line ${line.id} and line ${next.line.id}`;
+    const cause = `these stations are on both line ${line.id} and line ${next.line.id}`;
+    throw new TableError(source, named[0].address, cause);
   }
   const way = Math.sign(places[places.length - 1] - places[0]);
   const astray = places.findIndex(
     (place, at) => at > 0 && (place - places[at - 1]) * way <= 0,
   );
   if (astray >= 0) {
-    return `"${named[astray].name}" does not follow "${named[astray - 1].name}" on line ${line.id}`;
+    const cause = `"${named[astray].value}" does not follow "${named[astray - 1].value}" on line ${line.id}`;
+    throw new TableError(source, named[astray].address, cause);
   }
-  const stops = named.map(({ column }, at) => ({
-    column,
+  const stops = named.map((cell, at) => ({
+    ...cell,
     stationId: line.stationIds[places[at]],
   }));
   return { line, stops };
 }
 
-/** Finds the row of station names over the first train. Null without trains. */
+/** Finds the row of station names. Null for a sheet with no stations and no times. */
 export function findHeader(
   { source, rows }: Sheet,
   lines: readonly LineRow[],
-  stationsNamed: StationsNamed,
+  names: StationNames,
 ): Header | null {
-  const firstTrain = rows.findIndex(
-    ({ cells }) => cells.filter(isDaytime).length >= 2,
-  );
-  if (firstTrain < 0) return null;
+  const firstTrain = rows.find(({ cells }) => cells.filter(isDaytime).length > 1);
   const above = rows
-    .slice(0, firstTrain)
-    .map(({ cells }) => namedColumns(cells, stationsNamed));
+    .filter(({ row }) => row < (firstTrain?.row ?? Infinity))
+    .map(({ cells }) => namedCells(cells, names));
   const most = above.reduce((count, { length }) => Math.max(count, length), 0);
-  if (most === 0) {
-    const cause = 'no row above this train names a known station';
-    throw new TableError(source, rows[firstTrain].row, cause);
+  if (most < 2) {
+    if (!firstTrain) return null;
+    const cause = 'no row above this train names two known stations';
+    throw new TableError(source, firstTrain.row, cause);
   }
-  const index = above.findLastIndex(({ length }) => length === most);
-  const found =
-    headlessCause(rows.slice(index), above[index]) ??
-    lineThrough(above[index], lines);
-  if (typeof found !== 'string') return { index, ...found };
-  throw new TableError(source, rows[index].row, found);
+  const index = above.findIndex(({ length }) => length === most);
+  const unknown = rows[index].cells.find(
+    (cell) =>
+      !above[index].some(({ column }) => column === cell.column) &&
+      !isDuration(cell) &&
+      !isHeading(cell),
+  );
+  if (unknown) {
+    const cause = `unknown station "${unknown.value}". If it is another spelling, add it to workbook-names.csv`;
+    throw new TableError(source, unknown.address, cause);
+  }
+  return { index, ...lineThrough(source, above[index], lines) };
 }

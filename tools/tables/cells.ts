@@ -46,18 +46,33 @@ export function oneOf<Word extends string>(words: readonly Word[]): Cell<Word> {
   });
 }
 
+/** Saving in a Western encoding turns each Persian letter into a question mark. */
+function isGarbled(text: string): boolean {
+  const count = (marks: RegExp): number => text.match(marks)?.length ?? 0;
+  const isMostlyLost = text.includes('??') && count(/\?/g) > count(/\p{L}/gu);
+  return isMostlyLost || text.includes('\ufffd');
+}
+
 export const textCell = z
   .string()
   .min(1, 'Fill it in')
   .regex(/^\P{Cc}*$/u, 'It holds a control character: type the text again')
   .refine(
-    (text) => !/\?\?|\ufffd/.test(text),
+    (text) => !isGarbled(text),
     'Its letters were lost in saving: restore the file, and save it as "CSV UTF-8"',
   )
   .refine(
     (text) => !/^#(NAME\?|REF!|VALUE!|DIV\/0!|N\/A)$/.test(text),
     'That is a spreadsheet’s error: type the text again',
   );
+
+export const FORMULA_START = /^\s*[=+\-@]/;
+
+/** A name that the GTFS export carries, whose readers open it in spreadsheets. */
+export const nameCell = textCell.refine(
+  (text) => !FORMULA_START.test(text),
+  'A spreadsheet would run it as a formula: start it with none of = + - @',
+);
 
 /** Texts separated by upright bars, since a text may hold a comma. */
 export const textsCell = z

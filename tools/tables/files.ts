@@ -1,5 +1,7 @@
 import {
+  existsSync,
   mkdirSync,
+  readdirSync,
   readFileSync,
   renameSync,
   rmSync,
@@ -32,6 +34,12 @@ export function readText(file: string, maxBytes: number): string {
       'it is not UTF-8 text (in Excel, save a table as "CSV UTF-8")',
     );
   }
+}
+
+/** What a folder holds, if it exists, but for a spreadsheet's lock files. */
+export function namesIn(folder: string): string[] {
+  const names = existsSync(folder) ? readdirSync(folder) : [];
+  return names.filter((name) => !/^[~.]/.test(name));
 }
 
 /**

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
+import { SERVICE_EFFECTS } from '@/features/network/domain/bundle-schema';
 import {
   PLACE_CATEGORIES,
   PLACE_KINDS,
@@ -14,6 +15,7 @@ import {
   decimalCell,
   idCell,
   listOf,
+  nameCell,
   oneOf,
   textsCell,
   textCell,
@@ -23,7 +25,7 @@ import {
 import { readTable, type Row } from './read-table';
 import { TableError } from './table-error';
 
-const names = { name_fa: textCell, name_en: textCell };
+const names = { name_fa: nameCell, name_en: nameCell };
 const labels = { label_fa: textCell, label_en: textCell };
 const position = { lat: decimalCell, lng: decimalCell };
 
@@ -32,8 +34,8 @@ const TABLES = {
   release: z.object({
     version: wholeCell,
     published: dateCell,
-    city_fa: textCell,
-    city_en: textCell,
+    city_fa: nameCell,
+    city_en: nameCell,
     time_zone: textCell,
     utc_offset_minutes: wholeCell,
     holidays_until: dateCell,
@@ -52,6 +54,15 @@ const TABLES = {
     ride_minutes: blankOr(wholeCell),
   }),
   'timetable-dates': z.object({ line: idCell, date: blankOr(dateCell) }),
+  'special-services': z.object({
+    id: idCell,
+    ...labels,
+    from_date: dateCell,
+    until_date: dateCell,
+    effect: oneOf([...SERVICE_EFFECTS, 'cancels']),
+    lines: listOf(idCell),
+    folder: blankOr(idCell).optional(),
+  }),
   transfers: z.object({
     station: idCell,
     from_line: idCell,

@@ -10,7 +10,7 @@ import { cell, listOf, oneOf, yesNoCell } from './cells';
 import { parseTime } from './parse-time';
 import { readTable } from './read-table';
 import { TableError } from './table-error';
-import { type Call, onServiceDay, type Train, trainFault } from './train';
+import { type Call, checkTrains, onServiceDay, type Train } from './train';
 import { tableText } from './write-table';
 
 /** Marks a station that a train runs through. */
@@ -22,7 +22,7 @@ const stopCell = cell<number | typeof PASSES | null>((text) => {
   const time = parseTime(text);
   return time === null
     ? err('Write a time in whole minutes, like 08:05')
-    : ok(onServiceDay(time));
+    : ok(time);
 });
 
 const noteCell = z
@@ -44,8 +44,8 @@ export function timetableFolder(tablesFolder: string): string {
   return join(tablesFolder, 'timetables');
 }
 
-export function timetableFile(tablesFolder: string, lineId: string): string {
-  return join(timetableFolder(tablesFolder), `${lineId}.csv`);
+export function timetableFile(timetables: string, lineId: string): string {
+  return join(timetables, `${lineId}.csv`);
 }
 
 /** Goes by most of the hops, so that one mistyped time is the one blamed. */
@@ -54,13 +54,17 @@ function inOrderOfTravel(calls: Call[]): Call[] {
   return rising.length * 2 >= calls.length - 1 ? calls : calls.reverse();
 }
 
-/** Reads a line's trains: a row for each, and a column for each station. */
+/**
+ * Reads a line's trains: a row for each, and a column for each station. A
+ * special service's table may leave out the stations that it does not serve.
+ */
 export function readTimetable(
   file: string,
   stationIds: readonly string[],
+  isSpecial = false,
 ): Train[] {
   const stopColumns = Object.fromEntries(
-    stationIds.map((id) => [id, stopCell]),
+    stationIds.map((id) => [id, isSpecial ? stopCell.optional() : stopCell]),
   );
   const columns: z.ZodObject = trainColumns
     .extend(stopColumns)
@@ -73,16 +77,15 @@ export function readTimetable(
       return typeof time === 'number' ? [{ stationId, time }] : [];
     });
     const [first, last] = spanOf(calls, stationIds);
-    const gap = stationIds.slice(first, last).find((id) => cells[id] === null);
+    const gap = stationIds.slice(first, last).find((id) => (cells[id] ?? null) === null);
     if (gap && !express) {
       const cause = `${gap} is empty. Write its time, or "${PASSES}" if the train runs through`;
       throw new TableError(file, row, cause);
     }
-    const ordered = inOrderOfTravel(calls);
-    return days.map((dayType) => ({ dayType, express, calls: ordered, row }));
+    const ordered = inOrderOfTravel(onServiceDay(calls));
+    return days.map((dayType) => ({ dayType, express, calls: ordered, file, row }));
   });
-  const fault = trainFault(trains);
-  if (fault) throw new TableError(file, fault.row, fault.cause);
+  checkTrains(trains);
   return trains;
 }
 

@@ -11,7 +11,7 @@ export const at = (hours: number, minutes: number) =>
 
 /** Line 1 eastwards, with the operator's habits of layout and spelling. */
 export const eastward = (title = 'روزهاي شنبه تا پنج شنبه') => [
-  ['جمعه ها و روزهاي تعطيل تابستان 82'],
+  ['جمعه ها و روزهاي تعطيل ميرداماد به شهر ري تابستان 82'],
   [title, null, null, null, null, null, null, null, at(0, 15)],
   [null, 'هدوي', 'اعزام از ماموت', at(0, 3), 'مركزي (ره)', 'شهيد كلاهدوز'],
   [null, 'هدوي EXP'],
@@ -26,12 +26,12 @@ export const westward = () => [
 ];
 
 /** Every day type in both directions. A sheet set to null is left out. */
-export function smallWorkbook(changes = {}, bookType = 'xls', savedOn = '') {
+export function smallWorkbook(changes = {}, bookType = 'xls', savedOn = '', edit = (_book) => {}) {
   const sheets = {
     راهنما: [['A cover with no trains']],
     'ماموت - عادي': eastward(),
-    // The title is stale, as in the operator's Friday sheets of line 1.
-    'ماموت جمعه': eastward('روزهاي شنبه تا چهارشنبه').slice(0, 5),
+    // The title is another sheet's, as in the operator's Friday sheets of line 1.
+    'ماموت جمعه': eastward().slice(0, 5),
     كلاهدوز: westward(),
     ...changes,
   };
@@ -39,6 +39,7 @@ export function smallWorkbook(changes = {}, bookType = 'xls', savedOn = '') {
   for (const [name, rows] of Object.entries(sheets)) {
     if (rows) utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
   }
+  edit(book);
   if (savedOn) book.Props = { ModifiedDate: new Date(savedOn) };
   const file = join(scratchFolder(), `any name.${bookType}`);
   writeFileSync(file, write(book, { type: 'buffer', bookType }));

@@ -10,6 +10,9 @@ import {
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
+import { formatServiceTime } from '@/core/domain/minutes';
+import { DAY_TYPES } from '@/features/network/domain/day-type';
+
 /** Line 1 runs west–centre–east with trains; line 2 north–centre–south without. */
 export const SMALL_TABLES = {
   release: `version,published,city_fa,city_en,time_zone,utc_offset_minutes,holidays_until
@@ -78,7 +81,7 @@ type TableName = keyof typeof SMALL_TABLES;
 
 /** A table's new text, or a piece of it and what replaces that. */
 export type TableEdits = Partial<
-  Record<TableName, string | readonly [string | RegExp, string]>
+  Record<TableName | `special-services${string}`, string | readonly [string | RegExp, string]>
 >;
 
 const folders: string[] = [];
@@ -91,16 +94,36 @@ export function scratchFolder() {
 afterAll(() => folders.forEach((it) => rmSync(it, { recursive: true })));
 
 /** Writes the small network's tables to a new folder. */
-export function smallTables(edits: TableEdits = {}) {
+export function smallTables(edits: TableEdits = {}, tables = SMALL_TABLES) {
   const folder = scratchFolder();
-  for (const [name, usual] of Object.entries(SMALL_TABLES)) {
-    const edit = edits[name as TableName] ?? usual;
-    const text = typeof edit === 'string' ? edit : usual.replace(...edit);
+  for (const [name, edit] of Object.entries({ ...tables, ...edits })) {
+    const text = typeof edit === 'string' ? edit : tables[name].replace(...edit);
     const file = join(folder, `${name}.csv`);
     mkdirSync(dirname(file), { recursive: true });
     writeFileSync(file, `${text}\n`);
   }
   return folder;
+}
+
+/** Rows for line 1: a train each way, every so many minutes, both ends included. */
+export function trainRows(days: string, first: number, last: number, every = 15) {
+  const rows: string[] = [];
+  for (let start = first; start <= last; start += every) {
+    for (const offsets of [[0, 3, 7], [7, 4, 0]]) {
+      const times = offsets.map((offset) => formatServiceTime(start + offset));
+      rows.push([days, 'no', ...times].join());
+    }
+  }
+  return rows.join('\n');
+}
+
+export const timetableOf = (...rows: string[]) =>
+  ['days,express,west,centre,east', ...rows].join('\n');
+
+/** The small network with trains from 06:00 to 22:00, so that nothing is in doubt. */
+export function plausibleTables(edits: TableEdits = {}) {
+  const days = DAY_TYPES.map((day) => trainRows(day, 360, 1320));
+  return smallTables(edits, { ...SMALL_TABLES, 'timetables/1': timetableOf(...days) });
 }
 
 /** Every file under a folder, with its text. */

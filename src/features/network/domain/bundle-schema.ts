@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
+import { LAST_SERVICE_MINUTE } from '@/core/domain/minutes';
+
 import { PLACE_CATEGORIES, PLACE_KINDS } from './place-category';
 import { schematicSchema } from './schematic-schema';
 
 /** Raised when an app that reads the old format would misread the new one. */
 export const BUNDLE_FORMAT = 1;
-
-/** 47:59, the latest time of a service day. */
-export const LAST_SERVICE_MINUTE = 2879;
 
 export const id = z
   .string()

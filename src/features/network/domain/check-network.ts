@@ -5,6 +5,7 @@ import type { BundleFault, Faults, Network } from './bundle-fault';
 import { referenceFaults } from './reference-faults';
 import { rideFaults } from './ride-faults';
 import { listSizeFaults, stopTimeFaults } from './size-faults';
+import { specialServiceFaults } from './special-service-faults';
 import { stationFaults } from './station-faults';
 
 function* integrityFaults(network: Network): Faults {
@@ -12,6 +13,7 @@ function* integrityFaults(network: Network): Faults {
   yield* referenceFaults(network);
   yield* stationFaults(network);
   yield* rideFaults(network);
+  yield* specialServiceFaults(network);
 }
 
 /** Checks size, then shape, then integrity, and gives the first fault. */

@@ -12,6 +12,22 @@ function readEdited(edit) {
   return readBundle(JSON.stringify(bundle));
 }
 
+/** Adds a replacement of line 1 for each set of changes. */
+const special =
+  (...changes) =>
+  (it) =>
+    (it.specialServices = changes.map((change, at) => ({
+      id: `s${at}`,
+      labelFa: 'ویژه',
+      labelEn: 'Special',
+      fromDate: '2027-03-21',
+      untilDate: '2027-03-22',
+      effect: 'replaces',
+      lineIds: ['1'],
+      timetable: [],
+      ...change(it),
+    })));
+
 const edge = (fromStationId, toStationId) => ({
   fromStationId,
   toStationId,
@@ -84,6 +100,34 @@ test.each([
     'at least 100 m apart',
     ({ stations: [one, two] }) =>
       Object.assign(two, { lat: one.lat, lng: one.lng + 0.001 }),
+  ],
+  ['before it starts', special(() => ({ untilDate: '2027-03-20' }))],
+  ['over the limit of 366', special(() => ({ untilDate: '2072-03-22' }))],
+  ['"x" is not a line', special(() => ({ lineIds: ['x'] }))],
+  ['it adds no trains', special(() => ({ effect: 'adds' }))],
+  [
+    's0 already replaces line 1',
+    special(
+      () => ({}),
+      () => ({ fromDate: '2027-03-22' }),
+    ),
+  ],
+  [
+    '"s0" is listed twice',
+    special(
+      () => ({}),
+      () => ({ id: 's0' }),
+    ),
+  ],
+  [
+    'line 1 is not one of its lines',
+    special((it) => ({ lineIds: ['2'], timetable: [it.timetable[0]] })),
+  ],
+  [
+    'specialServices[0].timetable[0]: x is not on line 1',
+    special((it) => ({
+      timetable: [{ ...it.timetable[0], stationIds: ['x', 'y'] }],
+    })),
   ],
   ['km apart', (it) => (it.stations[0].lat = 0)],
   ['is not on the map', (it) => it.schematic.stations.pop()],

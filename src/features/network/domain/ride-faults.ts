@@ -1,6 +1,7 @@
+import { formatServiceTime, LAST_SERVICE_MINUTE } from '@/core/domain/minutes';
+
 import type { Line, StopPattern } from './bundle';
 import { type Faults, type Network, repeatFaults } from './bundle-fault';
-import { LAST_SERVICE_MINUTE } from './bundle-schema';
 import { DAY_TYPES } from './day-type';
 
 /** A station's place on a line, counted from the line's first station. */
@@ -34,7 +35,7 @@ function patternCause(
   if (days.every((times) => times.length === 0)) return 'it has no trains';
   const lastStart = Math.max(...days.map((times) => times.at(-1) ?? 0));
   if (lastStart + offsets[offsets.length - 1] > LAST_SERVICE_MINUTE) {
-    return 'a train runs past 47:59';
+    return `a train runs past ${formatServiceTime(LAST_SERVICE_MINUTE)}`;
   }
 }
 
@@ -66,6 +67,17 @@ function* gapFaults(
   }
 }
 
+function* patternFaults(
+  path: readonly PropertyKey[],
+  patterns: readonly StopPattern[],
+  placeOn: PlaceOnLine,
+): Faults {
+  for (const [index, pattern] of patterns.entries()) {
+    const cause = patternCause(pattern, placeOn);
+    if (cause) yield { path: [...path, 'timetable', index], cause };
+  }
+}
+
 /** Trains and edges follow their lines, and join all neighbours both ways. */
 export function* rideFaults(network: Network): Faults {
   const places = new Map(
@@ -75,9 +87,13 @@ export function* rideFaults(network: Network): Faults {
     ]),
   );
   const placeOn: PlaceOnLine = (lineId, id) => places.get(lineId)?.get(id);
-  for (const [index, pattern] of network.timetable.entries()) {
-    const cause = patternCause(pattern, placeOn);
-    if (cause) yield { path: ['timetable', index], cause };
+  yield* patternFaults([], network.timetable, placeOn);
+  for (const [index, service] of (network.specialServices ?? []).entries()) {
+    yield* patternFaults(
+      ['specialServices', index],
+      service.timetable,
+      placeOn,
+    );
   }
 
   const timetabled = new Set(network.timetable.map(({ lineId }) => lineId));

@@ -5,6 +5,7 @@ const MAX_ENTRIES = {
   lines: 200,
   stations: 3000,
   timetable: 5000,
+  specialServices: 200,
   edges: 20_000,
   transfers: 20_000,
   holidays: 2000,
@@ -50,9 +51,17 @@ export function* listSizeFaults(json: Record<string, unknown>): Faults {
   if (cause) yield { path: [], cause };
 }
 
-export function* stopTimeFaults({ timetable }: Network): Faults {
+/** The usual trains and the special ones count together. */
+export function* stopTimeFaults(network: Network): Faults {
+  const patterns = [network, ...(network.specialServices ?? [])].flatMap(
+    ({ timetable }) => timetable,
+  );
+  if (patterns.length > MAX_ENTRIES.timetable) {
+    const cause = `${patterns.length} stop patterns are over the limit of ${MAX_ENTRIES.timetable}`;
+    yield { path: ['timetable'], cause };
+  }
   let count = 0;
-  for (const { stationIds, starts } of timetable) {
+  for (const { stationIds, starts } of patterns) {
     for (const day of DAY_TYPES)
       count += stationIds.length * starts[day].length;
   }

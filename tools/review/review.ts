@@ -1,0 +1,84 @@
+import { existsSync } from 'node:fs';
+
+import type { Bundle } from '@/features/network/domain/bundle';
+
+import type { BuiltBundle } from '../build/build-bundle';
+import { readBundleFile } from '../check/bundle-file';
+import { byId } from '../lists';
+import { newServiceDoubts } from './date-doubts';
+import { type Change, refuseDoubts } from './doubt';
+import { lineChanges } from './line-changes';
+import { countChanges, holidayChanges, serviceChanges } from './list-changes';
+import { networkDoubts } from './network-doubts';
+import { stationChanges } from './station-changes';
+
+export interface ReviewOptions {
+  /** The names of the doubts that the maintainer knows to be true. */
+  readonly accepted: readonly string[];
+  readonly today: string;
+}
+
+/** The bundle that is being replaced, or else the app's own if this follows it. */
+export function releasedBundle(
+  { meta, stations }: Bundle,
+  replaced: string | undefined,
+  shipped: string,
+): Bundle | undefined {
+  if (replaced && existsSync(replaced)) return readBundleFile(replaced);
+  if (!existsSync(shipped)) return undefined;
+  const bundle = readBundleFile(shipped);
+  const known = byId(bundle.stations);
+  const isSameCity = stations.some(({ id }) => known.has(id));
+  return isSameCity && bundle.meta.version <= meta.version ? bundle : undefined;
+}
+
+function changesBetween(before: Bundle, after: Bundle): Change[] {
+  return [
+    stationChanges,
+    lineChanges,
+    serviceChanges,
+    holidayChanges,
+    countChanges,
+  ].flatMap((changes) => [...changes(before, after)]);
+}
+
+/**
+ * Says what a release changes. Throws where it is implausible, or loses or
+ * moves a lot, unless that is accepted. What was released is not asked again.
+ */
+export function review(
+  { bundle, draft }: BuiltBundle,
+  released: Bundle | undefined,
+  { accepted, today }: ReviewOptions,
+): string[] {
+  const settled = new Set(
+    [...(released ? networkDoubts(released, today) : [])].map((it) => it.cause),
+  );
+  const changes = released ? changesBetween(released, bundle) : [];
+  const doubts = [
+    ...[...networkDoubts(draft, today)].filter((it) => !settled.has(it.cause)),
+    ...newServiceDoubts(bundle, released),
+    ...changes.flatMap(({ text, doubt }) =>
+      doubt ? [{ name: doubt, cause: text }] : [],
+    ),
+  ];
+  const report = [
+    heading(bundle, released, changes),
+    ...changes.map(({ text }) => `  ${text}`),
+  ];
+  refuseDoubts(doubts, accepted, changes.length > 0 ? [...report, ''] : []);
+  return report;
+}
+
+function heading(
+  bundle: Bundle,
+  released: Bundle | undefined,
+  changes: readonly Change[],
+): string {
+  if (!released) return 'There is no released bundle to compare with';
+  const since = `since version ${released.meta.version}`;
+  if (changes.length > 0) return `Changes ${since}:`;
+  return released.meta.checksum === bundle.meta.checksum
+    ? `The data is unchanged ${since}`
+    : `Only details have changed ${since}: no station is moved or renamed, and no train retimed`;
+}
