@@ -4,7 +4,10 @@ import { answerLines } from './answer-lines';
 
 async function answersTo(...chunks) {
   const answers = [];
-  for await (const line of answerLines(frozenBundle, chunks)) {
+  for await (const line of answerLines(
+    { bundle: frozenBundle, notices: [] },
+    chunks,
+  )) {
     answers.push(JSON.parse(line));
   }
   return answers;
@@ -57,6 +60,29 @@ test.each([
   expect(await ask({ latest: { ...trip, by } })).toEqual({ leave });
 });
 
+test('a date picks its day type', async () => {
+  const onFriday = await ask({
+    plan: { ...trip, day: 'FRI_HOL', at: '08:00' },
+  });
+  const dated = { ...trip, day: undefined, date: '2027-01-08', at: '08:00' };
+  expect(await ask({ plan: dated })).toEqual(onFriday);
+  expect(onFriday.arrive).not.toBe('08:49');
+});
+
+test('plan adds the extra minutes, and goes round an avoided change', async () => {
+  const plan = { ...trip, at: '08:00' };
+  expect((await ask({ plan: { ...plan, extraMinutes: 5 } })).minutes).toBe(53);
+  const { legs, arrive } = await ask({
+    plan: { ...plan, avoid: ['imam-khomeini'] },
+  });
+  expect(legs.map(({ to }) => to)).toEqual([
+    'darvazeh-dolat',
+    'darvazeh-shemiran',
+    'baharestan',
+  ]);
+  expect(arrive).not.toBeNull();
+});
+
 test('station, nearest and search find a station', async () => {
   const { id, nameEn, lat, lng } = await ask({ station: 'tajrish' });
   expect(await ask({ nearest: { lat, lng } })).toEqual({
@@ -81,6 +107,26 @@ test.each([
   ],
   [JSON.stringify({ latest: { ...trip, at: '08:00' } }), /"at"/],
   [JSON.stringify({ latest: { ...trip, to: 'tajrish' } }), /are the same/],
+  [
+    JSON.stringify({ latest: { ...trip, day: undefined } }),
+    /one of day and date/,
+  ],
+  [
+    JSON.stringify({ latest: { ...trip, date: '2027-01-08' } }),
+    /one of day and date/,
+  ],
+  [
+    JSON.stringify({ latest: { ...trip, date: '2027-02-30' } }),
+    /^latest\.date/,
+  ],
+  [
+    JSON.stringify({ latest: { ...trip, avoid: ['atlantis'] } }),
+    /no station "atlantis"/,
+  ],
+  [
+    JSON.stringify({ latest: { ...trip, extraMinutes: -1 } }),
+    /^latest\.extraMinutes/,
+  ],
 ])(
   '%s is an error, and the next line is still answered',
   async (line, cause) => {

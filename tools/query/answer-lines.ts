@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import type { Bundle } from '@/features/network/domain/bundle';
-
+import type { Source } from './question';
 import { QUESTIONS } from './questions';
 import { readLines } from './read-lines';
 
 const MAX_LINE_LENGTH = 10_000;
 
-function answer(bundle: Bundle, line: string | null): object {
+function answer(source: Source, line: string | null): object {
   if (line === null) {
     return { error: `The line is over ${MAX_LINE_LENGTH} characters long` };
   }
@@ -20,7 +19,7 @@ function answer(bundle: Bundle, line: string | null): object {
     }
     const [[name, body]] = fields;
     subject = name;
-    return QUESTIONS[name](bundle, body);
+    return QUESTIONS[name](source, body);
   } catch (error) {
     const { path, message } =
       error instanceof z.ZodError
@@ -32,10 +31,10 @@ function answer(bundle: Bundle, line: string | null): object {
 
 /** One line of JSON for each line of input, in order, whatever it holds. */
 export async function* answerLines(
-  bundle: Bundle,
+  source: Source,
   input: AsyncIterable<string>,
 ): AsyncGenerator<string> {
   for await (const line of readLines(input, MAX_LINE_LENGTH)) {
-    yield `${JSON.stringify(answer(bundle, line))}\n`;
+    yield `${JSON.stringify(answer(source, line))}\n`;
   }
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import type { Bundle } from '@/features/network/domain/bundle';
 import { placeNameIn } from '@/features/network/domain/place-name';
 import { find, type Found } from '@/features/search/domain/find';
+
+import type { Source } from './question';
 
 function describe({ kind, station, place, metres, isSimilar }: Found): object {
   const { id, lat, lng } = place ?? station;
@@ -20,12 +21,12 @@ function describe({ kind, station, place, metres, isSimilar }: Found): object {
 }
 
 /** The planner's suggestions, in order. */
-export function findQuestion(bundle: Bundle, body: unknown): object {
+export function findQuestion({ bundle }: Source, body: unknown): object {
   return { results: find(bundle, z.string().parse(body)).map(describe) };
 }
 
 /** The stations that the text leads to: by their own names first, then by a place's. */
-export function searchQuestion(bundle: Bundle, body: unknown): object {
+export function searchQuestion({ bundle }: Source, body: unknown): object {
   const text = z.string().parse(body);
   const results = [
     ...find(bundle, text, { only: 'station' }),

@@ -11,7 +11,14 @@ const time = z.string(TIME_FORMAT).transform((text, context) => {
   return parsed ?? z.NEVER;
 });
 
-const trip = { from: z.string(), to: z.string(), day: z.enum(DAY_TYPES) };
+const trip = {
+  from: z.string(),
+  to: z.string(),
+  day: z.enum(DAY_TYPES).optional(),
+  date: z.iso.date('expected a date as YYYY-MM-DD').optional(),
+  avoid: z.array(z.string()).default([]),
+  extraMinutes: z.int().min(0).max(60).default(0),
+};
 
 // Strict, so that a mistyped `by` is refused rather than taken as left out.
 export const leavingSchema = z.strictObject({ ...trip, at: time });

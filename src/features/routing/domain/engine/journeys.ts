@@ -71,7 +71,8 @@ export function lastDeparture(
   function lastOn(day: ServiceDay): ServiceTime | null {
     const when: When = { kind: 'arriveBy', time: END_OF_SERVICE };
     const last = journeyOn(indexes, day, request, when);
-    return last?.legs.some((leg) => !leg.isRough) ? last.depart : null;
+    if (!last || last.depart < 0) return null;
+    return last.legs.some((leg) => !leg.isRough) ? last.depart : null;
   }
   const [today, yesterday] = indexes.serviceDays(request);
   const late = yesterday ? lastOn(yesterday) : null;

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { hasTimetable } from '@/features/network/domain/has-timetable';
+
 import {
   extraTrain,
   FIRST_START,
@@ -90,7 +92,13 @@ export const troubledNight = fc
     fc.record({
       bundle: fc
         .array(specialService(bundle), { maxLength: 1 })
-        .map((specialServices) => ({ ...bundle, specialServices })),
+        .map((services) => ({
+          ...bundle,
+          // Validation refuses one on a line with no timetable.
+          specialServices: services.filter(({ lineIds }) =>
+            hasTimetable(bundle, lineIds[0]),
+          ),
+        })),
       conditions: fc.record({
         day: fc.constant({ date: TODAY }),
         closures: fc.array(closure(bundle, shift), {
