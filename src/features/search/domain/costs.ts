@@ -21,7 +21,7 @@ export const COST = {
   /** A typed word that the name lacks: "the", a title or road, or any other. */
   extraFiller: 3,
   extraTitle: 10,
-  extraWord: 45,
+  extraWord: 58,
   /** The query's words are spread over several of an item's texts. */
   scattered: 44,
   address: 50,
@@ -31,7 +31,8 @@ export const COST = {
   slip: 56,
   /** For the order alone: a part of a station's name comes before a place's. */
   place: 30,
-  similarPlace: 4,
+  /** In its place, for a name that is only guessed at or similar. */
+  guessedPlace: 3,
   /** A place that is neither a neighbourhood nor a sight. */
   minorPlace: 2,
 } as const;

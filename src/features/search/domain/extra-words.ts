@@ -1,5 +1,5 @@
 import { COST } from './costs';
-import type { TypedRun } from './find-hits';
+import type { TypedRun } from './find-variants';
 import type { WordRole } from './vocabulary';
 
 /** A bit for each kind of typed word that a name may fail to account for. */

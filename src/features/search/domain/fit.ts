@@ -14,9 +14,11 @@ export const FIT = {
   said: 1,
   /** The whole name but for its titles and road words. */
   short: 2,
-  /** The name accounts for every typed word, but has more or takes a guess. */
-  part: 3,
-  similar: 4,
+  /** The whole name, by a guess. */
+  guessed: 3,
+  /** The name accounts for every typed word, and has more. */
+  part: 4,
+  similar: 5,
 } as const;
 
 export type Fit = (typeof FIT)[keyof typeof FIT];
@@ -51,14 +53,13 @@ export function fitOf(
   if (fit === FIT.part && unmet & UNMET.city) return FIT.similar;
   const typed = reading.words.join('');
   // So few letters sound like a part of many a name.
-  if (fit === FIT.part && cost > 0 && typed.length <= FEW_LETTERS) return FIT.similar;
-  if (isGuess) return FIT.part;
+  if (fit === FIT.part && cost > 0 && typed.length <= FEW_LETTERS)
+    return FIT.similar;
+  if (isGuess) return fit === FIT.part ? fit : FIT.guessed;
   if (fit !== FIT.said) return fit;
   const written = letters.text.slice(
     letters.offsets[first],
     letters.offsets[end],
   );
-  return written === typed && !reading.isRetyped
-    ? FIT.spelt
-    : FIT.said;
+  return written === typed && !reading.isRetyped ? FIT.spelt : FIT.said;
 }

@@ -26,12 +26,13 @@ function tierOf(match: Match<Found>): number {
   if (fit === FIT.similar) return NO_CLAIM + 1;
   const isStationName =
     entry.isStop && entry.kind === 'name' && fit <= FIT.short;
-  return isStationName ? fit - FIT.part : claimOf(match);
+  return isStationName ? fit - FIT.guessed : claimOf(match);
 }
 
 function priceOf({ fit, cost, entry }: Match<Found>): number {
   if (entry.isStop) return cost;
-  const handicap = fit === FIT.similar ? COST.similarPlace : COST.place;
+  const handicap =
+    fit === FIT.similar || fit === FIT.guessed ? COST.guessedPlace : COST.place;
   return cost + handicap + (entry.item.place?.kind ? 0 : COST.minorPlace);
 }
 

@@ -136,7 +136,14 @@ export function vowelGap(
   isUnfinished: boolean,
 ): number {
   const count = typed.slots.length;
+  // Persian writes a last a, so "Sadra" is not صدر.
+  const lastA =
+    !isUnfinished &&
+    written.script === 'persian' &&
+    typed.slots[count - 1] === 'a' &&
+    written.slots[count - 1] === '';
   return (
+    Number(lastA) +
     unexplained(typed, written, count) +
     unexplained(written, typed, isUnfinished ? count - 1 : count)
   );
