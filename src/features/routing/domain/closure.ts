@@ -28,7 +28,10 @@ export function holdsAt({ from, until }: Closure, time: ServiceTime): boolean {
   return from <= time && time < until;
 }
 
-function coversLine({ lineIds, stationIds }: Closure, lineId: string): boolean {
+export function coversLine(
+  { lineIds, stationIds }: Closure,
+  lineId: string,
+): boolean {
   return lineIds.length > 0 ? lineIds.includes(lineId) : stationIds.length > 0;
 }
 

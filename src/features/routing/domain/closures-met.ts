@@ -1,7 +1,14 @@
 import type { ServiceTime } from '@/core/domain/minutes';
 import type { Bundle, Line } from '@/features/network/domain/bundle';
+import { findStation, lineOf } from '@/features/network/domain/lookup';
 
-import { closedStations, holdsAt, runsOver, suspendedStretch } from './closure';
+import {
+  closedStations,
+  coversLine,
+  holdsAt,
+  runsOver,
+  suspendedStretch,
+} from './closure';
 import type { Closure } from './closure';
 import { timeAt } from './journey';
 import type { Leg } from './journey';
@@ -43,6 +50,7 @@ export function partInTheWay(
 ): Closure | null {
   const stationsMet = closure.effect === 'closed' ? closedEndOf : lostHopsOf;
   for (const leg of legs) {
+    if (!coversLine(closure, leg.lineId)) continue;
     // A stored leg may be on a line that the bundle no longer has.
     const line = bundle.lines.find(({ id }) => id === leg.lineId);
     const stationIds = line ? stationsMet(leg, line, closure) : [];
@@ -72,18 +80,20 @@ function shuttingPlatform(
   stationId: string,
 ): Closure[] {
   const here = line.stationIds.indexOf(stationId);
-  const cutting = [here - 1, here + 1]
-    .filter((next) => line.stationIds[next] !== undefined)
-    .map((next) =>
-      closures.filter((closure) => {
-        const stretch = suspendedStretch(closure, line);
-        return stretch !== null && runsOver(stretch, here, next);
-      }),
-    );
-  return [
-    ...closures.filter((it) => closedStations(it, line).includes(stationId)),
-    ...(cutting.every((side) => side.length > 0) ? cutting.flat() : []),
-  ];
+  const closing: Closure[] = [];
+  const cutting: Closure[] = [];
+  let isCutBefore = here === 0;
+  let isCutAfter = here === line.stationIds.length - 1;
+  for (const closure of closures) {
+    if (closedStations(closure, line).includes(stationId))
+      closing.push(closure);
+    const stretch = suspendedStretch(closure, line);
+    if (!stretch || here < stretch.first || here > stretch.last) continue;
+    cutting.push(closure);
+    isCutBefore ||= here > stretch.first;
+    isCutAfter ||= here < stretch.last;
+  }
+  return isCutBefore && isCutAfter ? closing.concat(cutting) : closing;
 }
 
 /**
@@ -98,9 +108,11 @@ export function closuresShutting(
 ): Closure[] {
   const holding = closures.filter((closure) => holdsAt(closure, time));
   if (holding.length === 0) return [];
-  const byPlatform = bundle.lines
-    .filter(({ stationIds }) => stationIds.includes(stationId))
-    .map((line) => shuttingPlatform(holding, line, stationId));
-  const isShut = byPlatform.every((shutting) => shutting.length > 0);
-  return isShut ? [...new Set(byPlatform.flat())] : [];
+  let shutting: Closure[] = [];
+  for (const lineId of findStation(bundle, stationId)?.lineIds ?? []) {
+    const here = shuttingPlatform(holding, lineOf(bundle, lineId), stationId);
+    if (here.length === 0) return [];
+    shutting = shutting.concat(here);
+  }
+  return [...new Set(shutting)];
 }

@@ -17,7 +17,7 @@ function departuresAt(day: ServiceDay, stop: Stop): Departure[] {
   const departures: Departure[] = [];
   for (const start of run.starts ?? []) {
     const time = start + stop.offset - day.clockAhead;
-    const passage = passageFrom(obstacles, position, start);
+    const passage = passageFrom(obstacles, stop, start);
     if (time < 0 || !stopsAtPosition(passage, position)) continue;
     const isHindered = passage.last < CLEAR.last || passage.closed.length > 0;
     const callsAtIds = isHindered ? callsAfter(passage) : usualCalls;

@@ -1,7 +1,7 @@
 import type { Minutes } from '@/core/domain/minutes';
 
 import { ASSUMED_WAIT, NEGLIGIBLE_GAIN, NEVER } from '../rules';
-import { passageFrom, stopsAtPosition } from './passage';
+import { CLEAR, passageFrom, stopsAtPosition } from './passage';
 import type { Passage } from './passage';
 import type { Platform } from './platforms';
 import type { Route } from './route';
@@ -11,8 +11,12 @@ import type { Stop, StopGraph } from './stop-graph';
 /** Arriving at a stop, which fixes the line one is on. */
 interface Label {
   readonly stop: Stop;
-  readonly transfers: number;
+  readonly leg: LegSoFar;
+}
+
+interface LegSoFar {
   readonly boardedAt: Platform;
+  readonly transfers: number;
   readonly passage: Passage;
   /** The end of the leg before. */
   readonly previous: Label | null;
@@ -20,8 +24,8 @@ interface Label {
 
 function routeTo(label: Label | null): Route {
   if (!label) return [];
-  const last = { from: label.boardedAt, to: label.stop.platform };
-  return [...routeTo(label.previous), last];
+  const last = { from: label.leg.boardedAt, to: label.stop.platform };
+  return [...routeTo(label.leg.previous), last];
 }
 
 /**
@@ -44,31 +48,29 @@ export function dijkstra(
   const queue: (Label[] | undefined)[] = [];
 
   /** Queues the next stop that matters: the goal, or else an interchange. */
-  function rideOn(label: Label, minutes: Minutes): void {
-    const { stop: from, transfers, boardedAt, passage, previous } = label;
+  function rideOn(from: Stop, minutes: Minutes, leg: LegSoFar): void {
     const goal = goalOfRun[from.runIndex];
     let stop = nextInterchange[from.index];
     if (goal && goal.index > from.index && (!stop || goal.index < stop.index)) {
       stop = goal;
     }
-    if (!stop || stop.position > passage.last) return;
-    if (transfers >= fewestTransfers[stop.index]) return;
+    if (!stop || stop.position > leg.passage.last) return;
+    if (leg.transfers >= fewestTransfers[stop.index]) return;
     const bucket = (queue[minutes + stop.offset - from.offset] ??= []);
-    bucket.push({ stop, transfers, boardedAt, passage, previous });
+    bucket.push({ stop, leg });
   }
 
   function board(at: Platform, minutes: Minutes, previous: Label | null): void {
-    const transfers = previous ? previous.transfers + 1 : 0;
+    const transfers = previous ? previous.leg.transfers + 1 : 0;
     const stops = graph.stopsAt[at.index];
     for (let s = 0; s < stops.length; s++) {
       const stop = stops[s];
-      const passage = passageFrom(
-        graph.obstacles[stop.runIndex],
-        stop.position,
-        0,
-      );
-      if (!stopsAtPosition(passage, stop.position)) continue;
-      rideOn({ stop, transfers, boardedAt: at, passage, previous }, minutes);
+      // A rider who has passed here already, with no more transfers, is ahead.
+      if (transfers >= fewestTransfers[stop.index]) continue;
+      const obstacles = graph.obstacles[stop.runIndex];
+      const passage = obstacles ? passageFrom(obstacles, stop, 0) : CLEAR;
+      if (obstacles && !stopsAtPosition(passage, stop.position)) continue;
+      rideOn(stop, minutes, { boardedAt: at, transfers, passage, previous });
     }
   }
 
@@ -80,17 +82,19 @@ export function dijkstra(
     if (!bucket) continue;
     for (let b = 0; b < bucket.length; b++) {
       const label = bucket[b];
-      const { stop, transfers } = label;
+      const { stop, leg } = label;
+      const { transfers, passage } = leg;
       if (transfers >= fewestTransfers[stop.index]) continue;
       fewestTransfers[stop.index] = transfers;
-      const canAlight = stopsAtPosition(label.passage, stop.position);
+      const canAlight =
+        passage === CLEAR || stopsAtPosition(passage, stop.position);
       if (canAlight && stop === goalOfRun[stop.runIndex]) {
         if (!best) limit = minutes + NEGLIGIBLE_GAIN;
-        if (!best || transfers < best.label.transfers)
+        if (!best || transfers < best.label.leg.transfers)
           best = { label, minutes };
         continue;
       }
-      rideOn(label, minutes);
+      rideOn(stop, minutes, leg);
       if (!canAlight) continue;
       const changed = minutes + extraMinutes + ASSUMED_WAIT;
       const walks = graph.changesAt[stop.platform.index];

@@ -30,11 +30,7 @@ function firstTrain(
   const { run, position, offset } = board;
   let start = nextStart(run, ready + run.wait - offset);
   while (start < NEVER) {
-    const passage = passageFrom(
-      graph.obstacles[board.runIndex],
-      position,
-      start,
-    );
+    const passage = passageFrom(graph.obstacles[board.runIndex], board, start);
     if (
       stopsAtPosition(passage, position) &&
       stopsAtPosition(passage, alight.position)

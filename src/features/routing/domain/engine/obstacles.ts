@@ -1,4 +1,4 @@
-import type { Minutes } from '@/core/domain/minutes';
+import type { ServiceTime } from '@/core/domain/minutes';
 import type { Line } from '@/features/network/domain/bundle';
 
 import { closedStations, runsOver, suspendedStretch } from '../closure';
@@ -12,8 +12,8 @@ export interface LineClosure {
   readonly line: Line;
   readonly closed: readonly Platform[];
   readonly stretch: Stretch | null;
-  readonly from: Minutes;
-  readonly until: Minutes;
+  readonly from: ServiceTime;
+  readonly until: ServiceTime;
 }
 
 export function byLine(
@@ -36,40 +36,21 @@ export function byLine(
   return found;
 }
 
-/** The obstacles that a closure puts before one run, in the order met. */
-function obstaclesOn(
+/** The positions of a run between which it uses any of a stretch. */
+function positionsOver(
   stops: readonly Stop[],
-  { closed, stretch, from, until }: LineClosure,
-): Obstacle[] {
-  const obstacles: Obstacle[] = [];
-  for (let position = 0; position < stops.length; position++) {
-    const { platform, offset } = stops[position];
-    const before = position > 0 ? stops[position - 1] : null;
-    if (!stretch) {
-      if (!closed.includes(platform)) continue;
-      const [first, end] = [from - offset, until - offset];
-      obstacles.push({ position, isHop: false, from: first, until: end });
-    } else if (
-      before &&
-      runsOver(stretch, before.platform.position, platform.position)
-    ) {
-      // Lost if it arrives after the start, and leaves before the end.
-      const [first, end] = [from - offset + 1, until - before.offset];
-      obstacles.push({ position, isHop: true, from: first, until: end });
-    }
-  }
-  return obstacles;
-}
-
-/**
- * The same for a run filmed backwards. A call is an instant, so the minute that
- * the period leaves out moves to its other end. An assumed wait comes before
- * the ride in the mirror too, which makes the ride that much late.
- */
-function mirrorClosure(closure: LineClosure, wait: Minutes): LineClosure {
-  const shift = wait + (closure.stretch ? 0 : 1);
-  const { line, closed, stretch, from, until } = closure;
-  return { line, closed, stretch, from: shift - until, until: shift - from };
+  stretch: Stretch,
+): Stretch | null {
+  const isLost = (to: number): boolean =>
+    runsOver(
+      stretch,
+      stops[to - 1].platform.position,
+      stops[to].platform.position,
+    );
+  let [first, last] = [0, stops.length - 1];
+  while (first < last && !isLost(first + 1)) first++;
+  while (first < last && !isLost(last)) last--;
+  return first < last ? { first, last } : null;
 }
 
 export function withObstacles(
@@ -78,24 +59,40 @@ export function withObstacles(
   direction: 'forward' | 'mirrored',
 ): StopGraph {
   if (closures.length === 0) return graph;
-  const obstacles = graph.stopsOf.map((stops) => {
-    const { line, wait } = stops[0].run;
-    let met: Obstacle[] | null = null;
-    for (let i = 0; i < closures.length; i++) {
-      if (closures[i].line !== line) continue;
-      const found = obstaclesOn(
-        stops,
-        direction === 'forward'
-          ? closures[i]
-          : mirrorClosure(closures[i], wait),
-      );
-      if (found.length === 0) continue;
-      met = met ? found.concat(met).sort(inOrderMet) : found;
+  const obstacles = graph.obstacles.slice();
+
+  function add(
+    stop: Stop,
+    first: number,
+    last: number,
+    closure: LineClosure,
+  ): void {
+    let { from, until } = closure;
+    if (direction === 'mirrored') {
+      // A call is an instant, so the minute that the period leaves out moves to
+      // its other end. An assumed wait comes before the ride in the mirror too,
+      // which makes the ride that much late.
+      const shift = stop.run.wait + (first === last ? 1 : 0);
+      from = shift - closure.until;
+      until = shift - closure.from;
     }
-    return met;
-  });
+    const met = obstacles[stop.runIndex] ?? [];
+    obstacles[stop.runIndex] = met.concat({ first, last, from, until });
+  }
+
+  for (const closure of closures) {
+    const { line, closed, stretch } = closure;
+    for (const { index } of closed) {
+      for (const stop of graph.stopsAt[index]) {
+        add(stop, stop.position, stop.position, closure);
+      }
+    }
+    if (!stretch) continue;
+    for (let i = 0; i < graph.stopsOf.length; i++) {
+      const stops = graph.stopsOf[i];
+      const over = stops[0].run.line === line && positionsOver(stops, stretch);
+      if (over) add(stops[0], over.first, over.last, closure);
+    }
+  }
   return { ...graph, obstacles };
 }
-
-const inOrderMet = (a: Obstacle, b: Obstacle): number =>
-  a.position - b.position || Number(b.isHop) - Number(a.isHop);

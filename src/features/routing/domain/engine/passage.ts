@@ -1,13 +1,13 @@
 import type { ServiceTime } from '@/core/domain/minutes';
 
 import { FOREVER } from '../rules';
+import type { Stop } from './stop-graph';
 
-/** A closure as one run meets it. It holds for trains by their start times. */
+/** A closure as one run meets it. Positions are the run's own. */
 export interface Obstacle {
-  /** The stop's position in the run. */
-  readonly position: number;
-  /** True if the hop to that stop is lost, false if only the call there is. */
-  readonly isHop: boolean;
+  /** Nothing runs from the first to the last or, if they are one, stops there. */
+  readonly first: number;
+  readonly last: number;
   readonly from: ServiceTime;
   readonly until: ServiceTime;
 }
@@ -16,7 +16,7 @@ export interface Obstacle {
 export interface Passage {
   /** The last position that it gets to; FOREVER if nothing cuts it short. */
   readonly last: number;
-  /** The positions up to there where it does not stop. */
+  /** The positions where it does not stop. */
   readonly closed: readonly number[];
   /** No later train fares better, unless it starts at this time or after. */
   readonly nextChance: ServiceTime;
@@ -33,26 +33,31 @@ export const CLEAR: Passage = {
 
 export function passageFrom(
   obstacles: readonly Obstacle[] | null,
-  position: number,
+  { run: { offsets }, position }: Stop,
   start: ServiceTime,
 ): Passage {
   if (obstacles === null) return CLEAR;
   let { last, closed, nextChance, sameSince } = CLEAR;
   for (let i = 0; i < obstacles.length; i++) {
     const obstacle = obstacles[i];
-    if (start < obstacle.from || obstacle.position < position) continue;
-    if (obstacle.isHop && obstacle.position === position) continue;
-    const { until } = obstacle;
-    if (until <= start) {
-      if (until > sameSince) sameSince = until;
+    const isStretch = obstacle.first < obstacle.last;
+    // A hop that ends in the very minute that a suspension starts is not lost.
+    const margin = isStretch ? 1 : 0;
+    if (position + margin > obstacle.last) continue;
+    if (start + offsets[obstacle.last] < obstacle.from + margin) continue;
+    let reached = position > obstacle.first ? position : obstacle.first;
+    const liftsFor = obstacle.until - offsets[reached];
+    if (liftsFor <= start) {
+      if (liftsFor > sameSince) sameSince = liftsFor;
       continue;
     }
-    if (until < nextChance) nextChance = until;
-    if (obstacle.isHop) {
-      last = obstacle.position - 1;
-      break;
+    if (liftsFor < nextChance) nextChance = liftsFor;
+    if (isStretch) {
+      while (start + offsets[reached + 1] <= obstacle.from) reached++;
+      if (reached < last) last = reached;
+    } else {
+      closed = closed.concat(reached);
     }
-    closed = closed.concat(obstacle.position);
   }
   return { last, closed, nextChance, sameSince };
 }

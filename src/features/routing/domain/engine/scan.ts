@@ -129,7 +129,7 @@ export function scan(graph: StopGraph, request: ScanRequest): Visit | null {
           const start = nextStart(run, chance);
           if (start >= NEVER || start + stop.offset >= before) break;
           const passage = obstacles
-            ? passageFrom(obstacles, stop.position, start)
+            ? passageFrom(obstacles, stop, start)
             : CLEAR;
           chance = passage.nextChance;
           const known = earliestStart[stop.index];

@@ -57,13 +57,15 @@ function nextDetour(
   waitedOut: readonly Closure[],
   others: readonly Closure[],
 ): Detour | null {
-  if (others.length === 0) return null;
+  const { bundle } = indexes;
+  const onRoute = others.filter((it) => partInTheWay(bundle, it, along));
+  if (onRoute.length === 0) return null;
   const conditions = { closures: waitedOut, avoid: [] };
   const timed = bestJourney(indexes, { ...request, ...conditions, along });
-  for (const closure of others) {
+  for (const closure of onRoute) {
     // With no trains to go by, the time asked stands for the whole route.
     if (!timed && !holdsAt(closure, request.when.time)) continue;
-    const part = partInTheWay(indexes.bundle, closure, timed?.legs ?? along);
+    const part = partInTheWay(bundle, closure, timed?.legs ?? along);
     if (part) return { part, closure };
   }
   return null;

@@ -27,7 +27,7 @@ export interface StopGraph {
   readonly changesAt: readonly (readonly Change[])[];
   /** By stop index: the run's next stop that has changes. Searches skip to it. */
   readonly nextInterchange: readonly (Stop | null)[];
-  /** By run index, and then in the order met. */
+  /** By run index; null for a run that meets none. */
   readonly obstacles: readonly (readonly Obstacle[] | null)[];
   /** Added to every change. */
   readonly extraMinutes: Minutes;

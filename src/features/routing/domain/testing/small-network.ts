@@ -76,5 +76,11 @@ export function smallNetwork(linesById, walkMinutes = () => 4) {
       }
     }
   }
-  return { ...bundle, stations: [...ids].map((id) => ({ id })) };
+  const stations = [...ids].map((id) => ({
+    id,
+    lineIds: bundle.lines
+      .filter((l) => l.stationIds.includes(id))
+      .map((l) => l.id),
+  }));
+  return { ...bundle, stations };
 }
