@@ -2,13 +2,18 @@ import { appendFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { writeFeed } from '../feed/write-feed';
-import { scratchFolder, smallTables } from '../tables/testing/small-tables';
+import { plausibleTables, scratchFolder } from '../tables/testing/small-tables';
 import { readFeed } from './read-feed';
 
 function builtFeed() {
   const feedFolder = scratchFolder();
   const shippedBundle = join(feedFolder, 'none');
-  writeFeed({ feedFolder, tablesFolder: smallTables(), shippedBundle });
+  writeFeed(feedFolder, {
+    tablesFolder: plausibleTables(),
+    shippedBundle,
+    accepted: [],
+    today: '2027-01-06',
+  });
   return feedFolder;
 }
 

@@ -4,20 +4,12 @@ import type { When } from '../request';
 import { NEVER } from '../rules';
 import type { DayTimetable } from './day-timetable';
 import type { Platform } from './platforms';
-import type { Route, RouteLeg } from './route';
+import type { Route } from './route';
 import { mirrorTime } from './run';
 import { scan } from './scan';
-import type { Visit } from './scan';
 import type { StopGraph } from './stop-graph';
-
-/** The legs that led to a visit, each turned round, and the last one first. */
-function retrace(arrival: Visit): RouteLeg[] {
-  const legs: RouteLeg[] = [];
-  for (let at = arrival; at.by && at.alight; at = at.by.from) {
-    legs.push({ from: at.alight.platform, to: at.by.stop.platform });
-  }
-  return legs;
-}
+import { retrace } from './visit';
+import type { Visit } from './visit';
 
 /**
  * Scans out for the soonest arrival and the fewest trains, then back from that

@@ -2,29 +2,11 @@ import type { ServiceTime } from '@/core/domain/minutes';
 
 import { NEVER, SAME_LINE_CHANGE } from '../rules';
 import { CLEAR, passageFrom, stopsAtPosition } from './passage';
-import type { Passage } from './passage';
 import type { Platform } from './platforms';
 import { nextStart } from './run';
 import { stopsByRun } from './stop-graph';
-import type { Stop, StopGraph } from './stop-graph';
-
-/** Being on a platform at a time, and how one came there. */
-export interface Visit {
-  readonly platform: Platform;
-  readonly time: ServiceTime;
-  /** The train that led here; null at the origin. */
-  readonly by: Boarding | null;
-  /** Where that train was left. */
-  readonly alight: Stop | null;
-}
-
-export interface Boarding {
-  readonly from: Visit;
-  readonly stop: Stop;
-  /** When this train left the first stop of its run. */
-  readonly start: ServiceTime;
-  readonly passage: Passage;
-}
+import type { StopGraph } from './stop-graph';
+import type { Boarding, Visit } from './visit';
 
 export interface ScanRequest {
   readonly origins: readonly Platform[];
@@ -91,9 +73,9 @@ export function scan(graph: StopGraph, request: ScanRequest): Visit | null {
         }
       }
       const known = earliestStart[at.index];
-      if (start < known) earliestStart[at.index] = start;
       // From here on, this train or one as good has been ridden already.
-      else if (known >= sameSince) return at.position;
+      if (known <= start && known >= sameSince) return at.position;
+      if (start < known) earliestStart[at.index] = start;
     }
     if (last < NEVER) waitWhereCut(by);
     return last;
