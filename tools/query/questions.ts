@@ -11,6 +11,7 @@ import {
   latestQuestion,
   planQuestion,
 } from './routing-questions';
+import { tripQuestion } from './trip-question';
 
 export const QUESTIONS: Readonly<Record<string, Question>> = {
   plan: planQuestion,
@@ -18,6 +19,7 @@ export const QUESTIONS: Readonly<Record<string, Question>> = {
   latest: latestQuestion,
   search: searchQuestion,
   find: findQuestion,
+  trip: tripQuestion,
 
   nearest({ bundle }, body) {
     const position = positionSchema.parse(body);

@@ -1,22 +1,21 @@
-import { legCalls } from '@/features/routing/domain/leg-calls';
+import { routerFor } from '@/features/routing/domain/router';
 import {
   at,
-  sameDays,
   shuttle,
   smallNetwork,
   trains,
 } from '@/features/routing/domain/testing/small-network';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
-import { adviseTrip } from './advise-trip';
-
-function ask(bundle, trip, kind, time, days = sameDays()) {
-  const [fromStationId, toStationId] = trip.split(' ');
-  const when = { kind, time: at(time) };
-  return adviseTrip(bundle, { fromStationId, toStationId, days, when });
-}
-const advise = (...question) => ask(...question)._unsafeUnwrap();
-const timed = (depart, arrive) => ({ depart: at(depart), arrive: at(arrive) });
+import {
+  advise,
+  ask,
+  FRIDAY,
+  going,
+  THURSDAY,
+  timed,
+  WEDNESDAY,
+} from './testing/ask';
 
 const twoLines = smallNetwork({
   red: shuttle('a 4 b 6 x', '08:00 08:20 08:40 09:00'),
@@ -39,13 +38,13 @@ describe('a trip that cannot be planned', () => {
     ['constructor constructor', 'unknownStation'],
     ['a z', 'noRoute'],
   ])('%s fails with %s', (trip, kind) => {
-    expect(ask(islands, trip, 'leaveAt', '08:00').error).toEqual({ kind });
+    expect(ask(islands, trip, 'leaveAt', '08:00').error).toBe(kind);
   });
 });
 
 describe('leaving at a time', () => {
   test('a connection in the very minute that the walk ends is caught', () => {
-    const { route, minutes, alternative } = advise(
+    const { journey, minutes, alternative } = advise(
       twoLines,
       'a z',
       'leaveAt',
@@ -55,7 +54,7 @@ describe('leaving at a time', () => {
       minutes: 22,
       alternative: null,
     });
-    expect(route.journey).toMatchObject({
+    expect(journey).toMatchObject({
       transfers: 1,
       stops: 3,
       legs: [
@@ -66,27 +65,23 @@ describe('leaving at a time', () => {
   });
 
   test('a long wait at the change names the later start that arrives as soon', () => {
-    const { route } = advise(twoLines, 'a z', 'leaveAt', '08:01');
-    expect(route.journey.legs[1].waitMinutes).toBe(21);
-    expect(route.laterStart).toBe(at('08:40'));
-    expect(
-      advise(twoLines, 'a z', 'leaveAt', '08:40').route.laterStart,
-    ).toBeNull();
+    const { journey, laterStart } = advise(twoLines, 'a z', 'leaveAt', '08:01');
+    expect(journey.legs[1].waitMinutes).toBe(21);
+    expect(laterStart.journey.depart).toBe(at('08:40'));
+    expect(advise(twoLines, 'a z', 'leaveAt', '08:40').laterStart).toBeNull();
   });
 
   test("a missed connection names its leg, the last start and tomorrow's first", () => {
-    const days = { ...sameDays(), tomorrow: 'THU' };
+    const days = { date: WEDNESDAY };
     expect(advise(twoLines, 'a z', 'leaveAt', '08:41', days)).toMatchObject({
-      route: { journey: { depart: null, arrive: null, stops: 3 } },
+      journey: { depart: null, arrive: null, stops: 3 },
       shortfall: {
         kind: 'noMoreTrains',
         legIndex: 1,
-        lastDeparture: at('08:40'),
+        next: { date: THURSDAY, ...going('09:00', '10:05') },
       },
       lastDeparture: at('08:40'),
-      tomorrow: { journey: timed('09:00', '10:05') },
-      earlier: { kind: 'leaveAt', time: at('08:40') },
-      later: null,
+      later: [],
     });
   });
 
@@ -95,8 +90,57 @@ describe('leaving at a time', () => {
       advise(withDetour(direct), 'a z', 'leaveAt', '08:00').alternative;
     expect(offered('08:02')).toBeNull();
     expect(offered('08:03')).toMatchObject({
-      minutesSaved: 3,
-      journey: timed('08:00', '08:14'),
+      kind: 'other',
+      ...going('08:00', '08:14'),
+    });
+  });
+
+  test('other trains open first from 10 minutes sooner, and either can be asked for', () => {
+    const shown = (direct, option) =>
+      advise(withDetour(direct), 'a z', 'leaveAt', '08:00', {
+        link: { option },
+      });
+    expect(shown('08:09').shown.kind).toBe('usual');
+    expect(shown('08:10')).toMatchObject({
+      minutes: 14,
+      shown: { kind: 'other', ...going('08:00', '08:14') },
+      alternative: { kind: 'usual', ...going('08:10', '08:24') },
+    });
+    expect(shown('08:10', 'usual').journey.arrive).toBe(at('08:24'));
+    expect(shown('08:09', 'other').journey.arrive).toBe(at('08:14'));
+  });
+
+  test('a change is tight only when missing it costs 10 minutes, or the last train', () => {
+    const tight = (blue) =>
+      advise(
+        smallNetwork({
+          red: shuttle('a 10 x', '08:00'),
+          blue: shuttle('x 5 z', blue),
+        }),
+        'a z',
+        'leaveAt',
+        '08:00',
+      ).tightChanges;
+    expect(tight('08:15 08:24')).toEqual([]);
+    expect(tight('08:16')).toEqual([]);
+    expect(tight('08:15 08:25')).toMatchObject([
+      { legIndex: 1, ifMissed: timed('08:25', '08:30') },
+    ]);
+    expect(tight('08:14')).toEqual([{ legIndex: 1, ifMissed: null }]);
+  });
+
+  test('the next three arrivals each leave as late as they can', () => {
+    const bundle = smallNetwork({
+      red: shuttle('a 10 x', '07:00 08:00 08:10 08:20 08:30 08:40 08:50 09:00'),
+      blue: shuttle('x 5 z', '07:20 08:20 08:40 09:00 09:10 09:20'),
+    });
+    expect(advise(bundle, 'a z', 'leaveAt', '08:00')).toMatchObject({
+      earlier: going('07:00', '07:25'),
+      later: [
+        going('08:20', '08:45'),
+        going('08:40', '09:05'),
+        going('08:50', '09:15'),
+      ],
     });
   });
 
@@ -104,10 +148,10 @@ describe('leaving at a time', () => {
     expect(
       advise(withDetour('07:00'), 'a z', 'leaveAt', '07:30'),
     ).toMatchObject({
-      shortfall: { legIndex: 0, lastDeparture: at('07:00') },
-      alternative: { minutesSaved: null, journey: timed('08:00', '08:14') },
+      shortfall: null,
+      shown: { kind: 'other', ...going('08:00', '08:14') },
+      alternative: null,
       lastDeparture: at('08:00'),
-      tomorrow: null,
     });
   });
 });
@@ -115,40 +159,62 @@ describe('leaving at a time', () => {
 describe('arriving by a time', () => {
   test('the latest start that arrives in time is taken', () => {
     expect(advise(twoLines, 'a z', 'arriveBy', '09:00')).toMatchObject({
-      route: { journey: timed('08:40', '09:00') },
-      earlier: { kind: 'arriveBy', time: at('08:19') },
-      later: null,
+      journey: timed('08:40', '09:00'),
+      earlier: going('08:00', '08:19'),
+      later: [],
+      nextIfTooLate: null,
     });
   });
 
-  test('other trains are offered when they let one leave later', () => {
-    const { alternative } = advise(
-      withDetour('07:50'),
-      'a z',
-      'arriveBy',
-      '08:14',
-    );
-    expect(alternative.minutesSaved).toBe(10);
+  test('other trains open first when they let one leave 10 minutes later', () => {
+    const shown = (direct, now) =>
+      advise(withDetour(direct), 'a z', 'arriveBy', '08:14', { now }).shown;
+    expect(shown('07:50')).toMatchObject({
+      kind: 'other',
+      ...going('08:00', '08:14'),
+    });
+    expect(shown('07:51').kind).toBe('usual');
+  });
+
+  test('trains that can still be caught open before those that have gone', () => {
+    const advice = advise(withDetour('07:58'), 'a z', 'arriveBy', '08:14', {
+      now: '07:59',
+    });
+    expect(advice).toMatchObject({
+      journey: timed('08:00', '08:14'),
+      nextIfTooLate: null,
+    });
+  });
+
+  test('a rider who is too late is told the next arrival', () => {
+    const advice = advise(twoLines, 'a z', 'arriveBy', '08:30', {
+      now: '08:10',
+    });
+    expect(advice).toMatchObject({
+      journey: timed('08:00', '08:19'),
+      nextIfTooLate: going('08:20', '09:00'),
+    });
   });
 
   test("a time before the first arrival gives the day's first journey", () => {
     expect(advise(twoLines, 'a z', 'arriveBy', '08:18')).toMatchObject({
       shortfall: {
         kind: 'nothingArrivesBy',
-        firstJourney: timed('08:00', '08:19'),
+        next: going('08:00', '08:19'),
       },
-      tomorrow: null,
       earlier: null,
-      later: { kind: 'arriveBy', time: at('08:19') },
     });
   });
 
   test('a day without a way gives no more trains, and tomorrow', () => {
-    const days = { ...sameDays(), today: 'FRI_HOL' };
+    const days = { date: FRIDAY };
     expect(advise(twoLines, 'a z', 'arriveBy', '12:00', days)).toMatchObject({
-      shortfall: { kind: 'noMoreTrains', legIndex: 1, lastDeparture: null },
+      shortfall: {
+        kind: 'noMoreTrains',
+        legIndex: 1,
+        next: going('08:00', '08:19'),
+      },
       lastDeparture: null,
-      tomorrow: { journey: timed('08:00', '08:19') },
     });
   });
 });
@@ -164,9 +230,9 @@ describe('trains of one line', () => {
   });
 
   test('a later express that overtakes is taken, and lists only its own stops', () => {
-    const [leg] = advise(bundle, 'a d', 'leaveAt', '08:00').route.journey.legs;
+    const [leg] = advise(bundle, 'a d', 'leaveAt', '08:00').journey.legs;
     expect(leg).toMatchObject({ express: true, stops: 2, rideMinutes: 12 });
-    expect(legCalls(bundle, leg)).toEqual([
+    expect(routerFor(bundle).calls(leg)).toEqual([
       { stationId: 'a', time: at('08:11') },
       { stationId: 'c', time: at('08:19') },
       { stationId: 'd', time: at('08:23') },
@@ -175,7 +241,7 @@ describe('trains of one line', () => {
 
   test('a train that turns short says so, and changing off it takes 2 minutes', () => {
     expect(
-      advise(bundle, 'a d', 'leaveAt', '08:20').alternative.journey.legs,
+      advise(bundle, 'a d', 'leaveAt', '08:20').journey.legs,
     ).toMatchObject([
       { towardsStationId: 'd', trainEndsAtStationId: 'b' },
       { trainEndsAtStationId: null, walkMinutes: 2, waitMinutes: 0 },
@@ -183,8 +249,8 @@ describe('trains of one line', () => {
   });
 
   test('an untimed leg lists every stop without a time', () => {
-    const [leg] = advise(bundle, 'c a', 'leaveAt', '23:00').route.journey.legs;
-    expect(legCalls(bundle, leg)).toEqual(
+    const [leg] = advise(bundle, 'c a', 'leaveAt', '23:00').journey.legs;
+    expect(routerFor(bundle).calls(leg)).toEqual(
       ['c', 'b', 'a'].map((stationId) => ({ stationId, time: null })),
     );
   });
@@ -195,31 +261,26 @@ describe('around midnight', () => {
     red: shuttle('a 20 b 10 x', { SAT_WED: '06:00 23:50', THU: '07:00' }),
     blue: shuttle('x 5 z', { SAT_WED: '07:00', THU: '05:00 08:00' }),
   });
-  const thursday = { yesterday: 'SAT_WED', today: 'THU', tomorrow: 'FRI_HOL' };
+  const thursday = { date: THURSDAY };
 
   test('times pass 24:00', () => {
-    expect(advise(bundle, 'a x', 'leaveAt', '23:00').route.journey.arrive).toBe(
+    expect(advise(bundle, 'a x', 'leaveAt', '23:00').journey.arrive).toBe(
       at('24:20'),
     );
   });
 
   test("yesterday's late train comes first, and is the last departure", () => {
     expect(advise(bundle, 'b x', 'leaveAt', '00:05', thursday)).toMatchObject({
-      route: {
-        journey: {
-          ...timed('00:10', '00:20'),
-          legs: [timed('00:10', '00:20')],
-        },
-      },
+      journey: { ...timed('00:10', '00:20'), legs: [timed('00:10', '00:20')] },
       lastDeparture: at('00:10'),
       earlier: null,
-      later: { kind: 'leaveAt', time: at('07:20') },
+      later: [going('07:20', '07:30')],
     });
   });
 
   test('no journey waits overnight at a change', () => {
     expect(advise(bundle, 'b z', 'leaveAt', '00:05', thursday)).toMatchObject({
-      route: { journey: timed('07:20', '08:05') },
+      journey: timed('07:20', '08:05'),
       alternative: null,
     });
   });
@@ -237,19 +298,24 @@ describe('a line with no timetable', () => {
   });
 
   test('takes its ride minutes after 3 of waiting, and has no last train', () => {
-    const { route, lastDeparture } = advise(bundle, 'a x', 'leaveAt', '08:00');
+    const { journey, lastDeparture } = advise(
+      bundle,
+      'a x',
+      'leaveAt',
+      '08:00',
+    );
     expect(lastDeparture).toBeNull();
-    expect(route.journey).toMatchObject({
+    expect(journey).toMatchObject({
       ...timed('08:00', '08:08'),
       isRough: true,
       legs: [{ ...timed('08:03', '08:08'), waitMinutes: 3 }],
     });
-    expect(legCalls(bundle, route.journey.legs[0])[1].time).toBe(at('08:05'));
+    expect(routerFor(bundle).calls(journey.legs[0])[1].time).toBe(at('08:05'));
   });
 
   test('is allowed its wait and ride before a timetabled connection', () => {
     expect(advise(bundle, 'a z', 'arriveBy', '09:00')).toMatchObject({
-      route: { journey: timed('08:18', '08:35') },
+      journey: timed('08:18', '08:35'),
       lastDeparture: at('08:18'),
     });
   });
@@ -258,11 +324,16 @@ describe('a line with no timetable', () => {
 describe('in Tehran', () => {
   test('the long wait for the airport shuttle gets a later start', () => {
     const trip = 'tajrish imam-khomeini-airport';
-    const { route } = advise(frozenBundle, trip, 'leaveAt', '08:45');
+    const { journey, laterStart } = advise(
+      frozenBundle,
+      trip,
+      'leaveAt',
+      '08:45',
+    );
     const when = (time) =>
-      advise(frozenBundle, trip, 'leaveAt', time).route.journey.arrive;
-    expect(route.journey.arrive).toBe(at('12:00'));
-    expect(route.laterStart).toBe(at('10:15'));
+      advise(frozenBundle, trip, 'leaveAt', time).journey.arrive;
+    expect(journey.arrive).toBe(at('12:00'));
+    expect(laterStart.journey.depart).toBe(at('10:15'));
     expect(when('10:15')).toBe(at('12:00'));
     expect(when('10:16')).toBeGreaterThan(at('12:00'));
   });

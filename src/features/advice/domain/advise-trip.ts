@@ -1,127 +1,149 @@
-import { err, ok } from 'neverthrow';
-import type { Result } from 'neverthrow';
+import { err, ok, type Result } from 'neverthrow';
 
-import type { Minutes } from '@/core/domain/minutes';
-import type { Bundle } from '@/features/network/domain/bundle';
-import type { DaysAround } from '@/features/network/domain/calendar';
-import { findStation } from '@/features/network/domain/lookup';
-import { untimedJourney } from '@/features/routing/domain/describe-journey';
-import { trainsAlong } from '@/features/routing/domain/follow-route';
-import type { TimedJourney } from '@/features/routing/domain/journey';
-import type { Stretch } from '@/features/routing/domain/platforms';
+import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 import {
-  NEGLIGIBLE_GAIN,
+  conditionsOn,
+  type Disruptions,
+} from '@/features/closures/domain/conditions-on';
+import {
+  serviceDayOn,
+  type LocalTime,
+  type ServiceDay,
+} from '@/features/network/domain/calendar';
+import {
+  routerFor,
+  type Journey,
+  type TripRequest,
+} from '@/features/routing/domain/router';
+
+import { earlierOption, laterOptions } from './adjacent-options';
+import { tightChanges, type TightChange } from './changes';
+import { hindranceTo, type Hindrance } from './hindrance';
+import {
+  alternativeTo,
+  chosen,
+  latestLike,
+  leavingAt,
   NOTABLE_DELAY,
-} from '@/features/routing/domain/rules';
+  optionsFor,
+  type Option,
+} from './options';
 import {
-  journeyFor,
-  lastStartAsOf,
-  lastStartOn,
-} from '@/features/routing/domain/service-days';
-import { standardRoute } from '@/features/routing/domain/standard-route';
-import { wayAlong, wayByAnyTrains } from '@/features/routing/domain/way';
-import type { Way } from '@/features/routing/domain/way';
+  explainShortfall,
+  nextJourney,
+  type DatedOption,
+  type Shortfall,
+} from './shortfall';
+import type { TripLink } from './trip-link';
+import { timeOfLink, timeOnDate } from './trip-time';
+import {
+  betterStation,
+  findEnds,
+  quickerWalk,
+  type BetterStation,
+  type Ends,
+  type Walk,
+} from './walks';
 
-import { adjacentTimes } from './adjacent-times';
-import type {
-  Offer,
-  Shortfall,
-  TripAdvice,
-  TripFailure,
-  TripRequest,
-  When,
-} from './trip-advice';
+export type TripFailure = 'sameStation' | 'unknownStation' | 'noRoute';
 
-/** `latest` is the last journey that arrives no later than the one offered. */
-function offer(
-  journey: TimedJourney,
-  latest: TimedJourney | null,
-): Offer<TimedJourney> {
-  const isNotable = latest && latest.depart - journey.depart >= NOTABLE_DELAY;
-  return { journey, laterStart: isNotable ? latest.depart : null };
+export interface Now extends LocalTime {
+  /** False on a clock that is not the city's, which says nothing of its trains. */
+  readonly isCityTime: boolean;
 }
 
-function offerToday(
-  way: Way,
-  days: DaysAround,
-  journey: TimedJourney,
-): Offer<TimedJourney> {
-  const when: When = { kind: 'arriveBy', time: journey.arrive };
-  return offer(journey, journeyFor(way, days, when));
-}
-
-function offerTomorrow(way: Way, days: DaysAround): Offer<TimedJourney> | null {
-  const first = way.leaveAt(days.tomorrow, 0);
-  return first && offer(first, way.arriveBy(days.tomorrow, first.arrive));
-}
-
-function gainOver(
-  standard: TimedJourney,
-  best: TimedJourney,
-  { kind }: When,
-): Minutes {
-  return kind === 'leaveAt'
-    ? standard.arrive - best.arrive
-    : best.depart - standard.depart;
-}
-
-function explainShortfall(
-  bundle: Bundle,
-  route: readonly Stretch[],
-  anyTrains: Way,
-  { days, when }: TripRequest,
-): Shortfall {
-  const lastDeparture = lastStartOn(wayAlong(bundle, route), days.today);
-  const time = when.kind === 'leaveAt' ? when.time : 0;
-  const firstJourney =
-    when.kind === 'arriveBy' &&
-    journeyFor(anyTrains, days, { kind: 'leaveAt', time });
-  if (firstJourney) return { kind: 'nothingArrivesBy', firstJourney };
-  const legIndex = trainsAlong(bundle, route, days.today, time).length;
-  return { kind: 'noMoreTrains', legIndex, lastDeparture };
+/** Everything that there is to say about one trip. Times count from the start of `day`. */
+export interface Advice {
+  readonly link: TripLink;
+  readonly ends: Ends;
+  readonly day: ServiceDay;
+  readonly request: TripRequest;
+  /** Null where the clock is not the city's. */
+  readonly now: ServiceTime | null;
+  /** Rides + walks + 3 a change on the standard route. */
+  readonly minutes: Minutes;
+  /** Null exactly when there is a `shortfall`. */
+  readonly shown: Option | null;
+  /** The one shown or, with none, the standard route without clock times. */
+  readonly journey: Journey;
+  readonly alternative: Option | null;
+  readonly shortfall: Shortfall | null;
+  /** For a rider who has missed the last train that arrives in time. */
+  readonly nextIfTooLate: DatedOption | null;
+  readonly earlier: Option | null;
+  readonly later: readonly Option[];
+  /** Set when leaving this late, 10 or more minutes on, arrives just as soon. */
+  readonly laterStart: Option | null;
+  /** The day's last start by any trains; null with none, or no timetable to tell. */
+  readonly lastDeparture: ServiceTime | null;
+  readonly tightChanges: readonly TightChange[];
+  readonly hindrance: Hindrance | null;
+  readonly quickerWalk: Walk | null;
+  readonly betterStation: BetterStation | null;
 }
 
 /**
- * Everything that there is to say about one trip.
- *
  * Fails with `unknownStation`, `sameStation`, or `noRoute` when no lines join
  * the two stations. Running out of trains is advice, not a failure.
  */
 export function adviseTrip(
-  bundle: Bundle,
-  request: TripRequest,
-): Result<TripAdvice, TripFailure> {
-  const { fromStationId, toStationId, days, when } = request;
-  if (![fromStationId, toStationId].every((id) => findStation(bundle, id))) {
-    return err({ kind: 'unknownStation' });
-  }
-  if (fromStationId === toStationId) return err({ kind: 'sameStation' });
-  const route = standardRoute(bundle, fromStationId, toStationId);
-  if (!route) return err({ kind: 'noRoute' });
+  disruptions: Disruptions,
+  link: TripLink,
+  clock: Now,
+): Result<Advice, TripFailure> {
+  const { bundle } = disruptions;
+  const { fromStationId, toStationId } = link;
+  const ends = findEnds(bundle, link);
+  if (!ends) return err('unknownStation');
+  if (fromStationId === toStationId) return err('sameStation');
 
-  const alongRoute = wayAlong(bundle, route.stretches);
-  const anyTrains = wayByAnyTrains(bundle, fromStationId, toStationId);
-  const standard = journeyFor(alongRoute, days, when);
-  const best = journeyFor(anyTrains, days, when);
-  const minutesSaved = standard && best && gainOver(standard, best, when);
-  const shortfall = standard
-    ? null
-    : explainShortfall(bundle, route.stretches, anyTrains, request);
+  const router = routerFor(bundle);
+  const { date, when } = timeOfLink(bundle, link, clock);
+  const request = {
+    ...conditionsOn(disruptions, date),
+    fromStationId,
+    toStationId,
+    when,
+  };
+  const route = router.standardRoute(request);
+  if (!route) return err('noRoute');
+
+  const now = clock.isCityTime ? timeOnDate(date, clock) : null;
+  const options = optionsFor(router, request, route, now);
+  const shown = chosen(options, link.option);
+  const journey = shown?.journey ?? null;
+  const latest = journey && latestLike(router, request, journey);
+  const isTooLate =
+    when.kind === 'arriveBy' &&
+    now !== null &&
+    options.every((it) => it.journey.depart < now);
   return ok({
+    link,
+    ends,
+    day: serviceDayOn(bundle, date),
+    request,
+    now,
     minutes: route.minutes,
-    route: standard
-      ? offerToday(alongRoute, days, standard)
-      : { journey: untimedJourney(bundle, route.stretches), laterStart: null },
-    shortfall,
-    alternative:
-      best && (minutesSaved === null || minutesSaved > NEGLIGIBLE_GAIN)
-        ? { ...offerToday(anyTrains, days, best), minutesSaved }
+    shown,
+    journey: journey ?? route.journey,
+    alternative: alternativeTo(shown, options, when),
+    shortfall: shown
+      ? null
+      : explainShortfall(disruptions, request, date, route.journey, now),
+    nextIfTooLate:
+      shown && isTooLate ? nextJourney(disruptions, link, clock) : null,
+    earlier: journey && earlierOption(router, request, journey),
+    later: latest ? laterOptions(router, request, latest) : [],
+    laterStart:
+      shown && latest && latest.depart - shown.journey.depart >= NOTABLE_DELAY
+        ? { ...shown, journey: latest }
         : null,
-    lastDeparture: lastStartAsOf(anyTrains, days, best?.depart ?? when.time),
-    tomorrow:
-      !best && shortfall?.kind === 'noMoreTrains'
-        ? offerTomorrow(anyTrains, days)
-        : null,
-    ...adjacentTimes([alongRoute, anyTrains], days, when),
+    lastDeparture: router.lastDeparture(
+      leavingAt(request, journey?.depart ?? when.time),
+    ),
+    tightChanges: journey ? tightChanges(router, request, journey) : [],
+    hindrance: hindranceTo(bundle, router, request, ends),
+    quickerWalk: quickerWalk(ends, request, journey),
+    betterStation: betterStation(bundle, router, request, ends),
   });
 }
