@@ -5,37 +5,52 @@ import { useStrings } from '@/core/i18n/use-language';
 import { EmptyLine } from '@/core/widgets/empty-line';
 import { ScrollingScreen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
-import type { TripFailure } from '@/features/advice/domain/trip-advice';
+import {
+  adviseTrip,
+  type TripFailure,
+} from '@/features/advice/domain/advise-trip';
 import {
   readTripLink,
   type LinkFailure,
   type TripLink,
 } from '@/features/advice/domain/trip-link';
+import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
+import { useToday } from '@/features/network/presentation/use-today';
 
-import { TripResult } from './trip-result';
-import { useTrip } from './use-trip';
+import { isAbout } from '../domain/kept-trip';
+import { TripResult } from './plan/trip-result';
+import { TripUnderWay } from './under-way/trip-under-way';
+import { useTripUnderWay } from './under-way/use-kept-trips';
 
 export function RouteScreen(): ReactNode {
-  const { from, to, day, at, by } = useLocalSearchParams();
+  const { from, to, fromPlace, toPlace, date, day, at, by, route } =
+    useLocalSearchParams();
   const link = useMemo(
-    () => readTripLink({ from, to, day, at, by }),
-    [from, to, day, at, by],
+    () =>
+      readTripLink({ from, to, fromPlace, toPlace, date, day, at, by, route }),
+    [from, to, fromPlace, toPlace, date, day, at, by, route],
   );
+  const { trip, time, isLoading } = useTripUnderWay();
   if (link.isErr()) return <Unplanned cause={link.error} />;
-  return <LinkedTrip link={link.value} />;
+  if (isLoading) return null;
+  if (trip && isAbout(trip, link.value))
+    return <TripUnderWay trip={trip} time={time} />;
+  return <PlannedTrip link={link.value} />;
 }
 
-function LinkedTrip({ link }: { link: TripLink }): ReactNode {
-  const trip = useTrip(link);
-  if (trip.isErr()) return <Unplanned cause={trip.error.kind} />;
-  return <TripResult trip={trip.value} />;
+/** Plans a link's trip, and again each minute and when the data or notices change. */
+function PlannedTrip({ link }: { link: TripLink }): ReactNode {
+  const disruptions = useDisruptions();
+  const today = useToday();
+  const advice = useMemo(
+    () => adviseTrip(disruptions, link, today),
+    [disruptions, link, today],
+  );
+  if (advice.isErr()) return <Unplanned cause={advice.error} />;
+  return <TripResult advice={advice.value} />;
 }
 
-function Unplanned({
-  cause,
-}: {
-  cause: LinkFailure | TripFailure['kind'];
-}): ReactNode {
+function Unplanned({ cause }: { cause: LinkFailure | TripFailure }): ReactNode {
   const t = useStrings('route');
   return (
     <ScrollingScreen>

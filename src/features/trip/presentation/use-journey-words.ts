@@ -1,13 +1,14 @@
-import { useMemo } from 'react';
-
 import { nameIn, type Language } from '@/core/domain/language';
+import { oncePer } from '@/core/domain/once-per';
 import { formatsIn } from '@/core/i18n/formats';
 import { stringsIn } from '@/core/i18n/strings';
 import { useLanguage } from '@/core/i18n/use-language';
+import type { End, Walk } from '@/features/advice/domain/walks';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { lineOf, stationOf } from '@/features/network/domain/lookup';
+import { placeNameIn } from '@/features/network/domain/place-name';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import type { Journey, Leg } from '@/features/routing/domain/journey';
+import type { Journey, Leg } from '@/features/routing/domain/router';
 
 export interface GuideStep {
   /** Where and when to board. */
@@ -18,6 +19,13 @@ export interface GuideStep {
 /** The phrases that the ladder, the guide and shared text have in common. */
 export interface JourneyWords {
   station(id: string): string;
+  /** In English, the Persian name that the signs have. */
+  signName(id: string): string | undefined;
+  /** Says so if a lift is reported, which is no promise of a step-free way. */
+  lift(id: string): string[];
+  /** A trip's end: the place, if the rider named one. */
+  end(end: End): string;
+  walk(walk: Walk): string;
   lineInSentence(leg: Leg): string;
   line(leg: Leg): string;
   direction(leg: Leg): string;
@@ -31,7 +39,7 @@ export interface JourneyWords {
 
 function journeyWords(bundle: Bundle, language: Language): JourneyWords {
   const t = stringsIn(language, 'route');
-  const { duration, time, list } = formatsIn[language];
+  const { distance, duration, time, list } = formatsIn[language];
 
   const station = (id: string): string =>
     nameIn(language, stationOf(bundle, id));
@@ -73,6 +81,19 @@ function journeyWords(bundle: Bundle, language: Language): JourneyWords {
 
   return {
     station,
+    signName: (id) =>
+      language === 'en' ? stationOf(bundle, id).nameFa : undefined,
+    lift: (id) =>
+      stationOf(bundle, id).facilityCodes.includes('lift') ? [t('lift')] : [],
+    end: ({ station: own, place }) =>
+      place ? placeNameIn(language, place) : nameIn(language, own),
+    walk: ({ metres, minutes }) =>
+      minutes === null
+        ? t('tooFarToWalk', { distance: distance(metres) })
+        : t('walkAbout', {
+            distance: distance(metres),
+            duration: duration(minutes),
+          }),
     line,
     lineInSentence,
     trainRemarks,
@@ -95,8 +116,11 @@ function journeyWords(bundle: Bundle, language: Language): JourneyWords {
   };
 }
 
+const wordsFor = oncePer((bundle: Bundle) => ({
+  en: journeyWords(bundle, 'en'),
+  fa: journeyWords(bundle, 'fa'),
+}));
+
 export function useJourneyWords(): JourneyWords {
-  const bundle = useBundle();
-  const language = useLanguage();
-  return useMemo(() => journeyWords(bundle, language), [bundle, language]);
+  return wordsFor(useBundle())[useLanguage()];
 }

@@ -2,27 +2,32 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { colours, radius, space } from '@/core/theme';
+import { colours, radius, size, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import type { Leg } from '@/features/routing/domain/journey';
-import { legCalls } from '@/features/routing/domain/leg-calls';
+import { routerFor, type Leg } from '@/features/routing/domain/router';
 
 import { useJourneyWords } from '../use-journey-words';
-import { ladderStyles } from './rung';
+import { ladderStyles, Mark } from './rung';
 
 interface Props {
   readonly leg: Leg;
   readonly colour: string;
+  /** The leg being ridden shows its stops unasked. */
+  readonly isCurrent: boolean;
+  readonly markAt: (stationId: string) => string | undefined;
+  readonly onStop?: (stationId: string) => void;
+  readonly children?: ReactNode;
 }
 
 /** The rail between two rungs, which opens to the stops on the way. */
-export function Ride({ leg, colour }: Props): ReactNode {
+export function Ride(props: Props): ReactNode {
+  const { leg, colour, isCurrent, children } = props;
   const t = useStrings('route');
   const formats = useFormats();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen = isCurrent, setIsOpen] = useState<boolean>();
   const summary = [
     t('stops', { count: leg.stops }),
     formats.duration(leg.rideMinutes),
@@ -39,6 +44,7 @@ export function Ride({ leg, colour }: Props): ReactNode {
         <View style={[ladderStyles.rail, { backgroundColor: colour }]} />
       </View>
       <View style={ladderStyles.text}>
+        {children}
         {leg.stops > 1 ? (
           <Tap
             label={summary}
@@ -55,49 +61,83 @@ export function Ride({ leg, colour }: Props): ReactNode {
         ) : (
           <View style={styles.summary}>{text}</View>
         )}
-        {isOpen && <StopsOnTheWay leg={leg} colour={colour} />}
+        {isOpen && <StopsOnTheWay {...props} />}
       </View>
     </View>
   );
 }
 
-function StopsOnTheWay({ leg, colour }: Props): ReactNode {
+function StopsOnTheWay({ leg, colour, markAt, onStop }: Props): ReactNode {
   const formats = useFormats();
   const words = useJourneyWords();
-  const calls = legCalls(useBundle(), leg).slice(1, -1);
-  return calls.map(({ stationId, time }) => (
-    <View key={stationId} accessible style={[ladderStyles.spread, styles.stop]}>
-      <View style={[styles.dot, { borderColor: colour }]} />
-      <AppText size="detail" style={ladderStyles.name}>
-        {words.station(stationId)}
-      </AppText>
-      {time !== null && (
-        <AppText size="detail" tone="muted">
-          {formats.time(time)}
-        </AppText>
-      )}
-    </View>
-  ));
+  const calls = routerFor(useBundle()).calls(leg).slice(1, -1);
+  return calls.map((call) => {
+    const { stationId } = call;
+    const [name, mark] = [words.station(stationId), markAt(stationId)];
+    const time = call.time === null ? undefined : formats.time(call.time);
+    const contents = (
+      <>
+        <View
+          style={[styles.dot, { borderColor: colour }, !!mark && styles.marked]}
+        />
+        {mark && <Mark text={mark} />}
+        <View style={ladderStyles.spread}>
+          <AppText
+            size="detail"
+            weight={mark ? 'bold' : 'regular'}
+            style={ladderStyles.name}
+          >
+            {name}
+          </AppText>
+          <AppText size="detail" tone="muted">
+            {time}
+          </AppText>
+        </View>
+      </>
+    );
+    return onStop ? (
+      <Tap
+        key={stationId}
+        label={formats.list(
+          [mark, name, time].filter((part) => part !== undefined),
+        )}
+        onPress={() => onStop(stationId)}
+        style={styles.stop}
+      >
+        {contents}
+      </Tap>
+    ) : (
+      <View key={stationId} accessible style={styles.stop}>
+        {contents}
+      </View>
+    );
+  });
 }
+
+const DOT = 14;
 
 const styles = StyleSheet.create({
   summary: {
-    minHeight: 48,
+    minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.tight,
   },
   summaryText: { flexShrink: 1 },
-  stop: { paddingBottom: space.inner },
+  stop: { justifyContent: 'center', paddingVertical: space.tight },
   // Centred on the rail, in the column before the text.
   dot: {
     position: 'absolute',
-    start: -41,
-    top: 4,
-    width: 14,
-    height: 14,
+    start: -space.inner - (size.target + DOT) / 2,
+    width: DOT,
+    height: DOT,
     borderWidth: 3,
     borderRadius: radius.round,
     backgroundColor: colours.paper,
+  },
+  marked: {
+    borderColor: colours.ink,
+    backgroundColor: colours.brand,
+    transform: [{ scale: 1.5 }],
   },
 });

@@ -1,33 +1,47 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ServiceTime } from '@/core/domain/minutes';
 import { useFormats } from '@/core/i18n/use-language';
 import { colours, radius, size, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
+import { Icon } from '@/core/widgets/icon';
+import { Tap } from '@/core/widgets/tap';
 
 const RAIL_WIDTH = 6;
 
 interface Props {
   readonly marker: ReactNode;
-  readonly title: string;
-  readonly time: ServiceTime | null;
-  readonly details?: readonly string[];
+  /** Where to get on or off. Left out where the rung above has said it. */
+  readonly title?: string;
+  /** The name as the signs have it, for a rider who reads English. */
+  readonly signName?: string;
+  readonly time: string | null;
+  /** Which train to take. */
+  readonly direction?: string;
+  readonly remarks?: readonly string[];
+  /** Says that the rider is here, or will be next. */
+  readonly mark?: string;
   /** Continues the ride's rail below the marker, past tall text. */
   readonly railColour?: string;
+  readonly onPress?: () => void;
 }
 
-/** A boarding, a change or the arrival. */
-export function Rung({
-  marker,
-  title,
-  time,
-  details = [],
-  railColour,
-}: Props): ReactNode {
+/** A place, a boarding, a change or the arrival. */
+export function Rung(props: Props): ReactNode {
+  const {
+    marker,
+    title,
+    signName,
+    time,
+    direction,
+    remarks = [],
+    mark,
+    railColour,
+    onPress,
+  } = props;
   const formats = useFormats();
-  return (
-    <View accessible style={ladderStyles.row}>
+  const contents = (
+    <>
       <View style={ladderStyles.track}>
         {marker}
         {railColour !== undefined && (
@@ -35,36 +49,75 @@ export function Rung({
         )}
       </View>
       <View style={ladderStyles.text}>
+        {mark !== undefined && <Mark text={mark} />}
         <View style={ladderStyles.spread}>
-          <AppText size="row" weight="bold" style={ladderStyles.name}>
-            {title}
+          <AppText
+            size={title ? 'row' : 'detail'}
+            weight={title ? 'bold' : 'regular'}
+            style={ladderStyles.name}
+          >
+            {title ?? direction}
           </AppText>
+          {onPress && (
+            <Icon name="more-horiz" size={20} colour={colours.muted} />
+          )}
           {time !== null && (
             <AppText size="row" weight="bold">
-              {formats.time(time)}
+              {time}
             </AppText>
           )}
         </View>
-        {details.map((detail) => (
-          <AppText key={detail} size="detail">
-            {detail}
+        {signName !== undefined && (
+          <AppText size="detail" tone="muted" script="fa">
+            {signName}
+          </AppText>
+        )}
+        {title && direction && <AppText size="detail">{direction}</AppText>}
+        {remarks.map((remark) => (
+          <AppText key={remark} size="caption" tone="muted">
+            {remark}
           </AppText>
         ))}
       </View>
-    </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible style={ladderStyles.row}>
+        {contents}
+      </View>
+    );
+  }
+  const spoken = [mark, title, time, direction, ...remarks].filter(
+    (words) => words != null,
+  );
+  return (
+    <Tap
+      label={formats.list(spoken)}
+      onPress={onPress}
+      style={ladderStyles.row}
+    >
+      {contents}
+    </Tap>
   );
 }
 
-const DASHES = [0, 1, 2];
+export function Mark({ text }: { text: string }): ReactNode {
+  return (
+    <AppText size="caption" weight="bold" style={styles.mark}>
+      {text}
+    </AppText>
+  );
+}
 
-/** The dashed gap between two trains. */
+/** The dashed gap between two trains, or between a station and a place. */
 export function WalkGap({ text }: { text: string }): ReactNode {
   return (
     <View style={ladderStyles.row}>
       <View style={[ladderStyles.track, styles.dashes]}>
-        {DASHES.map((dash) => (
-          <View key={dash} style={styles.dash} />
-        ))}
+        <View style={styles.dash} />
+        <View style={styles.dash} />
+        <View style={styles.dash} />
       </View>
       <View style={ladderStyles.text}>
         <AppText size="detail" tone="muted">
@@ -88,14 +141,21 @@ export const ladderStyles = StyleSheet.create({
     columnGap: space.snug,
   },
   // Takes the room beside the time, or a line of its own when text is large.
-  name: { flexGrow: 1, flexBasis: '60%', maxWidth: '100%' },
+  name: { flexGrow: 1, flexBasis: '55%', maxWidth: '100%' },
 });
 
 const styles = StyleSheet.create({
-  dashes: { minHeight: 48, justifyContent: 'space-evenly' },
+  mark: {
+    alignSelf: 'flex-start',
+    overflow: 'hidden',
+    paddingHorizontal: space.snug,
+    borderRadius: radius.small,
+    backgroundColor: colours.brand,
+  },
+  dashes: { minHeight: 40, justifyContent: 'space-evenly' },
   dash: {
     width: RAIL_WIDTH,
-    height: 9,
+    height: 8,
     borderRadius: radius.small / 4,
     backgroundColor: colours.outline,
   },

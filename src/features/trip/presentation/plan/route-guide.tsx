@@ -7,9 +7,9 @@ import { colours, motion, radius, size, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
-import type { Journey } from '@/features/routing/domain/journey';
+import type { Journey } from '@/features/routing/domain/router';
 
-import { useJourneyWords } from './use-journey-words';
+import { useJourneyWords } from '../use-journey-words';
 
 /** The journey in sentences, one step for each leg. */
 export function RouteGuide({ journey }: { journey: Journey }): ReactNode {

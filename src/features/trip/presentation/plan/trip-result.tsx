@@ -1,0 +1,104 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { useStrings } from '@/core/i18n/use-language';
+import { Button } from '@/core/widgets/button';
+import { Deliberate } from '@/core/widgets/tap';
+import type { Advice } from '@/features/advice/domain/advise-trip';
+import { useAvoided } from '@/features/closures/presentation/use-avoided';
+import { RouteMap } from '@/features/map/presentation/route-map';
+import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
+import { openStation } from '@/features/network/presentation/open-station';
+import { useToday } from '@/features/network/presentation/use-today';
+
+import { JourneyLadder } from '../ladder/journey-ladder';
+import { StopDialog } from '../ladder/stop-dialog';
+import { useRememberShown } from '../under-way/use-kept-trips';
+import { AlternativeRow } from './alternative-row';
+import { NextJourneys } from './next-journeys';
+import { useTripNotes } from './notes/use-trip-notes';
+import { ShareButton } from './share-button';
+import { TightChangeNote } from './tight-change-note';
+import { TripFoot } from './trip-foot';
+import { TripSlab } from './trip-slab';
+import { useTripSummary } from './use-trip-summary';
+
+export function TripResult({ advice }: { advice: Advice }): ReactNode {
+  const { link, ends, day, journey, tightChanges } = advice;
+  const isToday = useToday().date === day.date;
+  const summary = useTripSummary(advice, isToday);
+  const notes = useTripNotes(advice);
+  const [changeId, setChangeId] = useState<string>();
+  useRememberShown(advice);
+
+  // Another trip, chosen from further down, starts from its answer.
+  const sheet = useRef<ScrollView>(null);
+  useEffect(() => {
+    sheet.current?.scrollTo({ y: 0, animated: false });
+  }, [link]);
+
+  return (
+    <SheetOverMap ref={sheet} map={<RouteMap legs={journey.legs} />}>
+      <TripSlab
+        advice={advice}
+        summary={summary}
+        isToday={isToday}
+        shareButton={
+          <ShareButton
+            advice={advice}
+            summary={summary}
+            warnings={notes.warnings}
+          />
+        }
+      />
+      {notes.above ?? <NextJourneys advice={advice} />}
+      <JourneyLadder
+        legs={journey.legs}
+        ends={ends}
+        onStop={isToday ? ({ stationId }) => setChangeId(stationId) : undefined}
+        atBoarding={(at) => {
+          const tight = tightChanges.find(({ legIndex }) => legIndex === at);
+          return tight && <TightChangeNote ifMissed={tight.ifMissed} />;
+        }}
+      />
+      {notes.above && <NextJourneys advice={advice} />}
+      <AlternativeRow advice={advice} />
+      {notes.below}
+      <TripFoot advice={advice} timetable={summary.timetable} />
+      {changeId && (
+        <ChangeDialog
+          stationId={changeId}
+          onDismiss={() => setChangeId(undefined)}
+        />
+      )}
+    </SheetOverMap>
+  );
+}
+
+function ChangeDialog({
+  stationId,
+  onDismiss,
+}: {
+  stationId: string;
+  onDismiss: () => void;
+}): ReactNode {
+  const t = useStrings('route');
+  const closures = useStrings('closures');
+  const { avoid } = useAvoided();
+  const closing = (act: (id: string) => void) => (): void => {
+    onDismiss();
+    act(stationId);
+  };
+  return (
+    <StopDialog stationId={stationId} onDismiss={onDismiss}>
+      <Deliberate>
+        <Button
+          icon="block"
+          label={closures('avoid')}
+          onPress={closing(avoid)}
+        />
+      </Deliberate>
+      <Button icon="info" label={t('details')} onPress={closing(openStation)} />
+    </StopDialog>
+  );
+}
