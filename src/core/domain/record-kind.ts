@@ -24,3 +24,10 @@ export function isFlag(value: unknown): boolean {
 export function isInstant(value: unknown): boolean {
   return isText(value) && !Number.isNaN(Date.parse(value));
 }
+
+/** For a field that a record may lack, such as one added after a release. */
+export function optional(
+  check: (value: unknown) => boolean,
+): (value: unknown) => boolean {
+  return (value) => value === undefined || check(value);
+}

@@ -49,6 +49,7 @@ export const settings = catalogue(
     channelName: 'Data updates and service notices',
     arriveOnOpening:
       'New data and service notices arrive when you open the app with a connection.',
+    nothingArrives: 'With no update source, there is nothing to notify you of.',
     refused: 'Notifications are not allowed for this app.',
     openSettings: 'Open system settings',
     settingsNotOpened: 'System settings could not be opened.',
@@ -105,6 +106,8 @@ export const settings = catalogue(
     channelName: 'به‌روزرسانی‌ها و اطلاعیه‌ها',
     arriveOnOpening:
       'داده‌های تازه و اطلاعیه‌ها وقتی می‌رسند که برنامه را با اتصال به اینترنت باز کنید.',
+    nothingArrives:
+      'چون منبعی برای به‌روزرسانی نیست، اعلانی هم فرستاده نمی‌شود.',
     refused: 'این برنامه اجازهٔ ارسال اعلان ندارد.',
     openSettings: 'باز کردن تنظیمات دستگاه',
     settingsNotOpened: 'تنظیمات دستگاه باز نشد.',

@@ -43,7 +43,7 @@ function PermissionNote({ permission }: { permission: Permission }): ReactNode {
 
 export function NotificationSettings(): ReactNode {
   const t = useStrings('settings');
-  const { notifier } = useUpdateServices();
+  const { feed, notifier } = useUpdateServices();
   const notifiesUpdates = useSetting('notifyDataUpdates');
   const notifiesNotices = useSetting('notifyServiceNotices');
   const changeSettings = useChangeSettings();
@@ -92,7 +92,7 @@ export function NotificationSettings(): ReactNode {
       </View>
       {permission && <PermissionNote permission={permission} />}
       <AppText size="caption" tone="muted">
-        {t('arriveOnOpening')}
+        {t(feed ? 'arriveOnOpening' : 'nothingArrives')}
       </AppText>
     </>
   );

@@ -1,4 +1,9 @@
-import { isText, ONLY_KEY, type RecordKind } from '@/core/domain/record-kind';
+import {
+  isText,
+  ONLY_KEY,
+  optional,
+  type RecordKind,
+} from '@/core/domain/record-kind';
 
 /** Names the downloaded bundle. Writing it is the one step that applies it. */
 export interface DownloadPointer {
@@ -7,11 +12,18 @@ export interface DownloadPointer {
   readonly checksum: string;
   /** The app version that validated the file. Any other does so again. */
   readonly validatedBy: string;
+  /** The app version that wrote the file, with only the fields that it knew. */
+  readonly installedBy?: string;
 }
 
 export const downloadPointerKind: RecordKind<DownloadPointer> = {
   name: 'download',
   format: 1,
-  fields: { version: Number.isInteger, checksum: isText, validatedBy: isText },
+  fields: {
+    version: Number.isInteger,
+    checksum: isText,
+    validatedBy: isText,
+    installedBy: optional(isText),
+  },
   keyOf: () => ONLY_KEY,
 };

@@ -31,6 +31,8 @@ export interface DownloadServices {
 export interface Downloads {
   /** The download if it is newer, intact and readable; else the shipped data. */
   openActive(): Promise<Bundle>;
+  /** Whether another app version downloaded it, and dropped what it did not know. */
+  mayLackFields(active: Bundle): boolean;
   /** Stores a validated bundle. Stopping at any step leaves the old one active. */
   install(bundle: Bundle): ResultAsync<void, 'notStored'>;
 }
@@ -78,10 +80,18 @@ export function createDownloads(
     await bundleFiles.write(version, text);
     const isWhole = (await bundleFiles.read(version)) === text;
     if (!isWhole) throw new Error('The file was cut short');
-    return { version, checksum: await sha256(text), validatedBy: appVersion };
+    return {
+      version,
+      checksum: await sha256(text),
+      validatedBy: appVersion,
+      installedBy: appVersion,
+    };
   }
 
   return {
+    mayLackFields: (active) =>
+      active !== shippedBundle &&
+      pointers.snapshot().items.at(0)?.installedBy !== appVersion,
     async openActive() {
       const pointer = (await pointers.load()).items.at(0);
       if (!pointer) return shippedBundle;

@@ -1,6 +1,16 @@
 import type { Language } from '@/core/domain/language';
+import { isInstant, isText } from '@/core/domain/record-kind';
 
 import type { ServiceNotice } from './manifest';
+
+/** For a stored notice, which is read before the schema library loads. */
+export function isWholeNotice(notice: ServiceNotice): boolean {
+  return (
+    [notice.id, notice.textFa, notice.textEn].every(isText) &&
+    [notice.validFrom, notice.validUntil].every(isInstant) &&
+    [notice.lineIds, notice.stationIds].every(Array.isArray)
+  );
+}
 
 export function isInForce(notice: ServiceNotice, now: number): boolean {
   return (

@@ -1,13 +1,16 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { skipToken, useQuery, type QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClient,
-  type PersistedClient,
+import type {
+  PersistQueryClientOptions,
+  PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import type { ResultAsync } from 'neverthrow';
 
+import type { KeyValueStore } from '@/core/storage/key-value-store';
+
 import { askFeed, FeedError, type ContentFeed } from '../domain/content-feed';
 import type { Manifest, ServiceNotice } from '../domain/manifest';
+import { isWholeNotice } from '../domain/service-notices';
 import type { UpdateFailure } from '../domain/update-failure';
 import type { UpdateServices } from './use-update-services';
 
@@ -16,46 +19,38 @@ const CACHE_FORMAT = '1';
 const NO_NOTICES: readonly ServiceNotice[] = [];
 
 /** A damaged cache reads as an empty one, which the next check fills. */
-async function readCache(
-  text: string,
-  { loadFeedReader }: UpdateServices,
-): Promise<PersistedClient> {
+function readCache(text: string): PersistedClient {
   try {
     const cache: PersistedClient = JSON.parse(text);
     const [query] = cache.clientState.queries;
-    const { checkManifest } = await loadFeedReader();
-    const data = checkManifest(query.state.data)._unsafeUnwrap();
-    const queries = [{ ...query, state: { ...query.state, data } }];
-    return { ...cache, clientState: { mutations: [], queries } };
-  } catch {
-    const clientState = { mutations: [], queries: [] };
-    return { timestamp: Date.now(), buster: CACHE_FORMAT, clientState };
-  }
+    if ((query.state.data as Manifest).notices.every(isWholeNotice)) {
+      return { ...cache, clientState: { mutations: [], queries: [query] } };
+    }
+  } catch {}
+  const clientState = { mutations: [], queries: [] };
+  return { timestamp: Date.now(), buster: CACHE_FORMAT, clientState };
 }
 
-/** Restores the last manifest, then saves each new one until it is stopped. */
-export function persistManifest(
-  queryClient: QueryClient,
-  services: UpdateServices,
-): { restored: Promise<void>; stop: () => void } {
-  const [stop, restored] = persistQueryClient({
-    queryClient,
+/** Keeps the last manifest on the device, so that its notices act offline. */
+export function manifestPersistence(
+  storage: KeyValueStore,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
     buster: CACHE_FORMAT,
     // Each notice carries its own end, so the cache needs none.
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
-      storage: services.storage,
+      storage,
       key: 'query-cache',
       throttleTime: 0,
-      deserialize: (text) => readCache(text, services),
+      deserialize: readCache,
     }),
     dehydrateOptions: {
       // The default drops a query whose last try failed, and the notices with it.
       shouldDehydrateQuery: ({ queryKey, state }) =>
         queryKey[0] === MANIFEST && state.data !== undefined,
     },
-  });
-  return { restored: restored.catch(() => {}), stop };
+  };
 }
 
 export function refreshManifest(

@@ -37,7 +37,11 @@ export async function runUpdate(
       .andTee((bundle) => queryClient.setQueryData(query.queryKey, bundle));
   };
 
-  return refreshManifest(queryClient, feed, services).andThen((manifest) =>
-    manifest.version > active.meta.version ? install(manifest) : okAsync(null),
-  );
+  return refreshManifest(queryClient, feed, services).andThen((manifest) => {
+    const ahead = manifest.version - active.meta.version;
+    if (ahead > 0) return install(manifest);
+    return ahead === 0 && downloads.mayLackFields(active)
+      ? install(manifest).map(() => null)
+      : okAsync(null);
+  });
 }

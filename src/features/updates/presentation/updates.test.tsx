@@ -10,6 +10,7 @@ import { frozenBundle } from '@/testing/frozen-bundle';
 import { passTime, renderApp } from '@/testing/render-app';
 
 import { fakeFeed } from '../testing/fake-feed';
+import firstReleaseCache from '../testing/first-release-cache.json';
 import {
   CHANGES,
   faultyReleases,
@@ -129,6 +130,60 @@ it('checks again on return to the app, at most once an hour', async () => {
   await passTime(3_600_000);
   await returnToApp();
   expect(feed.fetchManifest).toHaveBeenCalledTimes(2);
+});
+
+it('checks on the next return, or when the signal is back, after a failed check', async () => {
+  const { feed, connectivity } = await open('/favourites', null);
+  await returnToApp();
+  expect(feed.fetchManifest).toHaveBeenCalledTimes(2);
+
+  feed.release = release(next);
+  await act(async () => [false, true].forEach(connectivity.set));
+  await passTime(50);
+  expect(screen.getByText(CHANGES.renamed.nameEn)).toBeVisible();
+});
+
+it('shows one banner for a fault that lasts, in the language now chosen, until it ends', async () => {
+  const { feed } = await open('/settings', faulty['a bad checksum']);
+  await press('فارسی', 'radio');
+  expect(screen.queryByText(FAILED)).toBeNull();
+  expect(screen.getAllByText(/^به‌روزرسانی ناموفق بود/)).toHaveLength(2);
+  await press('English', 'radio');
+  await press('Close');
+  await returnToApp();
+  expect(screen.getAllByText(FAILED)).toHaveLength(1);
+
+  await press(CHECK);
+  feed.release = release(frozenBundle);
+  await returnToApp();
+  expect(screen.queryByText(FAILED)).toBeNull();
+});
+
+it('fetches once more a version that the first release stored without its new fields', async () => {
+  const { specialServices, ...known } = { ...next, specialServices: [] };
+  const services = await open('/settings', release(known));
+  const { items } = services.storage;
+  items.set(
+    'download/current',
+    items.get('download/current').replace(/,"installedBy":"[^"]*"/, ''),
+  );
+  services.feed.release = release({ ...known, specialServices });
+  await restartApp('/settings', services);
+  await press(CHECK);
+  expect(services.feed.fetchBundle).toHaveBeenCalledTimes(2);
+  expect(await services.bundleFiles.read(next.meta.version)).toContain(
+    'specialServices',
+  );
+});
+
+it('shows the notices that the first release cached, offline and with no validator', async () => {
+  await open('/station/tajrish', null, {
+    storage: memoryStorage({
+      'query-cache': JSON.stringify(firstReleaseCache),
+    }),
+    loadFeedReader: () => Promise.reject(new Error('Offline')),
+  });
+  expect(screen.getByText('Notice works')).toBeVisible();
 });
 
 it.each([

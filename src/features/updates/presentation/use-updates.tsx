@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   use,
@@ -13,14 +13,13 @@ import { onEachOpening } from '@/core/platform/on-each-opening';
 
 import type { ContentFeed } from '../domain/content-feed';
 import type { UpdateFailure } from '../domain/update-failure';
-import { persistManifest } from './manifest-query';
 import { NoticeAnnouncer } from './notice-announcer';
 import { runUpdate } from './run-update';
 import { useDownloads } from './use-active-bundle';
 import { useReportUpdate, type CheckKind } from './use-report-update';
 import { useUpdateServices } from './use-update-services';
 
-/** A phone may keep the app alive for days, so returning to it also checks. */
+/** A phone may keep the app alive for days, so a good check lasts only this long. */
 const RECHECK_AFTER_MS = 60 * 60_000;
 
 interface Status {
@@ -55,6 +54,7 @@ function FeedUpdates({
 }: Props & { feed: ContentFeed }): ReactNode {
   const services = useUpdateServices();
   const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
   const downloads = useDownloads();
   // It starts busy, because the launch check is about to begin.
   const [status, setStatus] = useState<Status>({ phase: 'checking' });
@@ -77,10 +77,15 @@ function FeedUpdates({
       () => setStatus({ phase: 'downloading' }),
     );
     isRunning.current = false;
-    nextSilentCheck.current = services.clock.now() + RECHECK_AFTER_MS;
     const failure = result.isErr() ? result.error : undefined;
+    nextSilentCheck.current = failure
+      ? 0
+      : services.clock.now() + RECHECK_AFTER_MS;
     setStatus({ phase: 'idle', failure });
-    latestReport.current(result, kind);
+    // Each opening tries again after a failure, but need not repeat its banner.
+    const isOldNews =
+      kind === 'silent' && failure && failure === status.failure;
+    if (!isOldNews) latestReport.current(result, kind);
   }
 
   const checkIfDue = useEffectEvent(() => {
@@ -88,13 +93,18 @@ function FeedUpdates({
   });
 
   useEffect(() => {
-    const { restored, stop } = persistManifest(queryClient, services);
-    const stopChecking = onEachOpening(() => restored.then(() => checkIfDue()));
+    if (isRestoring) return;
+    const stopOpening = onEachOpening(() => checkIfDue());
+    let wasOnline = true;
+    const stopListening = services.connectivity.subscribe((isOnline) => {
+      if (isOnline && !wasOnline) checkIfDue();
+      wasOnline = isOnline;
+    });
     return () => {
-      stop();
-      stopChecking();
+      stopOpening();
+      stopListening();
     };
-  }, [queryClient, services]);
+  }, [isRestoring, services]);
 
   return (
     <UpdatesContext value={{ ...status, checkNow: () => void check('manual') }}>
