@@ -6,6 +6,8 @@ export const closures = catalogue(
     stopAvoiding: 'Stop avoiding this station',
     noticeInForce: 'Service notice, until {{until}}',
     noticeAhead: 'Service notice, from {{from}} until {{until}}',
+    timesMayDiffer:
+      'Trains that still run on this line may not keep to their times.',
     dateAndTime: '{{date}} at {{time}}',
   },
   {
@@ -13,6 +15,8 @@ export const closures = catalogue(
     stopAvoiding: 'دوباره از این ایستگاه استفاده شود',
     noticeInForce: 'اطلاعیهٔ سرویس‌دهی، تا {{until}}',
     noticeAhead: 'اطلاعیهٔ سرویس‌دهی، از {{from}} تا {{until}}',
+    timesMayDiffer:
+      'قطارهایی که در این خط حرکت می‌کنند ممکن است طبق زمان‌بندی نباشند.',
     dateAndTime: '{{date}} ساعت {{time}}',
   },
 );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { Button } from '@/core/widgets/button';
@@ -6,8 +7,13 @@ import { Deliberate } from '@/core/widgets/tap';
 
 import { useAvoided } from './use-avoided';
 
+interface Props {
+  readonly stationId: string;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
 /** "Avoid this station today", which turns into its own undo. */
-export function AvoidButton({ stationId }: { stationId: string }): ReactNode {
+export function AvoidButton({ stationId, style }: Props): ReactNode {
   const t = useStrings('closures');
   const { stationIds, avoid, undo } = useAvoided();
   const isAvoided = stationIds.includes(stationId);
@@ -17,6 +23,7 @@ export function AvoidButton({ stationId }: { stationId: string }): ReactNode {
         kind="small"
         icon={isAvoided ? 'undo' : 'block'}
         label={t(isAvoided ? 'stopAvoiding' : 'avoid')}
+        style={style}
         onPress={() => (isAvoided ? undo : avoid)(stationId)}
       />
     </Deliberate>

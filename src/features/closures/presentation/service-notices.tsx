@@ -14,19 +14,22 @@ import { noticesFor, type Shown } from '../domain/notices-for';
 import { useMomentWords } from './use-moment-words';
 
 /** A notice under its period, since it may be shown before it starts. */
-function NoticeNote({ notice }: { notice: ServiceNotice }): ReactNode {
+export function NoticeNote({ notice }: { notice: ServiceNotice }): ReactNode {
   const t = useStrings('closures');
   const language = useLanguage();
   const moment = useMomentWords();
   const { date, time } = useToday();
   const { from, until } = periodOn(useBundle(), notice, date);
   const period = { from: moment(date, from), until: moment(date, until) };
+  const text = noticeText(language, notice);
   return (
     <Note
       icon="campaign"
       tone="warning"
       title={t(from > time ? 'noticeAhead' : 'noticeInForce', period)}
-      text={noticeText(language, notice)}
+      text={
+        notice.effect === 'suspended' ? `${text}\n${t('timesMayDiffer')}` : text
+      }
     />
   );
 }

@@ -32,7 +32,3 @@ export function findBoard(
       towards.id === (towardsId ?? towards.id),
   );
 }
-
-export function hasTimetable(bundle: Bundle, line: Line): boolean {
-  return bundle.timetable.some(({ lineId }) => lineId === line.id);
-}

@@ -3,23 +3,23 @@ import { DAY_TYPES } from '@/features/network/domain/day-type';
 import { stationOf } from '@/features/network/domain/lookup';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
-import { boardsAt, findBoard, hasTimetable } from './boards';
+import { boardsAt, findBoard } from './boards';
 import {
   departuresOn,
-  departuresToday,
   expressStopIds,
-  groupByHour,
   shortEndIds,
-  stillToCome,
+  shortEndOf,
 } from './departures';
 
 const boardsOf = (id, bundle = frozenBundle) =>
   boardsAt(bundle, stationOf(bundle, id));
 const timesOf = (trains) => trains.map(({ time }) => formatServiceTime(time));
 const weekdayTrains = (id, line, towards) =>
-  departuresOn(frozenBundle, findBoard(boardsOf(id), line, towards), 'SAT_WED');
+  departuresOn(frozenBundle, findBoard(boardsOf(id), line, towards), {
+    day: { dayType: 'SAT_WED' },
+  });
 
-describe('the shipped timetable', () => {
+describe('the usual timetable', () => {
   it('gives an interchange four boards and a terminus one', () => {
     const named = (id) =>
       boardsOf(id).map(({ line, towards }) => `${line.id} ${towards.id}`);
@@ -42,7 +42,9 @@ describe('the shipped timetable', () => {
     for (const day of DAY_TYPES) {
       const listed = frozenBundle.stations
         .flatMap(({ id }) => boardsOf(id))
-        .flatMap((board) => departuresOn(frozenBundle, board, day));
+        .flatMap((board) =>
+          departuresOn(frozenBundle, board, { day: { dayType: day } }),
+        );
       const stops = frozenBundle.timetable.reduce(
         (sum, { stationIds, starts }) =>
           sum + (stationIds.length - 1) * starts[day].length,
@@ -57,7 +59,7 @@ describe('the shipped timetable', () => {
     const atEnd = weekdayTrains('shahr-e-rey', '1', 'kahrizak');
     expect(shortEndIds(before)).toEqual(['shahr-e-rey']);
     expect(atEnd.length).toBe(
-      before.filter(({ endsShortAtId }) => endsShortAtId === null).length,
+      before.filter((train) => shortEndOf(train) === null).length,
     );
   });
 
@@ -69,7 +71,7 @@ describe('the shipped timetable', () => {
     ]);
     const skipped = weekdayTrains('chitgar', '5', 'sadeghiyeh');
     expect(skipped.length).toBeGreaterThan(0);
-    expect(skipped.filter(({ isExpress }) => isExpress)).toEqual([]);
+    expect(skipped.filter(({ express }) => express)).toEqual([]);
   });
 
   it('finds no board for a line or direction that is not there', () => {
@@ -77,44 +79,5 @@ describe('the shipped timetable', () => {
     expect(findBoard(boards, '7', undefined)).toBeUndefined();
     expect(findBoard(boards, '1', 'sadeghiyeh')).toBeUndefined();
     expect(findBoard(boards, undefined, 'sadeghiyeh').line.id).toBe('2');
-  });
-});
-
-describe('trains that run past midnight', () => {
-  const bundle = {
-    ...frozenBundle,
-    timetable: [
-      {
-        lineId: '1',
-        express: false,
-        stationIds: ['tajrish', 'gheytariyeh', 'kahrizak'],
-        offsets: [0, 10, 60],
-        starts: { SAT_WED: [], THU: [1420, 1435, 1460], FRI_HOL: [420, 1440] },
-      },
-    ],
-  };
-  const board = findBoard(boardsOf('gheytariyeh', bundle), '1', 'kahrizak');
-  const days = { yesterday: 'THU', today: 'FRI_HOL', tomorrow: 'SAT_WED' };
-  const fridayAt = (time) => departuresToday(bundle, board, { days, time });
-
-  it("lists yesterday's first, until they have gone", () => {
-    expect(timesOf(fridayAt(5))).toEqual(['00:05', '00:30', '07:10', '24:10']);
-    expect(timesOf(fridayAt(31))).toEqual(['07:10', '24:10']);
-  });
-
-  it('keeps last night and tonight in separate hours', () => {
-    expect(groupByHour(fridayAt(0)).map(([hour]) => hour)).toEqual([0, 7, 24]);
-  });
-
-  it('counts a train that leaves this minute as still to come', () => {
-    const coming = (time) => stillToCome(fridayAt(time), { days, time });
-    expect(timesOf(coming(430))).toEqual(['07:10', '24:10']);
-    expect(timesOf(coming(431))).toEqual(['24:10']);
-  });
-
-  it('tells a line with no trains today from one with no timetable', () => {
-    expect(departuresOn(bundle, board, 'SAT_WED')).toEqual([]);
-    expect(hasTimetable(bundle, board.line)).toBe(true);
-    expect(hasTimetable(bundle, boardsOf('farhangsara')[0].line)).toBe(false);
   });
 });

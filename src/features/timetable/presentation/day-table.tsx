@@ -1,93 +1,46 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ServiceTime } from '@/core/domain/minutes';
 import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { EmptyLine } from '@/core/widgets/empty-line';
-import { Note } from '@/core/widgets/note';
-import type { DayType } from '@/features/network/domain/day-type';
-import { useBundle } from '@/features/network/presentation/use-bundle';
+import type { Departure } from '@/features/routing/domain/router';
 
-import type { Board } from '../domain/boards';
-import {
-  departuresOn,
-  departuresToday,
-  hourOf,
-  shortEndIds,
-  stillToCome,
-  type Departure,
-  type Moment,
-} from '../domain/departures';
+import { hourOf, shortEndIds } from '../domain/departures';
 import { HourRows } from './hour-rows';
 import { MarksKey } from './marks-key';
-import { useDepartureWords } from './use-departure-words';
 
 interface Props {
-  readonly board: Board;
-  readonly day: DayType;
-  readonly now: Moment;
+  readonly departures: readonly Departure[];
+  /** Null unless these are the trains that run today. */
+  readonly time: ServiceTime | null;
+  readonly timetableDate: string | null;
 }
 
-/**
- * One board on one day type. Today's table opens at the next train's hour,
- * which keeps that train in view without scrolling the pickers away.
- */
-export function DayTable({ board, day, now }: Props): ReactNode {
+/** One board on one day. Today's table opens at the next train's hour. */
+export function DayTable({
+  departures,
+  time,
+  timetableDate,
+}: Props): ReactNode {
   const t = useStrings('timetable');
-  const bundle = useBundle();
   const formats = useFormats();
-  const words = useDepartureWords();
-  const isToday = day === now.days.today;
-  const scheduled = departuresOn(bundle, board, day);
-  const departures = isToday ? departuresToday(bundle, board, now) : scheduled;
-  const next: Departure | undefined = isToday
-    ? stillToCome(departures, now)[0]
-    : undefined;
+  const next = departures.find((train) => time !== null && train.time >= time);
   // Fixed on opening, so that rows do not vanish under the reader's eyes.
   const [openingHour, setOpeningHour] = useState(next ? hourOf(next.time) : 0);
-  if (departures.length === 0) return <EmptyLine text={t('noTrains')} />;
+  if (departures.length === 0) {
+    return <EmptyLine text={t(time === null ? 'noTrains' : 'noTrainsToday')} />;
+  }
 
   // A change of time zone can put the next train before that hour.
   const firstHour = Math.min(openingHour, next ? hourOf(next.time) : Infinity);
-  const shown = departures.filter(({ time }) => hourOf(time) >= firstHour);
-  const { timetableDate } = board.line;
+  const shown = departures.filter((train) => hourOf(train.time) >= firstHour);
+  const own = departures.filter(({ isYesterdays }) => !isYesterdays);
   return (
     <>
-      {next && (
-        <Note
-          icon="schedule"
-          tone="good"
-          title={t('nextAt', {
-            time: formats.time(next.time),
-            wait: words.wait(next, now),
-          })}
-        />
-      )}
-      {isToday && !next && (
-        <Note
-          icon="bedtime"
-          title={t('noMoreTrains')}
-          text={words.firstTomorrow(board, now)}
-        />
-      )}
-      <View style={styles.facts}>
-        {scheduled.length > 0 && (
-          <AppText size="detail">
-            {t('firstAndLast', {
-              first: formats.time(scheduled[0].time),
-              last: formats.time(scheduled[scheduled.length - 1].time),
-            })}
-          </AppText>
-        )}
-        <MarksKey departures={departures} />
-        {timetableDate !== null && (
-          <AppText size="caption" tone="muted">
-            {t('dated', { date: formats.date(timetableDate) })}
-          </AppText>
-        )}
-      </View>
       {shown.length < departures.length && (
         <Button
           kind="small"
@@ -101,6 +54,22 @@ export function DayTable({ board, day, now }: Props): ReactNode {
         next={next}
         shortEndIds={shortEndIds(departures)}
       />
+      <View style={styles.facts}>
+        <MarksKey departures={departures} />
+        {own.length > 0 && (
+          <AppText size="detail">
+            {t('firstAndLast', {
+              first: formats.time(own[0].time),
+              last: formats.time(own[own.length - 1].time),
+            })}
+          </AppText>
+        )}
+        {timetableDate !== null && (
+          <AppText size="caption" tone="muted">
+            {t('dated', { date: formats.date(timetableDate) })}
+          </AppText>
+        )}
+      </View>
     </>
   );
 }

@@ -5,8 +5,9 @@ import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { colours, radius, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
+import type { Departure } from '@/features/routing/domain/router';
 
-import type { Departure } from '../domain/departures';
+import { shortEndOf } from '../domain/departures';
 import { EXPRESS_ICON, shortMark } from './marks-key';
 import { useDepartureWords } from './use-departure-words';
 
@@ -28,7 +29,8 @@ export function DepartureTimes({
   const words = useDepartureWords();
 
   function cell(departure: Departure, index: number): ReactNode {
-    const { isExpress, endsShortAtId } = departure;
+    const isExpress = departure.express;
+    const endsShortAtId = shortEndOf(departure);
     const time = formats.time(departure.time);
     const isNext = departure === next;
     if (!isNext && !isExpress && endsShortAtId === null) {

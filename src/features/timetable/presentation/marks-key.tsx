@@ -4,12 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
+import type { Departure } from '@/features/routing/domain/router';
 
-import {
-  expressStopIds,
-  shortEndIds,
-  type Departure,
-} from '../domain/departures';
+import { expressStopIds, shortEndIds } from '../domain/departures';
 import { useDepartureWords } from './use-departure-words';
 
 export const EXPRESS_ICON = 'bolt';

@@ -1,39 +1,35 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
-import { Divider } from '@/core/widgets/list-row';
+import { AvoidButton } from '@/features/closures/presentation/avoid-button';
+import { useAvoided } from '@/features/closures/presentation/use-avoided';
 import type { Station } from '@/features/network/domain/bundle';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
-import { useBundle } from '@/features/network/presentation/use-bundle';
-import { useToday } from '@/features/network/presentation/use-today';
 
-import { boardsAt } from '../domain/boards';
-import { BoardGlance } from './board-glance';
+import { NextTrains } from './next-trains';
 
-/** Every board of a station at a glance, each leading to its full table. */
+/** A station's next trains, as a panel with the notes that they need. */
 export function NextDepartures({ station }: { station: Station }): ReactNode {
   const t = useStrings('timetable');
-  const bundle = useBundle();
-  const now = useToday();
+  const isAvoided = useAvoided().stationIds.includes(station.id);
   return (
-    <>
-      {boardsAt(bundle, station).map((board, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <BoardGlance board={board} now={now} />
-        </Fragment>
-      ))}
-      <View style={styles.foot}>
-        <CityTimeNote />
+    <View style={styles.panel}>
+      <NextTrains station={station} />
+      <CityTimeNote />
+      {isAvoided ? (
+        <AvoidButton stationId={station.id} />
+      ) : (
         <AppText size="caption" tone="muted">
           {t('glanceHint')}
         </AppText>
-      </View>
-    </>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ foot: { gap: space.snug } });
+const styles = StyleSheet.create({
+  panel: { gap: space.snug, paddingTop: space.snug },
+});

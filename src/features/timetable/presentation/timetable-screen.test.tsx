@@ -1,45 +1,32 @@
 import { screen } from 'expo-router/testing-library';
 
+import { notice } from '@/features/closures/testing/notices';
+import { fakeFeed } from '@/features/updates/testing/fake-feed';
+import { release } from '@/features/updates/testing/releases';
 import { press } from '@/testing/actions';
 import { clockAt } from '@/testing/fake-services';
 import { passTime, renderApp } from '@/testing/render-app';
 
-// Line 1 gets a few trains from Tajrish, and no other line has a timetable.
-jest.mock('@/testing/frozen-bundle', () => {
-  const train = (stationIds, starts, express = false) => ({
-    lineId: '1',
-    express,
-    stationIds: ['tajrish', ...stationIds],
-    offsets: [0, 30, 60].slice(0, stationIds.length + 1),
-    starts: { SAT_WED: [], THU: [], FRI_HOL: [], ...starts },
-  });
-  const timetable = [
-    train(['imam-khomeini', 'kahrizak'], {
-      SAT_WED: [360, 480, 500],
-      THU: [1460],
-    }),
-    train(['shahr-e-rey'], { SAT_WED: [490] }),
-    train(['kahrizak'], { SAT_WED: [510], FRI_HOL: [600] }, true),
-  ];
-  return {
-    frozenBundle: {
-      ...require('@/testing/fixtures/frozen-bundle.json'),
-      timetable,
-    },
-  };
-});
+import { fewTrains, train } from '../testing/few-trains';
 
-const openAt = (time, url = '/timetable/tajrish') =>
-  renderApp(url, { clock: clockAt(`${time}:00+03:30`) });
+const openAt = (time, url = '/timetable/tajrish', services = {}) =>
+  renderApp(url, {
+    clock: clockAt(`${time}:00+03:30`),
+    shippedBundle: fewTrains,
+    ...services,
+  });
+const withNotices = (...notices) => ({
+  feed: fakeFeed(release(fewTrains, { notices })),
+});
 const highlighted = () => screen.queryByLabelText(/^Next train, /);
 
 it('moves the highlight on as the minute turns', async () => {
   await openAt('2027-01-09T08:00');
   expect(highlighted()).toHaveTextContent('08:00');
-  expect(screen.getByText('Next train 08:00, now')).toBeVisible();
+  expect(screen.getByText('now')).toBeVisible();
   await passTime(60_000);
   expect(highlighted()).toHaveTextContent('08:10*');
-  expect(screen.getByText('Next train 08:10, in 9 min')).toBeVisible();
+  expect(screen.getByText('in 9 min')).toBeVisible();
 });
 
 it('folds the hours that have gone until they are asked for', async () => {
@@ -96,15 +83,80 @@ it('says so when a link names a line that is not there', async () => {
   expect(screen.queryByText(/does not serve this station/)).toBeNull();
 });
 
-it('reads out each board of a station at a glance', async () => {
+it('reads out each direction of a station at a glance', async () => {
   await openAt('2027-01-09T08:25', '/station/imam-khomeini');
   const spoken = screen
     .getAllByLabelText(/Towards/)
     .map(({ props }) => props.accessibilityLabel);
   expect(spoken).toEqual([
-    'Line 1, Towards Kahrizak, Next train in 5 min, 08:30, 08:50',
+    'Line 1, Towards Kahrizak, in 5 min, 08:30; then 08:50',
     'Line 1, Towards Tajrish, No trains this way today',
     'Line 2, Towards Farhangsara, No timetable published',
     'Line 2, Towards Sadeghiyeh, No timetable published',
   ]);
+});
+
+it('says that the next train is an express', async () => {
+  await openAt('2027-01-09T08:25', '/station/tajrish');
+  expect(screen.getByText('08:30, Express; the last today')).toBeVisible();
+});
+
+it('drops the trains of a closed station, and says until when', async () => {
+  const closed = notice('07:00', '08:15', {
+    effect: 'closed',
+    stationIds: ['tajrish'],
+  });
+  await openAt('2027-01-09T08:00', undefined, withNotices(closed));
+  await passTime(50);
+  expect(screen.getByText('Closed until 08:15')).toBeVisible();
+  expect(screen.getByText('Engineering works')).toBeVisible();
+  expect(screen.queryByText('08:00')).toBeNull();
+  expect(highlighted()).toHaveTextContent('08:20');
+  await press('Thursday', 'radio');
+  expect(screen.queryByText('Engineering works')).toBeNull();
+});
+
+it('shows a line’s notice in its branch’s timetable', async () => {
+  const onLine = withNotices(notice('17:00', '23:00', { lineIds: ['5'] }));
+  await openAt(
+    '2027-01-09T12:00',
+    '/timetable/golshahr?line=5-hashtgerd',
+    onLine,
+  );
+  await passTime(50);
+  expect(
+    screen.getByText('Service notice, from 17:00 until 23:00'),
+  ).toBeVisible();
+});
+
+describe('a special service', () => {
+  const special = {
+    id: 'fair',
+    labelFa: 'نمایشگاه',
+    labelEn: 'Book fair',
+    fromDate: '2027-01-09',
+    untilDate: '2027-01-09',
+    effect: 'replaces',
+    lineIds: ['1'],
+    timetable: [train(['kahrizak'], { SAT_WED: [555] })],
+  };
+  const shippedBundle = { ...fewTrains, specialServices: [special] };
+
+  it('opens on its date, with the usual times a tap away', async () => {
+    await openAt('2027-01-09T08:00', undefined, { shippedBundle });
+    expect(screen.getByLabelText('Today: Book fair')).toBeChecked();
+    expect(highlighted()).toHaveTextContent('09:15');
+    await press('Usual times', 'radio');
+    expect(screen.getByText('08:20')).toBeVisible();
+    expect(highlighted()).toBeNull();
+  });
+
+  it('is named ahead, under the day type that it falls on', async () => {
+    await openAt('2027-01-08T08:00', undefined, { shippedBundle });
+    expect(screen.queryByText(/Book fair/)).toBeNull();
+    await press('Saturday to Wednesday', 'radio');
+    expect(
+      screen.getByText(/^Saturday 9 January has a special service: Book fair/),
+    ).toBeVisible();
+  });
 });

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
-import { EmptyLine } from '@/core/widgets/empty-line';
 import { Note } from '@/core/widgets/note';
 import { ScrollingScreen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
@@ -17,9 +16,10 @@ import { UnknownStationScreen } from '@/features/network/presentation/unknown-st
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 
-import { boardsAt, findBoard, hasTimetable } from '../domain/boards';
+import { boardsAt, findBoard } from '../domain/boards';
+import { BoardDay } from './board-day';
 import { BoardPicker } from './board-picker';
-import { DayTable } from './day-table';
+import { NextTrainCard } from './next-train-card';
 
 type Params = { id: string; line?: string; towards?: string };
 
@@ -39,7 +39,7 @@ export function TimetableScreen(): ReactNode {
   const linked = findBoard(boards, params.line, params.towards);
   const board =
     linked ?? findBoard(boards, params.line, undefined) ?? boards[0];
-  const { line, towards } = board;
+  const { line } = board;
   const day = pickedDay ?? today.dayType;
   return (
     <ScrollingScreen>
@@ -52,20 +52,12 @@ export function TimetableScreen(): ReactNode {
           {formats.list([t('title'), nameIn(language, line)])}
         </AppText>
       </TitleSlab>
+      <NextTrainCard board={board} now={today} />
       {!linked && <Note icon="info" tone="warning" text={t('unknownBoard')} />}
+      <CityTimeNote />
       <BoardPicker boards={boards} chosen={board} />
       <DayPicker value={day} onChange={setPickedDay} />
-      <CityTimeNote />
-      {hasTimetable(bundle, line) ? (
-        <DayTable
-          key={[line.id, towards.id, day, today.date].join()}
-          board={board}
-          day={day}
-          now={today}
-        />
-      ) : (
-        <EmptyLine text={t('notPublished')} />
-      )}
+      <BoardDay board={board} dayType={day} today={today} />
     </ScrollingScreen>
   );
 }

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { nameIn } from '@/core/domain/language';
+import { useLanguage, useStrings } from '@/core/i18n/use-language';
+import { colours, radius, space } from '@/core/theme';
+import { AppText } from '@/core/widgets/app-text';
+import type { Today } from '@/features/network/presentation/use-today';
+
+import type { Board } from '../domain/boards';
+import { useDepartureWords } from './use-departure-words';
+import { useOutlook } from './use-outlook';
+
+interface Props {
+  readonly board: Board;
+  readonly now: Today;
+}
+
+/** The answer that most riders open the Timetable for, whichever day is below. */
+export function NextTrainCard({ board, now }: Props): ReactNode {
+  const t = useStrings('timetable');
+  const language = useLanguage();
+  const towards = useDepartureWords().towards(board);
+  const { kind, headline, detail } = useOutlook(board, now);
+  const hasTrain = kind === 'countdown' || kind === 'clockTime';
+  return (
+    <View
+      accessible
+      style={[
+        styles.card,
+        kind === 'countdown' && styles.soon,
+        kind === 'shut' && styles.shut,
+      ]}
+    >
+      <AppText size="detail">
+        {hasTrain
+          ? t('nextTowards', { station: nameIn(language, board.towards) })
+          : towards}
+      </AppText>
+      <AppText size={hasTrain ? 'title' : 'heading'} weight="bold">
+        {headline}
+      </AppText>
+      {detail !== '' && <AppText size="detail">{detail}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingVertical: space.snug,
+    paddingHorizontal: space.gutter,
+    borderRadius: radius.slab,
+    borderCurve: 'continuous',
+    backgroundColor: colours.faintTint,
+  },
+  soon: { backgroundColor: colours.brandWash },
+  shut: { backgroundColor: colours.dangerWash },
+});

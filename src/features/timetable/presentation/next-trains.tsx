@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { nameIn } from '@/core/domain/language';
+import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { space } from '@/core/theme';
+import { AppText } from '@/core/widgets/app-text';
+import { Icon } from '@/core/widgets/icon';
+import { Tap } from '@/core/widgets/tap';
+import { useAvoided } from '@/features/closures/presentation/use-avoided';
+import type { Station } from '@/features/network/domain/bundle';
+import { LineBadge } from '@/features/network/presentation/line-badge';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+import {
+  useToday,
+  type Today,
+} from '@/features/network/presentation/use-today';
+
+import { boardsAt, type Board } from '../domain/boards';
+import { EXPRESS_ICON } from './marks-key';
+import { useDepartureWords } from './use-departure-words';
+import { useOutlook } from './use-outlook';
+
+function openTimetable({ station, line, towards }: Board): void {
+  router.navigate({
+    pathname: '/timetable/[id]',
+    params: { id: station.id, line: line.id, towards: towards.id },
+  });
+}
+
+interface RowProps {
+  readonly board: Board;
+  readonly now: Today;
+}
+
+function BoardRow({ board, now }: RowProps): ReactNode {
+  const language = useLanguage();
+  const formats = useFormats();
+  const towards = useDepartureWords().towards(board);
+  const { kind, headline, detail, isExpress } = useOutlook(board, now);
+  const hasTrain = kind === 'countdown' || kind === 'clockTime';
+  const line = nameIn(language, board.line);
+  return (
+    <Tap
+      label={formats.list([line, towards, headline, detail].filter(Boolean))}
+      onPress={() => openTimetable(board)}
+      style={styles.row}
+    >
+      <LineBadge line={board.line} />
+      <View style={styles.text}>
+        <AppText size="detail">{towards}</AppText>
+        {!hasTrain && (
+          <AppText
+            size="detail"
+            weight="bold"
+            tone={kind === 'shut' ? 'danger' : 'ink'}
+          >
+            {headline}
+          </AppText>
+        )}
+        {detail !== '' && (
+          <AppText size="caption" tone="muted">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {isExpress && <Icon name={EXPRESS_ICON} size={20} />}
+      {hasTrain && (
+        <AppText weight="bold" style={styles.headline}>
+          {headline}
+        </AppText>
+      )}
+    </Tap>
+  );
+}
+
+/** A row for each direction, which leads to its full timetable. */
+export function NextTrains({ station }: { station: Station }): ReactNode {
+  const t = useStrings('timetable');
+  const bundle = useBundle();
+  const now = useToday();
+  const isAvoided = useAvoided().stationIds.includes(station.id);
+  if (isAvoided) {
+    return (
+      <AppText size="detail" weight="bold" tone="danger" style={styles.avoided}>
+        {t('avoided')}
+      </AppText>
+    );
+  }
+  return (
+    <View>
+      {boardsAt(bundle, station).map((board, index) => (
+        <BoardRow key={index} board={board} now={now} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+    paddingVertical: space.tight,
+  },
+  text: { flex: 1 },
+  headline: { maxWidth: '40%' },
+  avoided: { paddingVertical: space.snug },
+});
