@@ -1,11 +1,14 @@
 import { storedFavourites } from '../src/features/favourites/testing/stored-favourites';
-import { swipeAway, touch } from './support/fingers';
+import { middleOf, swipeAway, touch, touchscreenOf } from './support/fingers';
 import { seedStorage } from './support/records';
 import { expect, LOCALES, test } from './support/test';
 
 const EMPTY = 'No favourites yet — tap ★ on a station';
 const WORK = ['tajrish', 'baharestan', 'Work'];
 const button = (page, name) => page.getByRole('button', { name, exact: true });
+const trip = (page, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name}, .*Leave`) });
+const bins = (page) => page.getByRole('button', { name: /^Delete: / });
 
 async function star(page) {
   await button(page, 'Add to favourites').click();
@@ -47,17 +50,60 @@ test('a trip is saved, renamed by a long press, re-planned and replaced', async 
   await expect(page.getByText('Trip saved to Favourites')).toBeVisible();
 
   await page.goto('/favourites');
-  await touch(button(page, 'Tajrish to Baharestan'), { holdMs: 1000 });
+  await touch(trip(page, 'Tajrish to Baharestan'), { holdMs: 1000 });
   await page.getByLabel('Trip name').fill('<b>Work</b>');
   await page.keyboard.press('Enter');
-  await button(page, '<b>Work</b>, Tajrish to Baharestan').click();
+  await trip(page, '<b>Work</b>').click();
   await expect(page).toHaveURL(/route\?from=tajrish&to=baharestan$/);
 
   await button(page, 'Save trip').click();
   await expect(page.getByText('saved as “<b>Work</b>”')).toBeVisible();
   await button(page, 'Replace').click();
   await page.goBack();
-  await expect(button(page, 'Delete: Tajrish to Baharestan')).toBeVisible();
+  await expect(button(page, 'Delete: <b>Work</b>')).toBeVisible();
+});
+
+test('a double tap on a bin deletes one trip, not the one that moves up', async ({
+  page,
+}) => {
+  const trips = ['qolhak', 'mosalla', 'taleghani'].map((id) => [
+    'tajrish',
+    id,
+    id,
+  ]);
+  await seedStorage(page, storedFavourites([], trips));
+  await page.goto('/favourites');
+  await bins(page).first().dblclick({ delay: 60 });
+  await expect(page.getByText('Deleted from your favourites.')).toBeVisible();
+  await expect(bins(page)).toHaveCount(2);
+  await button(page, 'Undo').click();
+  await expect(bins(page)).toHaveCount(3);
+});
+
+test('a double tap saves once, and stars once', async ({ page }) => {
+  await page.goto('/route?from=tajrish&to=baharestan');
+  await button(page, 'Save trip').dblclick({ delay: 60 });
+  await expect(page.getByText('Trip saved to Favourites')).toBeVisible();
+  await expect(button(page, 'Replace')).toBeHidden();
+  await page.goto('/station/tajrish');
+  await button(page, 'Add to favourites').dblclick({ delay: 60 });
+  await page.goto('/favourites');
+  await expect(bins(page)).toHaveCount(2);
+});
+
+test('a hold that goes on to slide only opens Rename', async ({ page }) => {
+  await seedStorage(page, storedFavourites([], [WORK]));
+  await page.goto('/favourites');
+  const send = await touchscreenOf(page);
+  const { x, y } = await middleOf(trip(page, 'Work'));
+  await send('touchStart', { x, y });
+  await expect(page.getByLabel('Trip name')).toBeVisible();
+  for (let slid = 10; slid <= 150; slid += 10) {
+    await send('touchMove', { x: x + slid, y });
+  }
+  await send('touchEnd');
+  await button(page, 'Cancel').click();
+  await expect(bins(page)).toHaveCount(1);
 });
 
 test("two tabs keep each other's stars", async ({ page, context }) => {
@@ -68,7 +114,7 @@ test("two tabs keep each other's stars", async ({ page, context }) => {
   await star(page);
   await star(other);
   await page.goto('/favourites');
-  await expect(page.getByRole('button', { name: /^Delete: / })).toHaveCount(2);
+  await expect(bins(page)).toHaveCount(2);
 });
 
 test('a star that does not fit in storage is reported, and not shown', async ({

@@ -20,6 +20,9 @@ export function Deliberate({ children }: { children: ReactNode }): ReactNode {
   return <DeliberateContext value>{children}</DeliberateContext>;
 }
 
+/** Lets a gesture around some controls say whether a press on one counts. */
+export const PressGate = createContext((): boolean => true);
+
 let lastTap: TapMade | undefined;
 
 /** Remembers a press, and tells whether it only repeats the one before. */
@@ -45,9 +48,11 @@ export function Tap({
   role = 'button',
   style,
   onPress,
+  onLongPress,
   ...touchable
 }: Props): ReactNode {
   const control = { controlId: useId(), isDeliberate: use(DeliberateContext) };
+  const allowPress = use(PressGate);
   return (
     <TouchableOpacity
       activeOpacity={0.6}
@@ -57,10 +62,12 @@ export function Tap({
       {...spaceKeyProps(role)}
       {...touchable}
       onPress={(event) => {
-        if (!event?.nativeEvent || !repeatsLastTap(event, control)) {
-          onPress?.(event);
-        }
+        const isRepeat = event?.nativeEvent && repeatsLastTap(event, control);
+        if (!isRepeat && allowPress()) onPress?.(event);
       }}
+      onLongPress={
+        onLongPress && ((event) => allowPress() && onLongPress(event))
+      }
       style={[styles.target, style]}
     />
   );

@@ -1,4 +1,11 @@
-import { isInstant, isText, type RecordKind } from '@/core/domain/record-kind';
+import {
+  isFlag,
+  isInstant,
+  isText,
+  optional,
+  type RecordKind,
+} from '@/core/domain/record-kind';
+import type { TripEnds } from '@/features/advice/domain/trip-link';
 
 import { readLabel } from './trip-label';
 
@@ -11,13 +18,10 @@ export interface FavouriteStation extends Stamped {
   readonly stationId: string;
 }
 
-export interface TripPair {
-  readonly fromStationId: string;
-  readonly toStationId: string;
-}
-
-export interface SavedTrip extends Stamped, TripPair {
+export interface SavedTrip extends Stamped, TripEnds {
   readonly label: string;
+  /** Whether the rider chose the label. Absent from the first release's records. */
+  readonly isNamed?: boolean;
 }
 
 export const starKind: RecordKind<FavouriteStation> = {
@@ -27,8 +31,8 @@ export const starKind: RecordKind<FavouriteStation> = {
   keyOf: ({ stationId }) => stationId,
 };
 
-/** A to B and B to A are different trips. */
-export function tripKey({ fromStationId, toStationId }: TripPair): string {
+/** A to B and B to A are different trips, whatever places lie beyond. */
+export function tripKey({ fromStationId, toStationId }: TripEnds): string {
   return `${fromStationId}/${toStationId}`;
 }
 
@@ -40,6 +44,9 @@ export const savedTripKind: RecordKind<SavedTrip> = {
     createdAt: isInstant,
     fromStationId: isText,
     toStationId: isText,
+    fromPlaceId: optional(isText),
+    toPlaceId: optional(isText),
+    isNamed: optional(isFlag),
     label: (label) => isText(label) && readLabel(label).isOk(),
   },
   keyOf: tripKey,

@@ -11,6 +11,7 @@ import { Divider } from '@/core/widgets/list-row';
 import { Note } from '@/core/widgets/note';
 import { Screen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
+import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 
 import {
   savedTripKind,
@@ -23,6 +24,8 @@ import { StarRow, TripRow } from './record-rows';
 import { RenameDialog } from './rename-dialog';
 import { useDeleteWithUndo } from './use-delete-with-undo';
 
+const ROWS_ON_A_SCREEN = 8;
+
 export function FavouritesScreen(): ReactNode {
   const t = useStrings('favourites');
   const common = useStrings('common');
@@ -30,7 +33,7 @@ export function FavouritesScreen(): ReactNode {
   const starStore = useRecordStore(starKind);
   const trips = useRecords(savedTripKind);
   const stars = useRecords(starKind);
-  const { deleteStar, deleteTrip, undo } = useDeleteWithUndo();
+  const { deleteStar, deleteTrip, deletedCount, undo } = useDeleteWithUndo();
   const [renaming, setRenaming] = useState<SavedTrip>();
 
   const statuses = [trips.status, stars.status];
@@ -53,6 +56,7 @@ export function FavouritesScreen(): ReactNode {
           }}
         />
       )}
+      {sections.length > 0 && <CityTimeNote />}
       {sections.length === 0 && statuses.every((each) => each === 'ready') && (
         <EmptyLine
           text={t('empty')}
@@ -70,6 +74,7 @@ export function FavouritesScreen(): ReactNode {
       <SectionList<SavedTrip | FavouriteStation, { title: string }>
         sections={sections}
         keyExtractor={({ id }) => id}
+        initialNumToRender={ROWS_ON_A_SCREEN}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
@@ -97,12 +102,14 @@ export function FavouritesScreen(): ReactNode {
           )
         }
       />
-      {undo && (
+      {deletedCount > 0 && (
         <View style={styles.undo}>
           <Note
             icon="delete-outline"
             tone="warning"
-            text={t('deleted')}
+            text={t(deletedCount > 1 ? 'deletedSeveral' : 'deleted', {
+              number: deletedCount,
+            })}
             action={{ label: t('undo'), onPress: undo }}
           />
         </View>

@@ -10,6 +10,7 @@ import { swipeRow } from '../testing/swipe';
 const EMPTY = 'No favourites yet — tap ★ on a station';
 const NOT_SAVED = /^The change was not saved/;
 const WORK = ['tajrish', 'qolhak', 'Work'];
+const HOME = ['qolhak', 'tajrish', 'Home'];
 
 const openWith = (stars, trips) =>
   renderApp('/favourites', {
@@ -37,19 +38,33 @@ it('keeps one star through a restart, until it is swiped away', async () => {
   expect(services.storage.items.size).toBe(0);
 });
 
-it('undoes a deletion', async () => {
-  const { services } = await openWith([], [WORK]);
+it('undoes every deletion since the screen was opened', async () => {
+  const { services } = await openWith(['karaj'], [WORK, HOME]);
   const before = new Map(services.storage.items);
-  await press('Delete: Work');
-  expect(screen.queryByText('Work')).toBeNull();
+  for (const name of ['Work', 'Home', 'Karaj']) await press(`Delete: ${name}`);
+  expect(screen.getByText('3 deleted from your favourites.')).toBeVisible();
   await press('Undo');
-  expect(screen.getByText('Work')).toBeVisible();
   expect(services.storage.items).toEqual(before);
+  expect(screen.queryByText('Undo')).toBeNull();
 });
 
-it('asks before it replaces a trip, and not for the way back', async () => {
+it('shows the times that a trip opens with, and flips to the way back', async () => {
+  await openWith([], [['tajrish', 'baharestan', 'Work']]);
+  expect(screen.getByText('08:00 – 08:49')).toBeVisible();
+  await press('Way back: Work');
+  await press(/^Work, way back, Baharestan to Tajrish, Leave 08:0/);
+  expect(screen).toHavePathnameWithParams('/route?from=baharestan&to=tajrish');
+});
+
+it('words a default name in the language shown, also one from the first release', async () => {
+  await openWith([], [['tajrish', 'qolhak', 'تجریش به قلهک']]);
+  expect(screen.getByLabelText('Delete: Tajrish to Gholhak')).toBeVisible();
+  expect(screen.queryByText(/تجریش/)).toBeNull();
+});
+
+it('asks before it replaces a trip, keeps its name, and saves the way back apart', async () => {
   const { services } = await openWith([], [WORK]);
-  await press('Work, Tajrish to Gholhak');
+  await press(/^Work, Tajrish to Gholhak, Leave/);
   expect(screen).toHavePathnameWithParams('/route?from=tajrish&to=qolhak');
   await press('Save trip');
   expect(screen.getByText(/already saved as “Work”/)).toBeVisible();
@@ -65,7 +80,7 @@ it('asks before it replaces a trip, and not for the way back', async () => {
   await restartApp('/favourites', services);
   expect(screen.getByText('Tajrish to Gholhak')).toBeVisible();
   expect(screen.getByText('Gholhak to Tajrish')).toBeVisible();
-  expect(screen.queryByText('Work')).toBeNull();
+  expect(screen.getByText('Work')).toBeVisible();
 });
 
 it('renames on a long press, and loses no typed text on the way', async () => {
@@ -97,12 +112,15 @@ it('lets a record of a removed station only be deleted', async () => {
   expect(screen.getByText(EMPTY)).toBeVisible();
 });
 
-it('shows a failed write, and leaves the row as it is stored', async () => {
+it('shows a failed write, with the row as it is stored, until a retry works', async () => {
   const { services } = await openWith(['tajrish']);
   fillDisk(services);
   await swipeRow();
   expect(screen.getByText(NOT_SAVED)).toBeVisible();
   expect(screen.getByText('Tajrish')).toBeVisible();
+
+  await swipeRow();
+  expect(screen.queryByText(NOT_SAVED)).toBeNull();
 });
 
 it('does not call the list empty when it could not be read', async () => {

@@ -1,74 +1,140 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
-import { useLanguage, useStrings } from '@/core/i18n/use-language';
-import { tripAddress } from '@/features/advice/domain/trip-link';
+import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { space } from '@/core/theme';
+import { AppText } from '@/core/widgets/app-text';
+import { Disc } from '@/core/widgets/disc';
+import { ListRow } from '@/core/widgets/list-row';
+import { RoundButton } from '@/core/widgets/round-button';
+import { Deliberate, Tap } from '@/core/widgets/tap';
+import { findEnds } from '@/features/advice/domain/walks';
 import { findStation } from '@/features/network/domain/lookup';
 import { lineNamesAt } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { NextTrains } from '@/features/timetable/presentation/next-trains';
 
 import type { FavouriteStation, SavedTrip } from '../domain/records';
-import { FavouriteRow } from './favourite-row';
+import { SwipeRow } from './swipe-row';
+import { TripGlance } from './trip-glance';
+import { ownNameOf, tripLabelIn } from './trip-words';
 
-interface StarProps {
-  readonly star: FavouriteStation;
+interface Deletable {
   readonly onDelete: () => void;
 }
 
-export function StarRow({ star, onDelete }: StarProps): ReactNode {
+/** Does what the swipe does. */
+function DeleteButton({
+  name,
+  onDelete,
+}: Deletable & { name: string }): ReactNode {
   const t = useStrings('favourites');
-  const language = useLanguage();
-  const bundle = useBundle();
-  const station = findStation(bundle, star.stationId);
-  const row = { icon: 'star', onDelete } as const;
-  if (!station) return <FavouriteRow {...row} title={t('stationRemoved')} />;
   return (
-    <FavouriteRow
-      {...row}
-      title={nameIn(language, station)}
-      detail={lineNamesAt(bundle, station, language)}
-      onOpen={() => openStation(station.id)}
-    />
+    <Deliberate>
+      <RoundButton
+        icon="delete-outline"
+        fill="none"
+        label={t('deleteNamed', { name })}
+        onPress={onDelete}
+      />
+    </Deliberate>
   );
 }
 
-interface TripProps {
+/** A record whose station has gone, which can only be deleted. */
+function RemovedRow({
+  label,
+  onDelete,
+}: Deletable & { label?: string }): ReactNode {
+  const removed = useStrings('favourites')('stationRemoved');
+  return (
+    <SwipeRow onSwipe={onDelete}>
+      <ListRow
+        leading={<Disc icon="location-off" />}
+        trailing={<DeleteButton name={label ?? removed} onDelete={onDelete} />}
+      >
+        <AppText size="row" weight="bold" tone="muted">
+          {label ?? removed}
+        </AppText>
+        {label && (
+          <AppText size="detail" tone="muted">
+            {removed}
+          </AppText>
+        )}
+      </ListRow>
+    </SwipeRow>
+  );
+}
+
+export function StarRow({
+  star,
+  onDelete,
+}: Deletable & { star: FavouriteStation }): ReactNode {
+  const language = useLanguage();
+  const formats = useFormats();
+  const bundle = useBundle();
+  const station = findStation(bundle, star.stationId);
+  if (!station) return <RemovedRow onDelete={onDelete} />;
+  const name = nameIn(language, station);
+  return (
+    <SwipeRow onSwipe={onDelete}>
+      <View style={styles.head}>
+        <Tap
+          label={formats.list([name, lineNamesAt(bundle, station, language)])}
+          onPress={() => openStation(station.id)}
+          style={styles.name}
+        >
+          <AppText size="row" weight="bold">
+            {name}
+          </AppText>
+        </Tap>
+        <DeleteButton name={name} onDelete={onDelete} />
+      </View>
+      <View style={styles.trains}>
+        <NextTrains station={station} />
+      </View>
+    </SwipeRow>
+  );
+}
+
+interface TripProps extends Deletable {
   readonly trip: SavedTrip;
   readonly onRename: () => void;
-  readonly onDelete: () => void;
 }
 
 export function TripRow({ trip, onRename, onDelete }: TripProps): ReactNode {
   const t = useStrings('favourites');
   const language = useLanguage();
   const bundle = useBundle();
-  const from = findStation(bundle, trip.fromStationId);
-  const to = findStation(bundle, trip.toStationId);
-  const row = { icon: 'alt-route', title: trip.label, onDelete } as const;
-  if (!from || !to) {
-    return <FavouriteRow {...row} detail={t('stationRemoved')} />;
-  }
-  const ends = t('fromTo', {
-    from: nameIn(language, from),
-    to: nameIn(language, to),
-  });
+  if (!findEnds(bundle, trip))
+    return <RemovedRow label={trip.label} onDelete={onDelete} />;
+  const name = tripLabelIn(language, bundle, trip);
   return (
-    <FavouriteRow
-      {...row}
-      detail={ends === trip.label ? undefined : ends}
-      onRename={onRename}
-      onOpen={() =>
-        router.navigate(
-          tripAddress({
-            fromStationId: from.id,
-            toStationId: to.id,
-            dayType: null,
-            when: null,
-          }),
-        )
-      }
-    />
+    <SwipeRow onSwipe={onDelete}>
+      <TripGlance
+        ends={trip}
+        name={ownNameOf(bundle, trip)}
+        onLongPress={onRename}
+        actions={
+          <>
+            <RoundButton
+              icon="edit"
+              fill="none"
+              label={t('renameNamed', { name })}
+              onPress={onRename}
+            />
+            <DeleteButton name={name} onDelete={onDelete} />
+          </>
+        }
+      />
+    </SwipeRow>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1, justifyContent: 'center' },
+  trains: { paddingBottom: space.snug },
+});

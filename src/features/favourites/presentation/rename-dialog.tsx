@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { useStrings } from '@/core/i18n/use-language';
+import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { useRecordStore } from '@/core/storage/use-records';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { Dialog } from '@/core/widgets/dialog';
 import { TextBox } from '@/core/widgets/text-box';
+import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { savedTripKind, tripKey, type SavedTrip } from '../domain/records';
 import {
@@ -13,6 +14,7 @@ import {
   readLabel,
   type LabelFault,
 } from '../domain/trip-label';
+import { tripLabelIn } from './trip-words';
 
 interface Props {
   readonly trip: SavedTrip;
@@ -24,7 +26,8 @@ export function RenameDialog({ trip, onClose }: Props): ReactNode {
   const common = useStrings('common');
   const writeFailed = useStrings('settings')('writeFailed');
   const trips = useRecordStore(savedTripKind);
-  const [typed, setTyped] = useState(trip.label);
+  const shown = tripLabelIn(useLanguage(), useBundle(), trip);
+  const [typed, setTyped] = useState(shown);
   const [fault, setFault] = useState<LabelFault | 'writeFailed'>();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -32,10 +35,11 @@ export function RenameDialog({ trip, onClose }: Props): ReactNode {
   const save = (): void =>
     void readLabel(typed)
       .asyncAndThen((label) =>
-        trips.change(tripKey(trip), (stored) => ({
-          ...(stored ?? trip),
-          label,
-        })),
+        trips.change(tripKey(trip), (stored) =>
+          label === shown
+            ? stored
+            : { ...(stored ?? trip), label, isNamed: true },
+        ),
       )
       .match(onClose, setFault);
 
@@ -61,7 +65,7 @@ export function RenameDialog({ trip, onClose }: Props): ReactNode {
     <Dialog
       title={t('renameTitle')}
       // Android's back button is easily pressed twice to close the keyboard.
-      onDismiss={typed === trip.label ? onClose : () => setIsAsking(true)}
+      onDismiss={typed === shown ? onClose : () => setIsAsking(true)}
       buttons={[
         <Button key="cancel" label={common('cancel')} onPress={onClose} />,
         <Button key="save" kind="main" label={t('save')} onPress={save} />,

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { wordsFor } from '@/core/i18n/words';
 import { useChangeRecord } from '@/core/storage/use-records';
@@ -8,22 +7,15 @@ import { AppText } from '@/core/widgets/app-text';
 import { useShowBanner } from '@/core/widgets/banner';
 import { Button } from '@/core/widgets/button';
 import { Dialog } from '@/core/widgets/dialog';
-import { stationOf } from '@/features/network/domain/lookup';
+import { Deliberate } from '@/core/widgets/tap';
+import { endsOf, type TripEnds } from '@/features/advice/domain/trip-link';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import {
-  savedTripKind,
-  tripKey,
-  type SavedTrip,
-  type TripPair,
-} from '../domain/records';
-import { defaultLabel } from '../domain/trip-label';
+import { savedTripKind, tripKey, type SavedTrip } from '../domain/records';
+import { defaultLabelIn, ownNameOf, tripLabelIn } from './trip-words';
 import { useStamp } from './use-stamp';
 
-export function SaveTripButton({
-  fromStationId,
-  toStationId,
-}: TripPair): ReactNode {
+export function SaveTripButton(ends: TripEnds): ReactNode {
   const t = useStrings('favourites');
   const common = useStrings('common');
   const language = useLanguage();
@@ -32,18 +24,18 @@ export function SaveTripButton({
   const showBanner = useShowBanner();
   const stamp = useStamp();
   const [existing, setExisting] = useState<SavedTrip>();
-  const key = tripKey({ fromStationId, toStationId });
+  const key = tripKey(ends);
 
   const newTrip = (): SavedTrip => ({
     ...stamp(),
-    fromStationId,
-    toStationId,
-    label: defaultLabel(
-      nameIn(language, stationOf(bundle, fromStationId)),
-      nameIn(language, stationOf(bundle, toStationId)),
-      (from, to) => t('fromTo', { from, to }),
-    ),
+    ...endsOf(ends),
+    label: defaultLabelIn(language, bundle, ends),
+    isNamed: false,
   });
+  const keepingName = (stored: SavedTrip | undefined): SavedTrip => {
+    const label = stored && ownNameOf(bundle, stored);
+    return { ...newTrip(), ...(label && { label, isNamed: true }) };
+  };
   const confirm = (): void =>
     showBanner({ tone: 'success', text: wordsFor('favourites', 'tripSaved') });
   const dismiss = (): void => setExisting(undefined);
@@ -54,12 +46,19 @@ export function SaveTripButton({
     );
   const replace = (): void => {
     dismiss();
-    void changeTrip(key, newTrip).map(confirm);
+    void changeTrip(key, keepingName).map(confirm);
   };
 
   return (
     <>
-      <Button icon="bookmark-border" label={t('saveTrip')} onPress={save} />
+      <Deliberate>
+        <Button
+          kind="small"
+          icon="bookmark-border"
+          label={t('saveTrip')}
+          onPress={save}
+        />
+      </Deliberate>
       {existing && (
         <Dialog
           title={t('replaceTitle')}
@@ -74,7 +73,11 @@ export function SaveTripButton({
             />,
           ]}
         >
-          <AppText>{t('alreadySaved', { label: existing.label })}</AppText>
+          <AppText>
+            {t('alreadySaved', {
+              label: tripLabelIn(language, bundle, existing),
+            })}
+          </AppText>
         </Dialog>
       )}
     </>

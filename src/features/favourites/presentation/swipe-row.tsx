@@ -1,7 +1,7 @@
 // The compiler may lift a callback out of a worklet, where a phone cannot call it.
 'use no memo';
 
-import { type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -12,20 +12,24 @@ import Animated, {
 
 import { colours, motion, space } from '@/core/theme';
 import { Icon } from '@/core/widgets/icon';
+import { PressGate } from '@/core/widgets/tap';
 
 interface Props {
   readonly onSwipe: () => void;
-  /** A mouse clicks when it lets go of a drag, so presses go through `guard`. */
-  readonly children: (guard: (press: () => void) => () => void) => ReactNode;
+  readonly children: ReactNode;
 }
 
 const STARTS_AFTER = 12;
 const DELETES_AFTER = 96;
 
-/** Swipes away to either side, so it is the same in both directions of text. */
+/**
+ * Swipes away to either side, so it is the same in both directions of text.
+ * One touch does one thing: a drag presses nothing, though a mouse clicks when
+ * it lets go, and a long press does not go on to become a swipe.
+ */
 export function SwipeRow({ onSwipe, children }: Props): ReactNode {
   const shift = useSharedValue(0);
-  const isDragging = useSharedValue(false);
+  const touchDid = useSharedValue<'nothing' | 'press' | 'drag'>('nothing');
   const shifted = useAnimatedStyle(() => ({
     transform: [{ translateX: shift.get() }],
   }));
@@ -35,16 +39,25 @@ export function SwipeRow({ onSwipe, children }: Props): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-STARTS_AFTER, STARTS_AFTER])
     .failOffsetY([-STARTS_AFTER, STARTS_AFTER])
+    .onBegin(() => touchDid.set('nothing'))
     .onUpdate(({ translationX }) => {
-      isDragging.set(true);
+      if (touchDid.get() === 'press') return;
+      touchDid.set('drag');
       shift.set(translationX);
     })
     .onEnd(({ translationX }, wasReleased) => {
+      if (touchDid.get() === 'press') return;
       if (wasReleased && Math.abs(translationX) > DELETES_AFTER) onSwipe();
       // The row is still here after a short swipe, or a failed write.
       shift.set(withTiming(0, { duration: motion.quick }));
-      setTimeout(() => isDragging.set(false), motion.quick);
+      setTimeout(() => touchDid.set('nothing'), motion.quick);
     });
+
+  const allowPress = useCallback(() => {
+    if (touchDid.get() === 'drag') return false;
+    touchDid.set('press');
+    return true;
+  }, [touchDid]);
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
@@ -54,9 +67,7 @@ export function SwipeRow({ onSwipe, children }: Props): ReactNode {
           <Icon name="delete" colour={colours.danger} />
         </View>
         <Animated.View style={[styles.front, shifted]}>
-          {children((press) => () => {
-            if (!isDragging.get()) press();
-          })}
+          <PressGate value={allowPress}>{children}</PressGate>
         </Animated.View>
       </View>
     </GestureDetector>

@@ -1,4 +1,5 @@
 import { useFocusEffect } from 'expo-router';
+import type { ResultAsync } from 'neverthrow';
 import { useCallback, useState } from 'react';
 
 import type { ChangeRecord } from '@/core/storage/record-store';
@@ -15,31 +16,45 @@ import {
 interface Deletes {
   deleteStar(star: FavouriteStation): void;
   deleteTrip(trip: SavedTrip): void;
-  /** Brings back the last record deleted, until the rider leaves the screen. */
-  readonly undo: (() => void) | undefined;
+  /** How many records Undo would bring back. */
+  readonly deletedCount: number;
+  undo(): void;
 }
 
-/** A swipe is easily made by accident, so the last deletion can be undone. */
+type Restore = () => ResultAsync<unknown, unknown>;
+
+/** A swipe is easily made by accident, so all can be undone until the rider leaves. */
 export function useDeleteWithUndo(): Deletes {
   const changeStar = useChangeRecord(starKind);
   const changeTrip = useChangeRecord(savedTripKind);
-  const [undo, setUndo] = useState<() => void>();
-  const forget = useCallback(() => setUndo(undefined), []);
-  useFocusEffect(useCallback(() => forget, [forget]));
+  const [restores, setRestores] = useState<readonly Restore[]>([]);
+  useFocusEffect(
+    useCallback(
+      () => () => setRestores((all) => (all.length > 0 ? [] : all)),
+      [],
+    ),
+  );
 
-  function remove<Item>(
-    change: ChangeRecord<Item>,
-    key: string,
-    item: Item,
-  ): void {
-    const restore = (): void =>
-      void change(key, (stored) => stored ?? item).map(forget);
-    void change(key, () => undefined).map(() => setUndo(() => restore));
+  function remove<Item>(change: ChangeRecord<Item>, key: string): void {
+    void change(key, () => undefined).map((deleted) => {
+      if (!deleted) return;
+      const restore = () => change(key, (stored) => stored ?? deleted);
+      setRestores((all) => [...all, restore]);
+    });
+  }
+
+  /** Stops at a failed write, so that its error shows and the rest can be tried again. */
+  async function undo(): Promise<void> {
+    for (const restore of restores) {
+      if ((await restore()).isErr()) return;
+      setRestores((all) => all.filter((other) => other !== restore));
+    }
   }
 
   return {
-    deleteStar: (star) => remove(changeStar, star.stationId, star),
-    deleteTrip: (trip) => remove(changeTrip, tripKey(trip), trip),
+    deleteStar: (star) => remove(changeStar, star.stationId),
+    deleteTrip: (trip) => remove(changeTrip, tripKey(trip)),
+    deletedCount: restores.length,
     undo,
   };
 }

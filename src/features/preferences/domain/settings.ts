@@ -4,6 +4,7 @@ import {
   isFlag,
   isInstant,
   ONLY_KEY,
+  optional,
   type RecordKind,
 } from '@/core/domain/record-kind';
 
@@ -46,8 +47,8 @@ export const settingsKind: RecordKind<StoredSettings> = {
     notifyServiceNotices: isFlag,
     language: (value) => value === null || LANGUAGES.some((id) => id === value),
     lastCheckAt: (value) => value === null || isInstant(value),
-    followsCityTime: (value) => value === undefined || isFlag(value),
-    extraMinutes: (value) => value === undefined || isExtraMinutes(value),
+    followsCityTime: optional(isFlag),
+    extraMinutes: optional(isExtraMinutes),
   },
   keyOf: () => ONLY_KEY,
 };

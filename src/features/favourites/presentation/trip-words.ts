@@ -1,0 +1,44 @@
+import type { Language } from '@/core/domain/language';
+import { stringsIn } from '@/core/i18n/strings';
+import type { TripEnds } from '@/features/advice/domain/trip-link';
+import type { Bundle } from '@/features/network/domain/bundle';
+
+import type { SavedTrip } from '../domain/records';
+import { defaultLabel } from '../domain/trip-label';
+import { endNames, ownName, type JoinEnds } from '../domain/trip-title';
+
+const join: JoinEnds = (language, from, to) =>
+  stringsIn(language, 'favourites')('fromTo', { from, to });
+
+/** "Tajrish to Baharestan", in full. */
+export function endsIn(
+  language: Language,
+  bundle: Bundle,
+  ends: TripEnds,
+): string {
+  return join(language, ...endNames(bundle, ends, language));
+}
+
+/** The same, short enough to store. */
+export function defaultLabelIn(
+  language: Language,
+  bundle: Bundle,
+  ends: TripEnds,
+): string {
+  return defaultLabel(...endNames(bundle, ends, language), (from, to) =>
+    join(language, from, to),
+  );
+}
+
+export function ownNameOf(bundle: Bundle, trip: SavedTrip): string | null {
+  return ownName(bundle, trip, join);
+}
+
+/** The rider's name for a trip, or else the default one in this language. */
+export function tripLabelIn(
+  language: Language,
+  bundle: Bundle,
+  trip: SavedTrip,
+): string {
+  return ownNameOf(bundle, trip) ?? defaultLabelIn(language, bundle, trip);
+}
