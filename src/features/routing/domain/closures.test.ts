@@ -82,6 +82,14 @@ describe('a suspension', () => {
     expect(journey('a d 08:00', cut)).toBeNull();
   });
 
+  test('is waited out as far along the line as a train gets', () => {
+    const { legs } = journey('a d 08:00', suspended('red', '', '08:17-08:45'));
+    expect(legs).toMatchObject([
+      { toStationId: 'c', arrive: at('08:15') },
+      { depart: at('08:45'), arrive: at('08:50') },
+    ]);
+  });
+
   test('takes the departures that would run into it', () => {
     const departures = router.departures({
       ...trip('a d 08:00'),
