@@ -1,5 +1,5 @@
 // Brute force under a request's conditions: today's trains, and for a date yesterday's too.
-import { everyRide, standardRoutesFrom } from './route-oracle';
+import { everyRide, platformTable, standardRoutes } from './route-oracle';
 import { serviceDayOracle } from './timetable-oracle';
 
 const DAY = 1440;
@@ -7,9 +7,9 @@ const ALWAYS = { from: -Infinity, until: Infinity };
 
 function remembering(compute) {
   const answers = new Map();
-  return (...question) => {
-    const key = question.join();
-    if (!answers.has(key)) answers.set(key, compute(...question));
+  return (from, time) => {
+    const key = `${from} ${time}`;
+    if (!answers.has(key)) answers.set(key, compute(from, time));
     return answers.get(key);
   };
 }
@@ -29,12 +29,13 @@ function calendarOf(bundle, { date, dayType }, daysBack) {
 export function oracleOn(bundle, conditions) {
   const { day, closures = [], avoid = [], extraMinutes = 0 } = conditions;
   const rides = everyRide(bundle);
+  const platforms = platformTable(bundle, extraMinutes);
   const all = [
     ...closures,
     { effect: 'closed', lineIds: [], stationIds: avoid, ...ALWAYS },
   ];
   const dayWith = (daysBack, closures) =>
-    serviceDayOracle(bundle, rides, {
+    serviceDayOracle(bundle, platforms, rides, {
       ...calendarOf(bundle, day, daysBack),
       closures,
       extraMinutes,
@@ -48,10 +49,7 @@ export function oracleOn(bundle, conditions) {
     const oracle = dayWith(ahead / DAY, shifted);
     return { ...oracle, ahead, soonestFrom: remembering(oracle.soonestFrom) };
   });
-  const routesOver = (rides) =>
-    remembering((from) =>
-      standardRoutesFrom(bundle, rides, from, extraMinutes),
-    );
+  const routesOver = (rides) => remembering(standardRoutes(platforms, rides));
   const lasting = dayWith(
     0,
     all.map((it) => ({ ...it, ...ALWAYS })),

@@ -58,38 +58,64 @@ export function everyRide(bundle) {
   );
 }
 
-/** Keeps the lowest value for each station and line. */
-export function lower(table, stationId, lineId, value) {
-  const byLine = (table[stationId] ??= {});
-  byLine[lineId] = min(byLine[lineId] ?? NONE, value);
+/** Numbers each line's stations, so that a table of times is a plain list. */
+export function platformTable(bundle, extraMinutes) {
+  const all = bundle.lines.flatMap(({ id: lineId, stationIds }) =>
+    stationIds.map((stationId) => ({ lineId, stationId })),
+  );
+  const at = {};
+  all.forEach(({ stationId }, i) => (at[stationId] ??= []).push(i));
+  const changes = all.map(({ stationId, lineId }) =>
+    at[stationId].map((from) => ({
+      from,
+      minutes:
+        changeMinutes(bundle, stationId, all[from].lineId, lineId) +
+        extraMinutes,
+    })),
+  );
+  return {
+    none: () => all.map(() => NONE),
+    at: (stationId) => at[stationId],
+    of: (stationId, lineId) =>
+      at[stationId].find((i) => all[i].lineId === lineId),
+    /** When one can be on each platform, given the arrivals by train. */
+    afterChanging: (arrivals) =>
+      changes.map((into) =>
+        into.reduce(
+          (soonest, it) => min(soonest, arrivals[it.from] + it.minutes),
+          NONE,
+        ),
+      ),
+    lowest: (table, stationId) =>
+      at[stationId].reduce((low, i) => min(low, table[i]), NONE),
+  };
 }
 
-export const lowest = (table, stationId) =>
-  min(...Object.values(table[stationId] ?? {}));
-
-/** Gives, for a destination, the minutes and transfers by the 2-minute rule. */
-export function standardRoutesFrom(bundle, rides, origin, extraMinutes) {
-  const byTransfers = [{}];
-  for (const { lineId, from, to, minutes } of rides) {
-    if (from === origin) lower(byTransfers[0], to, lineId, minutes);
-  }
-  while (byTransfers.length < 9) {
-    const [before, next] = [byTransfers.at(-1), {}];
-    for (const { lineId, from, to, minutes } of rides) {
-      for (const cameBy in before[from]) {
-        if (cameBy === lineId) continue;
-        const change =
-          changeMinutes(bundle, from, cameBy, lineId) + extraMinutes + 3;
-        lower(next, to, lineId, before[from][cameBy] + change + minutes);
+/** Gives, for an origin and a destination, the minutes and transfers by the 2-minute rule. */
+export function standardRoutes(platforms, rides) {
+  const numbered = rides.map(({ lineId, from, to, minutes }) => ({
+    from: platforms.of(from, lineId),
+    to: platforms.of(to, lineId),
+    minutes,
+  }));
+  return (origin) => {
+    let ready = platforms.none();
+    for (const platform of platforms.at(origin)) ready[platform] = 0;
+    const byTransfers = [];
+    while (byTransfers.length < 9) {
+      const arrivals = platforms.none();
+      for (const { from, to, minutes } of numbered) {
+        arrivals[to] = min(arrivals[to], ready[from] + minutes);
       }
+      byTransfers.push(arrivals);
+      ready = platforms.afterChanging(arrivals).map((time) => time + 3);
     }
-    byTransfers.push(next);
-  }
-  return (destination) => {
-    const times = byTransfers.map((table) => lowest(table, destination));
-    const fastest = min(...times);
-    if (fastest === NONE) return null;
-    const transfers = times.findIndex((time) => time <= fastest + 2);
-    return { minutes: times[transfers], transfers, fastest };
+    return (destination) => {
+      const times = byTransfers.map((it) => platforms.lowest(it, destination));
+      const fastest = min(...times);
+      if (fastest === NONE) return null;
+      const transfers = times.findIndex((time) => time <= fastest + 2);
+      return { minutes: times[transfers], transfers, fastest };
+    };
   };
 }

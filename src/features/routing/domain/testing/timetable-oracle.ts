@@ -1,56 +1,11 @@
 // One service day, train by train and minute by minute. Shares nothing with the engine.
-import { changeMinutes, isRough, lower, lowest } from './route-oracle';
+import { hindrance, rulesOf } from './closure-oracle';
+import { changeMinutes, isRough } from './route-oracle';
 
+const { min } = Math;
 const NONE = Infinity;
 
-/** The closure rules, word for word. */
-function rulesOf(bundle, closures) {
-  const closing = (lineId, stationId, time) =>
-    closures.find(
-      (it) =>
-        it.effect === 'closed' &&
-        it.stationIds.includes(stationId) &&
-        (it.lineIds.length === 0 || it.lineIds.includes(lineId)) &&
-        it.from <= time &&
-        time < it.until,
-    );
-  const suspending = (lineId, from, to, leaves, arrives) =>
-    closures.find((it) => {
-      if (it.effect !== 'suspended' || !it.lineIds.includes(lineId)) return;
-      if (leaves >= it.until || arrives <= it.from) return;
-      const { stationIds } = bundle.lines.find(({ id }) => id === lineId);
-      const edges = (ends) => {
-        const [a, b] = ends
-          .map((id) => stationIds.indexOf(id))
-          .sort((a, b) => a - b);
-        return stationIds.slice(a, b);
-      };
-      const lost = it.stationIds.length ? edges(it.stationIds) : stationIds;
-      return edges([from, to]).some((edge) => lost.includes(edge));
-    });
-  return (lineId, stationIds, times) =>
-    stationIds.map((stationId, i) => ({
-      stationId,
-      time: times[i],
-      closedBy: closing(lineId, stationId, times[i]),
-      cutBy:
-        i > 0 &&
-        suspending(
-          lineId,
-          stationIds[i - 1],
-          stationId,
-          times[i - 1],
-          times[i],
-        ),
-    }));
-}
-
-const hindrance = (calls) =>
-  calls[0].closedBy ||
-  calls.at(-1).closedBy ||
-  calls.slice(1).find(({ cutBy }) => cutBy)?.cutBy;
-
-export function serviceDayOracle(bundle, rides, conditions) {
+export function serviceDayOracle(bundle, platforms, rides, conditions) {
   const { dayType, specials, closures, extraMinutes } = conditions;
   const callsOf = rulesOf(bundle, closures);
   const isKept = ({ lineId }) =>
@@ -60,12 +15,18 @@ export function serviceDayOracle(bundle, rides, conditions) {
   const trains = [
     ...bundle.timetable.filter(isKept),
     ...specials.flatMap(({ timetable }) => timetable),
-  ].flatMap(({ lineId, stationIds, offsets, starts }) =>
-    starts[dayType].map((start) => {
+  ].flatMap(({ lineId, stationIds, offsets, starts }) => {
+    const stops = stationIds.map((id) => platforms.of(id, lineId));
+    return starts[dayType].map((start) => {
       const times = offsets.map((offset) => start + offset);
-      return { lineId, stationIds, calls: callsOf(lineId, stationIds, times) };
-    }),
-  );
+      return {
+        lineId,
+        stationIds,
+        stops,
+        calls: callsOf(lineId, stationIds, times),
+      };
+    });
+  });
   const roughRides = rides.filter(
     (it) => isRough(bundle, it.lineId) && isKept(it),
   );
@@ -87,45 +48,38 @@ export function serviceDayOracle(bundle, rides, conditions) {
 
   /** Tries every train of the day in every round, with a change allowed anywhere. */
   function soonestFrom(origin, time) {
-    const rounds = [{}];
-    do {
+    const rounds = [platforms.none()];
+    for (let isSooner = true; isSooner;) {
       const before = rounds.at(-1);
-      const next = JSON.parse(JSON.stringify(before));
-      const ready = {};
-      for (const { id: lineId, stationIds } of bundle.lines) {
-        for (const id of stationIds) {
-          lower(ready, id, lineId, id === origin ? time : NONE);
-          for (const cameBy in before[id]) {
-            lower(
-              ready,
-              id,
-              lineId,
-              before[id][cameBy] + change(id, cameBy, lineId),
-            );
-          }
-        }
-      }
-      for (const { lineId, calls } of trains) {
+      const next = before.slice();
+      const ready = platforms.afterChanging(before);
+      for (const platform of platforms.at(origin)) ready[platform] = time;
+      for (const { stops, calls } of trains) {
         if (calls[calls.length - 1].time < time) continue;
         let isAboard = false;
-        for (const { stationId, time, closedBy, cutBy } of calls) {
-          if (cutBy) isAboard = false;
-          if (closedBy) continue;
-          if (isAboard) lower(next, stationId, lineId, time);
-          else isAboard = ready[stationId][lineId] <= time;
+        for (let i = 0; i < calls.length; i++) {
+          if (calls[i].cutBy) isAboard = false;
+          if (calls[i].closedBy) continue;
+          if (isAboard) next[stops[i]] = min(next[stops[i]], calls[i].time);
+          else isAboard = ready[stops[i]] <= calls[i].time;
         }
       }
       for (const ride of roughRides) {
-        const calls = roughCalls(ride, ready[ride.from][ride.lineId]);
-        if (calls) lower(next, ride.to, ride.lineId, calls.at(-1).time);
+        const calls = roughCalls(
+          ride,
+          ready[platforms.of(ride.from, ride.lineId)],
+        );
+        const to = platforms.of(ride.to, ride.lineId);
+        if (calls) next[to] = min(next[to], calls.at(-1).time);
       }
       rounds.push(next);
-    } while (JSON.stringify(rounds.at(-1)) !== JSON.stringify(rounds.at(-2)));
+      isSooner = next.some((arrival, i) => arrival < before[i]);
+    }
 
     return (destination, maxTrains = NONE) => {
       const times = rounds
         .slice(0, maxTrains + 1)
-        .map((it) => lowest(it, destination));
+        .map((it) => platforms.lowest(it, destination));
       const arrive = times.at(-1);
       return arrive === NONE ? null : { arrive, trains: times.indexOf(arrive) };
     };
@@ -134,7 +88,7 @@ export function serviceDayOracle(bundle, rides, conditions) {
   const known = {};
   /** The calls of every train that covers a leg and leaves at or after a time. */
   function trainsFor({ lineId, fromStationId: from, toStationId: to }, ready) {
-    const covering = (known[[lineId, from, to]] ??= trains
+    const covering = (known[`${lineId} ${from} ${to}`] ??= trains
       .filter((train) => train.lineId === lineId)
       .flatMap(({ stationIds, calls }) => {
         const [i, j] = [stationIds.indexOf(from), stationIds.indexOf(to)];
@@ -144,7 +98,7 @@ export function serviceDayOracle(bundle, rides, conditions) {
     const rough = roughRides
       .filter((it) => it.lineId === lineId && it.from === from && it.to === to)
       .map((ride) => roughCalls(ride, ready));
-    return [...covering, ...rough].filter((calls) => calls?.[0].time >= ready);
+    return covering.concat(rough).filter((calls) => calls?.[0].time >= ready);
   }
 
   /** For each leg up to the first with no train left, its best trains' calls. */
