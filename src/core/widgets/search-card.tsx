@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     backgroundColor: colours.frost,
   },
-  focused: { borderColor: colours.success },
+  focused: { borderColor: colours.ink },
   field: {
     minHeight: 50,
     flexDirection: 'row',

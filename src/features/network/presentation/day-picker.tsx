@@ -14,21 +14,24 @@ import { useToday } from './use-today';
 interface Props {
   readonly value: DayType;
   readonly onChange: (dayType: DayType) => void;
+  /** For a day other than today, in place of what is said of today. */
+  readonly remark?: string;
 }
 
 /** The three day types, with what the calendar knows of today. */
-export function DayPicker({ value, onChange }: Props): ReactNode {
+export function DayPicker({ value, onChange, remark }: Props): ReactNode {
   const t = useStrings('common');
   const language = useLanguage();
   const formats = useFormats();
   const { holidaysUntil } = useBundle();
   const { holiday, isPastHolidayList } = useToday();
-  const remark = holiday
+  const ofToday = holiday
     ? t(holiday.isExpected ? 'expectedHolidayToday' : 'holidayToday', {
         name: labelIn(language, holiday),
       })
     : isPastHolidayList &&
       t('pastHolidayList', { date: formats.date(holidaysUntil) });
+  const said = remark ?? ofToday;
   return (
     <View style={styles.picker}>
       <SegmentedControl
@@ -37,9 +40,9 @@ export function DayPicker({ value, onChange }: Props): ReactNode {
         value={value}
         onChange={onChange}
       />
-      {remark && (
+      {said && (
         <AppText size="detail" tone="muted">
-          {remark}
+          {said}
         </AppText>
       )}
     </View>

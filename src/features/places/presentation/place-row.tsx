@@ -51,9 +51,7 @@ export const PlaceRow = memo(function PlaceRow({
         <Button
           kind="small"
           label={t('routeToHere')}
-          onPress={() =>
-            planner.planToPlace(name, found.station.id, found.metres ?? 0)
-          }
+          onPress={() => planner.planTo(found.station.id, place.id)}
           style={styles.action}
         />
         <Button

@@ -1,18 +1,49 @@
-/** A station picked as From or To, and how the rider came to it. */
-export type TripEnd = { readonly stationId: string } & (
-  | { readonly source: 'station' }
-  | { readonly source: 'location'; readonly metres: number }
-  | {
-      readonly source: 'place';
-      readonly placeName: string;
-      readonly metres: number;
-    }
-);
+import type { TripEnds } from '@/features/advice/domain/trip-link';
+import type { Bundle } from '@/features/network/domain/bundle';
+import { findStation } from '@/features/network/domain/lookup';
+import {
+  foundPlace,
+  foundStation,
+  type Found,
+} from '@/features/search/domain/found';
 
-export type Side = 'from' | 'to';
+/** What From or To holds: a station, and how the rider came to it. */
+export interface TripEnd {
+  readonly stationId: string;
+  readonly placeId?: string;
+  readonly metresFromRider?: number;
+}
 
-export type TripEnds = Readonly<Record<Side, TripEnd | null>>;
+export function endOf({ station, place }: Found): TripEnd {
+  return { stationId: station.id, placeId: place?.id };
+}
 
-export function stationEnd(stationId: string): TripEnd {
-  return { source: 'station', stationId };
+/** The end as the data has it now. Null if an update has removed its station. */
+export function foundAt(bundle: Bundle, end: TripEnd | null): Found | null {
+  const place =
+    end?.placeId && bundle.places.find(({ id }) => id === end.placeId);
+  if (place) return foundPlace(bundle, place);
+  const station = findStation(bundle, end?.stationId);
+  return station ? foundStation(station) : null;
+}
+
+/** Null while an end is missing, or both are one station. */
+export function tripBetween(
+  from: Found | null,
+  to: Found | null,
+): TripEnds | null {
+  if (!from || !to || from.station === to.station) return null;
+  return {
+    fromStationId: from.station.id,
+    toStationId: to.station.id,
+    fromPlaceId: from.place?.id,
+    toPlaceId: to.place?.id,
+  };
+}
+
+export function endsOfTrip(trip: TripEnds): [from: TripEnd, to: TripEnd] {
+  return [
+    { stationId: trip.fromStationId, placeId: trip.fromPlaceId },
+    { stationId: trip.toStationId, placeId: trip.toPlaceId },
+  ];
 }

@@ -1,49 +1,68 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
-import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { FieldError } from '@/core/widgets/field-error';
-import { Note } from '@/core/widgets/note';
 import { SearchCard } from '@/core/widgets/search-card';
-import { findStation, stationOf } from '@/features/network/domain/lookup';
+import type { Side } from '@/features/advice/domain/trip-link';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import type { StationMatch } from '@/features/search/domain/search-stations';
+import { find, type Found } from '@/features/search/domain/find';
+import { Suggestions } from '@/features/search/presentation/suggestions';
 
-import type { Side, TripEnd } from '../domain/trip-end';
-import { EndSuggestions } from './end-suggestions';
-import { useRecentStations } from './use-recent-stations';
-import type { TripFields } from './use-trip-fields';
+import { endOf } from '../domain/trip-end';
+import {
+  isBlank,
+  isReadyForText,
+  opened,
+  picked,
+  typed,
+} from '../domain/trip-form';
+import { EndOrigin } from './end-origin';
+import { RecentEnds } from './recent-ends';
+import { useForm, useFormStore, useFound } from './use-trip-form';
 
 interface Props {
   readonly side: Side;
-  readonly fields: TripFields;
-  readonly error: string | undefined;
+  readonly onSubmit: (side: Side) => void;
 }
 
-export function EndField({ side, fields, error }: Props): ReactNode {
+const CHOOSE = { from: 'chooseFrom', to: 'chooseTo' } as const;
+
+export const EndField = memo(function EndField({
+  side,
+  onSubmit,
+}: Props): ReactNode {
   const t = useStrings('planner');
   const language = useLanguage();
   const bundle = useBundle();
-  const { stationIds } = useRecentStations();
-  const end = fields.ends[side];
-  const query = end ? '' : fields.typed[side];
+  const { edit, read } = useFormStore();
+  const field = useForm((form) => form[side]);
+  const isOpen = useForm(({ openSide }) => openSide === side);
+  const found = useFound(side);
+  const hasText = field.text.trim() !== '';
+  const hasChoices = field.isAsking && find(bundle, field.text).length > 0;
 
-  const taken = [fields.ends.from?.stationId, fields.ends.to?.stationId];
-  const recent = stationIds.flatMap((id): StationMatch[] => {
-    const station = findStation(bundle, id);
-    return station && !taken.includes(id)
-      ? [{ station, matchedBy: 'name' }]
-      : [];
-  });
-  const hasSuggestions =
-    fields.openSide === side && (query.trim() !== '' || recent.length > 0);
+  // A field with choices to show keeps the keyboard off them.
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (isOpen && isBlank(read()[side])) input.current?.focus();
+  }, [isOpen, read, side]);
+
+  const pick = useCallback(
+    (choice: Found) => {
+      edit((form) => picked(form, side, endOf(choice)));
+      if (!isReadyForText(read())) Keyboard.dismiss();
+    },
+    [edit, read, side],
+  );
 
   return (
     <View style={styles.field}>
       <SearchCard
+        ref={input}
         label={t(side)}
         placeholder={t('placeholder')}
         leading={
@@ -51,56 +70,34 @@ export function EndField({ side, fields, error }: Props): ReactNode {
             {t(side)}
           </AppText>
         }
-        value={end ? nameIn(language, stationOf(bundle, end.stationId)) : query}
-        selectTextOnFocus={end !== null}
+        value={found ? nameIn(language, found.station) : field.text}
+        selectTextOnFocus={found !== null}
         submitBehavior="submit"
-        onFocus={() => fields.open(side)}
-        onChangeText={(text) => fields.type(side, text)}
-        onSubmitEditing={() => {
-          if (fields.settle(side)) fields.close();
-        }}
+        onFocus={() => edit((form) => opened(form, side))}
+        onChangeText={(text) => edit((form) => typed(form, side, text))}
+        onSubmitEditing={() => onSubmit(side)}
       >
-        {hasSuggestions && (
-          <EndSuggestions
-            query={query}
-            recent={recent}
-            onPick={(picked) => {
-              fields.fill(side, picked);
-              fields.close();
-            }}
-          />
+        {field.isAsking && (
+          <View style={styles.question}>
+            <FieldError text={t(hasChoices ? 'chooseOne' : CHOOSE[side])} />
+          </View>
         )}
+        {isOpen &&
+          (hasText ? (
+            <Suggestions text={field.text} onPick={pick} />
+          ) : (
+            <RecentEnds onPick={pick} />
+          ))}
       </SearchCard>
-      {error !== undefined && <FieldError text={error} />}
-      {end && <EndOrigin end={end} />}
+      {found && (
+        <EndOrigin found={found} metresFromRider={field.end?.metresFromRider} />
+      )}
     </View>
   );
-}
-
-const FAR_METRES = 5000;
-
-/** How a location or a place became this station. */
-function EndOrigin({ end }: { end: TripEnd }): ReactNode {
-  const t = useStrings('planner');
-  const formats = useFormats();
-  if (end.source === 'station') return null;
-
-  const distance = formats.distance(end.metres);
-  if (end.source === 'location' && end.metres > FAR_METRES) {
-    const text = t('farFromYou', { distance });
-    return <Note icon="wrong-location" tone="warning" text={text} />;
-  }
-  return (
-    <AppText size="detail" tone="muted" style={styles.origin}>
-      {end.source === 'location'
-        ? t('fromYou', { distance })
-        : t('nearPlace', { place: end.placeName, distance })}
-    </AppText>
-  );
-}
+});
 
 const styles = StyleSheet.create({
   field: { gap: space.tight },
   side: { minWidth: 40 },
-  origin: { paddingHorizontal: space.gutter },
+  question: { paddingHorizontal: space.gutter, paddingBottom: space.snug },
 });

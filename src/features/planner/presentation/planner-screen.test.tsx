@@ -1,8 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { okAsync, ResultAsync } from 'neverthrow';
 
+import { memoryStorage } from '@/core/storage/testing/memory-storage';
+import { stationOf } from '@/features/network/domain/lookup';
 import { clockAt, fixedLocation } from '@/testing/fake-services';
-import { press, typeInto } from '@/testing/actions';
+import { press, restartApp, typeInto } from '@/testing/actions';
+import firstRelease from '@/testing/fixtures/first-release-records.json';
+import { frozenBundle } from '@/testing/frozen-bundle';
 import { passTime, renderApp } from '@/testing/render-app';
 
 const UNAVAILABLE = 'Location unavailable — choose a start station';
@@ -40,36 +44,83 @@ describe('the fields', () => {
     expect(app.getPathname()).toBe('/plan');
   });
 
-  it('take typed text that fits one station, and ask when several fit', async () => {
+  it('settle typed text, and show the choices when several fit', async () => {
     const { app } = await renderApp('/plan');
-    await typeInto('From', 'baharestan');
+    await typeInto('From', 'Imam Khomeini');
     await typeInto('To', 'airport');
     await press('Plan');
-    expect(field('From')).toHaveDisplayValue('Baharestan');
+    expect(field('From')).toHaveDisplayValue('Imam Khomeini');
     expect(field('To')).toHaveDisplayValue('airport');
-    expect(screen.getByText('Choose a destination')).toBeVisible();
+    expect(screen.getByText('Which do you mean?')).toBeVisible();
+    expect(screen.getAllByRole('button', { name: /Mehrabad/ })).toHaveLength(3);
     expect(app.getPathname()).toBe('/plan');
+  });
+
+  it('never take a result that is only similar', async () => {
+    const { app } = await renderApp('/plan');
+    await typeInto('From', 'Tajrish');
+    await typeInto('To', 'Jamshidieh zoo');
+    await press('Plan');
+    expect(screen.getByText('No exact match. Similar results:')).toBeVisible();
+    expect(app.getPathname()).toBe('/plan');
+  });
+
+  it('plan on the Search key, and keep the place', async () => {
+    const { app } = await renderApp('/plan');
+    await typeInto('From', 'Tajrish');
+    await typeInto('To', 'بیمارستان ابن سینا');
+    fireEvent(field('To'), 'submitEditing');
+    await passTime(50);
+    const { id } = frozenBundle.places.find(
+      ({ nameEn }) => nameEn === 'Ebn-e Sina Hospital',
+    );
+    expect(app.getSearchParams()).toEqual({
+      from: 'tajrish',
+      to: 'sadeghiyeh',
+      toPlace: id,
+    });
   });
 
   it('resolve a place to its nearest station, and say so', async () => {
     await renderApp('/plan');
-    await typeInto('To', 'کاخ نیاوران');
-    await press(/^کاخ نیاوران, /);
-    expect(field('To')).toHaveDisplayValue('Aghdasiyeh');
-    expect(screen.getByText(/^Nearest station to \u2068کاخ/)).toBeVisible();
+    await typeInto('To', 'Ebn Sina hosp');
+    await press(/^Ebn-e Sina Hospital, Medical, 590 m from Sadeghiyeh/);
+    expect(field('To')).toHaveDisplayValue('Sadeghiyeh');
+    expect(
+      screen.getByText('Nearest station to Ebn-e Sina Hospital, 590 m away'),
+    ).toBeVisible();
   });
 
-  it('offer recent stations after a restart', async () => {
-    const { app, services } = await renderApp('/plan');
+  it('offer recent trips and their ends after a restart', async () => {
+    const { services } = await renderApp('/plan');
     await choose('From', 'Tajrish');
-    await choose('To', 'Baharestan');
+    await typeInto('To', 'Pars Hospital');
     await press('Plan');
-    app.unmount();
 
-    await renderApp('/plan', services);
+    const { app } = await restartApp('/plan', services);
     fireEvent(field('From'), 'focus');
-    await press(/^Baharestan, Line 2/);
-    expect(field('From')).toHaveDisplayValue('Baharestan');
+    await press(/^Pars Hospital, Medical/);
+    expect(screen.getByText(/^Nearest station to Pars Hospital/)).toBeVisible();
+    await press('Tajrish to Pars Hospital');
+    expect(app.getSearchParams()).toMatchObject({
+      from: 'tajrish',
+      to: 'bustan-e-laleh',
+    });
+  });
+
+  it('offer the stations that the first release remembered', async () => {
+    const [key] = Object.keys(firstRelease).filter((name) =>
+      name.includes('recent-stations'),
+    );
+    const [id] = JSON.parse(firstRelease[key]).record.stationIds;
+    const { nameEn } = stationOf(frozenBundle, id);
+    await renderApp('/plan', {
+      storage: memoryStorage({ [key]: firstRelease[key] }),
+    });
+    fireEvent(field('To'), 'focus');
+    await passTime(50);
+    await press(new RegExp(`^${nameEn}, Line`));
+    expect(field('To')).toHaveDisplayValue(nameEn);
   });
 });
 
@@ -87,7 +138,10 @@ describe('the time', () => {
 
   it('may be typed in Persian digits', async () => {
     const app = await planBy('۹۳۰');
-    expect(app.getSearchParams()).toMatchObject({ by: '09:30', day: 'THU' });
+    expect(app.getSearchParams()).toMatchObject({
+      by: '09:30',
+      date: '2027-01-14',
+    });
   });
 
   it('is refused when it is no time of day', async () => {
@@ -102,11 +156,20 @@ describe('the time', () => {
     expect(screen.getByText(/^Today is a holiday: /)).toBeVisible();
   });
 
+  it('takes a day from the coming weeks, and names its holiday', async () => {
+    await renderApp('/plan');
+    await press('Other day', 'radio');
+    await press(/^Thursday 11 February, Holiday: /, 'radio');
+    expect(screen.getByLabelText('11 February')).toBeChecked();
+    expect(screen.getByLabelText('Leave at')).toBeChecked();
+    expect(screen.getByLabelText('Friday and holidays')).toBeChecked();
+  });
+
   it('can follow Tehran on a device in another zone', async () => {
     await renderApp('/plan', { clock: clockAt('2027-01-08T22:00:00+00:00') });
     expect(screen.getByText('It is 01:30 in Tehran.')).toBeVisible();
     await press('Use Tehran time');
-    expect(screen.getByText('Planning for 01:30')).toBeVisible();
+    expect(field('Time')).toHaveDisplayValue('01:30');
     expect(screen.getByLabelText('Saturday to Wednesday')).toBeChecked();
   });
 });
@@ -131,6 +194,15 @@ describe('Nearest station', () => {
     await passTime(5000);
     expect(screen.getByText(UNAVAILABLE)).toBeVisible();
     expect(field('From')).toHaveDisplayValue('');
+  });
+
+  it('forgets a failure for good once a station is picked', async () => {
+    await renderApp('/plan');
+    await press('Nearest station');
+    expect(screen.getByText(UNAVAILABLE)).toBeVisible();
+    await choose('From', 'Tajrish');
+    await press('Clear: From');
+    expect(screen.queryByText(UNAVAILABLE)).toBeNull();
   });
 
   it('leaves alone a station that the rider chose meanwhile', async () => {

@@ -1,110 +1,63 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { MINUTES_PER_DAY, parseServiceTime } from '@/core/domain/minutes';
 import { useStrings } from '@/core/i18n/use-language';
 import { Button } from '@/core/widgets/button';
-import { ButtonRow } from '@/core/widgets/button-row';
+import { FieldError } from '@/core/widgets/field-error';
 import { ScrollingScreen } from '@/core/widgets/screen';
+import { Deliberate } from '@/core/widgets/tap';
 import { TitleSlab } from '@/core/widgets/title-slab';
 import { tripAddress } from '@/features/advice/domain/trip-link';
-import type { DayType } from '@/features/network/domain/day-type';
+import { NetworkBackdrop } from '@/features/map/presentation/network-backdrop';
+import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
+import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
-import { DayPicker } from '@/features/network/presentation/day-picker';
 import { useToday } from '@/features/network/presentation/use-today';
 
+import { tripBetween } from '../domain/trip-end';
+import { LEAVE_NOW, linkTimeOf } from '../domain/when-draft';
 import { EndField } from './end-field';
+import { FieldActions } from './field-actions';
+import { RecentTrips } from './recent-trips';
 import { useDrawAhead } from './use-draw-ahead';
-import { useNearestStation } from './use-nearest-station';
-import { useRecentStations } from './use-recent-stations';
-import { useTripFields } from './use-trip-fields';
-import { WhenPicker, type WhenDraft } from './when-picker';
+import { usePlan } from './use-plan';
+import { useFound } from './use-trip-form';
+import { WhenPicker } from './when-picker';
 
 export function PlannerScreen(): ReactNode {
   const t = useStrings('planner');
   const route = useStrings('route');
-  const today = useToday();
-  const { remember } = useRecentStations();
-  const fields = useTripFields();
-  const nearest = useNearestStation(fields);
-  const [when, setWhen] = useState<WhenDraft>({ kind: 'now', typedTime: '' });
-  // Null follows the calendar, also over midnight.
-  const [dayType, setDayType] = useState<DayType | null>(null);
-  const [wasRefused, setWasRefused] = useState(false);
+  const isDocked = useIsDocked();
+  const [from, to] = [useFound('from'), useFound('to')];
+  const [draft, setDraft] = useState(LEAVE_NOW);
+  const time = linkTimeOf(draft, useToday());
+  const { plan, submit, openTrip, showsBadTime } = usePlan(time);
 
-  const { from, to } = fields.ends;
-  const time = parseServiceTime(when.typedTime);
-  const isTimeBad =
-    when.kind !== 'now' && (time === null || time > MINUTES_PER_DAY);
+  const trip = tripBetween(from, to);
+  useDrawAhead(trip && time && tripAddress({ ...trip, ...time }));
 
-  function resultAddress(fromStationId: string, toStationId: string): string {
-    return tripAddress({
-      fromStationId,
-      toStationId,
-      dayType,
-      when:
-        when.kind === 'now' || time === null ? null : { kind: when.kind, time },
-    });
-  }
-
-  const isComplete =
-    from && to && from.stationId !== to.stationId && !isTimeBad;
-  useDrawAhead(isComplete ? resultAddress(from.stationId, to.stationId) : null);
-
-  function plan(): void {
-    const [fromId, toId] = [fields.settle('from'), fields.settle('to')];
-    const isRefused = !fromId || !toId || fromId === toId || isTimeBad;
-    setWasRefused(isRefused);
-    if (!fromId || !toId) return fields.open(fromId ? 'to' : 'from');
-    fields.close();
-    if (isRefused) return;
-
-    router.navigate(resultAddress(fromId, toId));
-    remember([toId, fromId]);
-  }
-
-  function fromError(): string | undefined {
-    if (nearest.status === 'failed') return t('locationUnavailable');
-    return wasRefused && !from ? t('chooseFrom') : undefined;
-  }
-
-  function toError(): string | undefined {
-    if (!to) return wasRefused ? t('chooseTo') : undefined;
-    return to.stationId === from?.stationId ? route('sameStation') : undefined;
-  }
-
-  return (
-    <ScrollingScreen>
+  const form = (
+    <>
       <TitleSlab title={t('title')} />
-      <EndField side="from" fields={fields} error={fromError()} />
-      <EndField side="to" fields={fields} error={toError()} />
-      <ButtonRow>
-        <Button
-          kind="small"
-          icon="my-location"
-          label={t('nearestStation')}
-          isBusy={nearest.status === 'searching'}
-          onPress={nearest.start}
-        />
-        <Button
-          kind="small"
-          icon="swap-vert"
-          label={t('swap')}
-          onPress={fields.swap}
-        />
-      </ButtonRow>
+      <EndField side="from" onSubmit={submit} />
+      <EndField side="to" onSubmit={submit} />
+      {from && to && !trip && <FieldError text={route('sameStation')} />}
+      <FieldActions />
       <WhenPicker
-        draft={when}
-        onChange={setWhen}
+        draft={draft}
+        onChange={setDraft}
         onSubmit={plan}
-        error={wasRefused && isTimeBad ? t('badTime') : undefined}
+        showsBadTime={showsBadTime}
       />
-      <DayPicker
-        value={dayType ?? today.dayType}
-        onChange={(day) => setDayType(day === today.dayType ? null : day)}
-      />
-      <Button kind="main" label={t('plan')} onPress={plan} />
+      <Deliberate>
+        <Button kind="main" label={t('plan')} onPress={plan} />
+      </Deliberate>
       <CityTimeNote />
-    </ScrollingScreen>
+      <RecentTrips onOpen={openTrip} />
+    </>
   );
+  if (!isDocked) return <ScrollingScreen>{form}</ScrollingScreen>;
+  const map = (
+    <NetworkBackdrop fromId={from?.station.id} toId={to?.station.id} />
+  );
+  return <SheetOverMap map={map}>{form}</SheetOverMap>;
 }

@@ -1,65 +1,28 @@
 import { router } from 'expo-router';
-import {
-  createContext,
-  useMemo,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { useMemo } from 'react';
 
-import { useProvided } from '@/core/use-provided';
+import type { Side } from '@/features/advice/domain/trip-link';
 
-import {
-  stationEnd,
-  type Side,
-  type TripEnd,
-  type TripEnds,
-} from '../domain/trip-end';
+import { filled, opened } from '../domain/trip-form';
+import { useFormStore } from './use-trip-form';
 
-type SetEnds = Dispatch<SetStateAction<TripEnds>>;
-
-// Two contexts, so that screens which only fill the planner never re-render.
-const EndsContext = createContext<TripEnds | null>(null);
-const SetEndsContext = createContext<SetEnds | null>(null);
-
-export function PlannerProvider({
-  children,
-}: {
-  children: ReactNode;
-}): ReactNode {
-  const [ends, setEnds] = useState<TripEnds>({ from: null, to: null });
-  return (
-    <SetEndsContext value={setEnds}>
-      <EndsContext value={ends}>{children}</EndsContext>
-    </SetEndsContext>
-  );
-}
-
-export function useTripEnds(): readonly [TripEnds, SetEnds] {
-  return [useProvided(EndsContext), useProvided(SetEndsContext)];
-}
+export { PlannerProvider } from './use-trip-form';
 
 /** Each opens the planner with one field filled in, keeping the other. */
 interface Planner {
-  planFrom(stationId: string): void;
-  planTo(stationId: string): void;
-  planToPlace(placeName: string, stationId: string, metres: number): void;
+  /** A place comes with its nearest station. */
+  planFrom(stationId: string, placeId?: string): void;
+  planTo(stationId: string, placeId?: string): void;
 }
 
 export function usePlanner(): Planner {
-  const setEnds = useProvided(SetEndsContext);
+  const { edit } = useFormStore();
   return useMemo(() => {
-    const open = (side: Side, end: TripEnd): void => {
-      setEnds((ends) => ({ ...ends, [side]: end }));
+    const opener = (side: Side) => (stationId: string, placeId?: string) => {
+      edit((form) => opened(filled(form, side, { stationId, placeId }), null));
       if (router.canDismiss()) router.dismissTo('/plan');
       else router.navigate('/plan');
     };
-    return {
-      planFrom: (stationId) => open('from', stationEnd(stationId)),
-      planTo: (stationId) => open('to', stationEnd(stationId)),
-      planToPlace: (placeName, stationId, metres) =>
-        open('to', { source: 'place', placeName, stationId, metres }),
-    };
-  }, [setEnds]);
+    return { planFrom: opener('from'), planTo: opener('to') };
+  }, [edit]);
 }

@@ -1,0 +1,62 @@
+import { frozenBundle } from '@/testing/frozen-bundle';
+
+import {
+  LEAVE_NOW,
+  linkTimeOf,
+  withDate,
+  withDayType,
+  withKind,
+  withTypedTime,
+} from './when-draft';
+
+const FRIDAY_EVENING = { date: '2027-01-08', time: 21 * 60 };
+const linkOf = (draft) => linkTimeOf(draft, FRIDAY_EVENING);
+const leaveAt = (date, time) => ({ date, when: { kind: 'leaveAt', time } });
+
+it('leaves "now" to the clock', () => {
+  expect(linkOf(LEAVE_NOW)).toEqual({});
+  expect(withDate(LEAVE_NOW, '2027-01-08', FRIDAY_EVENING)).toBe(LEAVE_NOW);
+  expect(withKind({ kind: 'leaveAt', date: '2027-01-20' }, 'now')).toBe(
+    LEAVE_NOW,
+  );
+});
+
+it('takes 08:00 on a Friday evening for Saturday', () => {
+  expect(linkOf(withTypedTime(LEAVE_NOW, '800'))).toEqual(
+    leaveAt('2027-01-09', 480),
+  );
+});
+
+it('takes 00:15 in the evening for the end of tonight', () => {
+  expect(linkOf({ kind: 'arriveBy', typedTime: '00:15' })).toEqual({
+    date: '2027-01-08',
+    when: { kind: 'arriveBy', time: 1455 },
+  });
+});
+
+it('starts Arrive by on a time that can be met', () => {
+  expect(linkOf(withKind(LEAVE_NOW, 'arriveBy')).when.time).toBe(22 * 60);
+});
+
+it('takes this time of day to another day', () => {
+  expect(linkOf(withDate(LEAVE_NOW, '2027-01-09', FRIDAY_EVENING))).toEqual(
+    leaveAt('2027-01-09', 1260),
+  );
+});
+
+it('moves to the next day of a type on which the time is ahead', () => {
+  const draft = withTypedTime(LEAVE_NOW, '08:00');
+  const dateOf = (dayType) =>
+    linkOf(withDayType(frozenBundle, draft, dayType, FRIDAY_EVENING)).date;
+  expect(['THU', 'FRI_HOL'].map(dateOf)).toEqual(['2027-01-14', '2027-01-15']);
+});
+
+it('drops a picked day that has since passed', () => {
+  expect(
+    linkOf({ kind: 'leaveAt', typedTime: '22:00', date: '2027-01-07' }),
+  ).toEqual(leaveAt('2027-01-08', 1320));
+});
+
+it.each(['', '25:00', '8:75'])('has no link for the time "%s"', (typedTime) => {
+  expect(linkOf({ kind: 'leaveAt', typedTime })).toBeNull();
+});

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ONLY_KEY } from '@/core/domain/record-kind';
+import { useRecordStore } from '@/core/storage/use-records';
+import {
+  tripAddress,
+  type Side,
+  type TripEnds,
+} from '@/features/advice/domain/trip-link';
+import type { TripTime } from '@/features/advice/domain/trip-time';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+
+import { recentTripsKind, withRecent } from '../domain/recent-trips';
+import {
+  isBlank,
+  isReadyForText,
+  opened,
+  otherSide,
+  settled,
+  tripIn,
+} from '../domain/trip-form';
+import { useFormStore } from './use-trip-form';
+
+interface Planning {
+  /** The rider has tried to go on with a time that is none. */
+  readonly showsBadTime: boolean;
+  plan(): void;
+  /** The keyboard's Search key: plans, unless the other field is yet to be filled. */
+  submit(side: Side): void;
+  openTrip(trip: TripEnds): void;
+}
+
+/** `time` is null while the typed time is bad. The functions outlast its changes. */
+export function usePlan(time: Partial<TripTime> | null): Planning {
+  const bundle = useBundle();
+  const { edit, read } = useFormStore();
+  const recents = useRecordStore(recentTripsKind);
+  const [wasRefused, setWasRefused] = useState(false);
+  if (wasRefused && time) setWasRefused(false);
+  const latestTime = useRef(time);
+  useEffect(() => {
+    latestTime.current = time;
+  });
+
+  const openTrip = useCallback(
+    (trip: TripEnds) => {
+      if (!latestTime.current) return setWasRefused(true);
+      router.navigate(tripAddress({ ...trip, ...latestTime.current }));
+      // The rider did not ask for this write, so its failure is not put over a route.
+      void recents.change(ONLY_KEY, (stored) => withRecent(stored, trip));
+    },
+    [recents],
+  );
+
+  const plan = useCallback(() => {
+    edit((form) => settled(bundle, form, ['from', 'to']));
+    if (!isReadyForText(read())) Keyboard.dismiss();
+    const trip = tripIn(bundle, read());
+    if (trip) openTrip(trip);
+  }, [bundle, edit, read, openTrip]);
+
+  const submit = useCallback(
+    (side: Side) => {
+      const next = otherSide(side);
+      if (!isBlank(read()[next])) return plan();
+      edit((form) => settled(bundle, form, [side]));
+      edit((form) => opened(form, form.openSide ?? next));
+      if (!isReadyForText(read())) Keyboard.dismiss();
+    },
+    [bundle, edit, read, plan],
+  );
+
+  return { showsBadTime: wasRefused, plan, submit, openTrip };
+}
