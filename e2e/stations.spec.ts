@@ -1,5 +1,11 @@
 import { frozenBundle as bundle } from '../src/testing/frozen-bundle';
-import { expect, test } from './support/test';
+import {
+  clippedText,
+  doubleText,
+  seriousViolations,
+  smallTargets,
+} from './support/audits';
+import { expect, LOCALES, test } from './support/test';
 
 const rowsOf = (page) => page.getByRole('button', { name: /, Line \d/ });
 const scrollBy = (page, pixels) =>
@@ -70,3 +76,27 @@ test('a station can be filtered and opened by keyboard', async ({ page }) => {
   await rowsOf(page).first().press('Enter');
   await expect(page.getByRole('heading', { name: 'Tajrish' })).toBeVisible();
 });
+
+for (const [language, line, order, branch] of [
+  ['en', 'Line 4', 'Along the line', 'Line 4 Mehrabad branch'],
+  ['fa', 'خط ۴', 'به ترتیب خط', 'خط ۴ شاخه مهرآباد'],
+]) {
+  test.describe(language, () => {
+    test.use({
+      locale: LOCALES[language],
+      viewport: { width: 320, height: 640 },
+    });
+
+    test('a line and its branch read well for everyone', async ({ page }) => {
+      await page.goto('/stations');
+      await page.getByRole('checkbox', { name: line }).click();
+      await page.getByRole('radio', { name: order }).press('Enter');
+      await expect(page.getByRole('radio', { name: order })).toBeFocused();
+      await expect(page.getByRole('heading', { name: branch })).toBeAttached();
+      expect.soft(await seriousViolations(page)).toEqual([]);
+      expect.soft(await smallTargets(page)).toEqual([]);
+      await doubleText(page);
+      expect.soft(await clippedText(page)).toEqual([]);
+    });
+  });
+}
