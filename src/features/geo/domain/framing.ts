@@ -1,5 +1,4 @@
-import type { Station } from '@/features/network/domain/bundle';
-import { metresBetween } from '@/features/network/domain/distance';
+import type { Position } from '@/features/network/domain/distance';
 
 /** A centre and a span, in degrees. */
 interface Region {
@@ -18,29 +17,9 @@ function extent(values: number[]): [middle: number, span: number] {
   return [(low + high) / 2, Math.max(LEAST_SPAN, (high - low) * MARGIN)];
 }
 
-/** The view that holds these stations. */
-export function regionAround(stations: readonly Station[]): Region {
-  const [latitude, latitudeDelta] = extent(stations.map(({ lat }) => lat));
-  const [longitude, longitudeDelta] = extent(stations.map(({ lng }) => lng));
+/** The view that holds these positions. */
+export function regionAround(points: readonly Position[]): Region {
+  const [latitude, latitudeDelta] = extent(points.map(({ lat }) => lat));
+  const [longitude, longitudeDelta] = extent(points.map(({ lng }) => lng));
   return { latitude, longitude, latitudeDelta, longitudeDelta };
-}
-
-export interface ListedMarker {
-  readonly station: Station;
-  /** From the centre. Null for the centre itself, or when there is none. */
-  readonly metres: number | null;
-}
-
-/** A list's way of centring on a station: it first, then the closest. */
-export function outwardsFrom(
-  stations: readonly Station[],
-  centre: Station | undefined,
-): ListedMarker[] {
-  return stations
-    .map((station) => ({
-      station,
-      metres:
-        centre && station !== centre ? metresBetween(centre, station) : null,
-    }))
-    .sort((a, b) => (a.metres ?? -1) - (b.metres ?? -1));
 }

@@ -1,51 +1,60 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nameIn } from '@/core/domain/language';
-import { useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useStrings } from '@/core/i18n/use-language';
 import { useIsOnline } from '@/core/platform/use-is-online';
 import { space } from '@/core/theme';
-import { AppText } from '@/core/widgets/app-text';
-import { EmptyLine } from '@/core/widgets/empty-line';
 import { Screen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
+import type { Station } from '@/features/network/domain/bundle';
 import { findStation } from '@/features/network/domain/lookup';
 import { UnknownStationScreen } from '@/features/network/presentation/unknown-station-screen';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
+import { MapNote } from './map-note';
 import { MapView } from './map-view';
-import { useSchematicLink } from './use-schematic-link';
+import { StationCard } from './station-card';
 
-export function GeoMapScreen(): ReactNode {
+function GeoMap({ centre }: { centre: Station | undefined }): ReactNode {
   const t = useStrings('geo');
+  const common = useStrings('common');
   const bundle = useBundle();
-  const language = useLanguage();
   const isOnline = useIsOnline();
-  const schematicLink = useSchematicLink();
-  const { station: id } = useLocalSearchParams<{ station?: string }>();
-  const centre = findStation(bundle, id);
-  if (id && !centre) return <UnknownStationScreen />;
-
+  const [chosenId, setChosenId] = useState(centre?.id);
+  const chosen = findStation(bundle, chosenId);
   return (
     <Screen>
       <View style={styles.title}>
-        <TitleSlab title={t('title')} hasBackButton>
-          {centre && (
-            <AppText size="detail" tone="muted">
-              {nameIn(language, centre)}
-            </AppText>
-          )}
-        </TitleSlab>
+        <TitleSlab title={t('title')} hasBackButton />
       </View>
-      {isOnline === true && (
-        <MapView key={id} stations={bundle.stations} centre={centre} />
-      )}
       {isOnline === false && (
-        <EmptyLine text={t('offline')} action={schematicLink} />
+        <MapNote
+          text={t('offline')}
+          action={{
+            label: common('openMap'),
+            onPress: () => router.dismissTo('/'),
+          }}
+        />
       )}
+      <MapView
+        stations={bundle.stations}
+        centre={centre}
+        chosen={chosen}
+        onChoose={setChosenId}
+      />
+      {chosen && <StationCard station={chosen} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ title: { padding: space.gutter } });
+export function GeoMapScreen(): ReactNode {
+  const { station: id } = useLocalSearchParams<{ station?: string }>();
+  const centre = findStation(useBundle(), id);
+  if (id && !centre) return <UnknownStationScreen />;
+  return <GeoMap key={id} centre={centre} />;
+}
+
+const styles = StyleSheet.create({
+  title: { padding: space.gutter, paddingBottom: space.snug },
+});

@@ -1,5 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
 import NativeMap, {
   Marker,
   PROVIDER_GOOGLE,
@@ -7,91 +13,61 @@ import NativeMap, {
 } from 'react-native-maps';
 
 import { nameIn } from '@/core/domain/language';
-import { useLanguage, useStrings } from '@/core/i18n/use-language';
-import { space } from '@/core/theme';
-import { Button } from '@/core/widgets/button';
+import { useLanguage } from '@/core/i18n/use-language';
 import { DirectionView } from '@/core/widgets/direction-view';
-import { Note } from '@/core/widgets/note';
-import { useEndPadding } from '@/core/widgets/screen';
-import { findStation, lineOf } from '@/features/network/domain/lookup';
+import { lineOf } from '@/features/network/domain/lookup';
 import { lineNamesAt } from '@/features/network/presentation/line-badge';
-import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { regionAround } from '../domain/framing';
 import type { MapViewProps } from './map-view-props';
-import { useSchematicLink } from './use-schematic-link';
+
+interface Props extends MapViewProps {
+  readonly onFail: () => void;
+}
 
 const TILES_OVERDUE_MS = 10_000;
 
-/**
- * The SDK has no failure event, so tiles that never come are told by a timer.
- * A marker's station shows below, since Google's callouts take no press on iOS.
- */
-export function GoogleMap({ stations, centre }: MapViewProps): ReactNode {
-  const t = useStrings('geo');
+/** The SDK has no failure event, so tiles that never come are told by a timer. */
+export function GoogleMap(props: Props): ReactNode {
+  const { stations, centre, onChoose } = props;
   const bundle = useBundle();
   const language = useLanguage();
-  const endPadding = useEndPadding();
-  const schematicLink = useSchematicLink();
   const centreMarker = useRef<MapMarker>(null);
-  const [tiles, setTiles] = useState<'due' | 'overdue' | 'drawn'>('due');
-  const [chosenId, setChosenId] = useState(centre?.id);
-  const chosen = findStation(bundle, chosenId);
+  const [isDrawn, setIsDrawn] = useState(false);
+  const fail = useEffectEvent(props.onFail);
 
   useEffect(() => {
-    if (tiles === 'drawn') centreMarker.current?.showCallout();
-    if (tiles !== 'due') return;
-    const timer = setTimeout(() => setTiles('overdue'), TILES_OVERDUE_MS);
+    if (isDrawn) return centreMarker.current?.showCallout();
+    const timer = setTimeout(() => fail(), TILES_OVERDUE_MS);
     return () => clearTimeout(timer);
-  }, [tiles]);
+  }, [isDrawn]);
 
   return (
-    <>
-      <DirectionView direction="ltr" style={styles.map}>
-        <NativeMap
-          provider={PROVIDER_GOOGLE}
-          initialRegion={regionAround(centre ? [centre] : stations)}
-          userInterfaceStyle="light"
-          toolbarEnabled={false}
-          onMapLoaded={() => setTiles('drawn')}
-          style={styles.map}
-        >
-          {stations.map((station) => (
-            <Marker
-              key={station.id}
-              ref={station === centre ? centreMarker : undefined}
-              coordinate={{ latitude: station.lat, longitude: station.lng }}
-              title={nameIn(language, station)}
-              description={lineNamesAt(bundle, station, language)}
-              pinColor={lineOf(bundle, station.lineIds[0]).colour}
-              tracksViewChanges={false}
-              onPress={() => setChosenId(station.id)}
-            />
-          ))}
-        </NativeMap>
-      </DirectionView>
-      <View style={[styles.foot, endPadding]}>
-        {chosen && (
-          <Button
-            label={nameIn(language, chosen)}
-            onPress={() => openStation(chosen.id)}
+    <DirectionView direction="ltr" style={styles.map}>
+      <NativeMap
+        provider={PROVIDER_GOOGLE}
+        initialRegion={regionAround(centre ? [centre] : stations)}
+        userInterfaceStyle="light"
+        toolbarEnabled={false}
+        onMapLoaded={() => setIsDrawn(true)}
+        style={styles.map}
+      >
+        {stations.map((station) => (
+          <Marker
+            key={station.id}
+            ref={station === centre ? centreMarker : undefined}
+            coordinate={{ latitude: station.lat, longitude: station.lng }}
+            title={nameIn(language, station)}
+            description={lineNamesAt(bundle, station, language)}
+            pinColor={lineOf(bundle, station.lineIds[0]).colour}
+            tracksViewChanges={false}
+            onPress={() => onChoose(station.id)}
           />
-        )}
-        {tiles === 'overdue' && (
-          <Note
-            icon="cloud-off"
-            tone="warning"
-            text={t('notLoading')}
-            action={schematicLink}
-          />
-        )}
-      </View>
-    </>
+        ))}
+      </NativeMap>
+    </DirectionView>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-  foot: { paddingHorizontal: space.gutter },
-});
+const styles = StyleSheet.create({ map: { flex: 1 } });

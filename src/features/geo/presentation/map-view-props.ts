@@ -3,6 +3,8 @@ import type { Station } from '@/features/network/domain/bundle';
 export interface MapViewProps {
   /** One marker for each. */
   readonly stations: readonly Station[];
-  /** Without one, the view holds them all. */
+  /** Where the map opens. Without one, it opens on the city. */
   readonly centre: Station | undefined;
+  readonly chosen: Station | undefined;
+  readonly onChoose: (stationId: string) => void;
 }

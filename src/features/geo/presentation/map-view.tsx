@@ -1,17 +1,43 @@
 import Constants from 'expo-constants';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import type * as GoogleMapModule from './google-map';
-import type { MapViewProps } from './map-view-props';
-import { MarkerList } from './marker-list';
+import { useStrings } from '@/core/i18n/use-language';
+import { useIsOnline } from '@/core/platform/use-is-online';
 
-/** Google's map, or its markers as a list: without a key the SDK would crash. */
+import { DrawnMap } from './drawn-map';
+import type * as GoogleMapModule from './google-map';
+import { MapNote } from './map-note';
+import type { MapViewProps } from './map-view-props';
+
+/** Google's map where it can be had, and otherwise the app's own. */
 export function MapView(props: MapViewProps): ReactNode {
+  const t = useStrings('geo');
+  const common = useStrings('common');
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+  // Without a key the SDK would crash.
   const hasKey = Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS];
-  if (hasKey !== true) return <MarkerList {...props} reason="noKey" />;
-  // Importing the library starts its native module, so wait until it is needed.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { GoogleMap } = require('./google-map') as typeof GoogleMapModule;
-  return <GoogleMap {...props} />;
+  if (hasKey && isOnline === null) return null;
+  const isWanted = hasKey === true && isOnline;
+  if (isWanted && !hasFailed) {
+    // Importing the library starts its native module, so wait until it is needed.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const { GoogleMap } = require('./google-map') as typeof GoogleMapModule;
+    return <GoogleMap {...props} onFail={() => setHasFailed(true)} />;
+  }
+  return (
+    <>
+      {isWanted && (
+        <MapNote
+          text={t('notLoading')}
+          action={{
+            label: common('tryAgain'),
+            onPress: () => setHasFailed(false),
+          }}
+        />
+      )}
+      <DrawnMap {...props} />
+    </>
+  );
 }

@@ -1,26 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colours } from '@/core/theme';
-import type { Size } from '@/features/map/domain/geometry';
+import { useMeasuredSize } from '@/features/map/presentation/use-measured-size';
 
 import { MapStage } from './map-stage';
 
 export function MapScreen(): ReactNode {
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const [viewport, measure] = useMeasuredSize();
   const window = useWindowDimensions();
   return (
-    <View
-      testID="map-screen"
-      style={styles.screen}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden tab measures nothing.
-        if (layout.height === 0) return;
-        const { width, height } = layout;
-        if (width === viewport?.width && height === viewport.height) return;
-        setViewport({ width, height });
-      }}
-    >
+    <View testID="map-screen" style={styles.screen} onLayout={measure}>
       <MapStage viewport={viewport ?? window} isMeasured={viewport !== null} />
     </View>
   );

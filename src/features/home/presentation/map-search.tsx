@@ -1,55 +1,107 @@
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { EmptyLine } from '@/core/widgets/empty-line';
+import { size, space } from '@/core/theme';
+import { Note } from '@/core/widgets/note';
 import { SearchCard } from '@/core/widgets/search-card';
-import type { Station } from '@/features/network/domain/bundle';
+import { useNearestStation } from '@/features/location/presentation/use-nearest-station';
+import { floating } from '@/features/map/presentation/floating';
+import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { searchStations } from '@/features/search/domain/search-stations';
-import { soleMatch } from '@/features/search/domain/sole-match';
-import { StationSuggestion } from '@/features/search/presentation/station-suggestion';
+import type { Found } from '@/features/search/domain/found';
+import { settle } from '@/features/search/domain/settle';
+import { Suggestions } from '@/features/search/presentation/suggestions';
 
-interface Props {
-  readonly onFocus: () => void;
-  readonly onFound: (stationId: string) => void;
+import { NearMeButton } from './near-me-button';
+import type { Nearness } from './use-selection';
+
+export interface SearchHandle {
+  /** The rider has chosen on the map instead. */
+  dismiss(): void;
 }
 
-const MAX_SUGGESTIONS = 6;
+interface Props {
+  readonly ref: Ref<SearchHandle>;
+  readonly onFocus: () => void;
+  readonly onFound: (stationId: string, nearness?: Nearness) => void;
+}
 
+/** The two ways to a station without the map: its name, or the rider's place. */
 export const MapSearch = memo(function MapSearch({
+  ref,
   onFocus,
   onFound,
 }: Props): ReactNode {
   const t = useStrings('map');
-  const common = useStrings('common');
   const bundle = useBundle();
-  const [query, setQuery] = useState('');
-  const isBlank = query.trim() === '';
-  const matches = useMemo(
-    () =>
-      isBlank ? [] : searchStations(bundle, query).slice(0, MAX_SUGGESTIONS),
-    [bundle, query, isBlank],
-  );
-  const pick = ({ id }: Station): void => {
-    setQuery('');
-    onFound(id);
-  };
+  const isDocked = useIsDocked();
+  const nearest = useNearestStation();
+  const [text, setText] = useState('');
+
+  function dismiss(): void {
+    Keyboard.dismiss();
+    nearest.cancel();
+    setText('');
+  }
+  useImperativeHandle(ref, () => ({ dismiss }));
+
+  function pick({
+    station,
+    place,
+    metres,
+  }: Pick<Found, 'station' | 'place' | 'metres'>): void {
+    dismiss();
+    onFound(station.id, metres === null ? undefined : { place, metres });
+  }
+
   return (
-    <SearchCard
-      label={t('search')}
-      value={query}
-      onChangeText={setQuery}
-      onFocus={onFocus}
-      onSubmitEditing={() => {
-        const station = soleMatch(bundle, query);
-        if (station) pick(station);
-      }}
-    >
-      {matches.length > 0
-        ? matches.map((match, at) => (
-            <StationSuggestion key={at} match={match} onPick={pick} />
-          ))
-        : !isBlank && <EmptyLine text={common('noStationFound')} />}
-    </SearchCard>
+    <View style={[floating.frame, styles.column, isDocked && styles.docked]}>
+      <View style={[floating.frame, styles.row]}>
+        <View style={styles.card}>
+          <SearchCard
+            label={t('search')}
+            value={text}
+            onChangeText={setText}
+            onFocus={() => {
+              nearest.cancel();
+              onFocus();
+            }}
+            onSubmitEditing={() => {
+              const found = settle(bundle, text);
+              if (found) pick(found);
+            }}
+          >
+            {text.trim() !== '' && (
+              <Suggestions text={text} first="station" onPick={pick} />
+            )}
+          </SearchCard>
+        </View>
+        {text === '' && (
+          <NearMeButton
+            isBusy={nearest.status === 'searching'}
+            onPress={() =>
+              nearest.start((near) => pick({ ...near, place: null }))
+            }
+          />
+        )}
+      </View>
+      {nearest.status === 'failed' && (
+        <Note icon="location-off" tone="warning" text={t('noLocation')} />
+      )}
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  column: { zIndex: 1, gap: space.snug },
+  docked: { width: size.floatingPanel },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.snug },
+  card: { flex: 1 },
 });

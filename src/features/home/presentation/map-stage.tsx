@@ -1,29 +1,18 @@
-import {
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { nameIn } from '@/core/domain/language';
-import { useLanguage } from '@/core/i18n/use-language';
-import { size, space } from '@/core/theme';
+import { space } from '@/core/theme';
 import type { Size } from '@/features/map/domain/geometry';
 import { floating } from '@/features/map/presentation/floating';
-import {
-  NetworkMap,
-  type MapHandle,
-} from '@/features/map/presentation/network-map';
+import type { MapHandle } from '@/features/map/presentation/network-map';
 import { findStation } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { MapFoot } from './map-foot';
-import { MapSearch } from './map-search';
-import { SheetFrame } from './sheet/sheet-frame';
-import { StationActions, StationHeader } from './sheet/station-sheet';
+import { MapSearch, type SearchHandle } from './map-search';
+import { Schematic } from './schematic';
+import { StationSheet } from './sheet/station-sheet';
 import { useReach } from './use-reach';
 import { useScreenAreas } from './use-screen-areas';
 import { useSelection } from './use-selection';
@@ -33,30 +22,30 @@ interface Props {
   readonly isMeasured: boolean;
 }
 
-const KEY_HEIGHT = 90;
-
 /** The map, and everything that floats on it. */
 export function MapStage({ viewport, isMeasured }: Props): ReactNode {
-  const language = useLanguage();
   const insets = useSafeAreaInsets();
   const map = useRef<MapHandle>(null);
+  const search = useRef<SearchHandle>(null);
   const { selection, onTap, onFound, close, clear } = useSelection(map);
   const station = findStation(useBundle(), selection?.stationId);
+  const isOpen = station !== undefined && selection?.phase !== 'closing';
   const [originId, setOriginId] = useState<string | null>(null);
   const reach = useReach(originId);
 
+  const [cardHeight, setCardHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const isOpen = station !== undefined && selection?.phase !== 'closing';
-  // The sheet is painted first; the mark, cards and colours follow a frame later.
-  const markedId = useDeferredValue(isOpen ? station.id : undefined);
-  const minutes = useDeferredValue(reach?.minutes);
-  const covered = markedId ? sheetHeight + (reach ? KEY_HEIGHT : 0) : 0;
-  const areas = useScreenAreas(viewport, covered);
-  const { isDocked } = areas;
+  const areas = useScreenAreas(viewport, cardHeight, sheetHeight);
   const settledId = selection?.phase === 'open' ? station?.id : undefined;
   useEffect(() => {
-    if (settledId) map.current?.reveal(settledId, areas.clear);
-  }, [settledId, areas.clear]);
+    if (settledId) map.current?.reveal(settledId, areas.besideSheet);
+  }, [settledId, areas.besideSheet]);
+
+  function showTimesFrom(stationId: string): void {
+    clear();
+    setOriginId(stationId);
+    map.current?.showWhole();
+  }
 
   const margins = {
     paddingTop: insets.top + space.gutter,
@@ -65,53 +54,40 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
   return (
     <>
       {isMeasured && (
-        <NetworkMap
-          // Turning the phone starts from the opening view again.
-          key={`${areas.area.left} ${areas.area.right}`}
+        <Schematic
           ref={map}
           viewport={viewport}
           area={areas.area}
-          selectedId={markedId}
-          minutes={minutes}
-          onTap={onTap}
+          selectedId={isOpen ? station.id : reach?.originId}
+          minutes={reach?.minutes}
+          onTap={(stationId) => {
+            search.current?.dismiss();
+            onTap(stationId);
+          }}
+          onDoubleTap={clear}
         />
       )}
       <View style={[StyleSheet.absoluteFill, floating.frame, margins]}>
-        <View style={[styles.search, isDocked && styles.docked]}>
-          <MapSearch onFocus={close} onFound={onFound} />
-        </View>
+        <MapSearch ref={search} onFocus={close} onFound={onFound} />
         <MapFoot
           map={map}
-          clear={areas.clear}
-          isDocked={isDocked}
-          sheetHeight={markedId ? sheetHeight : null}
+          isUnderSheet={isOpen}
           reach={reach}
-          onTimesFrom={setOriginId}
+          onHideTimes={() => setOriginId(null)}
+          onCardHeight={setCardHeight}
         />
       </View>
       {station && selection && (
-        <SheetFrame
-          label={nameIn(language, station)}
-          phase={selection.phase}
-          isDocked={isDocked}
+        <StationSheet
+          station={station}
+          selection={selection}
+          reach={reach}
           onClose={close}
-          onClosed={clear}
+          onGone={clear}
           onHeight={setSheetHeight}
-          header={<StationHeader station={station} onClose={close} />}
-        >
-          <StationActions
-            station={station}
-            reach={reach}
-            onTimesFrom={setOriginId}
-            onLeave={clear}
-          />
-        </SheetFrame>
+          onTimesFrom={showTimesFrom}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { zIndex: 1 },
-  docked: { width: size.floatingPanel },
-});

@@ -1,18 +1,21 @@
 import { useFocusEffect } from 'expo-router';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
 
-import { distanceBetween, type Point } from '@/features/map/domain/geometry';
-import type { MapHandle } from '@/features/map/presentation/network-map';
+import {
+  DOUBLE_TAP,
+  type MapHandle,
+} from '@/features/map/presentation/network-map';
+import type { Place } from '@/features/network/domain/bundle';
+
+/** What a station was chosen for being nearest to: a place, or else the rider. */
+export interface Nearness {
+  readonly place: Place | null;
+  readonly metres: number;
+}
 
 export interface Selection {
   readonly stationId: string;
+  readonly nearness?: Nearness;
   /**
    * `tapped` while a second tap may yet make it a double tap, `found` while the
    * map flies to a search result, and `closing` while the sheet slides away.
@@ -22,39 +25,28 @@ export interface Selection {
 
 interface Selecting {
   readonly selection: Selection | null;
-  readonly onTap: (at: Point, stationId: string | undefined) => void;
-  readonly onFound: (stationId: string) => void;
+  readonly onTap: (stationId: string | undefined) => void;
+  readonly onFound: (stationId: string, nearness?: Nearness) => void;
   /** Slides the sheet away. */
   readonly close: () => void;
   /** Removes the sheet at once. */
   readonly clear: () => void;
 }
 
-const DOUBLE_TAP = { ms: 280, distance: 40, zoom: 2 };
-
 const closing = (current: Selection | null): Selection | null =>
   current && { ...current, phase: 'closing' };
 
-/** The first tap selects at once; a second one takes that back and zooms. */
 export function useSelection(map: RefObject<MapHandle | null>): Selecting {
   const [selection, setSelection] = useState<Selection | null>(null);
-  const firstTap = useRef<Point | null>(null);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
-
-  const begin = useCallback((tap: Point | null) => {
-    Keyboard.dismiss();
-    firstTap.current = tap;
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => {
-      firstTap.current = null;
-      setSelection((current) =>
-        current && current.phase !== 'closing'
-          ? { ...current, phase: 'open' }
-          : current,
+  useEffect(() => {
+    if (selection?.phase !== 'tapped' && selection?.phase !== 'found') return;
+    const open = (): void =>
+      setSelection((now) =>
+        now === selection ? { ...now, phase: 'open' } : now,
       );
-    }, DOUBLE_TAP.ms);
-  }, []);
+    const timer = setTimeout(open, DOUBLE_TAP.ms);
+    return () => clearTimeout(timer);
+  }, [selection]);
 
   const close = useCallback(() => setSelection(closing), []);
   const clear = useCallback(() => setSelection(null), []);
@@ -62,28 +54,16 @@ export function useSelection(map: RefObject<MapHandle | null>): Selecting {
   useFocusEffect(useCallback(() => clear, [clear]));
 
   const onTap = useCallback(
-    (at: Point, stationId: string | undefined) => {
-      const first = firstTap.current;
-      if (first && distanceBetween(first, at) <= DOUBLE_TAP.distance) {
-        firstTap.current = null;
-        clear();
-        map.current?.zoomBy(DOUBLE_TAP.zoom, at);
-        return;
-      }
-      begin(at);
-      setSelection(stationId ? { stationId, phase: 'tapped' } : closing);
-    },
-    [map, begin, clear],
+    (stationId: string | undefined) =>
+      setSelection(stationId ? { stationId, phase: 'tapped' } : closing),
+    [],
   );
-
   const onFound = useCallback(
-    (stationId: string) => {
-      begin(null);
-      setSelection({ stationId, phase: 'found' });
+    (stationId: string, nearness?: Nearness) => {
+      setSelection({ stationId, nearness, phase: 'found' });
       map.current?.showCloseUp(stationId);
     },
-    [map, begin],
+    [map],
   );
-
   return { selection, onTap, onFound, close, clear };
 }

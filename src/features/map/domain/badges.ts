@@ -1,10 +1,10 @@
 import type { Line } from '@/features/network/domain/bundle';
 
 import type { Stop, Track } from './diagram';
-import { encloses, headingOf, type Box, type Point } from './geometry';
-import { createOccupancy, octagonAlong, type Occupancy } from './occupancy';
-import { BADGE_RADIUS, occupyDisc, type Badge, type Dot } from './scene';
-import { colourOfMinutes, type MinutesByStation } from './time-bands';
+import { encloses, type Box, type Point } from './geometry';
+import { octagonAlong, type Occupancy } from './occupancy';
+import { occupyDisc } from './room';
+import { BADGE_RADIUS, type Badge } from './scene';
 
 /** In eighths of a circle from straight ahead. */
 const TURNS = [0, -1, 1, -2, 2];
@@ -12,7 +12,7 @@ const BADGE_GAP = 3;
 
 export function lineBadgeAt({ x, y }: Point, line: Line, id: string): Badge {
   const { number: value, colour } = line;
-  return { id, kind: 'line', x, y, value, colour, radius: BADGE_RADIUS };
+  return { id, x, y, value, colour, radius: BADGE_RADIUS };
 }
 
 /**
@@ -28,10 +28,11 @@ export function placeEndBadge(
 ): Badge[] {
   const stationId = stop.station.id;
   const isFirst = points[0].stationId === stationId;
-  const ahead = headingOf(points[isFirst ? 1 : points.length - 2], stop);
+  const behind = points[isFirst ? 1 : points.length - 2];
+  const ahead = Math.atan2(stop.y - behind.y, stop.x - behind.x);
   const reach = dot.radius + BADGE_GAP + BADGE_RADIUS;
   const spot = TURNS.map((turn) => {
-    const angle = Math.atan2(ahead.y, ahead.x) + (turn * Math.PI) / 4;
+    const angle = ahead + (turn * Math.PI) / 4;
     const [x, y] = [Math.cos(angle), Math.sin(angle)];
     return { x: dot.x + x * reach, y: dot.y + y * reach };
   }).find((at) => {
@@ -42,21 +43,4 @@ export function placeEndBadge(
   const badge = lineBadgeAt(spot, line, `${line.id} ${stationId}`);
   occupyDisc(drawn, badge);
   return [badge];
-}
-
-/** Writes the minutes over as many dots as have the room, in the dots' order. */
-export function placeMinuteBadges(
-  dots: readonly Dot[],
-  minutes: MinutesByStation,
-): Badge[] {
-  const taken = createOccupancy();
-  return dots.flatMap(({ stationId: id, x, y }): Badge[] => {
-    const value = minutes.get(id);
-    const shape = octagonAlong({ x, y }, { x, y }, BADGE_RADIUS + 2);
-    if (value === undefined || taken.blocker(shape)) return [];
-    taken.add({ shape });
-    const colour = colourOfMinutes(value);
-    const radius = BADGE_RADIUS + 1;
-    return [{ id, kind: 'minutes', x, y, value, colour, radius }];
-  });
 }

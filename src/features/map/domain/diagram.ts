@@ -5,6 +5,8 @@ import { lineOf, stationOf } from '@/features/network/domain/lookup';
 
 import { boxAround, type Box, type Point } from './geometry';
 
+type Layout = Bundle['schematic'];
+
 export interface Stop extends Point {
   readonly station: Station;
   readonly shortName: Record<Language, string | undefined>;
@@ -27,9 +29,9 @@ export interface Track {
   readonly points: readonly TrackPoint[];
 }
 
-/** The schematic joined to the network, in grid units. */
+/** A layout joined to the network, in grid units. */
 export interface Diagram {
-  /** Ends, then interchanges, then the rest: the order in which names win. */
+  /** Landmarks first, in the order in which names win. */
   readonly stops: readonly Stop[];
   readonly tracks: readonly Track[];
   readonly bounds: Box;
@@ -44,8 +46,18 @@ function endsAt(line: Line, stationId: string, lines: Line[]): boolean {
   );
 }
 
+/** A short name is how the data asks for a station to be named from afar. */
+export function isSignposted({
+  endOf,
+  shortName,
+  isInterchange,
+}: Stop): boolean {
+  const hasShortName = Boolean(shortName.fa ?? shortName.en);
+  return endOf.length > 0 || (hasShortName && !isInterchange);
+}
+
 export function isLandmark(stop: Stop): boolean {
-  return stop.isInterchange || stop.endOf.length > 0;
+  return stop.isInterchange || isSignposted(stop);
 }
 
 /** The part of a track from one of its stations to another, in that order. */
@@ -57,10 +69,13 @@ export function stretchOf(track: Track, fromId: string, toId: string): Track {
   return { ...track, points: from < to ? points : points.reverse() };
 }
 
-function stopsOf(bundle: Bundle): Stop[] {
-  const rank = (stop: Stop): number =>
-    stop.endOf.length > 0 ? 0 : stop.isInterchange ? 1 : 2;
-  return bundle.schematic.stations
+function stopsOf(bundle: Bundle, layout: Layout): Stop[] {
+  // An end can also be named beside its line's number, so it waits.
+  const rank = (stop: Stop): number => {
+    if (stop.endOf.length > 0) return 1;
+    return stop.isInterchange ? 2 : isSignposted(stop) ? 0 : 3;
+  };
+  return layout.stations
     .map(({ stationId, x, y, shortFa, shortEn }) => {
       const station = stationOf(bundle, stationId);
       const lines = station.lineIds.map((id) => lineOf(bundle, id));
@@ -77,11 +92,13 @@ function stopsOf(bundle: Bundle): Stop[] {
     .sort((a, b) => rank(a) - rank(b) || a.y - b.y || a.x - b.x);
 }
 
-function tracksOf(bundle: Bundle, stopOf: Diagram['stopOf']): Track[] {
+function tracksOf(
+  bundle: Bundle,
+  layout: Layout,
+  stopOf: Diagram['stopOf'],
+): Track[] {
   return bundle.lines.map((line, index) => {
-    const bends = bundle.schematic.bends.filter(
-      ({ lineId }) => lineId === line.id,
-    );
+    const bends = layout.bends.filter(({ lineId }) => lineId === line.id);
     return {
       line,
       isBranch:
@@ -96,17 +113,22 @@ function tracksOf(bundle: Bundle, stopOf: Diagram['stopOf']): Track[] {
   });
 }
 
-export const diagramOf = oncePer((bundle: Bundle): Diagram => {
-  const stops = stopsOf(bundle);
+export function diagramWith(bundle: Bundle, layout: Layout): Diagram {
+  const stops = stopsOf(bundle, layout);
   const byId = new Map(stops.map((stop) => [stop.station.id, stop]));
   const stopOf = (stationId: string): Stop => {
     const stop = byId.get(stationId);
     if (!stop) throw new Error(`The map has no station "${stationId}"`);
     return stop;
   };
-  const tracks = tracksOf(bundle, stopOf);
-  const bounds = boxAround([...stops, ...bundle.schematic.bends]);
+  const tracks = tracksOf(bundle, layout, stopOf);
+  const bounds = boxAround([...stops, ...layout.bends]);
   const trackOf = (lineId: string): Track =>
     tracks[bundle.lines.indexOf(lineOf(bundle, lineId))];
   return { stops, tracks, bounds, stopOf, trackOf };
-});
+}
+
+/** The schematic. */
+export const diagramOf = oncePer((bundle: Bundle) =>
+  diagramWith(bundle, bundle.schematic),
+);

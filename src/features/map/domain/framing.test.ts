@@ -74,7 +74,7 @@ test('no pans and zooms can lose the map', () => {
 
 test('a tap picks the nearest station within a finger’s width', () => {
   const { x, y } = screenPointOf(opening, tajrish);
-  const noNames = { names: [], namesScale: 1 };
+  const noNames = { labels: [], scale: 1 };
   const tapped = (at) => stationTapped(diagram, opening, at, noNames);
   expect(tapped({ x: x - 20, y: y + 3 })).toBe('tajrish');
   expect(tapped({ x: x - 40, y })).toBeUndefined();
@@ -86,9 +86,9 @@ test('a tap on a name picks its station, whichever dot is nearest', () => {
   const names = networkScene(diagram, options).labels;
   const { box } = names.find(({ text }) => text === 'Haftom-e Tir');
   const tap = { x: box.right - 20 + opening.x, y: box.top + 2 + opening.y };
-  expect(
-    stationTapped(diagram, opening, tap, { names, namesScale: scale }),
-  ).toBe('shohada-ye-haftom-e-tir');
+  expect(stationTapped(diagram, opening, tap, { labels: names, scale })).toBe(
+    'shohada-ye-haftom-e-tir',
+  );
 });
 
 test('the map moves for the sheet only if the sheet hides the station', () => {

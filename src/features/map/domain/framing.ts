@@ -19,7 +19,7 @@ import {
   type Point,
 } from './geometry';
 import { DETAIL_FROM, END_ROOM } from './network-scene';
-import type { Label } from './place-labels';
+import type { Scene } from './scene';
 
 // `area` is the part of the screen that no card covers.
 
@@ -36,7 +36,7 @@ export function wholeMap({ bounds }: Diagram, area: Box): Camera {
   const { left, right } = grown(area, -15);
   return fitted(
     bounds,
-    { ...grown(area, -END_ROOM - 2), left, right },
+    { ...grown(area, -END_ROOM + 2), left, right },
     MAX_FIT_SCALE,
   );
 }
@@ -65,7 +65,7 @@ export function limitsOf(
 
 /** Close enough to read the station's neighbours, and high, above the sheet. */
 export function closeUpOf(stop: Stop, camera: Camera, area: Box): Camera {
-  const high = { ...centreOf(area), y: area.top + sizeOf(area).height / 4 };
+  const high = { ...centreOf(area), y: area.top + sizeOf(area).height / 8 };
   return aimed(stop, high, Math.max(camera.scale, STATION_SCALE));
 }
 
@@ -95,19 +95,19 @@ export function rescued({ stops }: Diagram, camera: Camera, area: Box): Camera {
 
 /**
  * The station whose dot or name was tapped, or else the nearest within a
- * finger's width. `names` were placed at `namesScale`.
+ * finger's width.
  */
 export function stationTapped(
   { stops }: Diagram,
   camera: Camera,
   tap: Point,
-  { names, namesScale }: { names: readonly Label[]; namesScale: number },
+  { labels, scale }: Pick<Scene, 'labels' | 'scale'>,
 ): string | undefined {
   const onGrid = gridPointAt(camera, tap);
   const nearest = nearestTo(onGrid, stops);
   const away = distanceBetween(screenPointOf(camera, nearest), tap);
   if (away <= DOT_REACH) return nearest.station.id;
-  const name = names.find(({ box }) => holds(box, scaled(onGrid, namesScale)));
+  const name = labels.find(({ box }) => holds(box, scaled(onGrid, scale)));
   if (name) return name.stationId;
   return away <= FINGER_REACH ? nearest.station.id : undefined;
 }

@@ -24,5 +24,5 @@ export function networkPicture(
     viewportWidth: size.width,
     featuredIds,
   });
-  return { scene, window: windowShownBy(camera, size), scale };
+  return { scene, window: windowShownBy(camera, size) };
 }

@@ -1,22 +1,20 @@
 import type { Language } from '@/core/domain/language';
 
-import { placeEndBadge, placeMinuteBadges } from './badges';
+import { placeEndBadge } from './badges';
 import { clamp } from './camera';
 import { isLandmark, type Diagram, type Stop } from './diagram';
-import { centreOf, scaled, sizeOf, type Box } from './geometry';
+import { centreOf, sizeOf, type Box } from './geometry';
+import { labelRequestFor } from './label-request';
 import { placeLabels, type LabelRequest } from './place-labels';
+import { occupancyOf } from './room';
 import {
   BADGE_RADIUS,
-  labelRequestFor,
   letteringFor,
-  occupancyOf,
-  occupyDisc,
   scaledTrack,
   type Badge,
   type Dot,
   type Scene,
 } from './scene';
-import { colourOfMinutes, type MinutesByStation } from './time-bands';
 
 export interface SceneOptions {
   readonly scale: number;
@@ -24,8 +22,7 @@ export interface SceneOptions {
   /** The rider's text size, as a factor. */
   readonly textScale: number;
   readonly viewportWidth: number;
-  readonly minutes?: MinutesByStation;
-  /** Stations that are named before all others. */
+  /** Stations that are named first, at every scale. */
   readonly featuredIds?: readonly string[];
 }
 
@@ -39,31 +36,20 @@ export const DETAIL_FROM = {
 } as const;
 
 /** In pixels: what the whole map keeps above and below its outermost dots. */
-export const END_ROOM = 26;
+export const END_ROOM = 31;
 
 const SMALL_TEXT = { en: 10.5, fa: 11 };
 const SCREEN_MARGIN = 3;
-/** The largest radius that a dot's minutes still cover. */
-const UNDER_MINUTES = 7;
-/** While colour means time, it must not also mean a line. */
-const PLAIN_TRACK = '#C4C4C9';
 
-function dotOf(stop: Stop, trackWidth: number, options: SceneOptions): Dot {
-  const { scale, minutes } = options;
-  const at = { stationId: stop.station.id, ...scaled(stop, scale) };
-  const radius = stop.isInterchange ? trackWidth * 1.2 + 1 : trackWidth * 0.9;
-  const reachedIn = minutes?.get(at.stationId);
-  if (reachedIn !== undefined) {
-    const fill = colourOfMinutes(reachedIn);
-    return {
-      ...at,
-      radius: Math.min(radius + 0.5, UNDER_MINUTES),
-      ringWidth: 0.75,
-      fill,
-    };
-  }
-  const ring = stop.isInterchange ? undefined : stop.colour;
-  return { ...at, radius, ringWidth: trackWidth * 0.42, ring };
+function dotOf(stop: Stop, trackWidth: number, scale: number): Dot {
+  return {
+    stationId: stop.station.id,
+    x: stop.x * scale,
+    y: stop.y * scale,
+    radius: stop.isInterchange ? trackWidth * 1.2 + 1 : trackWidth * 0.9,
+    ringWidth: trackWidth * 0.42,
+    ring: stop.isInterchange ? undefined : stop.colour,
+  };
 }
 
 /** While the whole width of the map is on screen, so must its names be. */
@@ -83,7 +69,7 @@ function frameOf(bounds: Box, { scale, viewportWidth }: SceneOptions): Box {
 
 /** The whole network at one scale, so that panning never moves a name. */
 export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
-  const { scale, language, textScale, minutes } = options;
+  const { scale, language, textScale, featuredIds = [] } = options;
   const width = clamp(Math.min(scale * 1.3, 3 + scale * 0.35), 1.5, 7);
   const fontSize =
     scale < DETAIL_FROM.largerText * textScale ? SMALL_TEXT[language] : 13;
@@ -92,24 +78,17 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
   const strokes = diagram.tracks.map(({ line, points, isBranch }) => ({
     id: line.id,
     points: scaledTrack(points, scale),
-    colour: minutes ? PLAIN_TRACK : line.colour,
+    colour: line.colour,
     width,
     isHollow: isBranch,
     isDimmed: false,
   }));
   const isDetailed = scale >= DETAIL_FROM.landmarks;
   const stops = diagram.stops.filter((stop) => isDetailed || isLandmark(stop));
-  const dots = stops.map((stop) => dotOf(stop, width, options));
-  const minuteBadges = minutes ? placeMinuteBadges(dots, minutes) : [];
-  const discs = new Map<string, Dot | Badge>([
-    ...dots.map((dot) => [dot.stationId, dot] as const),
-    ...minuteBadges.map((badge) => [badge.id, badge] as const),
-  ]);
-  const discOf = (stop: Stop): Dot | Badge =>
-    discs.get(stop.station.id) ?? dotOf(stop, width, options);
+  const discOf = (stop: Stop): Dot => dotOf(stop, width, scale);
+  const dots = stops.map(discOf);
 
   const drawn = occupancyOf(strokes, dots);
-  for (const badge of minuteBadges) occupyDisc(drawn, badge);
   const frame = frameOf(diagram.bounds, options);
   const isOverview = scale < DETAIL_FROM.allNames;
   // From afar, an interchange needs its room for its name.
@@ -122,18 +101,21 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
     ),
   );
 
-  const request = (stop: Stop, disc: Dot | Badge): LabelRequest =>
-    labelRequestFor(stop, disc, {
+  const middle = centreOf(diagram.bounds).x;
+  const request = (stop: Stop, disc: Dot | Badge): LabelRequest => ({
+    ...labelRequestFor(stop, disc, {
       language,
       lettering,
       isBold: isLandmark(stop),
       prefersShort: isOverview,
-    });
-  const featured = (options.featuredIds ?? []).map(diagram.stopOf);
-  const requests = [
-    ...featured.map((stop) =>
-      request(stop, { ...discOf(stop), radius: BADGE_RADIUS }),
-    ),
+    }),
+    // From afar, ends are named inwards, away from the screen's edge and buttons.
+    leansLeft: isOverview && stop.endOf.length > 0 && stop.x > middle,
+  });
+  const featured = featuredIds
+    .map(diagram.stopOf)
+    .map((stop) => request(stop, { ...discOf(stop), radius: BADGE_RADIUS }));
+  const others = (): LabelRequest[] => [
     ...stops
       .filter((stop) => !isOverview || isLandmark(stop))
       .map((stop) => request(stop, discOf(stop))),
@@ -142,7 +124,7 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
       endBadges[at].map((badge) => request(stop, badge)),
     ),
   ];
-  const labels = isDetailed ? placeLabels(requests, drawn, frame) : [];
-  const badges = [...endBadges.flat(), ...minuteBadges];
-  return { strokes, dots, badges, labels, lettering };
+  const requests = isDetailed ? [...featured, ...others()] : featured;
+  const labels = placeLabels(requests, drawn, frame);
+  return { scale, strokes, dots, badges: endBadges.flat(), labels, lettering };
 }

@@ -13,17 +13,22 @@ export interface LabelRequest extends Point {
   /** From the middle of the dot to the near edge of its name. */
   readonly reach: number;
   readonly isBold: boolean;
+  /** Tries the left of its dot before the right. */
+  readonly leansLeft?: boolean;
   /** The ways to set the name, best first. */
   readonly blocks: readonly TextBlock[];
 }
 
-export interface Label {
-  readonly stationId: string;
+export interface Caption {
   readonly text: string;
   readonly isBold: boolean;
   readonly box: Box;
   /** The edge that the text keeps to: the one nearest its dot. */
   readonly anchor: 'left' | 'center' | 'right';
+}
+
+export interface Label extends Caption {
+  readonly stationId: string;
 }
 
 interface Spot {
@@ -43,6 +48,8 @@ const SIDES: readonly Point[] = [
   { x: -1, y: 1 },
   { x: -1, y: -1 },
 ];
+
+const MIRRORED_SIDES = SIDES.map(({ x, y }) => ({ x: -x, y }));
 
 /** Names side by side need more room than names one above the other. */
 const WORD_GAP = 3;
@@ -87,7 +94,7 @@ export function placeLabels(
     request: LabelRequest,
     accept: (spot: Spot) => boolean,
   ): boolean =>
-    SIDES.some((side) =>
+    (request.leansLeft ? MIRRORED_SIDES : SIDES).some((side) =>
       request.blocks.some((block) => {
         const label = labelAt(request, block, side, frame);
         const { box } = label;

@@ -1,33 +1,59 @@
+import { routerFor } from '@/features/routing/domain/router';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { reachFrom } from './reach';
 import { colourOfMinutes, TIME_BANDS } from './time-bands';
 
-const days = { yesterday: 'SAT_WED', today: 'SAT_WED', tomorrow: 'SAT_WED' };
-const reachAt = (hour) => reachFrom(frozenBundle, 'tajrish', days, hour * 60);
+const SATURDAY = { day: { date: '2027-01-09' } };
+const reachAt = (originId, hour, minute, conditions) =>
+  reachFrom(
+    frozenBundle,
+    originId,
+    { ...SATURDAY, ...conditions },
+    hour * 60 + minute,
+  );
 
 test('in the morning every station is reached, later the further it is', () => {
-  const { minutes, isNow } = reachAt(8);
+  const { minutes, distantTrain } = reachAt('tajrish', 8, 0);
   const alongLine = frozenBundle.lines[0].stationIds.map((id) =>
     minutes.get(id),
   );
-  expect(isNow).toBe(true);
+  expect(distantTrain).toBeUndefined();
   expect(minutes.size).toBe(frozenBundle.stations.length);
   expect(alongLine[0]).toBe(0);
   expect(alongLine).toEqual([...alongLine].sort((a, b) => a - b));
 });
 
 test('late in the evening the far ends are out of reach', () => {
-  const { minutes, isNow } = reachAt(21.5);
-  expect([isNow, minutes.has('saadi'), minutes.has('parand')]).toEqual([
-    true,
-    true,
-    false,
-  ]);
+  const { minutes } = reachAt('tajrish', 21, 30);
+  expect([minutes.has('saadi'), minutes.has('parand')]).toEqual([true, false]);
 });
 
-test.each([2, 23.9])('at %d o’clock the times are midday’s', (hour) => {
-  expect(reachAt(hour)).toEqual({ ...reachAt(12), isNow: false });
+test('a long wait is counted and named, as a planned trip has it', () => {
+  const { minutes, distantTrain, leavesAt } = reachAt('parand', 16, 40);
+  const { legs } = routerFor(frozenBundle).journey({
+    ...SATURDAY,
+    fromStationId: 'parand',
+    toStationId: 'imam-khomeini',
+    when: { kind: 'leaveAt', time: leavesAt },
+  });
+  expect(minutes.get('imam-khomeini')).toBe(3 * 60 + 23);
+  expect(legs.at(-1).arrive).toBe(leavesAt + 3 * 60 + 23);
+  expect(distantTrain).toBe(legs[0].depart);
+});
+
+test('with no train left, only the origin has a time', () => {
+  expect([...reachAt('tajrish', 23, 55).minutes]).toEqual([['tajrish', 0]]);
+});
+
+test('from the airport at 19:10 no train is left for the city', () => {
+  const { minutes } = reachAt('imam-khomeini-airport', 19, 10);
+  expect(minutes.has('imam-khomeini')).toBe(false);
+});
+
+test('an avoided station is passed, and has no time', () => {
+  const { minutes } = reachAt('tajrish', 8, 0, { avoid: ['qolhak'] });
+  expect([minutes.has('qolhak'), minutes.has('saadi')]).toEqual([false, true]);
 });
 
 test('a band starts at its first minute, and the last has no end', () => {

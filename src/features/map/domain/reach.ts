@@ -1,7 +1,6 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
-import type { DaysAround } from '@/features/network/domain/calendar';
-import { travelTimesFrom } from '@/features/routing/domain/travel-times';
+import { routerFor, type Conditions } from '@/features/routing/domain/router';
 
 import type { MinutesByStation } from './time-bands';
 
@@ -9,30 +8,29 @@ import type { MinutesByStation } from './time-bands';
 export interface Reach {
   readonly originId: string;
   readonly leavesAt: ServiceTime;
-  readonly isNow: boolean;
+  /** Holds only the origin when no train is left. */
   readonly minutes: MinutesByStation;
+  /** The first train, where waiting for it is much of every time. */
+  readonly distantTrain: ServiceTime | undefined;
 }
 
-const LONGEST_FIRST_HOP: Minutes = 60;
-const MIDDAY: ServiceTime = 12 * 60;
+const LONG_WAIT: Minutes = 20;
 
-/** Leaving now or, when no train leaves soon, at midday. */
 export function reachFrom(
   bundle: Bundle,
   originId: string,
-  days: DaysAround,
-  now: ServiceTime,
+  conditions: Conditions,
+  time: ServiceTime,
 ): Reach {
-  const leavingAt = (leavesAt: ServiceTime): Reach => {
-    const arrivals = travelTimesFrom(bundle, originId, days, leavesAt);
-    const minutes = new Map(
-      [...arrivals].map(([id, arrival]) => [id, arrival - leavesAt]),
-    );
-    return { originId, leavesAt, isNow: leavesAt === now, minutes };
-  };
-  const reach = leavingAt(now);
-  const isRunning = [...reach.minutes].some(
-    ([id, minutes]) => id !== originId && minutes <= LONGEST_FIRST_HOP,
-  );
-  return isRunning ? reach : leavingAt(MIDDAY);
+  const router = routerFor(bundle);
+  const minutes = new Map([[originId, 0]]);
+  router
+    .arrivalsFrom({ ...conditions, fromStationId: originId, time })
+    .forEach((arrival, id) => minutes.set(id, arrival - time));
+  const next = router
+    .departures({ ...conditions, stationId: originId })
+    .find((departure) => departure.time >= time)?.time;
+  const isDistant = next !== undefined && next - time >= LONG_WAIT;
+  const distantTrain = isDistant ? next : undefined;
+  return { originId, leavesAt: time, minutes, distantTrain };
 }

@@ -1,5 +1,6 @@
 import { stretchOf, type Diagram } from './diagram';
-import { distanceBetween, type Point } from './geometry';
+import type { Point } from './geometry';
+import { lengthOf, pointAlong } from './polyline';
 import type { RouteLeg } from './route-scene';
 
 /** At a station or, with `nextStationId`, on the way from it to that one. */
@@ -8,24 +9,6 @@ export interface RiderPosition {
   readonly nextStationId?: string;
   /** How much of that way is done, from 0 to 1. Half, unless given. */
   readonly share?: number;
-}
-
-function pointAlong(points: readonly Point[], share: number): Point {
-  const lengths = points
-    .slice(1)
-    .map((point, at) => distanceBetween(points[at], point));
-  let left = share * lengths.reduce((sum, length) => sum + length, 0);
-  for (const [at, length] of lengths.entries()) {
-    if (left < length) {
-      const [from, to, part] = [points[at], points[at + 1], left / length];
-      return {
-        x: from.x + (to.x - from.x) * part,
-        y: from.y + (to.y - from.y) * part,
-      };
-    }
-    left -= length;
-  }
-  return points[points.length - 1];
 }
 
 /** Where the rider is on the grid: on the drawn track, bends included. */
@@ -40,5 +23,6 @@ export function gridPointOfRider(
       [stationId, nextStationId].every((id) => line.stationIds.includes(id)),
     );
   if (!track) return diagram.stopOf(stationId);
-  return pointAlong(stretchOf(track, stationId, nextStationId).points, share);
+  const { points } = stretchOf(track, stationId, nextStationId);
+  return pointAlong(points, share * lengthOf(points));
 }

@@ -9,15 +9,14 @@ import {
   type TrackPoint,
 } from './diagram';
 import { boxAround, grown, scaled, type Size } from './geometry';
+import { labelRequestFor } from './label-request';
 import { DETAIL_FROM } from './network-scene';
 import { octagonAlong, type Occupancy } from './occupancy';
 import { placeLabels } from './place-labels';
+import { occupancyOf, occupyDisc } from './room';
 import {
   BADGE_RADIUS,
-  labelRequestFor,
   letteringFor,
-  occupancyOf,
-  occupyDisc,
   scaledTrack,
   type Badge,
   type Dot,
@@ -135,5 +134,5 @@ export function routeScene(
     [...rest, ...ridden],
     [...passed, ...turns],
   ];
-  return { scene: { strokes, dots, badges, labels, lettering }, window, scale };
+  return { scene: { scale, strokes, dots, badges, labels, lettering }, window };
 }

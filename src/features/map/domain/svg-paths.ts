@@ -1,5 +1,5 @@
 import type { TrackPoint } from './diagram';
-import { distanceBetween, type Box, type Point } from './geometry';
+import { distanceBetween, type Box, type Point, type Size } from './geometry';
 
 const CORNER_RADIUS = 10;
 
@@ -37,4 +37,16 @@ export function circlePath({ x, y }: Point, radius: number): string {
 
 export function boxPath({ left, top, right, bottom }: Box): string {
   return `M${pair({ x: left, y: top })}H${short(right)}V${short(bottom)}H${short(left)}z`;
+}
+
+/** A pill's spine, to be stroked with round caps at the pill's height. */
+export function pillPath({ x, y, width, height }: Point & Size): string {
+  // Phones draw no caps on a line of no length.
+  const length = Math.max(0.1, width - height);
+  return `M${pair({ x: x - length / 2, y })}h${short(length)}`;
+}
+
+export function crossPath({ x, y }: Point, arm: number): string {
+  const [top, side] = [y - arm, 2 * arm];
+  return `M${pair({ x: x - arm, y: top })}l${side} ${side}M${pair({ x: x + arm, y: top })}l${-side} ${side}`;
 }

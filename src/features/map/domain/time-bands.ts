@@ -20,6 +20,6 @@ export const TIME_BANDS: readonly TimeBand[] = [
 ];
 
 export function colourOfMinutes(minutes: Minutes): string {
-  const reached = TIME_BANDS.filter(({ from }) => minutes >= from);
-  return reached[reached.length - 1].colour;
+  const next = TIME_BANDS.findIndex(({ from }) => minutes < from);
+  return TIME_BANDS[(next < 0 ? TIME_BANDS.length : next) - 1].colour;
 }

@@ -7,16 +7,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { motion } from '@/core/theme';
 import { DirectionView } from '@/core/widgets/direction-view';
-import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { clamp, zoomed } from '../domain/camera';
-import { diagramOf } from '../domain/diagram';
+import { zoomed, type Camera } from '../domain/camera';
 import {
   closeUpOf,
   limitsOf,
@@ -24,77 +21,85 @@ import {
   stationTapped,
   wholeMap,
 } from '../domain/framing';
-import type { Box, Point, Size } from '../domain/geometry';
-import { networkScene } from '../domain/network-scene';
-import type { MinutesByStation } from '../domain/time-bands';
+import {
+  centreOf,
+  distanceBetween,
+  type Box,
+  type Point,
+  type Size,
+} from '../domain/geometry';
 import { useCamera } from './camera/use-camera';
 import { useMapGestures } from './camera/use-map-gestures';
 import { useWheelZoom } from './camera/use-wheel-zoom';
 import { MovingMap } from './drawing/moving-map';
+import { useScene, useTextScale, type SceneLook } from './use-scene';
 
-/** `clear` is the part of the screen that the cards and the sheet leave. */
 export interface MapHandle {
-  zoomBy(factor: number, about: Point): void;
-  showWhole(clear: Box): void;
+  zoomBy(factor: number): void;
+  showWhole(): void;
   showCloseUp(stationId: string): void;
+  /** `clear` is the part of the screen that the cards and the sheet leave. */
   reveal(stationId: string, clear: Box): void;
 }
 
-interface Props {
+interface Props extends SceneLook {
   readonly ref: Ref<MapHandle>;
+  readonly label: string;
   readonly viewport: Size;
-  /** The part of the screen that is clear while the sheet is closed. */
+  /** The part of the screen that no standing card covers. */
   readonly area: Box;
-  readonly selectedId: string | undefined;
-  readonly minutes: MinutesByStation | undefined;
-  readonly onTap: (at: Point, stationId: string | undefined) => void;
+  readonly opening: Camera;
+  /** A grid point to mark. */
+  readonly selected: Point | undefined;
+  readonly onTap: (stationId: string | undefined) => void;
+  /** Follows the `onTap` of its first tap, and the map zooms in. */
+  readonly onDoubleTap?: () => void;
+  /** Lies over the map, and knows the scale that it is drawn at. */
+  readonly overlay?: (scale: number) => ReactNode;
 }
 
+export const DOUBLE_TAP = { ms: 280, distance: 40, zoom: 2 };
+
+/** A diagram that pans, zooms and takes taps. */
 export const NetworkMap = memo(function NetworkMap({
   ref,
-  area,
-  onTap,
-  viewport,
-  selectedId,
-  minutes,
+  ...props
 }: Props): ReactNode {
-  const t = useStrings('map');
-  const language = useLanguage();
-  const diagram = diagramOf(useBundle());
-  const textScale = clamp(useWindowDimensions().fontScale, 1, 2);
+  const { diagram, viewport, area, onTap, onDoubleTap } = props;
+  const textScale = useTextScale();
   const limits = useMemo(
     () => limitsOf(diagram, area, textScale),
     [diagram, area, textScale],
   );
-  const rig = useCamera(diagram, viewport, area);
+  const rig = useCamera(diagram, viewport, area, props.opening);
   const { live, glideTo } = rig;
-  const [{ scale }, viewportWidth] = [rig.drawn, viewport.width];
-  const scene = useMemo(
-    () =>
-      networkScene(diagram, {
-        scale,
-        language,
-        textScale,
-        viewportWidth,
-        minutes,
-      }),
-    [diagram, scale, language, textScale, viewportWidth, minutes],
-  );
+  const scene = useScene(props, rig.drawn.scale, viewport.width);
+  const { labels, scale } = scene;
 
   const surface = useRef<View>(null);
   useWheelZoom(surface, rig, limits);
+  const firstTap = useRef<{ at: Point; time: number } | null>(null);
   const pick = useCallback(
     (at: Point) => {
-      const drawing = { names: scene.labels, namesScale: scale };
-      onTap(at, stationTapped(diagram, live.get(), at, drawing));
+      const [first, time] = [firstTap.current, performance.now()];
+      const isSecond =
+        first !== null &&
+        time - first.time <= DOUBLE_TAP.ms &&
+        distanceBetween(first.at, at) <= DOUBLE_TAP.distance;
+      firstTap.current = isSecond ? null : { at, time };
+      if (!isSecond) {
+        return onTap(stationTapped(diagram, live.get(), at, { labels, scale }));
+      }
+      onDoubleTap?.();
+      glideTo(zoomed(live.get(), DOUBLE_TAP.zoom, at, limits));
     },
-    [onTap, diagram, live, scene, scale],
+    [onTap, onDoubleTap, diagram, live, labels, scale, glideTo, limits],
   );
   const gestures = useMapGestures(rig, limits, pick);
 
   useImperativeHandle(ref, () => ({
-    zoomBy: (factor, at) => glideTo(zoomed(live.get(), factor, at, limits)),
-    showWhole: (clear) => glideTo(wholeMap(diagram, clear), motion.settle),
+    zoomBy: (by) => glideTo(zoomed(live.get(), by, centreOf(area), limits)),
+    showWhole: () => glideTo(wholeMap(diagram, area), motion.settle),
     showCloseUp: (id) =>
       glideTo(closeUpOf(diagram.stopOf(id), live.get(), area)),
     reveal(id, clear) {
@@ -113,7 +118,7 @@ export const NetworkMap = memo(function NetworkMap({
           collapsable={false}
           accessible
           role="img"
-          aria-label={t('networkMap')}
+          aria-label={props.label}
           style={styles.surface}
         >
           <MovingMap
@@ -121,10 +126,11 @@ export const NetworkMap = memo(function NetworkMap({
             rig={rig}
             bounds={diagram.bounds}
             viewport={viewport}
-            selectedId={selectedId}
+            selected={props.selected}
           />
         </View>
       </GestureDetector>
+      {props.overlay?.(scale)}
     </DirectionView>
   );
 });

@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DirectionView } from '@/core/widgets/direction-view';
 
@@ -7,6 +7,7 @@ import { grown, scaled, type Point, type Size } from '../domain/geometry';
 import type { Picture } from '../domain/scene';
 import { SceneDrawing } from './drawing/scene-drawing';
 import { SelectionMark } from './drawing/selection-mark';
+import { useMeasuredSize } from './use-measured-size';
 
 interface Props {
   /** Without one, screen readers pass the map by. */
@@ -21,21 +22,12 @@ const BLEED = 64;
 
 /** A picture that fills its box and takes no touches. */
 export function StillMap({ label, pictureFor, marks }: Props): ReactNode {
-  const [width, setWidth] = useState(0);
-  const [height, setHeight] = useState(0);
+  const [size, measure] = useMeasuredSize();
   const picture = useMemo(() => {
-    if (width === 0) return undefined;
-    const made = pictureFor({ width, height });
+    if (!size) return undefined;
+    const made = pictureFor(size);
     return { ...made, drawn: grown(made.window, BLEED) };
-  }, [pictureFor, width, height]);
-
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden screen measures nothing.
-    if (layout.height === 0) return;
-    setWidth(layout.width);
-    setHeight(layout.height);
-  }
-
+  }, [pictureFor, size]);
   return (
     <DirectionView
       direction="ltr"
@@ -54,7 +46,7 @@ export function StillMap({ label, pictureFor, marks }: Props): ReactNode {
         >
           <SceneDrawing scene={picture.scene} window={picture.drawn} />
           {marks.map((mark, at) => (
-            <SelectionMark key={at} dot={scaled(mark, picture.scale)} />
+            <SelectionMark key={at} at={scaled(mark, picture.scene.scale)} />
           ))}
         </View>
       )}

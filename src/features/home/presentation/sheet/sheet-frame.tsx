@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { colours, motion, radius, size, space } from '@/core/theme';
+import { floating } from '@/features/map/presentation/floating';
+import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 
 import type { Selection } from '../use-selection';
 import { moveFocusTo, provideBackButton } from './sheet-platform';
@@ -12,7 +14,6 @@ provideBackButton();
 interface Props {
   readonly label: string;
   readonly phase: Selection['phase'];
-  readonly isDocked: boolean;
   readonly onClose: () => void;
   readonly onClosed: () => void;
   readonly onHeight: (height: number) => void;
@@ -27,7 +28,8 @@ const SINK = { from: { translateY: 0 }, to: { translateY: 520 } };
 
 /** Covers only its own part of the screen: the map stays live around it. */
 export function SheetFrame(props: Props): ReactNode {
-  const { label, phase, isDocked, onClose, onClosed, onHeight } = props;
+  const { label, phase, onClose, onClosed, onHeight } = props;
+  const isDocked = useIsDocked();
   const sheet = useRef<View>(null);
   const isOpen = phase === 'open';
   useEffect(() => {
@@ -58,6 +60,7 @@ export function SheetFrame(props: Props): ReactNode {
         onAccessibilityEscape={onClose}
         onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
         style={[
+          floating.sheet,
           styles.sheet,
           isDocked && styles.docked,
           // The second tap of a double tap belongs to the map.
@@ -66,8 +69,15 @@ export function SheetFrame(props: Props): ReactNode {
       >
         <View style={styles.grabber} />
         {props.header}
-        <ScrollView bounces={false} contentContainerStyle={styles.body}>
-          {props.children}
+        <ScrollView bounces={false}>
+          {/* The modal claims any touch that reaches it, which stops a phone's scrolling. */}
+          <View
+            testID="sheet-body"
+            onStartShouldSetResponder={() => true}
+            style={styles.body}
+          >
+            {props.children}
+          </View>
         </ScrollView>
       </View>
     </Modal>
@@ -80,14 +90,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: size.content,
     maxHeight: '80%',
-    paddingHorizontal: space.gutter,
-    borderWidth: 2,
-    borderBottomWidth: 0,
-    borderColor: colours.outline,
-    borderTopStartRadius: radius.sheet,
-    borderTopEndRadius: radius.sheet,
-    borderCurve: 'continuous',
-    backgroundColor: colours.paper,
+    paddingHorizontal: space.inner,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
@@ -105,5 +108,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colours.outline,
   },
-  body: { gap: space.snug, paddingTop: space.snug, paddingBottom: space.tight },
+  body: { gap: space.snug, paddingVertical: space.snug },
 });

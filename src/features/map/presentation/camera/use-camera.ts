@@ -1,7 +1,13 @@
 // The compiler may lift a callback out of a worklet, where a phone cannot call it.
 'use no memo';
 
-import { startTransition, useCallback, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   Easing,
   useAnimatedReaction,
@@ -15,7 +21,7 @@ import { motion } from '@/core/theme';
 
 import { stillCovers, type Camera } from '../../domain/camera';
 import type { Diagram } from '../../domain/diagram';
-import { openingView, rescued } from '../../domain/framing';
+import { rescued } from '../../domain/framing';
 import type { Box, Size } from '../../domain/geometry';
 import { OVERSCAN } from '../drawing/moving-layer';
 
@@ -32,15 +38,24 @@ export interface CameraRig {
 
 const EASE_OUT = Easing.out(Easing.cubic);
 
+/** Whole pixels keep the text sharp. */
+function onWholePixels({ x, y, scale }: Camera): Camera {
+  'worklet';
+  return { x: Math.round(x), y: Math.round(y), scale };
+}
+
+function isSame(a: Camera, b: Camera): boolean {
+  return a.x === b.x && a.y === b.y && a.scale === b.scale;
+}
+
 function glide(
   live: SharedValue<Camera>,
-  { x, y, scale }: Camera,
+  camera: Camera,
   duration: number,
   onArrival: () => void,
 ): void {
   'worklet';
-  // Whole pixels keep the text sharp.
-  const target = { x: Math.round(x), y: Math.round(y), scale };
+  const target = { ...onWholePixels(camera) };
   live.set(
     withTiming(target, { duration, easing: EASE_OUT }, (isFinished) => {
       if (isFinished) scheduleOnRN(onArrival);
@@ -56,11 +71,9 @@ export function useCamera(
   diagram: Diagram,
   viewport: Size,
   area: Box,
+  opening: Camera,
 ): CameraRig {
-  const [drawn, setDrawn] = useState(() => {
-    const { x, y, scale } = openingView(diagram, area);
-    return { x: Math.round(x), y: Math.round(y), scale };
-  });
+  const [drawn, setDrawn] = useState(() => onWholePixels(opening));
   const live = useSharedValue<Camera>(drawn);
   const requested = useSharedValue<Camera>(drawn);
   const { bounds } = diagram;
@@ -102,6 +115,16 @@ export function useCamera(
     },
     [live, settle],
   );
+
+  // A map that the rider has not moved keeps fitting the room that it has.
+  const framed = useRef(drawn);
+  useEffect(() => {
+    const [before, after] = [framed.current, onWholePixels(opening)];
+    framed.current = after;
+    if (isSame(before, after) || !isSame(before, live.get())) return;
+    live.set(after);
+    sharpen();
+  }, [opening, live, sharpen]);
 
   return { live, drawn, glideTo, settle };
 }

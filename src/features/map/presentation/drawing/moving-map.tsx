@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { windowOf } from '../../domain/camera';
-import type { Box, Size } from '../../domain/geometry';
+import { scaled, type Box, type Point, type Size } from '../../domain/geometry';
 import type { Scene } from '../../domain/scene';
 import type { CameraRig } from '../camera/use-camera';
 import { movingLayer, OVERSCAN } from './moving-layer';
@@ -19,7 +19,8 @@ interface Props {
   readonly rig: CameraRig;
   readonly bounds: Box;
   readonly viewport: Size;
-  readonly selectedId: string | undefined;
+  /** A grid point to mark. */
+  readonly selected: Point | undefined;
 }
 
 export function MovingMap({
@@ -27,7 +28,7 @@ export function MovingMap({
   rig: { live, drawn },
   bounds,
   viewport,
-  selectedId,
+  selected,
 }: Props): ReactNode {
   const window = useMemo(
     () => windowOf(drawn, viewport, bounds, OVERSCAN),
@@ -43,7 +44,6 @@ export function MovingMap({
       ],
     };
   });
-  const selected = scene.dots.find(({ stationId }) => stationId === selectedId);
 
   // The inner view undoes the scale it was drawn at. React commits that with the
   // drawing, so the two threads need no agreement and the map never jumps.
@@ -57,8 +57,10 @@ export function MovingMap({
         <SceneDrawing scene={scene} window={window} />
         {selected && (
           <SelectionMark
-            dot={selected}
-            isHollow={selected.fill !== undefined}
+            at={scaled(selected, scene.scale)}
+            isHollow={
+              scene.minuteMarks !== undefined || scene.crosses !== undefined
+            }
           />
         )}
       </View>

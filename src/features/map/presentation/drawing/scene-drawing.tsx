@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { boxesMeet, grown, holds, type Box } from '../../domain/geometry';
 import type { Scene } from '../../domain/scene';
 import { SceneShapes } from './scene-shapes';
-import { NumberBadge, StationName } from './scene-text';
+import { LineNumber, MapName } from './scene-text';
 
 interface Props {
   readonly scene: Scene;
@@ -24,14 +24,25 @@ export const SceneDrawing = memo(function SceneDrawing({
       {scene.badges
         .filter((badge) => holds(near, badge))
         .map((badge) => (
-          <NumberBadge key={badge.id} badge={badge} />
+          <LineNumber key={badge.id} badge={badge} />
         ))}
       {scene.labels
         .filter(({ box }) => boxesMeet(window, box))
         .map((label) => (
-          <StationName
+          <MapName
+            isStation
             key={label.stationId}
             label={label}
+            lettering={scene.lettering}
+          />
+        ))}
+      {scene.captions
+        ?.filter(({ box }) => boxesMeet(window, box))
+        .map((caption) => (
+          <MapName
+            key={`${caption.box.left} ${caption.box.top}`}
+            isStation={false}
+            label={caption}
             lettering={scene.lettering}
           />
         ))}

@@ -9,9 +9,12 @@ import {
   grown,
   holds,
   type Box,
+  type Point,
 } from '../../domain/geometry';
 import type { Dot, Scene, Stroke } from '../../domain/scene';
 import { boxPath, circlePath, trackPath } from '../../domain/svg-paths';
+import { SceneMinutes } from './scene-minutes';
+import { SceneCrosses, SceneGaps } from './scene-shut';
 
 /** The paper that shows on each side of a line where it crosses another. */
 const CASING = 1.5;
@@ -70,6 +73,7 @@ export function SceneShapes({ scene, window }: Props): ReactNode {
   const width = Math.ceil(window.right) - left;
   const height = Math.ceil(window.bottom) - top;
   const near = grown(window, 12);
+  const isNear = (point: Point): boolean => holds(near, point);
   return (
     <Svg
       width={width}
@@ -89,7 +93,12 @@ export function SceneShapes({ scene, window }: Props): ReactNode {
           fill={colours.paper}
         />
       )}
-      {dotPaths(scene.dots.filter((dot) => holds(near, dot)))}
+      {scene.gaps && <SceneGaps gaps={scene.gaps} />}
+      {dotPaths(scene.dots.filter(isNear))}
+      {scene.minuteMarks && (
+        <SceneMinutes marks={scene.minuteMarks.filter(isNear)} />
+      )}
+      {scene.crosses && <SceneCrosses crosses={scene.crosses} />}
     </Svg>
   );
 }

@@ -6,8 +6,8 @@ import { useFormats } from '@/core/i18n/use-language';
 import { radius } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 
-import type { Label } from '../../domain/place-labels';
-import type { Badge } from '../../domain/scene';
+import type { Caption } from '../../domain/place-labels';
+import { BADGE_RADIUS, type Badge } from '../../domain/scene';
 import type { Lettering } from '../../domain/text-blocks';
 
 // Text, not SVG text, which Android draws letter by letter in Persian.
@@ -17,17 +17,20 @@ const SLACK = 32;
 const SLACK_BEFORE = { left: 0, center: SLACK / 2, right: SLACK };
 
 interface NameProps {
-  readonly label: Label;
+  readonly label: Caption;
+  readonly isStation: boolean;
   readonly lettering: Lettering;
 }
 
-export const StationName = memo(function StationName({
+export const MapName = memo(function MapName({
+  isStation,
   label: { text, box, anchor, isBold },
   lettering,
 }: NameProps): ReactNode {
   return (
     <AppText
-      testID="map-label"
+      testID={isStation ? 'map-label' : 'map-caption'}
+      tone={isStation || isBold ? 'ink' : 'muted'}
       weight={isBold ? 'bold' : 'regular'}
       // The scene has applied the rider's text size, and made room for it.
       allowFontScaling={false}
@@ -47,32 +50,25 @@ export const StationName = memo(function StationName({
   );
 });
 
-export const NumberBadge = memo(function NumberBadge({
-  badge,
+export const LineNumber = memo(function LineNumber({
+  badge: { x, y, value, colour },
 }: {
   badge: Badge;
 }): ReactNode {
-  const { x, y, value, colour, kind } = badge;
   const { fill, tone } = readableOn(colour);
-  const width = badge.radius * 2;
-  const height = kind === 'line' ? width : width - 4;
   return (
     <AppText
-      testID={`map-${kind}`}
+      testID="map-line"
       weight="bold"
       tone={tone}
       isCentred
       allowFontScaling={false}
       style={[
         styles.text,
-        styles[kind],
-        value > 99 && styles.threeDigits,
+        styles.line,
         {
-          left: x - width / 2,
-          top: y - height / 2,
-          width,
-          height,
-          lineHeight: height,
+          left: x - BADGE_RADIUS,
+          top: y - BADGE_RADIUS,
           backgroundColor: fill,
         },
       ]}
@@ -84,7 +80,12 @@ export const NumberBadge = memo(function NumberBadge({
 
 const styles = StyleSheet.create({
   text: { position: 'absolute', userSelect: 'none', includeFontPadding: false },
-  line: { fontSize: 12, overflow: 'hidden', borderRadius: radius.round },
-  minutes: { fontSize: 11, overflow: 'hidden', borderRadius: 5 },
-  threeDigits: { fontSize: 10, letterSpacing: -0.4 },
+  line: {
+    width: 2 * BADGE_RADIUS,
+    height: 2 * BADGE_RADIUS,
+    lineHeight: 2 * BADGE_RADIUS,
+    fontSize: 12,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+  },
 });

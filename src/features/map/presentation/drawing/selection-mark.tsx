@@ -6,28 +6,21 @@ import { colours, radius } from '@/core/theme';
 import type { Point } from '../../domain/geometry';
 
 interface Props {
-  readonly dot: Point & { readonly radius?: number };
-  /** A ring around the dot's minutes, rather than a disc over them. */
+  readonly at: Point;
+  /** A ring around what is written on the dot, rather than a disc over it. */
   readonly isHollow?: boolean;
 }
 
 const HALO = 44;
 
 /** A view of its own, so that choosing a station redraws nothing else. */
-export function SelectionMark({ dot, isHollow }: Props): ReactNode {
-  const across = isHollow ? 28 : Math.max(16, 2 * (dot.radius ?? 0) + 3);
+export function SelectionMark({ at, isHollow }: Props): ReactNode {
   return (
     <View
       testID="map-selection"
-      style={[styles.halo, { left: dot.x - HALO / 2, top: dot.y - HALO / 2 }]}
+      style={[styles.halo, { left: at.x - HALO / 2, top: at.y - HALO / 2 }]}
     >
-      <View
-        style={[
-          styles.ring,
-          !isHollow && styles.filled,
-          { width: across, height: across },
-        ]}
-      />
+      <View style={[styles.ring, isHollow ? styles.hollow : styles.filled]} />
     </View>
   );
 }
@@ -47,5 +40,6 @@ const styles = StyleSheet.create({
     borderColor: colours.ink,
     borderRadius: radius.round,
   },
-  filled: { backgroundColor: colours.brand },
+  hollow: { width: 30, height: 30 },
+  filled: { width: 18, height: 18, backgroundColor: colours.brand },
 });
