@@ -1,5 +1,37 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { space } from '@/core/theme';
+import {
+  SavedTrips,
+  useSavedTrips,
+} from '@/features/favourites/presentation/saved-trips';
+import { floating } from '@/features/map/presentation/floating';
+import { CityTimeNote } from '@/features/network/presentation/city-time-note';
+import { useTripUnderWayCard } from '@/features/trip/presentation/under-way/trip-under-way-card';
+
+/** The screen's height that earns each saved trip a row, above the map's own. */
+const ROOM = { map: 560, trip: 110 };
+
+/** The trip under way, or else the saved trips. Nothing for a new rider. */
 export function RiderCard(): ReactNode {
-  return null;
+  const underWay = useTripUnderWayCard();
+  const hasSavedTrips = useSavedTrips().length > 0;
+  const { height, fontScale } = useWindowDimensions();
+  if (!underWay && !hasSavedTrips) return null;
+  const rows = Math.floor((height - ROOM.map) / (ROOM.trip * fontScale));
+  return (
+    <View testID="rider-card" style={[floating.card, styles.card]}>
+      {underWay}
+      <View style={styles.rows}>
+        {!underWay && <SavedTrips limit={Math.max(1, rows)} />}
+        <CityTimeNote />
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: space.snug },
+  rows: { paddingStart: space.inner, paddingEnd: space.tight },
+});

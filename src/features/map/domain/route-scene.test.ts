@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
 import { LANGUAGES } from '@/core/domain/language';
-import { untimedJourney } from '@/features/routing/domain/describe-journey';
-import { standardRoute } from '@/features/routing/domain/standard-route';
+import { routerFor } from '@/features/routing/domain/router';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { diagramOf } from './diagram';
@@ -13,11 +12,13 @@ import { nameCollisions } from './testing/collisions';
 const diagram = diagramOf(frozenBundle);
 const ids = frozenBundle.stations.map(({ id }) => id);
 
-const legsOf = (fromId, toId) =>
-  untimedJourney(
-    frozenBundle,
-    standardRoute(frozenBundle, fromId, toId).stretches,
-  ).legs;
+const legsOf = (fromStationId, toStationId) =>
+  routerFor(frozenBundle).standardRoute({
+    fromStationId,
+    toStationId,
+    day: { dayType: 'SAT_WED' },
+    when: { kind: 'leaveAt', time: 480 },
+  }).journey.legs;
 
 test('only the stretch that is ridden is in full colour, either way round', () => {
   for (const legs of [

@@ -1,10 +1,4 @@
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  type ReactNode,
-} from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
@@ -22,15 +16,24 @@ interface Props {
   readonly position?: RiderPosition;
 }
 
+const rideKey = (leg: RouteLeg): string =>
+  `${leg.lineId} ${leg.fromStationId} ${leg.toStationId}`;
+
+/** Later trains on the same route need no new picture. */
+function useRides(legs: readonly RouteLeg[]): readonly RouteLeg[] {
+  const [known, setKnown] = useState(legs);
+  if (known.map(rideKey).join() === legs.map(rideKey).join()) return known;
+  setKnown(legs);
+  return legs;
+}
+
 /** A journey on the schematic, fitted to the box that it is given. */
 export const RouteMap = memo(function RouteMap(props: Props): ReactNode {
   const t = useStrings('map');
   const language = useLanguage();
-  const bundle = useBundle();
-  // Another journey's picture follows its ladder, and never holds it up.
-  const { diagram, legs, position } = useDeferredValue(
-    useMemo(() => ({ ...props, diagram: diagramOf(bundle) }), [bundle, props]),
-  );
+  const diagram = diagramOf(useBundle());
+  const legs = useRides(props.legs);
+  const { position } = props;
   const pictureFor = useCallback(
     (size: Size) => routeScene(diagram, legs, size, language),
     [diagram, legs, language],

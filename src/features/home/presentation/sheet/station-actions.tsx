@@ -55,7 +55,7 @@ export const StationActions = memo(function StationActions({
           onPress={() => onTimesFrom(stationId)}
           style={styles.action}
         />
-        <AvoidButton stationId={stationId} />
+        <AvoidButton stationId={stationId} style={styles.action} />
       </ButtonRow>
     </>
   );

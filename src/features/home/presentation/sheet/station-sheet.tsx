@@ -6,6 +6,7 @@ import { ServiceNotices } from '@/features/closures/presentation/service-notices
 import type { Reach } from '@/features/map/domain/reach';
 import type { Station } from '@/features/network/domain/bundle';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
+import { NextTrains } from '@/features/timetable/presentation/next-trains';
 
 import type { Selection } from '../use-selection';
 import { SheetFrame } from './sheet-frame';
@@ -38,6 +39,7 @@ export function StationSheet(props: Props): ReactNode {
       {selection.nearness && <NearnessLine {...selection.nearness} />}
       {reach && <TravelTimeLine reach={reach} stationId={station.id} />}
       <ServiceNotices lineIds={station.lineIds} stationIds={[station.id]} />
+      <NextTrains station={station} />
       <StationActions
         stationId={station.id}
         onTimesFrom={props.onTimesFrom}
