@@ -51,6 +51,12 @@ const featureZones = readdirSync(join(__dirname, 'src/features')).map(
 
 const layerZones = [
   {
+    target: ['src/!(features)/**', 'src/features/!(routing)/**'],
+    from: 'src/features/routing/**',
+    except: ['**/domain/router.ts'],
+    message: 'The router is the one door to the engine.',
+  },
+  {
     target: 'src/core',
     from: 'src/features',
     message: 'Core knows no feature.',

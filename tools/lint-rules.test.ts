@@ -2,6 +2,11 @@ import { execFileSync } from 'node:child_process';
 
 const PLANTED = [
   [
+    'a way round the router',
+    'src/features/trip/domain/planted.ts',
+    '@/features/routing/domain/engine/journeys',
+  ],
+  [
     'a circle between features',
     'src/features/routing/domain/planted.ts',
     '@/features/advice/domain/advise-trip',

@@ -47,6 +47,7 @@ export const route = catalogue(
     nextArrival: 'Next: leave {{depart}}, arrive {{arrive}}',
     firstTomorrow: 'Tomorrow: {{depart}} to {{arrive}}',
     firstOn: '{{date}}: {{depart}} to {{arrive}}',
+    lastDeparture: 'The day’s last departure for this trip: {{time}}',
     lastTrain: 'Last train that gets you there: {{time}}',
     lastTrainIn: 'Last train that gets you there: {{time}}, in {{wait}}',
     lastConnectionMinute:
@@ -153,6 +154,7 @@ export const route = catalogue(
     nextArrival: 'بعدی: حرکت {{depart}}، رسیدن {{arrive}}',
     firstTomorrow: 'فردا: {{depart}} تا {{arrive}}',
     firstOn: '{{date}}: {{depart}} تا {{arrive}}',
+    lastDeparture: 'آخرین حرکت روز برای این سفر: {{time}}',
     lastTrain: 'آخرین قطاری که شما را می‌رساند: {{time}}',
     lastTrainIn: 'آخرین قطاری که شما را می‌رساند: {{time}}، {{wait}} دیگر',
     lastConnectionMinute:

@@ -22,7 +22,7 @@ export interface JourneyWords {
   /** In English, the Persian name that the signs have. */
   signName(id: string): string | undefined;
   /** Says so if a lift is reported, which is no promise of a step-free way. */
-  lift(id: string): string[];
+  lift(id: string): string | undefined;
   /** A trip's end: the place, if the rider named one. */
   end(end: End): string;
   walk(walk: Walk): string;
@@ -84,7 +84,9 @@ function journeyWords(bundle: Bundle, language: Language): JourneyWords {
     signName: (id) =>
       language === 'en' ? stationOf(bundle, id).nameFa : undefined,
     lift: (id) =>
-      stationOf(bundle, id).facilityCodes.includes('lift') ? [t('lift')] : [],
+      stationOf(bundle, id).facilityCodes.includes('lift')
+        ? t('lift')
+        : undefined,
     end: ({ station: own, place }) =>
       place ? placeNameIn(language, place) : nameIn(language, own),
     walk: ({ metres, minutes }) =>

@@ -68,10 +68,8 @@ export function JourneyLadder({
               title={isFirst ? words.station(fromStationId) : undefined}
               signName={isFirst ? words.signName(fromStationId) : undefined}
               direction={words.direction(leg)}
-              remarks={[
-                ...words.trainRemarks(leg),
-                ...(isFirst ? words.lift(fromStationId) : []),
-              ]}
+              lift={isFirst ? words.lift(fromStationId) : undefined}
+              remarks={words.trainRemarks(leg)}
               time={clock(leg.depart)}
               mark={markAt(fromStationId)}
               onPress={progress && open && (() => open(fromStationId))}
@@ -95,7 +93,7 @@ export function JourneyLadder({
               }
               title={t(next ? 'changeAt' : 'getOffAt', { station: end })}
               signName={words.signName(toStationId)}
-              remarks={words.lift(toStationId)}
+              lift={words.lift(toStationId)}
               time={clock(leg.arrive)}
               mark={markAt(toStationId)}
               onPress={(progress ?? next) && open && (() => open(toStationId))}

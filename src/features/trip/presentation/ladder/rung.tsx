@@ -15,6 +15,7 @@ interface Props {
   readonly title?: string;
   /** The name as the signs have it, for a rider who reads English. */
   readonly signName?: string;
+  readonly lift?: string;
   readonly time: string | null;
   /** Which train to take. */
   readonly direction?: string;
@@ -32,6 +33,7 @@ export function Rung(props: Props): ReactNode {
     marker,
     title,
     signName,
+    lift,
     time,
     direction,
     remarks = [],
@@ -58,19 +60,33 @@ export function Rung(props: Props): ReactNode {
           >
             {title ?? direction}
           </AppText>
-          {onPress && (
-            <Icon name="more-horiz" size={20} colour={colours.muted} />
-          )}
           {time !== null && (
             <AppText size="row" weight="bold">
               {time}
             </AppText>
           )}
         </View>
-        {signName !== undefined && (
-          <AppText size="detail" tone="muted" script="fa">
-            {signName}
-          </AppText>
+        {title && (signName ?? lift ?? onPress) && (
+          <View style={styles.signs}>
+            {signName !== undefined && (
+              <AppText
+                size="detail"
+                tone="muted"
+                script="fa"
+                style={styles.sign}
+              >
+                {signName}
+              </AppText>
+            )}
+            {lift !== undefined && (
+              <AppText size="caption" tone="muted" style={styles.sign}>
+                {lift}
+              </AppText>
+            )}
+            {onPress && (
+              <Icon name="more-horiz" size={20} colour={colours.muted} />
+            )}
+          </View>
         )}
         {title && direction && <AppText size="detail">{direction}</AppText>}
         {remarks.map((remark) => (
@@ -88,7 +104,7 @@ export function Rung(props: Props): ReactNode {
       </View>
     );
   }
-  const spoken = [mark, title, time, direction, ...remarks].filter(
+  const spoken = [mark, title, time, lift, direction, ...remarks].filter(
     (words) => words != null,
   );
   return (
@@ -152,6 +168,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
     backgroundColor: colours.brand,
   },
+  signs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.snug,
+  },
+  sign: { maxWidth: '100%' },
   dashes: { minHeight: 40, justifyContent: 'space-evenly' },
   dash: {
     width: RAIL_WIDTH,

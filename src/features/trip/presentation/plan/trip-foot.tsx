@@ -55,7 +55,7 @@ export function TripFoot({ advice, timetable }: Props): ReactNode {
       </ButtonRow>
       {shown && lastDeparture !== null && (
         <AppText size="caption" tone="muted">
-          {t('lastTrain', { time: formats.time(lastDeparture) })}
+          {t('lastDeparture', { time: formats.time(lastDeparture) })}
         </AppText>
       )}
       <AppText size="caption" tone="muted">

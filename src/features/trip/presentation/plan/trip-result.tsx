@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { Button } from '@/core/widgets/button';
@@ -23,6 +23,9 @@ import { TripFoot } from './trip-foot';
 import { TripSlab } from './trip-slab';
 import { useTripSummary } from './use-trip-summary';
 
+/** What a note and a starting place take together with the answer and the first train. */
+const CROWDED_HEIGHT = 780;
+
 export function TripResult({ advice }: { advice: Advice }): ReactNode {
   const { link, ends, day, journey, tightChanges } = advice;
   const isToday = useToday().date === day.date;
@@ -31,11 +34,14 @@ export function TripResult({ advice }: { advice: Advice }): ReactNode {
   const [changeId, setChangeId] = useState<string>();
   useRememberShown(advice);
 
-  // Another trip, chosen from further down, starts from its answer.
+  // Each trip opens on its answer, with the sheet raised if the first train needs the room.
   const sheet = useRef<ScrollView>(null);
+  const { height } = useWindowDimensions();
+  const isCrowded = Boolean(ends.from.place && notes.above);
+  const raised = isCrowded ? Math.max(0, CROWDED_HEIGHT - height) : 0;
   useEffect(() => {
-    sheet.current?.scrollTo({ y: 0, animated: false });
-  }, [link]);
+    sheet.current?.scrollTo({ y: raised, animated: false });
+  }, [link, raised]);
 
   return (
     <SheetOverMap ref={sheet} map={<RouteMap legs={journey.legs} />}>
@@ -51,7 +57,8 @@ export function TripResult({ advice }: { advice: Advice }): ReactNode {
           />
         }
       />
-      {notes.above ?? <NextJourneys advice={advice} />}
+      <NextJourneys advice={advice} />
+      {notes.above}
       <JourneyLadder
         legs={journey.legs}
         ends={ends}
@@ -61,7 +68,6 @@ export function TripResult({ advice }: { advice: Advice }): ReactNode {
           return tight && <TightChangeNote ifMissed={tight.ifMissed} />;
         }}
       />
-      {notes.above && <NextJourneys advice={advice} />}
       <AlternativeRow advice={advice} />
       {notes.below}
       <TripFoot advice={advice} timetable={summary.timetable} />

@@ -99,7 +99,9 @@ export function useTrainNotes(advice: Advice): TrainNotes {
       return { icon: 'warning', tone: 'warning', text };
     }
     if (lastDeparture === null || journey.depart === null) return null;
-    if (lastDeparture - journey.depart > SOON) return null;
+    const { kind, time } = request.when;
+    if (lastDeparture - (kind === 'leaveAt' ? time : journey.depart) > SOON)
+      return null;
     const wait = now === null || now < 0 ? -1 : lastDeparture - now;
     const values = {
       time: formats.time(lastDeparture),

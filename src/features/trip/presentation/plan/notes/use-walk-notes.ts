@@ -64,7 +64,7 @@ export function useWalkNotes(advice: Advice): WalkNotes {
     const when = { kind, time: isLeaving ? (now ?? time) + walk : time - walk };
     return {
       icon: 'directions-walk',
-      tone: 'warning',
+      tone: isLeaving ? 'plain' : 'warning',
       text: t(isLeaving ? 'walkMissesTrain' : 'walkMakesLate', {
         duration: formats.duration(walk),
       }),
