@@ -22,16 +22,11 @@ import type {
 import type { Conditions, JourneyRequest, TripRequest } from './request';
 
 export { closedStations, holdsAt, suspendedStretch } from './closure';
-export type { Closure, Stretch } from './closure';
+export type { Closure } from './closure';
 export { closuresShutting, isInTheWay } from './closures-met';
 export type * from './journey';
 export type * from './request';
-export {
-  ASSUMED_WAIT,
-  END_OF_SERVICE,
-  NEGLIGIBLE_GAIN,
-  SAME_LINE_CHANGE,
-} from './rules';
+export { END_OF_SERVICE, NEGLIGIBLE_GAIN, SAME_LINE_CHANGE } from './rules';
 
 /** Every time, asked or answered, counts from the start of the request's day. */
 export interface Router {

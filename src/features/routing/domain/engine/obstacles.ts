@@ -3,7 +3,6 @@ import type { Line } from '@/features/network/domain/bundle';
 
 import { closedStations, runsOver, suspendedStretch } from '../closure';
 import type { Closure, Stretch } from '../closure';
-import type { Obstacle } from './passage';
 import type { Platform, Platforms } from './platforms';
 import type { Stop, StopGraph } from './stop-graph';
 
