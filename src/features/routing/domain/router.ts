@@ -24,7 +24,14 @@ import type { Conditions, JourneyRequest, TripRequest } from './request';
 export { closedStations, holdsAt, suspendedStretch } from './closure';
 export type { Closure } from './closure';
 export { closuresShutting, isInTheWay } from './closures-met';
-export type * from './journey';
+export type {
+  Call,
+  Departure,
+  Journey,
+  Leg,
+  StandardRoute,
+  TimedJourney,
+} from './journey';
 export type * from './request';
 export { END_OF_SERVICE, NEGLIGIBLE_GAIN, SAME_LINE_CHANGE } from './rules';
 

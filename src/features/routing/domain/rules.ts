@@ -10,9 +10,6 @@ export const SAME_LINE_CHANGE: Minutes = 2;
 /** A gain of this much or less is not worth a transfer or a second option. */
 export const NEGLIGIBLE_GAIN: Minutes = 2;
 
-/** A later start is worth a mention when it is at least this much later. */
-export const NOTABLE_DELAY: Minutes = 10;
-
 /**
  * After any time that a timetable can state. Not Infinity, because an engine
  * without a JIT is only quick with small integers.

@@ -2,12 +2,6 @@ import { parseServiceTime } from '@/core/domain/minutes';
 
 export const at = parseServiceTime;
 
-export const sameDays = (day = 'SAT_WED') => ({
-  yesterday: day,
-  today: day,
-  tomorrow: day,
-});
-
 /** "a 4 b 6 c" is a to b in 4 minutes, and on to c in 6. */
 function readStops(text) {
   const words = text.split(' ');
