@@ -12,7 +12,32 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/logo.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="preload" href="/fonts/en-regular.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/en-bold.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/fa-regular.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/fa-bold.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/icons.woff2" as="font" crossorigin />
     <style>
+      @font-face {
+        font-family: en-regular;
+        src: url(/fonts/en-regular.woff2);
+      }
+      @font-face {
+        font-family: en-bold;
+        src: url(/fonts/en-bold.woff2);
+      }
+      @font-face {
+        font-family: fa-regular;
+        src: url(/fonts/fa-regular.woff2);
+      }
+      @font-face {
+        font-family: fa-bold;
+        src: url(/fonts/fa-bold.woff2);
+      }
+      @font-face {
+        font-family: icons;
+        src: url(/fonts/icons.woff2);
+      }
       html,
       body,
       #root {

@@ -46,6 +46,8 @@ export const size = {
   wideScreen: 900,
 } as const;
 
+export type FontWeight = 'regular' | 'bold';
+
 /** Font size, then line height for Latin and for Persian script. */
 export const typeScale = {
   title: { fontSize: 28, en: 34, fa: 44 },

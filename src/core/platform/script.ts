@@ -1,7 +1,7 @@
 import type { TextProps, TextStyle, ViewProps } from 'react-native';
 
 import { directionOf, type Direction, type Language } from '../domain/language';
-import type { FontWeight } from './fonts';
+import type { FontWeight } from '../theme';
 
 export function fontFamily(script: Language, weight: FontWeight): string {
   return `${script}-${weight}`;

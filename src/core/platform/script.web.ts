@@ -6,7 +6,7 @@ import {
   type Direction,
   type Language,
 } from '../domain/language';
-import type { FontWeight } from './fonts';
+import type { FontWeight } from '../theme';
 
 /** The other font follows, for a Persian name within an English sentence. */
 export function fontFamily(script: Language, weight: FontWeight): string {

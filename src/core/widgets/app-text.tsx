@@ -3,14 +3,13 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { directionOf, type Language } from '../domain/language';
 import { useLanguage } from '../i18n/use-language';
-import type { FontWeight } from '../platform/fonts';
 import {
   fontFamily,
   scriptProps,
   scriptStyle,
   startAlignment,
 } from '../platform/script';
-import { colours, typeScale } from '../theme';
+import { colours, typeScale, type FontWeight } from '../theme';
 
 export type TextTone = 'ink' | 'paper' | 'muted' | 'success' | 'danger';
 

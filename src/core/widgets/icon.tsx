@@ -1,13 +1,13 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type material from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
+
+import glyphs from '@assets/fonts/icons.json';
 
 import { useLanguage } from '../i18n/use-language';
 import { colours } from '../theme';
 
-const { glyphMap } = MaterialIcons;
-
-export type IconName = keyof typeof glyphMap;
+export type IconName = keyof typeof material;
 
 const POINTS_ALONG_THE_TEXT = new Set<IconName>([
   'chevron-left',
@@ -17,11 +17,11 @@ const POINTS_ALONG_THE_TEXT = new Set<IconName>([
 
 /** For a name from data, which may be newer than this app's font. */
 export function knownIcon(name: string): IconName {
-  return Object.hasOwn(glyphMap, name) ? (name as IconName) : 'info';
+  return Object.hasOwn(glyphs, name) ? (name as IconName) : 'info';
 }
 
 function glyphOf(name: IconName): string {
-  return String.fromCodePoint(Number(glyphMap[name]));
+  return String.fromCodePoint(glyphs[knownIcon(name) as keyof typeof glyphs]);
 }
 
 interface Props {
@@ -57,7 +57,7 @@ export function Icon({
 }
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: MaterialIcons.getFontFamily(), userSelect: 'none' },
+  glyph: { fontFamily: 'icons', userSelect: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
   run: { letterSpacing: 6, flexShrink: 1 },
 });
