@@ -12,4 +12,15 @@ const DATA_BUNDLE = resolve(
 
 const readDataBundle = () => JSON.parse(readFileSync(DATA_BUNDLE, 'utf8'));
 
-module.exports = { DATA_BUNDLE, readDataBundle };
+/** A module that equals a JSON object, and parses each field when first read. */
+function parsedOnUse(json) {
+  const fields = Object.entries(JSON.parse(json)).map(
+    ([name, value], index) => {
+      const text = JSON.stringify(JSON.stringify(value));
+      return `get ${JSON.stringify(name)}() { return (parsed[${index}] ??= JSON.parse(${text})); }`;
+    },
+  );
+  return `const parsed = []; module.exports = { ${fields.join(',')} };`;
+}
+
+module.exports = { DATA_BUNDLE, parsedOnUse, readDataBundle };
