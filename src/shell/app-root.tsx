@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { RecordsProvider } from '@/core/storage/use-records';
 import { BundleContext } from '@/features/network/presentation/use-bundle';
-import { TimeZoneProvider } from '@/features/network/presentation/use-today';
 import { PlannerProvider } from '@/features/planner/presentation/use-planner';
 import { QueryProvider } from '@/features/updates/presentation/query-provider';
 import { UpdatesProvider } from '@/features/updates/presentation/use-updates';
@@ -11,20 +10,20 @@ import { AppFrame } from './app-frame';
 import { AppStack } from './app-stack';
 import { ServicesProvider, type AppServices } from './services-provider';
 import { useLaunch } from './use-launch';
+import { useWarmUp } from './use-warm-up';
 
 // One element, so that a change of settings does not render every screen again.
 const screens = (
   <UpdatesProvider>
-    <TimeZoneProvider>
-      <PlannerProvider>
-        <AppStack />
-      </PlannerProvider>
-    </TimeZoneProvider>
+    <PlannerProvider>
+      <AppStack />
+    </PlannerProvider>
   </UpdatesProvider>
 );
 
 function LaunchedApp(): ReactNode {
   const launch = useLaunch();
+  useWarmUp(launch?.bundle);
   if (!launch) return null;
   return (
     <AppFrame language={launch.language}>

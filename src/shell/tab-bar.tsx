@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { colours, radius, size, space } from '@/core/theme';
@@ -8,7 +8,7 @@ import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
 
-export const TABS = [
+const TABS = [
   { route: 'index', icon: 'map', label: 'mapTab' },
   { route: 'plan', icon: 'alt-route', label: 'planTab' },
   { route: 'stations', icon: 'subway', label: 'stationsTab' },
@@ -16,7 +16,12 @@ export const TABS = [
   { route: 'settings', icon: 'settings', label: 'settingsTab' },
 ] as const;
 
-interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+interface Props {
+  readonly openRoute: string;
+  readonly onOpen: (route: string) => void;
+}
+
+interface TabProps extends Pick<Props, 'onOpen'> {
   readonly tab: (typeof TABS)[number];
   readonly isOpen: boolean;
 }
@@ -24,7 +29,7 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
 const TabButton = memo(function TabButton({
   tab,
   isOpen,
-  navigation,
+  onOpen,
 }: TabProps): ReactNode {
   const label = useStrings('common')(tab.label);
   const tone = isOpen ? 'ink' : 'muted';
@@ -33,7 +38,7 @@ const TabButton = memo(function TabButton({
       role="tab"
       label={label}
       aria-selected={isOpen}
-      onPress={() => navigation.navigate(tab.route)}
+      onPress={() => onOpen(tab.route)}
       style={styles.tab}
     >
       <View style={[styles.pill, isOpen && styles.openPill]}>
@@ -53,12 +58,8 @@ const TabButton = memo(function TabButton({
 });
 
 /** Our own, because the stock bar's labels clip Persian letters. */
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactNode {
-  const openRoute = state.routes[state.index].name;
+export function TabBar({ openRoute, onOpen }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View testID="tab-bar" role="tablist" style={styles.tabs}>
@@ -67,7 +68,7 @@ export function TabBar({
             key={tab.route}
             tab={tab}
             isOpen={tab.route === openRoute}
-            navigation={navigation}
+            onOpen={onOpen}
           />
         ))}
       </View>

@@ -1,22 +1,26 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { TabBar, TABS } from './tab-bar';
-import { TabScene } from './tab-scene';
-import { useWarmUp } from './use-warm-up';
+import { HeldLanguage } from './held-language';
+import { TabBar } from './tab-bar';
+
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  return <HeldLanguage isShown={useIsFocused()}>{children}</HeldLanguage>;
+}
 
 export function TabLayout(): ReactNode {
-  useWarmUp();
   return (
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
-      ))}
-    </Tabs>
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          openRoute={state.routes[state.index].name}
+          onOpen={navigation.navigate}
+        />
+      )}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo } from 'react';
 
 import type { ServiceTime } from '@/core/domain/minutes';
 import { useNow, useUtcOffset } from '@/core/time/use-now';
@@ -12,14 +12,6 @@ import {
   type ServiceDay,
 } from '../domain/calendar';
 import { useBundle } from './use-bundle';
-
-export function TimeZoneProvider({
-  children,
-}: {
-  children: ReactNode;
-}): ReactNode {
-  return children;
-}
 
 export interface Today extends ServiceDay {
   readonly time: ServiceTime;

@@ -1,0 +1,13 @@
+import { Navigator } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CrashScreen } from './crash-screen';
+import { WebScenes } from './web-scenes';
+
+export function AppStack(): ReactNode {
+  return (
+    <Navigator unstable_screenErrorBoundary={CrashScreen}>
+      <WebScenes />
+    </Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import { Navigator, TabRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TabBar } from './tab-bar';
+import { WebScenes } from './web-scenes';
+
+function NavigatorTabBar(): ReactNode {
+  const { state, navigation } = Navigator.useContext();
+  return (
+    <TabBar
+      openRoute={state.routes[state.index].name}
+      onOpen={navigation.navigate}
+    />
+  );
+}
+
+export function TabLayout(): ReactNode {
+  return (
+    <Navigator router={TabRouter} routerOptions={{ backBehavior: 'history' }}>
+      <WebScenes />
+      <NavigatorTabBar />
+    </Navigator>
+  );
+}
