@@ -73,6 +73,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
+    // Without scenes, an app built by Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The app sets its own direction by its own language, without a restart.
     // The system's flag would mirror everything a second time, the map too.
     ['expo-localization', { supportsRTL: false }],

@@ -1,12 +1,8 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space } from '../theme';
+import { SidewaysScroll } from './sideways-scroll';
 
 interface Props {
   readonly label: string;
@@ -36,15 +32,14 @@ export function ChipStrip({
   );
   if (wraps) return chips;
   return (
-    <ScrollView
-      horizontal
+    <SidewaysScroll
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.contents}
     >
       {chips}
-    </ScrollView>
+    </SidewaysScroll>
   );
 }
 

@@ -2,15 +2,16 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard } from '../platform/above-keyboard';
 import { colours, size, space } from '../theme';
 
-/** A centred column clear of the system's bars, for a screen with a list. */
+/** A centred column clear of the system's bars and keyboard, for a screen with a list. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.ground, { paddingTop: insets.top }]}>
+    <AboveKeyboard style={[styles.ground, { paddingTop: insets.top }]}>
       <View style={styles.column}>{children}</View>
-    </View>
+    </AboveKeyboard>
   );
 }
 
