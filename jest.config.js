@@ -10,7 +10,10 @@ const pureTests = [
   '<rootDir>/tools/**/*.test.ts',
   '<rootDir>/src/**/domain/**/*.test.ts',
 ];
-const acceptanceTests = '<rootDir>/src/testing/acceptance/*.test.tsx';
+const onBothPhones = [
+  '<rootDir>/src/testing/acceptance/*.test.tsx',
+  '<rootDir>/src/**/*.phones.test.{ts,tsx}',
+];
 
 const phone = (platform, testMatch) => ({
   displayName: platform,
@@ -47,6 +50,6 @@ module.exports = {
   projects: [
     { displayName: 'node', moduleNameMapper, testMatch: pureTests },
     phone('ios', ['<rootDir>/src/**/*.test.{ts,tsx}']),
-    phone('android', [acceptanceTests]),
+    phone('android', onBothPhones),
   ],
 };

@@ -5,7 +5,10 @@ import { AppRoot } from '@/shell/app-root';
 
 import { fakeServices } from './fake-services';
 
-/** Opens the real routes at a URL. Pass `services` back in to restart the app. */
+/**
+ * Opens the real routes at a URL, or for null wherever the system's link says.
+ * Pass `services` back in to restart the app.
+ */
 export async function renderApp(url = '/', overrides = {}) {
   const services = fakeServices(overrides);
   const layout = {

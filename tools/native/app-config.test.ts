@@ -55,3 +55,20 @@ it('takes each map key from the environment', () => {
     },
   });
 });
+
+it('adopts scenes on iOS, without which Xcode 27’s build cannot launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+  ).toHaveLength(1);
+});
+
+it('opens metroguide:// links on both phones', () => {
+  const [activity] = android.manifest.manifest.application[0].activity;
+  expect(activity['intent-filter'].flatMap(({ data }) => data)).toContainEqual({
+    $: { 'android:scheme': 'metroguide' },
+  });
+  expect(
+    ios.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes),
+  ).toContain('metroguide');
+});
