@@ -152,6 +152,7 @@ describe('a mistake stops the import and changes nothing', () => {
     ['G5', 'فقط پنجشنبه', 'G5: the import does not understand "فقط پنجشنبه"'],
     ['A9', 'جمعه حرکت ندارد', 'A9: the import does not understand'],
     ['A2', 'روزهای کاری', 'A2: the import does not understand "کاری"'],
+    ['A2', 'عادی ❌', 'A2: the import does not understand "❌"'],
     ['A2', 'شنبه تا سه شنبه', 'A2: the import does not understand "شنبه"'],
     ['A2', 'عادی به جز ماموت', 'A2: the import cannot tell what is excepted'],
     ['A2', 'عادی (جمعه تعطیل)', 'A2: the import cannot tell whether'],

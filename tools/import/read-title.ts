@@ -31,7 +31,12 @@ const FORM_FIELD =
 const LEFTOVER = /^جمعه ها و روزهای تعطیل میرداماد به شهر ری تابستان 82$/;
 /** جمعه تعطیل may as well say that nothing runs on Fridays. */
 const DAY_OFF = /(جمعه|شنبه)( ها)? تعطیل( |$)/;
+/** Folding drops other scripts and signs such as a cross, which may mean much. */
+const FOREIGN = /(?![\p{scx=Arabic}\p{scx=Latin}])[\p{L}\p{So}]/u;
 const NUMBERED = /(^| )(خط|line|sheet|برگه) \d+/g;
+
+const notUnderstood = (word: string): Result<never, string> =>
+  err(`the import does not understand "${word}"`);
 
 /** Reads the longest phrase at each place, or names the word that is none. */
 function meaningsIn(
@@ -42,7 +47,7 @@ function meaningsIn(
   for (let at = 0; at < words.length; ) {
     let end = Math.min(words.length, at + LONGEST_PHRASE);
     while (end > at && !known.has(words.slice(at, end).join(''))) end--;
-    if (end === at) return err(`the import does not understand "${words[at]}"`);
+    if (end === at) return notUnderstood(words[at]);
     meanings.push(known.get(words.slice(at, end).join('')) as Meaning);
     at = end;
   }
@@ -77,6 +82,8 @@ export function titleReader(names: readonly string[]): TitleReader {
     ),
   ]);
   return (title) => {
+    const [foreign] = FOREIGN.exec(title) ?? [];
+    if (foreign) return notUnderstood(foreign);
     const folded = foldText(title);
     if (FORM_FIELD.test(folded) || LEFTOVER.test(folded)) return ok([]);
     if (DAY_OFF.test(folded)) {

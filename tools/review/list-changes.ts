@@ -9,6 +9,8 @@ import { type Changes, isLargeLoss } from './doubt';
 /** By the table, or the column, that each comes from. */
 const COUNTS: Record<string, (network: Network) => number> = {
   places: ({ places }) => places.length,
+  'place-names': ({ places }) =>
+    places.flatMap((it) => [it.nameEn ?? [], it.aliases ?? []].flat()).length,
   'bus-routes': ({ busRoutes }) => busRoutes.length,
   'taxi-routes': ({ taxiRoutes }) => taxiRoutes.length,
   aliases: ({ stations }) => stations.flatMap((it) => it.aliases).length,

@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
 
 import type { Bundle } from '@/features/network/domain/bundle';
+import type { Network } from '@/features/network/domain/bundle-fault';
 
 import type { BuiltBundle } from '../build/build-bundle';
 import { readBundleFile } from '../check/bundle-file';
 import { byId } from '../lists';
 import { newServiceDoubts } from './date-doubts';
-import { type Change, refuseDoubts } from './doubt';
+import { type Change, type Doubt, refuseDoubts } from './doubt';
 import { lineChanges } from './line-changes';
 import { countChanges, holidayChanges, serviceChanges } from './list-changes';
 import { networkDoubts } from './network-doubts';
@@ -42,21 +43,26 @@ function changesBetween(before: Bundle, after: Bundle): Change[] {
   ].flatMap((changes) => [...changes(before, after)]);
 }
 
+/** What riders already have was accepted when it was released. */
+function newDoubts(draft: Network, released: Bundle | undefined, today: string): Doubt[] {
+  const doubts = [...networkDoubts(draft, today)];
+  if (!released || doubts.length === 0) return doubts;
+  const settled = new Set([...networkDoubts(released, today)].map(({ cause }) => cause));
+  return doubts.filter(({ cause }) => !settled.has(cause));
+}
+
 /**
  * Says what a release changes. Throws where it is implausible, or loses or
- * moves a lot, unless that is accepted. What was released is not asked again.
+ * moves a lot, unless that is accepted.
  */
 export function review(
   { bundle, draft }: BuiltBundle,
   released: Bundle | undefined,
   { accepted, today }: ReviewOptions,
 ): string[] {
-  const settled = new Set(
-    [...(released ? networkDoubts(released, today) : [])].map((it) => it.cause),
-  );
   const changes = released ? changesBetween(released, bundle) : [];
   const doubts = [
-    ...[...networkDoubts(draft, today)].filter((it) => !settled.has(it.cause)),
+    ...newDoubts(draft, released, today),
     ...newServiceDoubts(bundle, released),
     ...changes.flatMap(({ text, doubt }) =>
       doubt ? [{ name: doubt, cause: text }] : [],
