@@ -87,7 +87,7 @@ describe('the fields', () => {
     await press(/^Ebn-e Sina Hospital, Medical, 590 m from Sadeghiyeh/);
     expect(field('To')).toHaveDisplayValue('Sadeghiyeh');
     expect(
-      screen.getByText('Nearest station to Ebn-e Sina Hospital, 590 m away'),
+      screen.getByText('Nearest to Ebn-e Sina Hospital, 590 m'),
     ).toBeVisible();
   });
 
@@ -100,8 +100,8 @@ describe('the fields', () => {
     const { app } = await restartApp('/plan', services);
     fireEvent(field('From'), 'focus');
     await press(/^Pars Hospital, Medical/);
-    expect(screen.getByText(/^Nearest station to Pars Hospital/)).toBeVisible();
-    await press('Tajrish to Pars Hospital');
+    expect(screen.getByText(/^Nearest to Pars Hospital/)).toBeVisible();
+    await press(/^Tajrish to Pars Hospital, /);
     expect(app.getSearchParams()).toMatchObject({
       from: 'tajrish',
       to: 'bustan-e-laleh',

@@ -17,7 +17,7 @@ import { tripBetween } from '../domain/trip-end';
 import { LEAVE_NOW, linkTimeOf } from '../domain/when-draft';
 import { EndField } from './end-field';
 import { FieldActions } from './field-actions';
-import { RecentTrips } from './recent-trips';
+import { KnownTrips } from './known-trips';
 import { useDrawAhead } from './use-draw-ahead';
 import { usePlan } from './use-plan';
 import { useFound } from './use-trip-form';
@@ -30,7 +30,7 @@ export function PlannerScreen(): ReactNode {
   const [from, to] = [useFound('from'), useFound('to')];
   const [draft, setDraft] = useState(LEAVE_NOW);
   const time = linkTimeOf(draft, useToday());
-  const { plan, submit, openTrip, showsBadTime } = usePlan(time);
+  const { plan, submit, showsBadTime } = usePlan(time);
 
   const trip = tripBetween(from, to);
   useDrawAhead(trip && time && tripAddress({ ...trip, ...time }));
@@ -52,7 +52,7 @@ export function PlannerScreen(): ReactNode {
         <Button kind="main" label={t('plan')} onPress={plan} />
       </Deliberate>
       <CityTimeNote />
-      <RecentTrips onOpen={openTrip} />
+      <KnownTrips />
     </>
   );
   if (!isDocked) return <ScrollingScreen>{form}</ScrollingScreen>;

@@ -4,11 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { ONLY_KEY } from '@/core/domain/record-kind';
 import { useRecordStore } from '@/core/storage/use-records';
-import {
-  tripAddress,
-  type Side,
-  type TripEnds,
-} from '@/features/advice/domain/trip-link';
+import { tripAddress, type Side } from '@/features/advice/domain/trip-link';
 import type { TripTime } from '@/features/advice/domain/trip-time';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
@@ -29,7 +25,6 @@ interface Planning {
   plan(): void;
   /** The keyboard's Search key: plans, unless the other field is yet to be filled. */
   submit(side: Side): void;
-  openTrip(trip: TripEnds): void;
 }
 
 /** `time` is null while the typed time is bad. The functions outlast its changes. */
@@ -44,22 +39,16 @@ export function usePlan(time: Partial<TripTime> | null): Planning {
     latestTime.current = time;
   });
 
-  const openTrip = useCallback(
-    (trip: TripEnds) => {
-      if (!latestTime.current) return setWasRefused(true);
-      router.navigate(tripAddress({ ...trip, ...latestTime.current }));
-      // The rider did not ask for this write, so its failure is not put over a route.
-      void recents.change(ONLY_KEY, (stored) => withRecent(stored, trip));
-    },
-    [recents],
-  );
-
   const plan = useCallback(() => {
     edit((form) => settled(bundle, form, ['from', 'to']));
     if (!isReadyForText(read())) Keyboard.dismiss();
     const trip = tripIn(bundle, read());
-    if (trip) openTrip(trip);
-  }, [bundle, edit, read, openTrip]);
+    if (!latestTime.current) return setWasRefused(true);
+    if (!trip) return;
+    router.navigate(tripAddress({ ...trip, ...latestTime.current }));
+    // The rider did not ask for this write, so its failure is not put over a route.
+    void recents.change(ONLY_KEY, (stored) => withRecent(stored, trip));
+  }, [bundle, edit, read, recents]);
 
   const submit = useCallback(
     (side: Side) => {
@@ -72,5 +61,5 @@ export function usePlan(time: Partial<TripTime> | null): Planning {
     [bundle, edit, read, plan],
   );
 
-  return { showsBadTime: wasRefused, plan, submit, openTrip };
+  return { showsBadTime: wasRefused, plan, submit };
 }

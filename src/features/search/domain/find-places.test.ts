@@ -69,6 +69,16 @@ test.each([
   expect(found.isSimilar).toBe(true);
 });
 
+test('a respelt word finds every name that holds it', () => {
+  const all = frozenBundle.places.filter(({ name }) =>
+    name.includes('بقیه‌الله'),
+  );
+  expect(all).toHaveLength(5);
+  expect(
+    sureIn(frozenBundle, 'Baqiyatallah').map(({ place }) => place),
+  ).toEqual(expect.arrayContaining(all));
+});
+
 test('a place comes with its nearest station and the distance', () => {
   const [{ kind, station, metres }] = find(frozenBundle, 'بیمارستان ابن سینا');
   expect([kind, station.id, Math.round(metres / 10) * 10]).toEqual([

@@ -1,5 +1,5 @@
 import { wordRoles } from './common-words';
-import { GUESS_MARGIN } from './costs';
+import { COST, GUESS_MARGIN } from './costs';
 import { coverQuery } from './cover-query';
 import { FIT, fitOf, type Fit } from './fit';
 import { wordsOf } from './fold-text';
@@ -33,6 +33,8 @@ export interface Match<Item> {
   /** The entry's place in the index. */
   readonly at: number;
   readonly cost: number;
+  /** The part of the cost that is for how the typed words were taken. */
+  readonly liberty: number;
   readonly isGuess: boolean;
   readonly fit: Fit;
 }
@@ -75,8 +77,9 @@ function matchesFor<Item>(
     const entry = entries[at];
     const cost = priceOf(cover, entry.kind);
     if (cost === Infinity) continue;
+    const liberty = cover.cost + (reading.isRetyped ? COST.otherKeyboard : 0);
     const fit = fitOf(texts, reading, cover, entry);
-    matches.push({ entry, at, cost, isGuess: isLoose(cover), fit });
+    matches.push({ entry, at, cost, liberty, isGuess: isLoose(cover), fit });
   }
   return matches;
 }
@@ -91,23 +94,26 @@ export function search<Item>(
   if (text.length > MAX_QUERY_LENGTH) return [];
 
   const matches: Match<Item>[] = [];
-  let best = Infinity;
-  let bestSure = Infinity;
+  let best = { cost: Infinity, liberty: 0 };
+  let bestSure = best;
   for (const reading of readingsOf(text)) {
-    if (bestSure < reading.floor) continue;
+    if (bestSure.cost < reading.floor) continue;
     for (const match of matchesFor(index, reading)) {
       if (!isWanted(match.entry.item)) continue;
       matches.push(match);
-      best = Math.min(best, match.cost);
-      if (match.fit !== FIT.similar) bestSure = Math.min(bestSure, match.cost);
+      if (match.cost < best.cost) best = match;
+      if (match.fit !== FIT.similar && match.cost < bestSure.cost)
+        bestSure = match;
     }
   }
 
   const byItem = new Map<Item, Match<Item>>();
   for (const match of matches) {
-    const { entry, fit, cost, isGuess } = match;
+    const { entry, fit, cost, liberty, isGuess } = match;
     const bar = fit === FIT.similar ? best : bestSure;
-    if (isGuess && cost > bar + GUESS_MARGIN) continue;
+    // A guess that is good enough for the best name is so for a longer one.
+    const isWorse = liberty > bar.liberty && cost > bar.cost + GUESS_MARGIN;
+    if (isGuess && isWorse) continue;
     const rival = byItem.get(entry.item);
     if (!rival || (fit - rival.fit || cost - rival.cost) < 0)
       byItem.set(entry.item, match);

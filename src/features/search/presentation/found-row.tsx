@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.snug,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.tight,
+    paddingVertical: space.tight + space.hair,
   },
   text: { flex: 1 },
 });

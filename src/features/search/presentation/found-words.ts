@@ -1,4 +1,5 @@
 import { nameIn, type Language } from '@/core/domain/language';
+import { oncePer } from '@/core/domain/once-per';
 import { formatsIn } from '@/core/i18n/formats';
 import { stringsIn } from '@/core/i18n/strings';
 import { placeNameIn } from '@/features/network/domain/place-name';
@@ -51,7 +52,7 @@ function reasonIn(
     : stringsIn(language, 'search')('alsoCalled', { alias });
 }
 
-export function foundWordsIn(language: Language, found: Found): FoundWords {
+function wordsFor(language: Language, found: Found): FoundWords {
   const name = foundNameIn(language, found);
   const persianName = foundNameIn('fa', found);
   return {
@@ -60,4 +61,13 @@ export function foundWordsIn(language: Language, found: Found): FoundWords {
     whereabouts: whereaboutsIn(language, found),
     reason: reasonIn(language, found),
   };
+}
+
+const WORDS = {
+  fa: oncePer((found: Found) => wordsFor('fa', found)),
+  en: oncePer((found: Found) => wordsFor('en', found)),
+};
+
+export function foundWordsIn(language: Language, found: Found): FoundWords {
+  return WORDS[language](found);
 }

@@ -1,0 +1,64 @@
+import { Fragment, memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStrings } from '@/core/i18n/use-language';
+import { AppText } from '@/core/widgets/app-text';
+import { Divider } from '@/core/widgets/list-row';
+import { tripAddress, type TripEnds } from '@/features/advice/domain/trip-link';
+import { useSavedTrips } from '@/features/favourites/presentation/saved-trips';
+import { TripGlance } from '@/features/favourites/presentation/trip-glance';
+
+import { tripBetween } from '../domain/trip-end';
+import { useRecentTrips } from './use-recent-trips';
+
+interface ListProps {
+  readonly title: string;
+  readonly trips: readonly { ends: TripEnds; name?: string | null }[];
+}
+
+const MOST_IN_A_LIST = 3;
+
+/** Saved trips, and then other recent ones, each with its next trains. */
+export const KnownTrips = memo(function KnownTrips(): ReactNode {
+  const t = useStrings('planner');
+  const saved = useSavedTrips().slice(0, MOST_IN_A_LIST);
+  const shown = new Set(saved.map(({ ends }) => tripAddress(ends)));
+  const recent = useRecentTrips().flatMap(([from, to]) => {
+    const ends = tripBetween(from, to);
+    if (!ends || shown.has(tripAddress(ends))) return [];
+    shown.add(tripAddress(ends));
+    return [{ ends }];
+  });
+  return (
+    <>
+      <TripList title={t('savedTrips')} trips={saved} />
+      <TripList
+        title={t('recentTrips')}
+        trips={recent.slice(0, MOST_IN_A_LIST)}
+      />
+    </>
+  );
+});
+
+function TripList({ title, trips }: ListProps): ReactNode {
+  if (trips.length === 0) return null;
+  return (
+    <View>
+      <AppText
+        role="heading"
+        aria-level={2}
+        size="detail"
+        weight="bold"
+        tone="muted"
+      >
+        {title}
+      </AppText>
+      {trips.map(({ ends, name }, at) => (
+        <Fragment key={tripAddress(ends)}>
+          {at > 0 && <Divider />}
+          <TripGlance ends={ends} name={name} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
