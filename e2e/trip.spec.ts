@@ -38,7 +38,7 @@ test.describe('a trip with two changes', () => {
       .click();
     await page.getByRole('button', { name: 'Missed it' }).first().click();
     await expect(
-      page.getByText('Arrive 08:01 at Meydan-e Valiasr'),
+      page.getByText('Arrive 08:01 at Meydan-e Valiasr').last(),
     ).toBeVisible();
 
     await timeComes('07:40');
