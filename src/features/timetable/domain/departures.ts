@@ -1,4 +1,5 @@
 import type { ServiceTime } from '@/core/domain/minutes';
+import { oncePer } from '@/core/domain/once-per';
 import {
   AVOIDED_LAST_NIGHT,
   conditionsOn,
@@ -13,20 +14,25 @@ import {
 
 import type { Board } from './boards';
 
+type Running = Required<Pick<Conditions, 'day' | 'closures'>>;
+
+const withoutAvoided = oncePer(({ day, closures }: Running): Running => ({
+  day,
+  closures: closures.filter(({ id }) => id !== AVOIDED_LAST_NIGHT),
+}));
+
 /**
  * A date as the operator runs it. A board ignores the stations that the rider
  * avoids, since the trains do still call and end there.
  */
-export function runningOn(
-  disruptions: Disruptions,
-  date: string,
-): Required<Pick<Conditions, 'day' | 'closures'>> {
-  const { day, closures } = conditionsOn(disruptions, date);
-  return {
-    day,
-    closures: closures.filter(({ id }) => id !== AVOIDED_LAST_NIGHT),
-  };
+export function runningOn(disruptions: Disruptions, date: string): Running {
+  return withoutAvoided(conditionsOn(disruptions, date));
 }
+
+// Each of a station's boards asks again every minute.
+const listedFor = oncePer((_: Bundle) =>
+  oncePer((_: Conditions) => new Map<string, Departure[]>()),
+);
 
 /** A board's trains, in order. */
 export function departuresOn(
@@ -34,12 +40,15 @@ export function departuresOn(
   { station, line, towards }: Board,
   conditions: Conditions,
 ): Departure[] {
-  return routerFor(bundle)
-    .departures({ ...conditions, stationId: station.id })
-    .filter(
-      ({ lineId, towardsStationId }) =>
-        lineId === line.id && towardsStationId === towards.id,
-    );
+  const listed = listedFor(bundle)(conditions);
+  const all =
+    listed.get(station.id) ??
+    routerFor(bundle).departures({ ...conditions, stationId: station.id });
+  listed.set(station.id, all);
+  return all.filter(
+    ({ lineId, towardsStationId }) =>
+      lineId === line.id && towardsStationId === towards.id,
+  );
 }
 
 export function hourOf(time: ServiceTime): number {

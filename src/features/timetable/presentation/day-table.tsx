@@ -32,7 +32,8 @@ export function DayTable({
   // Fixed on opening, so that rows do not vanish under the reader's eyes.
   const [openingHour, setOpeningHour] = useState(next ? hourOf(next.time) : 0);
   if (departures.length === 0) {
-    return <EmptyLine text={t(time === null ? 'noTrains' : 'noTrainsToday')} />;
+    // Of today, the card above has already said so.
+    return time === null && <EmptyLine text={t('noTrains')} />;
   }
 
   // A change of time zone can put the next train before that hour.
@@ -49,13 +50,13 @@ export function DayTable({
           onPress={() => setOpeningHour(0)}
         />
       )}
+      <MarksKey departures={departures} />
       <HourRows
         departures={shown}
         next={next}
         shortEndIds={shortEndIds(departures)}
       />
       <View style={styles.facts}>
-        <MarksKey departures={departures} />
         {own.length > 0 && (
           <AppText size="detail">
             {t('firstAndLast', {

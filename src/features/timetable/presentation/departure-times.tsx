@@ -29,13 +29,20 @@ export function DepartureTimes({
   const words = useDepartureWords();
 
   function cell(departure: Departure, index: number): ReactNode {
-    const isExpress = departure.express;
-    const endsShortAtId = shortEndOf(departure);
-    const time = formats.time(departure.time);
+    const mark = shortMark(shortEndIds, shortEndOf(departure));
+    const time = formats.time(departure.time) + mark;
     const isNext = departure === next;
-    if (!isNext && !isExpress && endsShortAtId === null) {
+    if (!isNext && !departure.express) {
       return (
-        <AppText key={index} size="row" style={styles.cell}>
+        <AppText
+          key={index}
+          size="row"
+          {...(mark && {
+            role: 'group',
+            'aria-label': words.spoken(departure),
+          })}
+          style={styles.cell}
+        >
           {time}
         </AppText>
       );
@@ -50,9 +57,9 @@ export function DepartureTimes({
         style={[styles.cell, styles.marked, isNext && styles.next]}
       >
         <AppText size="row" weight={isNext ? 'bold' : 'regular'}>
-          {time + shortMark(shortEndIds, endsShortAtId)}
+          {time}
         </AppText>
-        {isExpress && <Icon name={EXPRESS_ICON} size={16} />}
+        {departure.express && <Icon name={EXPRESS_ICON} size={16} />}
       </View>
     );
   }
@@ -62,7 +69,7 @@ export function DepartureTimes({
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { minWidth: 80, paddingHorizontal: 6, paddingVertical: space.tight },
+  cell: { minWidth: 72, padding: space.tight },
   marked: { flexDirection: 'row', alignItems: 'center' },
   next: {
     justifyContent: 'center',

@@ -28,8 +28,9 @@ export function MarksKey({
   const words = useDepartureWords();
   const endIds = shortEndIds(departures);
   const stopIds = expressStopIds(departures);
+  if (endIds.length + stopIds.length === 0) return null;
   return (
-    <>
+    <View>
       {stopIds.length > 0 && (
         <View style={styles.express}>
           <Icon name={EXPRESS_ICON} size={18} />
@@ -43,7 +44,7 @@ export function MarksKey({
           {`${shortMark(endIds, id)} ${words.endsAt(id)}`}
         </AppText>
       ))}
-    </>
+    </View>
   );
 }
 

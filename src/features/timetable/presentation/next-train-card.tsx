@@ -8,8 +8,7 @@ import { AppText } from '@/core/widgets/app-text';
 import type { Today } from '@/features/network/presentation/use-today';
 
 import type { Board } from '../domain/boards';
-import { useDepartureWords } from './use-departure-words';
-import { useOutlook } from './use-outlook';
+import { useOutlookWords } from './use-outlook-words';
 
 interface Props {
   readonly board: Board;
@@ -20,8 +19,7 @@ interface Props {
 export function NextTrainCard({ board, now }: Props): ReactNode {
   const t = useStrings('timetable');
   const language = useLanguage();
-  const towards = useDepartureWords().towards(board);
-  const { kind, headline, detail } = useOutlook(board, now);
+  const { kind, towards, headline, detail } = useOutlookWords(now)(board);
   const hasTrain = kind === 'countdown' || kind === 'clockTime';
   return (
     <View

@@ -12,15 +12,11 @@ import { useAvoided } from '@/features/closures/presentation/use-avoided';
 import type { Station } from '@/features/network/domain/bundle';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import {
-  useToday,
-  type Today,
-} from '@/features/network/presentation/use-today';
+import { useToday } from '@/features/network/presentation/use-today';
 
 import { boardsAt, type Board } from '../domain/boards';
 import { EXPRESS_ICON } from './marks-key';
-import { useDepartureWords } from './use-departure-words';
-import { useOutlook } from './use-outlook';
+import { useOutlookWords, type OutlookWords } from './use-outlook-words';
 
 function openTimetable({ station, line, towards }: Board): void {
   router.navigate({
@@ -31,14 +27,13 @@ function openTimetable({ station, line, towards }: Board): void {
 
 interface RowProps {
   readonly board: Board;
-  readonly now: Today;
+  readonly words: OutlookWords;
 }
 
-function BoardRow({ board, now }: RowProps): ReactNode {
+function BoardRow({ board, words }: RowProps): ReactNode {
   const language = useLanguage();
   const formats = useFormats();
-  const towards = useDepartureWords().towards(board);
-  const { kind, headline, detail, isExpress } = useOutlook(board, now);
+  const { kind, towards, headline, detail, isExpress } = words;
   const hasTrain = kind === 'countdown' || kind === 'clockTime';
   const line = nameIn(language, board.line);
   return (
@@ -79,7 +74,7 @@ function BoardRow({ board, now }: RowProps): ReactNode {
 export function NextTrains({ station }: { station: Station }): ReactNode {
   const t = useStrings('timetable');
   const bundle = useBundle();
-  const now = useToday();
+  const wordsOf = useOutlookWords(useToday());
   const isAvoided = useAvoided().stationIds.includes(station.id);
   if (isAvoided) {
     return (
@@ -91,7 +86,7 @@ export function NextTrains({ station }: { station: Station }): ReactNode {
   return (
     <View>
       {boardsAt(bundle, station).map((board, index) => (
-        <BoardRow key={index} board={board} now={now} />
+        <BoardRow key={index} board={board} words={wordsOf(board)} />
       ))}
     </View>
   );

@@ -71,7 +71,7 @@ it('keeps the line and direction in the URL', async () => {
     line: '1',
     towards: 'tajrish',
   });
-  expect(screen.getByText('No trains this way on these days.')).toBeVisible();
+  expect(screen.getByText('No trains this way today')).toBeVisible();
   await press('Line 2', 'radio');
   expect(screen.getByText('No timetable published')).toBeVisible();
 });
@@ -89,7 +89,7 @@ it('reads out each direction of a station at a glance', async () => {
     .getAllByLabelText(/Towards/)
     .map(({ props }) => props.accessibilityLabel);
   expect(spoken).toEqual([
-    'Line 1, Towards Kahrizak, in 5 min, 08:30; then 08:50',
+    'Line 1, Towards Kahrizak, in 5 min, 08:30, then 08:50',
     'Line 1, Towards Tajrish, No trains this way today',
     'Line 2, Towards Farhangsara, No timetable published',
     'Line 2, Towards Sadeghiyeh, No timetable published',
@@ -98,7 +98,7 @@ it('reads out each direction of a station at a glance', async () => {
 
 it('says that the next train is an express', async () => {
   await openAt('2027-01-09T08:25', '/station/tajrish');
-  expect(screen.getByText('08:30, Express; the last today')).toBeVisible();
+  expect(screen.getByText('08:30 (Express), the last today')).toBeVisible();
 });
 
 it('drops the trains of a closed station, and says until when', async () => {

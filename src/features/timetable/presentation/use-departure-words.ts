@@ -13,6 +13,8 @@ interface DepartureWords {
   expressStops(stationIds: readonly string[]): string;
   /** The time, and in words what the marks beside it mean. */
   spoken(departure: Departure): string;
+  /** The same, bracketed so as to stand beside another train. */
+  inLine(departure: Departure): string;
 }
 
 /** The phrases that a station's next trains and its full timetable share. */
@@ -25,18 +27,26 @@ export function useDepartureWords(): DepartureWords {
   const nameOf = (id: string): string =>
     nameIn(language, stationOf(bundle, id));
   const endsAt = (id: string): string => t('endsAt', { station: nameOf(id) });
+  function marksOf(train: Departure): string[] {
+    const endId = shortEndOf(train);
+    return [
+      ...(train.express ? [common('express')] : []),
+      ...(endId === null ? [] : [endsAt(endId)]),
+    ];
+  }
   return {
     towards: (board) => t('towards', { station: nameOf(board.towards.id) }),
     endsAt,
     expressStops: (ids) =>
       t('expressStops', { stations: formats.list(ids.map(nameOf)) }),
-    spoken(departure) {
-      const endId = shortEndOf(departure);
-      return formats.list([
-        formats.time(departure.time),
-        ...(departure.express ? [common('express')] : []),
-        ...(endId === null ? [] : [endsAt(endId)]),
-      ]);
+    spoken: (train) =>
+      formats.list([formats.time(train.time), ...marksOf(train)]),
+    inLine(train) {
+      const [time, marks] = [
+        formats.time(train.time),
+        formats.list(marksOf(train)),
+      ];
+      return marks ? t('marked', { time, marks }) : time;
     },
   };
 }
