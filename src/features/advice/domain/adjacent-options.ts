@@ -21,13 +21,18 @@ export function laterOptions(
   request: TripRequest,
   shown: TimedJourney,
 ): Option[] {
-  const later: Option[] = [];
+  let later: Option[] = [];
   let { depart } = shown;
   while (later.length < NEXT_COUNT) {
     const [next] = optionsFor(router, leavingAt(request, depart + 1));
     if (!next) break;
     // The search for other trains has already left as late as it can.
-    const journey = next.kind === 'usual' ? latestLike(router, request, next.journey) : next.journey;
+    const journey =
+      next.kind === 'usual'
+        ? latestLike(router, request, next.journey)
+        : next.journey;
+    // Nobody wants one that leaves sooner and arrives no sooner.
+    later = later.filter((option) => option.journey.arrive < journey.arrive);
     later.push({ ...next, journey });
     depart = journey.depart;
   }
@@ -47,7 +52,11 @@ export function earlierOption(
       ({ journey }) => journey.depart < shown.depart,
     );
     // As its link will open it, which asks by the time that it leaves.
-    if (earlier) return chosen(optionsFor(router, leavingAt(request, earlier.journey.depart)), earlier.kind);
+    if (earlier)
+      return chosen(
+        optionsFor(router, leavingAt(request, earlier.journey.depart)),
+        earlier.kind,
+      );
     by = options[0].journey.arrive - 1;
   }
 }

@@ -43,6 +43,11 @@ test.each(['leaveAt', 'arriveBy'])(
                 earlier.journey.arrive < journey.arrive,
             );
           if (later.length > 0) ok(later[0].journey.depart > journey.depart);
+          later
+            .slice(1)
+            .forEach((next, at) =>
+              ok(next.journey.arrive > later[at].journey.arrive),
+            );
           for (const offer of [earlier, later[0]].filter(Boolean)) {
             const opened = at(
               'leaveAt',
