@@ -19,9 +19,9 @@ interface Props {
   readonly onDismiss: () => void;
 }
 
-const DAYS_OFFERED = 42;
+const DAYS_OFFERED = 35;
 /** As many as fill a tall phone's dialog. The rest follow the first paint. */
-const DAYS_IN_VIEW = 13;
+const DAYS_IN_VIEW = 12;
 
 /** A list rather than a grid, so that each holiday has room for its name. */
 export function DateDialog({

@@ -9,8 +9,10 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { space } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
 import { EmptyLine } from '@/core/widgets/empty-line';
 import { useBundle } from '@/features/network/presentation/use-bundle';
@@ -26,7 +28,7 @@ interface Props {
 }
 
 /** About what the card shows without scrolling, so that a key draws no more. */
-const FIRST_ROWS = 6;
+const FIRST_ROWS = 5;
 const MORE_ROWS = 20;
 
 /** What typed text may mean, for the inside of a search card. */
@@ -67,9 +69,12 @@ const Rows = memo(function Rows({ text, onPick, first }: Props): ReactNode {
         <Button
           kind="small"
           label={t('more', { total: more })}
+          style={styles.more}
           onPress={() => setGrown({ text, rows: rows + more })}
         />
       )}
     </>
   );
 });
+
+const styles = StyleSheet.create({ more: { margin: space.snug } });
