@@ -10,9 +10,7 @@ import { NextDepartures } from '@/features/timetable/presentation/next-departure
 export function StationTimes({ station }: { station: Station }): ReactNode {
   return (
     <View style={styles.panel}>
-      <View>
-        <NextDepartures station={station} />
-      </View>
+      <NextDepartures station={station} />
       <ServiceNotices stationIds={[station.id]} lineIds={station.lineIds} />
     </View>
   );
