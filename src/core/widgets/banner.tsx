@@ -21,7 +21,7 @@ import { Deliberate } from './tap';
 
 interface Message {
   readonly tone: 'success' | 'danger';
-  readonly text: Words | string;
+  readonly text: Words;
 }
 
 const SHOWN_MS = { success: 3000, danger: 10_000 };
@@ -56,10 +56,7 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
   const language = useLanguage();
   const { top } = useSafeAreaInsets();
   const [message, setMessage] = useState<Message | null>(null);
-  const text =
-    typeof message?.text === 'function'
-      ? message.text(language)
-      : message?.text;
+  const text = message?.text(language);
 
   useEffect(() => {
     if (!message || !text) return;

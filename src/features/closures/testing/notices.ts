@@ -1,11 +1,12 @@
-/** A notice between two times of the tests' Saturday, in the city. */
-export const notice = (from, until, fields = {}) => ({
-  id: 'works',
-  textFa: 'عملیات تعمیر',
-  textEn: 'Engineering works',
-  validFrom: `2027-01-09T${from}:00+03:30`,
-  validUntil: `2027-01-09T${until}:00+03:30`,
-  lineIds: [],
-  stationIds: [],
-  ...fields,
-});
+import { notice as allDay } from '../../updates/testing/releases';
+
+/** A notice between two times of the tests' Saturday, as the app reads it. */
+export const notice = (from, until, fields = {}) =>
+  allDay('works', {
+    textEn: 'Engineering works',
+    validFrom: `2027-01-09T${from}:00+03:30`,
+    validUntil: `2027-01-09T${until}:00+03:30`,
+    lineIds: [],
+    stationIds: [],
+    ...fields,
+  });

@@ -1,6 +1,6 @@
 import bundle from '@/testing/fixtures/frozen-bundle.json';
 
-import { daysAround, localTimeAt, serviceDayOn } from './calendar';
+import { localTimeAt, serviceDayOn } from './calendar';
 
 it.each([
   ['2027-01-09', 'SAT_WED', 'a Saturday'],
@@ -21,12 +21,4 @@ it('takes the date from the zone, not from UTC', () => {
   const instant = Date.parse('2027-01-07T21:00:00Z');
   expect(localTimeAt(instant, 210)).toEqual({ date: '2027-01-08', time: 30 });
   expect(localTimeAt(instant, -300)).toEqual({ date: '2027-01-07', time: 960 });
-});
-
-it('gives another type of day the neighbours of its next date', () => {
-  expect(daysAround(bundle, '2027-01-09', 'THU')).toEqual({
-    yesterday: 'SAT_WED',
-    today: 'THU',
-    tomorrow: 'FRI_HOL',
-  });
 });

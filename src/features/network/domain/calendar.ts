@@ -47,30 +47,3 @@ export function serviceDayOn(bundle: Bundle, date: string): ServiceDay {
     isPastHolidayList: date > bundle.holidaysUntil,
   };
 }
-
-export type DaysAround = Readonly<
-  Record<'yesterday' | 'today' | 'tomorrow', DayType>
->;
-
-const DAYS_TO_LOOK_AHEAD = 31;
-
-/**
- * The day types around a date or, given another type of day, around the next
- * date of that type.
- */
-export function daysAround(
-  bundle: Bundle,
-  date: string,
-  dayType?: DayType,
-): DaysAround {
-  const typeAfter = (days: number): DayType =>
-    serviceDayOn(bundle, addDays(date, days)).dayType;
-  const today = dayType ?? typeAfter(0);
-  let ahead = 0;
-  while (ahead < DAYS_TO_LOOK_AHEAD && typeAfter(ahead) !== today) ahead += 1;
-  return {
-    yesterday: typeAfter(ahead - 1),
-    today,
-    tomorrow: typeAfter(ahead + 1),
-  };
-}

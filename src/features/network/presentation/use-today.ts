@@ -4,18 +4,11 @@ import type { ServiceTime } from '@/core/domain/minutes';
 import { useNow, useUtcOffset } from '@/core/time/use-now';
 import { useSetting } from '@/features/preferences/presentation/use-settings';
 
-import {
-  daysAround,
-  localTimeAt,
-  serviceDayOn,
-  type DaysAround,
-  type ServiceDay,
-} from '../domain/calendar';
+import { localTimeAt, serviceDayOn, type ServiceDay } from '../domain/calendar';
 import { useBundle } from './use-bundle';
 
 export interface Today extends ServiceDay {
   readonly time: ServiceTime;
-  readonly days: DaysAround;
   /** False on another zone's clock, by which a countdown would be false. */
   readonly isCityTime: boolean;
 }
@@ -32,7 +25,6 @@ export function useToday(): Today {
     return {
       ...serviceDayOn(bundle, date),
       time,
-      days: daysAround(bundle, date),
       isCityTime: offset === bundle.city.utcOffsetMinutes,
     };
   }, [bundle, now, offset]);
