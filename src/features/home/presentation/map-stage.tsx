@@ -44,7 +44,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
   function showTimesFrom(stationId: string): void {
     clear();
     setOriginId(stationId);
-    map.current?.showWhole();
+    map.current?.cutToWhole();
   }
 
   const margins = {

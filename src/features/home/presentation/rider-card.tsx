@@ -33,5 +33,9 @@ export function RiderCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginTop: space.snug },
-  rows: { paddingStart: space.inner, paddingEnd: space.tight },
+  rows: {
+    paddingStart: space.inner,
+    paddingEnd: space.tight,
+    paddingBottom: space.tight,
+  },
 });

@@ -1,10 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, type RefObject } from 'react';
 
-import {
-  DOUBLE_TAP,
-  type MapHandle,
-} from '@/features/map/presentation/network-map';
+import { DOUBLE_TAP } from '@/features/map/presentation/camera/touch-surface';
+import type { MapHandle } from '@/features/map/presentation/network-map';
 import type { Place } from '@/features/network/domain/bundle';
 
 /** What a station was chosen for being nearest to: a place, or else the rider. */

@@ -1,14 +1,4 @@
-import {
-  centreOf,
-  encloses,
-  grown,
-  scaledBox,
-  sharedPart,
-  sizeOf,
-  type Box,
-  type Point,
-  type Size,
-} from './geometry';
+import { centreOf, scaledBox, sizeOf, type Box, type Point } from './geometry';
 
 // The worklets here run on the UI thread, and must stand above their callers.
 
@@ -26,9 +16,6 @@ export interface CameraLimits {
   /** The screen box that the map must keep reaching into. */
   readonly focus: Box;
 }
-
-/** In pixels: how far names and badges stand out beyond the outermost dots. */
-const LABEL_OVERHANG = 280;
 
 export function clamp(value: number, from: number, to: number): number {
   'worklet';
@@ -95,44 +82,12 @@ export function fitted(bounds: Box, area: Box, maxScale: number): Camera {
   return aimed(centreOf(bounds), centreOf(area), scale);
 }
 
-/** The screen, in grid units times scale. */
-export function windowShownBy(camera: Camera, viewport: Size): Box {
+/** Whole pixels keep the text sharp. */
+export function onWholePixels({ x, y, scale }: Camera): Camera {
   'worklet';
-  return {
-    left: -camera.x,
-    top: -camera.y,
-    right: viewport.width - camera.x,
-    bottom: viewport.height - camera.y,
-  };
+  return { x: Math.round(x), y: Math.round(y), scale };
 }
 
-/** The part of the map on screen or within a margin, in grid units times scale. */
-export function windowOf(
-  camera: Camera,
-  viewport: Size,
-  bounds: Box,
-  margin: number,
-): Box {
-  'worklet';
-  const map = grown(scaledBox(bounds, camera.scale), LABEL_OVERHANG);
-  return sharedPart(grown(windowShownBy(camera, viewport), margin), map);
-}
-
-/** Whether a drawing made for one camera can stand in for another. */
-export function stillCovers(
-  drawn: Camera,
-  live: Camera,
-  viewport: Size,
-  bounds: Box,
-  margin: number,
-): boolean {
-  'worklet';
-  const stretch = live.scale / drawn.scale;
-  if (stretch > 2.1 || stretch < 0.48) return false;
-  const has = windowOf(drawn, viewport, bounds, margin);
-  const needs = sharedPart(
-    scaledBox(windowOf(live, viewport, bounds, margin / 3), 1 / stretch),
-    grown(scaledBox(bounds, drawn.scale), LABEL_OVERHANG),
-  );
-  return encloses(grown(has, 1), needs);
+export function isSame(a: Camera, b: Camera): boolean {
+  return a.x === b.x && a.y === b.y && a.scale === b.scale;
 }

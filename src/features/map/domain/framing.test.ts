@@ -2,13 +2,7 @@ import * as fc from 'fast-check';
 
 import { frozenBundle } from '@/testing/frozen-bundle';
 
-import {
-  gridPointAt,
-  panned,
-  screenPointOf,
-  stillCovers,
-  zoomed,
-} from './camera';
+import { gridPointAt, panned, screenPointOf, zoomed } from './camera';
 import { diagramOf } from './diagram';
 import {
   closeUpOf,
@@ -20,6 +14,7 @@ import {
 } from './framing';
 import { holds } from './geometry';
 import { networkScene } from './network-scene';
+import { stillCovers } from './window';
 
 const diagram = diagramOf(frozenBundle);
 const viewport = { width: 390, height: 780 };
@@ -103,12 +98,9 @@ test('the map moves for the sheet only if the sheet hides the station', () => {
 test('a short pan needs no new drawing, and a long one does', () => {
   const drawn = closeUpOf(diagram.stopOf('saadi'), opening, area);
   const coversAfter = (y) =>
-    stillCovers(
-      drawn,
-      { ...drawn, y: drawn.y + y },
-      viewport,
-      diagram.bounds,
-      210,
-    );
+    stillCovers(drawn, { ...drawn, y: drawn.y + y }, viewport, diagram.bounds, {
+      margin: 210,
+      spare: 70,
+    });
   expect([100, -100, 200].map(coversAfter)).toEqual([true, true, false]);
 });

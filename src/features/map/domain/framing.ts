@@ -27,7 +27,7 @@ const DOT_REACH = 10;
 const FINGER_REACH = 28;
 const MAX_FIT_SCALE = 8;
 /** A network that fits only below this scale opens on its centre instead. */
-const SMALLEST_OPENING = 1.8;
+const SMALLEST_OPENING = DETAIL_FROM.landmarks;
 const CENTRE_SCALE = 3.4;
 const STATION_SCALE = 10.5;
 

@@ -1,11 +1,11 @@
 import type { Language } from '@/core/domain/language';
 
-import { windowShownBy } from './camera';
 import type { Diagram } from './diagram';
 import { wholeMap } from './framing';
 import type { Size } from './geometry';
 import { networkScene } from './network-scene';
 import type { Picture } from './scene';
+import { windowShownBy } from './window';
 
 /** The whole network fitted into a picture. */
 export function networkPicture(

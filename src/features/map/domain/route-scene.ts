@@ -1,7 +1,7 @@
 import type { Language } from '@/core/domain/language';
 
 import { lineBadgeAt } from './badges';
-import { clamp, fitted, windowShownBy } from './camera';
+import { clamp, fitted } from './camera';
 import {
   stretchOf,
   type Diagram,
@@ -23,6 +23,7 @@ import {
   type Picture,
   type Stroke,
 } from './scene';
+import { windowShownBy } from './window';
 
 export interface RouteLeg {
   readonly lineId: string;

@@ -18,8 +18,6 @@ const DIGIT_WIDTH = 0.62;
 /** In ems, from the middle of a digit. */
 const BASELINE = { en: 0.36, fa: 0.3 };
 
-/** While colours and numbers mean time, they must not also mean a line. */
-const PLAIN_TRACK = '#C4C4C9';
 const UNREACHED_RING = '#8E8E93';
 /** A pill slides this far off its dot to keep clear of a name. */
 const NUDGES: readonly Point[] = [
@@ -76,8 +74,8 @@ export function withMinutes(scene: Scene, byStation: MinutesByStation): Scene {
     if (mark) minuteMarks.push(mark);
     else dots.push({ ...dot, ringWidth: 0, fill: colourOfMinutes(minutes) });
   }
-  const strokes = scene.strokes.map((one) => ({ ...one, colour: PLAIN_TRACK }));
-  return { ...scene, strokes, dots, badges: [], minuteMarks };
+  // While numbers mean time, they must not also mean a line.
+  return { ...scene, dots, badges: [], minuteMarks };
 }
 
 /** Where each digit of a mark starts, on its baseline. */

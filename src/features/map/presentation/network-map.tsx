@@ -3,12 +3,10 @@ import {
   useCallback,
   useImperativeHandle,
   useMemo,
-  useRef,
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 
 import { motion } from '@/core/theme';
 import { DirectionView } from '@/core/widgets/direction-view';
@@ -21,22 +19,17 @@ import {
   stationTapped,
   wholeMap,
 } from '../domain/framing';
-import {
-  centreOf,
-  distanceBetween,
-  type Box,
-  type Point,
-  type Size,
-} from '../domain/geometry';
+import { centreOf, type Box, type Point, type Size } from '../domain/geometry';
+import { TouchSurface } from './camera/touch-surface';
 import { useCamera } from './camera/use-camera';
-import { useMapGestures } from './camera/use-map-gestures';
-import { useWheelZoom } from './camera/use-wheel-zoom';
 import { MovingMap } from './drawing/moving-map';
 import { useScene, useTextScale, type SceneLook } from './use-scene';
 
 export interface MapHandle {
   zoomBy(factor: number): void;
   showWhole(): void;
+  /** For when the map changes too: it is then drawn only once. */
+  cutToWhole(): void;
   showCloseUp(stationId: string): void;
   /** `clear` is the part of the screen that the cards and the sheet leave. */
   reveal(stationId: string, clear: Box): void;
@@ -58,14 +51,12 @@ interface Props extends SceneLook {
   readonly overlay?: (scale: number) => ReactNode;
 }
 
-export const DOUBLE_TAP = { ms: 280, distance: 40, zoom: 2 };
-
 /** A diagram that pans, zooms and takes taps. */
 export const NetworkMap = memo(function NetworkMap({
   ref,
   ...props
 }: Props): ReactNode {
-  const { diagram, viewport, area, onTap, onDoubleTap } = props;
+  const { diagram, viewport, area, onTap } = props;
   const textScale = useTextScale();
   const limits = useMemo(
     () => limitsOf(diagram, area, textScale),
@@ -75,31 +66,16 @@ export const NetworkMap = memo(function NetworkMap({
   const { live, glideTo } = rig;
   const scene = useScene(props, rig.drawn.scale, viewport.width);
   const { labels, scale } = scene;
-
-  const surface = useRef<View>(null);
-  useWheelZoom(surface, rig, limits);
-  const firstTap = useRef<{ at: Point; time: number } | null>(null);
   const pick = useCallback(
-    (at: Point) => {
-      const [first, time] = [firstTap.current, performance.now()];
-      const isSecond =
-        first !== null &&
-        time - first.time <= DOUBLE_TAP.ms &&
-        distanceBetween(first.at, at) <= DOUBLE_TAP.distance;
-      firstTap.current = isSecond ? null : { at, time };
-      if (!isSecond) {
-        return onTap(stationTapped(diagram, live.get(), at, { labels, scale }));
-      }
-      onDoubleTap?.();
-      glideTo(zoomed(live.get(), DOUBLE_TAP.zoom, at, limits));
-    },
-    [onTap, onDoubleTap, diagram, live, labels, scale, glideTo, limits],
+    (at: Point) =>
+      onTap(stationTapped(diagram, live.get(), at, { labels, scale })),
+    [onTap, diagram, live, labels, scale],
   );
-  const gestures = useMapGestures(rig, limits, pick);
 
   useImperativeHandle(ref, () => ({
     zoomBy: (by) => glideTo(zoomed(live.get(), by, centreOf(area), limits)),
     showWhole: () => glideTo(wholeMap(diagram, area), motion.settle),
+    cutToWhole: () => rig.cutTo(wholeMap(diagram, area)),
     showCloseUp: (id) =>
       glideTo(closeUpOf(diagram.stopOf(id), live.get(), area)),
     reveal(id, clear) {
@@ -110,29 +86,29 @@ export const NetworkMap = memo(function NetworkMap({
   }));
 
   return (
-    <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={gestures}>
-        <View
-          ref={surface}
-          testID="network-map"
-          collapsable={false}
-          accessible
-          role="img"
-          aria-label={props.label}
-          style={styles.surface}
-        >
-          <MovingMap
-            scene={scene}
-            rig={rig}
-            bounds={diagram.bounds}
-            viewport={viewport}
-            selected={props.selected}
-          />
-        </View>
-      </GestureDetector>
+    <DirectionView
+      direction="ltr"
+      style={[StyleSheet.absoluteFill, styles.map]}
+    >
+      <MovingMap
+        scene={scene}
+        rig={rig}
+        bounds={diagram.bounds}
+        viewport={viewport}
+        selected={props.selected}
+      />
+      <TouchSurface
+        label={props.label}
+        live={live}
+        glideTo={glideTo}
+        settle={rig.settle}
+        limits={limits}
+        onTap={pick}
+        onDoubleTap={props.onDoubleTap}
+      />
       {props.overlay?.(scale)}
     </DirectionView>
   );
 });
 
-const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ map: { overflow: 'hidden' } });

@@ -19,7 +19,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '@/core/theme';
 
-import { stillCovers, type Camera } from '../../domain/camera';
+import { isSame, onWholePixels, type Camera } from '../../domain/camera';
+import { stillCovers } from '../../domain/window';
 import type { Diagram } from '../../domain/diagram';
 import { rescued } from '../../domain/framing';
 import type { Box, Size } from '../../domain/geometry';
@@ -32,21 +33,19 @@ export interface CameraRig {
   readonly drawn: Camera;
   /** Callable from either thread. */
   readonly glideTo: (target: Camera, duration?: number) => void;
+  /** Goes there at once, drawing nothing on the way. */
+  readonly cutTo: (target: Camera) => void;
   /** Call when movement ends, to draw the map sharp where it came to rest. */
   readonly settle: () => void;
 }
 
+export type CameraMoves = Pick<CameraRig, 'live' | 'glideTo' | 'settle'>;
+
+/** A redraw costs frames, so it waits for a rest unless the edge is about to show. */
+const MOVING = { margin: OVERSCAN, spare: OVERSCAN / 8 };
+const AT_REST = { margin: OVERSCAN, spare: OVERSCAN / 2 };
+
 const EASE_OUT = Easing.out(Easing.cubic);
-
-/** Whole pixels keep the text sharp. */
-function onWholePixels({ x, y, scale }: Camera): Camera {
-  'worklet';
-  return { x: Math.round(x), y: Math.round(y), scale };
-}
-
-function isSame(a: Camera, b: Camera): boolean {
-  return a.x === b.x && a.y === b.y && a.scale === b.scale;
-}
 
 function glide(
   live: SharedValue<Camera>,
@@ -87,7 +86,7 @@ export function useCamera(
     () => live.get(),
     ({ x, y, scale }) => {
       const now = { x, y, scale };
-      if (stillCovers(requested.get(), now, viewport, bounds, OVERSCAN)) return;
+      if (stillCovers(requested.get(), now, viewport, bounds, MOVING)) return;
       requested.set(now);
       scheduleOnRN(redraw, now);
     },
@@ -96,10 +95,22 @@ export function useCamera(
 
   const sharpen = useCallback(() => {
     const { x, y, scale } = live.get();
-    if (scale === requested.get().scale) return;
-    requested.set({ x, y, scale });
-    redraw({ x, y, scale });
-  }, [live, requested, redraw]);
+    const [had, now] = [requested.get(), { x, y, scale }];
+    const isSharp = scale === had.scale;
+    if (isSharp && stillCovers(had, now, viewport, bounds, AT_REST)) return;
+    requested.set(now);
+    redraw(now);
+  }, [live, requested, redraw, viewport, bounds]);
+
+  const cutTo = useCallback(
+    (camera: Camera) => {
+      const target = onWholePixels(camera);
+      live.set(target);
+      requested.set(target);
+      setDrawn((had) => (isSame(had, target) ? had : target));
+    },
+    [live, requested],
+  );
 
   const settle = useCallback(() => {
     sharpen();
@@ -121,10 +132,8 @@ export function useCamera(
   useEffect(() => {
     const [before, after] = [framed.current, onWholePixels(opening)];
     framed.current = after;
-    if (isSame(before, after) || !isSame(before, live.get())) return;
-    live.set(after);
-    sharpen();
-  }, [opening, live, sharpen]);
+    if (!isSame(before, after) && isSame(before, live.get())) cutTo(after);
+  }, [opening, live, cutTo]);
 
-  return { live, drawn, glideTo, settle };
+  return { live, drawn, glideTo, cutTo, settle };
 }

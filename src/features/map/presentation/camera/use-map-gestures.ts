@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { panned, zoomed, type CameraLimits } from '../../domain/camera';
 import type { Point } from '../../domain/geometry';
-import type { CameraRig } from './use-camera';
+import type { CameraMoves } from './use-camera';
 
 /** An ease-out cubic starts at three times its mean speed: the finger's. */
 const FLING_MS = 480;
@@ -17,7 +17,7 @@ const TAP_SLOP = 8;
 
 /** Pan, fling and pinch on the UI thread. Taps go to `onTap` at once. */
 export function useMapGestures(
-  { live, glideTo, settle }: CameraRig,
+  { live, glideTo, settle }: CameraMoves,
   limits: CameraLimits,
   onTap: (at: Point) => void,
 ): ComposedGesture {

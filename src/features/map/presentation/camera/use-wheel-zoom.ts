@@ -2,11 +2,11 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 import type { CameraLimits } from '../../domain/camera';
-import type { CameraRig } from './use-camera';
+import type { CameraMoves } from './use-camera';
 
 /** Phones have no wheel. */
 export function useWheelZoom(
   _surface: RefObject<View | null>,
-  _rig: CameraRig,
+  _rig: CameraMoves,
   _limits: CameraLimits,
 ): void {}

@@ -1,13 +1,13 @@
 import { useEffect, type RefObject } from 'react';
 
 import { clamp, zoomed, type CameraLimits } from '../../domain/camera';
-import type { CameraRig } from './use-camera';
+import type { CameraMoves } from './use-camera';
 
 const REST_MS = 120;
 
 export function useWheelZoom(
   surface: RefObject<HTMLElement | null>,
-  { live, glideTo }: CameraRig,
+  { live, glideTo }: CameraMoves,
   limits: CameraLimits,
 ): void {
   useEffect(() => {

@@ -5,7 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { windowOf } from '../../domain/camera';
+import { windowOf } from '../../domain/window';
 import { scaled, type Box, type Point, type Size } from '../../domain/geometry';
 import type { Scene } from '../../domain/scene';
 import type { CameraRig } from '../camera/use-camera';

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colours } from '@/core/theme';
@@ -11,36 +11,11 @@ import {
   type Box,
   type Point,
 } from '../../domain/geometry';
-import type { Dot, Scene, Stroke } from '../../domain/scene';
-import { boxPath, circlePath, trackPath } from '../../domain/svg-paths';
+import type { Dot, Scene } from '../../domain/scene';
+import { boxPath, circlePath } from '../../domain/svg-paths';
 import { SceneMinutes } from './scene-minutes';
 import { SceneCrosses, SceneGaps } from './scene-shut';
-
-/** The paper that shows on each side of a line where it crosses another. */
-const CASING = 1.5;
-const DIMMED_OPACITY = 0.28;
-
-function StrokePaths({ stroke }: { stroke: Stroke }): ReactNode {
-  const { colour, width, isDimmed, isHollow } = stroke;
-  const along = {
-    d: trackPath(stroke.points),
-    fill: 'none',
-    strokeLinejoin: 'round',
-  } as const;
-  const paper = { ...along, stroke: colours.paper };
-  return (
-    <Fragment>
-      {!isDimmed && <Path {...paper} strokeWidth={width + 2 * CASING} />}
-      <Path
-        {...along}
-        stroke={colour}
-        strokeWidth={width}
-        strokeOpacity={isDimmed ? DIMMED_OPACITY : 1}
-      />
-      {isHollow && <Path {...paper} strokeWidth={width * 0.3} />}
-    </Fragment>
-  );
-}
+import { PlainTracks, SceneTracks } from './scene-tracks';
 
 /** Dots that look alike share one path, however many there are. */
 function dotPaths(dots: readonly Dot[]): ReactNode[] {
@@ -72,7 +47,12 @@ export function SceneShapes({ scene, window }: Props): ReactNode {
   const [left, top] = [Math.floor(window.left), Math.floor(window.top)];
   const width = Math.ceil(window.right) - left;
   const height = Math.ceil(window.bottom) - top;
-  const near = grown(window, 12);
+  const near = useMemo(() => grown(window, 12), [window]);
+  const strokes = useMemo(
+    () =>
+      scene.strokes.filter(({ points }) => boxesMeet(near, boxAround(points))),
+    [scene.strokes, near],
+  );
   const isNear = (point: Point): boolean => holds(near, point);
   return (
     <Svg
@@ -81,16 +61,13 @@ export function SceneShapes({ scene, window }: Props): ReactNode {
       viewBox={`${left} ${top} ${width} ${height}`}
       style={{ position: 'absolute', left, top }}
     >
-      {scene.strokes
-        .filter(({ points }) => boxesMeet(near, boxAround(points)))
-        .map((stroke) => (
-          <StrokePaths key={stroke.id} stroke={stroke} />
-        ))}
+      <SceneTracks strokes={strokes} />
+      {scene.minuteMarks && <PlainTracks strokes={strokes} />}
       {/* Names avoid only the lines in full colour, so they blank the rest. */}
       {scene.strokes.some(({ isDimmed }) => isDimmed) && (
         <Path
           d={scene.labels.map(({ box }) => boxPath(box)).join('')}
-          fill={colours.paper}
+          fill={colours.faintTint}
         />
       )}
       {scene.gaps && <SceneGaps gaps={scene.gaps} />}

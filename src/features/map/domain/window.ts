@@ -1,0 +1,59 @@
+import type { Camera } from './camera';
+import {
+  encloses,
+  grown,
+  scaledBox,
+  sharedPart,
+  type Box,
+  type Size,
+} from './geometry';
+
+// The worklets here run on the UI thread, and must stand above their callers.
+
+/** In pixels: how far names and badges stand out beyond the outermost dots. */
+const LABEL_OVERHANG = 280;
+
+/** The screen, in grid units times scale. */
+export function windowShownBy(camera: Camera, viewport: Size): Box {
+  'worklet';
+  return {
+    left: -camera.x,
+    top: -camera.y,
+    right: viewport.width - camera.x,
+    bottom: viewport.height - camera.y,
+  };
+}
+
+/** The part of the map on screen or within a margin, in grid units times scale. */
+export function windowOf(
+  camera: Camera,
+  viewport: Size,
+  bounds: Box,
+  margin: number,
+): Box {
+  'worklet';
+  const map = grown(scaledBox(bounds, camera.scale), LABEL_OVERHANG);
+  return sharedPart(grown(windowShownBy(camera, viewport), margin), map);
+}
+
+/**
+ * Whether a drawing made for one camera, with a margin, can stand in for another
+ * and still have `spare` pixels beyond the screen.
+ */
+export function stillCovers(
+  drawn: Camera,
+  live: Camera,
+  viewport: Size,
+  bounds: Box,
+  { margin, spare }: { margin: number; spare: number },
+): boolean {
+  'worklet';
+  const stretch = live.scale / drawn.scale;
+  if (stretch > 3.5 || stretch < 0.48) return false;
+  const has = windowOf(drawn, viewport, bounds, margin);
+  const needs = sharedPart(
+    scaledBox(windowOf(live, viewport, bounds, spare), 1 / stretch),
+    grown(scaledBox(bounds, drawn.scale), LABEL_OVERHANG),
+  );
+  return encloses(grown(has, 1), needs);
+}
