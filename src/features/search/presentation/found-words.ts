@@ -17,14 +17,14 @@ export interface FoundWords {
   readonly reason: string | null;
 }
 
-export function foundNameIn(
+function foundNameIn(
   language: Language,
   { place, station }: Pick<Found, 'place' | 'station'>,
 ): string {
   return place ? placeNameIn(language, place) : nameIn(language, station);
 }
 
-export function whereaboutsIn(
+function whereaboutsIn(
   language: Language,
   { place, station, metres }: Found,
 ): string | null {
