@@ -1,9 +1,11 @@
 import { createContext, use, useId, type ReactNode } from 'react';
 import {
+  Pressable,
   StyleSheet,
-  TouchableOpacity,
   type GestureResponderEvent,
-  type TouchableOpacityProps,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
 } from 'react-native';
 
 import { isRepeatedTap, type TapMade } from '../domain/repeated-tap';
@@ -36,31 +38,33 @@ function repeatsLastTap(
   return isRepeat;
 }
 
-interface Props extends Omit<TouchableOpacityProps, 'role' | 'aria-label'> {
+interface Props extends Omit<PressableProps, 'role' | 'aria-label' | 'style'> {
   /** What a screen reader says in place of the contents. */
   readonly label: string;
   readonly role?: 'button' | 'link' | 'tab' | 'radio' | 'checkbox' | 'switch';
+  /** While it is pressed. */
+  readonly activeOpacity?: number;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
-/** Anything that can be pressed: thumb-sized, labelled, and fading. */
+/** Anything that can be pressed: thumb-sized, labelled, and paler when held. */
 export function Tap({
   label,
   role = 'button',
+  activeOpacity: opacity = 0.6,
   style,
   onPress,
   onLongPress,
-  ...touchable
+  ...pressable
 }: Props): ReactNode {
   const control = { controlId: useId(), isDeliberate: use(DeliberateContext) };
   const allowPress = use(PressGate);
   return (
-    <TouchableOpacity
-      activeOpacity={0.6}
+    <Pressable
       aria-label={label}
-      // The phones' TouchableOpacity drops the newer `role`.
-      accessibilityRole={role}
+      role={role}
       {...spaceKeyProps(role)}
-      {...touchable}
+      {...pressable}
       onPress={(event) => {
         const isRepeat = event?.nativeEvent && repeatsLastTap(event, control);
         if (!isRepeat && allowPress()) onPress?.(event);
@@ -68,7 +72,7 @@ export function Tap({
       onLongPress={
         onLongPress && ((event) => allowPress() && onLongPress(event))
       }
-      style={[styles.target, style]}
+      style={({ pressed }) => [styles.target, style, pressed && { opacity }]}
     />
   );
 }

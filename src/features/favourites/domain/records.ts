@@ -9,7 +9,7 @@ import type { TripEnds } from '@/features/advice/domain/trip-link';
 
 import { readLabel } from './trip-label';
 
-interface Stamped {
+export interface Stamped {
   readonly id: string;
   readonly createdAt: string;
 }

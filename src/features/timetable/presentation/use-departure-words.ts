@@ -1,5 +1,9 @@
-import { nameIn } from '@/core/domain/language';
-import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { nameIn, type Language } from '@/core/domain/language';
+import { oncePer } from '@/core/domain/once-per';
+import { formatsIn } from '@/core/i18n/formats';
+import { stringsIn } from '@/core/i18n/strings';
+import { useLanguage } from '@/core/i18n/use-language';
+import type { Bundle } from '@/features/network/domain/bundle';
 import { stationOf } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import type { Departure } from '@/features/routing/domain/router';
@@ -17,36 +21,52 @@ interface DepartureWords {
   inLine(departure: Departure): string;
 }
 
-/** The phrases that a station's next trains and its full timetable share. */
-export function useDepartureWords(): DepartureWords {
-  const t = useStrings('timetable');
-  const common = useStrings('common');
-  const bundle = useBundle();
-  const language = useLanguage();
-  const formats = useFormats();
+function createWords(bundle: Bundle, language: Language): DepartureWords {
+  const t = stringsIn(language, 'timetable');
+  const common = stringsIn(language, 'common');
+  const formats = formatsIn[language];
+  const separator = common('listSeparator');
   const nameOf = (id: string): string =>
     nameIn(language, stationOf(bundle, id));
   const endsAt = (id: string): string => t('endsAt', { station: nameOf(id) });
-  function marksOf(train: Departure): string[] {
+
+  // A day has hundreds of trains, but only a few kinds.
+  const marksByKind = new Map<string, string>();
+  function marksOf(train: Departure): string {
     const endId = shortEndOf(train);
-    return [
-      ...(train.express ? [common('express')] : []),
-      ...(endId === null ? [] : [endsAt(endId)]),
-    ];
+    const kind = `${train.express} ${endId}`;
+    const marks =
+      marksByKind.get(kind) ??
+      formats.list([
+        ...(train.express ? [common('express')] : []),
+        ...(endId === null ? [] : [endsAt(endId)]),
+      ]);
+    marksByKind.set(kind, marks);
+    return marks;
   }
+
   return {
     towards: (board) => t('towards', { station: nameOf(board.towards.id) }),
     endsAt,
     expressStops: (ids) =>
       t('expressStops', { stations: formats.list(ids.map(nameOf)) }),
     spoken: (train) =>
-      formats.list([formats.time(train.time), ...marksOf(train)]),
+      [formats.time(train.time), marksOf(train)]
+        .filter(Boolean)
+        .join(separator),
     inLine(train) {
-      const [time, marks] = [
-        formats.time(train.time),
-        formats.list(marksOf(train)),
-      ];
+      const [time, marks] = [formats.time(train.time), marksOf(train)];
       return marks ? t('marked', { time, marks }) : time;
     },
   };
+}
+
+const wordsOf = oncePer((bundle: Bundle) => ({
+  en: createWords(bundle, 'en'),
+  fa: createWords(bundle, 'fa'),
+}));
+
+/** The phrases that a station's next trains and its full timetable share. */
+export function useDepartureWords(): DepartureWords {
+  return wordsOf(useBundle())[useLanguage()];
 }
