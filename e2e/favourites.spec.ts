@@ -1,4 +1,10 @@
 import { storedFavourites } from '../src/features/favourites/testing/stored-favourites';
+import {
+  clippedText,
+  doubleText,
+  seriousViolations,
+  smallTargets,
+} from './support/audits';
 import { middleOf, swipeAway, touch, touchscreenOf } from './support/fingers';
 import { seedStorage } from './support/records';
 import { expect, LOCALES, test } from './support/test';
@@ -148,3 +154,21 @@ test.describe('in Persian', () => {
     await expect(row).toBeVisible();
   });
 });
+
+for (const [language, locale] of Object.entries(LOCALES)) {
+  test.describe(language, () => {
+    test.use({ locale, viewport: { width: 320, height: 640 } });
+
+    test('trips and next trains pass the access checks', async ({ page }) => {
+      const trips = [WORK, ['karaj', 'imam-khomeini-airport', 'W'.repeat(40)]];
+      await seedStorage(page, storedFavourites(['golshahr', 'gone'], trips));
+      await page.goto('/favourites');
+      await expect(page.getByText('Work', { exact: true })).toBeVisible();
+      await page.evaluate(() => document.fonts.ready);
+      expect(await seriousViolations(page)).toEqual([]);
+      expect(await smallTargets(page)).toEqual([]);
+      await doubleText(page);
+      expect(await clippedText(page)).toEqual([]);
+    });
+  });
+}
