@@ -21,7 +21,9 @@ async function launchBy(url) {
 }
 
 it('opens a shared trip at a cold start, with the map behind it', async () => {
-  const app = await launchBy(linkTo('/route?from=tajrish&to=baharestan&at=08:00'));
+  const app = await launchBy(
+    linkTo('/route?from=tajrish&to=baharestan&at=08:00'),
+  );
   expect(app.getSearchParams()).toMatchObject({ from: 'tajrish', at: '08:00' });
   expect(screen.getAllByText(/08:49/)[0]).toBeVisible();
   await press('Back');

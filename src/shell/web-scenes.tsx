@@ -1,14 +1,14 @@
-import { Navigator } from 'expo-router';
+import { Navigator, type StackNavigationState } from 'expo-router';
 import { useState, type CSSProperties, type ReactNode } from 'react';
 
 import { HeldLanguage } from './held-language';
 
-const column: CSSProperties = { display: 'flex', flexDirection: 'column' };
 const stage: CSSProperties = { position: 'relative', flex: 1 };
 const shown: CSSProperties = {
-  ...column,
   position: 'absolute',
   inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
   contain: 'strict',
 };
 // Unlike `display: none`, this keeps a screen's layout and scroll position.
@@ -19,17 +19,25 @@ const hidden: CSSProperties = {
 };
 
 /**
- * The screens of a navigator, each drawn from its first showing. The stock
+ * A navigator's screens, each drawn once it is shown or prefetched. The stock
  * views measure the page and ready headers and animations that no screen has.
  */
 export function WebScenes(): ReactNode {
-  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const { state, descriptors, describe, NavigationContent } =
+    Navigator.useContext();
+  const { preloadedRoutes = [] } = state as Partial<
+    StackNavigationState<never>
+  >;
   return (
     <NavigationContent>
       <div style={stage}>
-        {state.routes.map(({ key }, index) => (
-          <Scene key={key} isShown={index === state.index}>
-            {descriptors[key].render()}
+        {[...state.routes, ...preloadedRoutes].map((route, index) => (
+          <Scene
+            key={route.key}
+            isShown={index === state.index}
+            isPrefetched={index >= state.routes.length}
+          >
+            {(descriptors[route.key] ?? describe(route, true)).render()}
           </Scene>
         ))}
       </div>
@@ -37,14 +45,20 @@ export function WebScenes(): ReactNode {
   );
 }
 
-function Scene(props: { isShown: boolean; children: ReactNode }): ReactNode {
-  const [hasShown, setHasShown] = useState(props.isShown);
-  if (props.isShown && !hasShown) setHasShown(true);
+interface SceneProps {
+  readonly isShown: boolean;
+  readonly isPrefetched: boolean;
+  readonly children: ReactNode;
+}
+
+function Scene({ isShown, isPrefetched, children }: SceneProps): ReactNode {
+  const isWanted = isShown || isPrefetched;
+  const [isDrawn, setIsDrawn] = useState(isWanted);
+  if (isWanted && !isDrawn) setIsDrawn(true);
+  if (!isDrawn) return null;
   return (
-    hasShown && (
-      <div style={props.isShown ? shown : hidden}>
-        <HeldLanguage {...props} />
-      </div>
-    )
+    <div style={isShown ? shown : hidden}>
+      <HeldLanguage isShown={isShown}>{children}</HeldLanguage>
+    </div>
   );
 }
