@@ -1,7 +1,10 @@
 import { execFileSync } from 'node:child_process';
 
 /** Writes the production web build into a folder. */
-export function exportSite(folder: string, project = '.'): void {
+export function exportSite(
+  folder: string,
+  { project = '.', dataBundle = process.env.DATA_BUNDLE } = {},
+): void {
   execFileSync(
     process.execPath,
     [
@@ -15,7 +18,7 @@ export function exportSite(folder: string, project = '.'): void {
     {
       cwd: project,
       stdio: 'inherit',
-      env: { ...process.env, EXPO_OFFLINE: '1' },
+      env: { ...process.env, EXPO_OFFLINE: '1', DATA_BUNDLE: dataBundle },
     },
   );
 }
