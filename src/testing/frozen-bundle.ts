@@ -4,7 +4,7 @@ import frozen from './fixtures/frozen-bundle.json';
 export const frozenBundle = frozen;
 
 /** A bundle's date as English screens give it, worked out without the app. */
-export const dateOf = ({ meta }) =>
+export const dateOf = ({ meta }: { meta: { publishedAt: string } }) =>
   new Date(meta.publishedAt.slice(0, 10)).toLocaleDateString('en-GB', {
     dateStyle: 'long',
     timeZone: 'UTC',

@@ -27,6 +27,7 @@ export interface Formats {
 
 function createFormats(language: Language): Formats {
   const t = stringsIn(language, 'common');
+  const separator = t('listSeparator');
   const calendar = stringsIn(language, 'calendar');
   const noonOf = (iso: string): Date =>
     new Date(`${iso.slice(0, 10)}T12:00:00`);
@@ -60,7 +61,7 @@ function createFormats(language: Language): Formats {
         weekday: calendar('weekdays').split(' ')[noonOf(iso).getDay()],
         dayAndMonth: dayAndMonth(iso),
       }),
-    list: (items) => items.join(t('listSeparator')),
+    list: (items) => items.join(separator),
   };
 }
 
