@@ -31,6 +31,23 @@ const FIT_WITHOUT: Partial<Record<WordRole, Fit>> = {
   road: FIT.short,
 };
 
+/**
+ * Whether the query asks for a kind of place that the name only mentions: a park
+ * is not "City Park Central Library". A name's own kind ends it in English and
+ * opens it in Persian, and may take two words, as "Palace Complex" does.
+ */
+function isOfAnotherKind(name: readonly string[], named: number): boolean {
+  const roles = wordRoles();
+  const isKind = (at: number): boolean => roles.get(name[at]) === 'kind';
+  const isNamed = (at: number): boolean => (named & (1 << at)) !== 0;
+  const [head, beside] = /[a-z]/.test(name[0])
+    ? [name.length - 1, name.length - 2]
+    : [0, 1];
+  if (!isKind(head) || isNamed(head) || (isNamed(beside) && isKind(beside)))
+    return false;
+  return name.some((_, at) => isNamed(at) && isKind(at));
+}
+
 export function fitOf(
   { words, firstWordOf, letters }: TextIndex,
   reading: Reading,
@@ -51,6 +68,13 @@ export function fitOf(
   }
   // The city's name adds nothing to a whole name, but "Tehran hotel" is no other hotel.
   if (fit === FIT.part && unmet & UNMET.city) return FIT.similar;
+  if (
+    fit === FIT.part &&
+    !isStop &&
+    reading.words.length > 1 &&
+    isOfAnotherKind(words.slice(first, end), named)
+  )
+    return FIT.similar;
   const typed = reading.words.join('');
   // So few letters sound like a part of many a name.
   if (fit === FIT.part && cost > 0 && typed.length <= FEW_LETTERS)
