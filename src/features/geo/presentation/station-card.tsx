@@ -50,7 +50,7 @@ export function StationCard({ station }: { station: Station }): ReactNode {
           <AppText size="row" weight="bold">
             {name}
           </AppText>
-          <AppText size="detail" tone="muted" numberOfLines={1}>
+          <AppText size="detail" tone="muted" maxFontSizeMultiplier={1.5}>
             {address}
           </AppText>
         </ListRow>

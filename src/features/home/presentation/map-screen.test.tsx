@@ -1,36 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
 
-import { screenPointOf } from '@/features/map/domain/camera';
-import { diagramOf } from '@/features/map/domain/diagram';
-import { openingView } from '@/features/map/domain/framing';
 import { stationOf } from '@/features/network/domain/lookup';
-import { press, typeInto } from '@/testing/actions';
-import { clockAt, fixedLocation } from '@/testing/fake-services';
+import { press } from '@/testing/actions';
 import { frozenBundle } from '@/testing/frozen-bundle';
-import { passTime, renderApp } from '@/testing/render-app';
+import { passTime } from '@/testing/render-app';
 
-const HIDDEN = { includeHiddenElements: true };
-const sheetTitle = () => screen.queryByRole('heading')?.props.children;
-
-async function openMap(overrides) {
-  const { app } = await renderApp('/', overrides);
-  fireEvent(screen.getByTestId('map-screen'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 780 } },
-  });
-  await passTime(0);
-  return app;
-}
-
-async function find(query, suggestion) {
-  fireEvent.changeText(screen.getByLabelText('Find a station'), query);
-  await press(suggestion);
-  await passTime(500);
-}
+import {
+  find,
+  HIDDEN,
+  openMap,
+  sheetTitle,
+  tap,
+  tapStation,
+} from '../testing/map-actions';
 
 test('the map opens with its ends named and the date of its data', async () => {
   await openMap();
@@ -44,69 +27,12 @@ test('in Persian the names are Persian', async () => {
   expect(screen.queryByText(/[a-z]{3}/i, HIDDEN)).toBeNull();
 });
 
-const tap = async (at) => {
-  act(() => fireGestureHandler(getByGestureTestId('map-tap'), [at]));
-  await passTime(1000);
-};
-
-function tapStation(id) {
-  const diagram = diagramOf(frozenBundle);
-  const area = { left: 0, top: 68, right: 390, bottom: 724 };
-  return tap(screenPointOf(openingView(diagram, area), diagram.stopOf(id)));
-}
-
 test('a tap on a station opens its sheet, and a tap on paper closes it', async () => {
   await openMap();
   await tapStation('saadi');
   expect(sheetTitle()).toBe(stationOf(frozenBundle, 'saadi').nameEn);
   await tap({ x: 30, y: 560 });
   expect(sheetTitle()).toBeUndefined();
-});
-
-test('a tap on a station closes the list of suggestions', async () => {
-  await openMap();
-  await typeInto('Find a station', 'taj');
-  expect(screen.getAllByLabelText(/^Tajrish,/)).not.toEqual([]);
-  await tapStation('saadi');
-  expect(screen.queryByLabelText(/^Tajrish,/)).toBeNull();
-});
-
-test('Search settles a whole name that other names begin with', async () => {
-  await openMap();
-  await typeInto('Find a station', 'Imam Khomeini');
-  fireEvent(screen.getByLabelText('Find a station'), 'submitEditing');
-  await passTime(500);
-  expect(sheetTitle()).toBe('Imam Khomeini');
-});
-
-test.each([
-  ['Vanak', 'Shahid Haghani'],
-  ['Darband', 'Tajrish'],
-])('%s leads to %s, and says why', async (place, station) => {
-  await openMap();
-  await find(place, new RegExp(`^${place},`));
-  expect(sheetTitle()).toBe(station);
-  expect(
-    screen.getByText(new RegExp(`^Nearest station to ${place}, .+m away`)),
-  ).toBeTruthy();
-});
-
-test.each([
-  [35.802, /^Your nearest station, \d+ m away/],
-  [35.9, /^You are far from the metro/],
-])('"near me" at latitude %d opens the nearest station', async (lat, words) => {
-  await openMap({ location: fixedLocation({ lat, lng: 51.43 }) });
-  await press('Nearest station to me');
-  expect(sheetTitle()).toBe('Tajrish');
-  expect(screen.getByText(words)).toBeTruthy();
-});
-
-test('a failed location is said, until a station is chosen', async () => {
-  await openMap();
-  await press('Nearest station to me');
-  expect(screen.getByText(/^Location unavailable/)).toBeTruthy();
-  await tapStation('saadi');
-  expect(screen.queryByText(/^Location unavailable/)).toBeNull();
 });
 
 test('an avoided station is crossed out, until that is undone', async () => {
@@ -131,21 +57,6 @@ test("the sheet's body takes a touch before the modal can, so that it scrolls", 
   expect(takers.map(({ props }) => props.onResponderGrant)).toEqual([
     undefined,
   ]);
-});
-
-test('a search result opens the sheet, with its address', async () => {
-  await openMap();
-  await find('teatr', /^Teatr-e Shahr/);
-  expect(sheetTitle()).toBe('Teatr-e Shahr');
-  const { addressEn } = stationOf(frozenBundle, 'teatr-e-shahr');
-  expect(screen.getByText(addressEn)).toBeTruthy();
-  expect(screen.getByLabelText('Find a station').props.value).toBe('');
-});
-
-test('a search that finds nothing says so', async () => {
-  await openMap();
-  fireEvent.changeText(screen.getByLabelText('Find a station'), 'qqqqqq');
-  expect(screen.getByText(/Check the spelling/)).toBeTruthy();
 });
 
 test('"From here" and "To here" each fill one field and keep the other', async () => {
@@ -178,38 +89,6 @@ test('the back button closes the sheet', async () => {
   act(() => expect(onBack()).toBe(true));
   await passTime(1000);
   expect(sheetTitle()).toBeUndefined();
-});
-
-test('travel times stay on the map, and each sheet tells its own', async () => {
-  await openMap();
-  await find('tajrish', /^Tajrish,/);
-  await press('Travel times');
-  expect(sheetTitle()).toBeUndefined();
-  expect(screen.getByText('Minutes from Tajrish, now')).toBeTruthy();
-  expect(screen.getAllByTestId('map-minutes', HIDDEN)).not.toEqual([]);
-
-  await find('mosalla', /^Mosalla,/);
-  expect(
-    screen.getByText(/^\d+ min from Tajrish, arriving 08:\d\d$/),
-  ).toBeTruthy();
-  await press('Close');
-  await press('Hide travel times');
-  expect(screen.queryAllByTestId('map-minutes', HIDDEN)).toEqual([]);
-});
-
-test('with no train left, travel times say so and show none', async () => {
-  await openMap({ clock: clockAt('2027-01-09T23:55:00+03:30') });
-  await tapStation('tajrish');
-  await press('Travel times');
-  expect(screen.getByText('No more trains today from Tajrish')).toBeTruthy();
-  expect(screen.queryByText(/^Minutes from/)).toBeNull();
-});
-
-test("on another zone's clock, travel times offer the city's", async () => {
-  await openMap({ clock: clockAt('2027-01-09T08:00:00+01:00') });
-  await tapStation('tajrish');
-  await press('Travel times');
-  expect(screen.getByText('It is 10:30 in Tehran.')).toBeTruthy();
 });
 
 test('the credits are the bundle’s', async () => {

@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,6 +47,14 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
     if (settledId) map.current?.reveal(settledId, areas.besideSheet);
   }, [settledId, areas.besideSheet]);
 
+  const chooseOnMap = useCallback(
+    (stationId: string | undefined) => {
+      search.current?.dismiss();
+      onTap(stationId);
+    },
+    [onTap],
+  );
+
   function showTimesFrom(stationId: string): void {
     clear();
     setOriginId(stationId);
@@ -60,10 +74,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
           area={areas.area}
           selectedId={isOpen ? station.id : reach?.originId}
           minutes={reach?.minutes}
-          onTap={(stationId) => {
-            search.current?.dismiss();
-            onTap(stationId);
-          }}
+          onTap={chooseOnMap}
           onDoubleTap={clear}
         />
       )}

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState, type RefObject } from 'react';
 
 import { DOUBLE_TAP } from '@/features/map/presentation/camera/touch-surface';
@@ -56,12 +56,15 @@ export function useSelection(map: RefObject<MapHandle | null>): Selecting {
       setSelection(stationId ? { stationId, phase: 'tapped' } : closing),
     [],
   );
+  const navigation = useNavigation();
   const onFound = useCallback(
     (stationId: string, nearness?: Nearness) => {
+      // A slow location may answer after the rider has left the map.
+      if (!navigation.isFocused()) return;
       setSelection({ stationId, nearness, phase: 'found' });
       map.current?.showCloseUp(stationId);
     },
-    [map],
+    [map, navigation],
   );
   return { selection, onTap, onFound, close, clear };
 }

@@ -31,7 +31,7 @@ export const StationHeader = memo(function StationHeader({
         />
       }
     >
-      <AppText size="caption" tone="muted" numberOfLines={1}>
+      <AppText size="caption" tone="muted" maxFontSizeMultiplier={1.5}>
         {addressIn(language, station)}
       </AppText>
     </TitleSlab>

@@ -45,6 +45,11 @@ export function MovingMap({
     };
   });
 
+  const mark = selected && scaled(selected, scene.scale);
+  const isWrittenOn =
+    scene.minuteMarks !== undefined ||
+    scene.crosses?.some(({ x, y }) => x === mark?.x && y === mark.y);
+
   // The inner view undoes the scale it was drawn at. React commits that with the
   // drawing, so the two threads need no agreement and the map never jumps.
   return (
@@ -55,14 +60,7 @@ export function MovingMap({
         style={[styles.layer, { transform: [{ scale: 1 / drawn.scale }] }]}
       >
         <SceneDrawing scene={scene} window={window} />
-        {selected && (
-          <SelectionMark
-            at={scaled(selected, scene.scale)}
-            isHollow={
-              scene.minuteMarks !== undefined || scene.crosses !== undefined
-            }
-          />
-        )}
+        {mark && <SelectionMark at={mark} isHollow={isWrittenOn} />}
       </View>
     </Animated.View>
   );

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     borderColor: colours.ink,
     borderRadius: radius.round,
   },
-  hollow: { width: 30, height: 30 },
+  hollow: { width: 24, height: 24, borderWidth: 2 },
   filled: { width: 18, height: 18, backgroundColor: colours.brand },
 });
