@@ -8,11 +8,11 @@ import { AppText } from '@/core/widgets/app-text';
 import { EmptyLine } from '@/core/widgets/empty-line';
 import { LongList } from '@/core/widgets/long-list';
 import { Screen } from '@/core/widgets/screen';
+import { SearchCard } from '@/core/widgets/search-card';
 import { TitleSlab } from '@/core/widgets/title-slab';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import type { Found } from '@/features/search/domain/found';
 import { FoundHeading } from '@/features/search/presentation/found-heading';
-import { QueryCard } from '@/features/search/presentation/query-card';
 
 import { listPlaces, scopesOf, type Scope } from '../domain/list-places';
 import { PLACE_ROW_HEIGHT, PlaceRow } from './place-row';
@@ -23,8 +23,7 @@ export function PlacesScreen(): ReactNode {
   const bundle = useBundle();
   const language = useLanguage();
   const { q } = useLocalSearchParams();
-  const initialText = typeof q === 'string' ? q : '';
-  const [query, setQuery] = useState(initialText);
+  const [query, setQuery] = useState(typeof q === 'string' ? q : '');
   const [chosen, setChosen] = useState<Scope>();
   const isSearching = query.trim() !== '';
   const scopes = useMemo(() => scopesOf(bundle), [bundle]);
@@ -65,11 +64,7 @@ export function PlacesScreen(): ReactNode {
           {total === 1 ? t('onePlace') : t('manyPlaces', { total })}
         </AppText>
       </TitleSlab>
-      <QueryCard
-        label={t('search')}
-        initialText={initialText}
-        onQuery={setQuery}
-      />
+      <SearchCard label={t('search')} value={query} onChangeText={setQuery} />
       <ScopeChips scopes={scopes} chosen={scope} onChange={setChosen} />
     </View>
   );

@@ -6,9 +6,9 @@ import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { EmptyLine } from '@/core/widgets/empty-line';
 import { Screen } from '@/core/widgets/screen';
+import { SearchCard } from '@/core/widgets/search-card';
 import { DataDate } from '@/features/network/presentation/data-date';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import { QueryCard } from '@/features/search/presentation/query-card';
 
 import { listStations } from '../domain/list-stations';
 import { NO_FILTER, passesFilter } from '../domain/station-filter';
@@ -22,8 +22,6 @@ export function StationListScreen(): ReactNode {
   const bundle = useBundle();
   const language = useLanguage();
   const [query, setQuery] = useState('');
-  // A new card starts empty.
-  const [cardKey, setCardKey] = useState(0);
   const [filter, setFilter] = useState(NO_FILTER);
   const [order, setOrder] = useState<Order>('alphabetical');
   const found = useMemo(
@@ -39,14 +37,9 @@ export function StationListScreen(): ReactNode {
   const isSearching = query.trim() !== '';
   const hasOrders = filter.lineNumbers.length === 1 && !isSearching;
 
-  function clearSearch(): void {
-    setQuery('');
-    setCardKey(cardKey + 1);
-  }
-
   function whyEmpty(): ReactElement {
     if (found.length === 0) {
-      const action = { label: t('clearSearch'), onPress: clearSearch };
+      const action = { label: t('clearSearch'), onPress: () => setQuery('') };
       return <EmptyLine text={search('nothingFound')} action={action} />;
     }
     const unreported =
@@ -59,7 +52,11 @@ export function StationListScreen(): ReactNode {
       <View style={styles.top}>
         <View style={styles.search}>
           <View style={styles.field}>
-            <QueryCard key={cardKey} label={t('search')} onQuery={setQuery} />
+            <SearchCard
+              label={t('search')}
+              value={query}
+              onChangeText={setQuery}
+            />
           </View>
           <PlacesButton query={query} />
         </View>
