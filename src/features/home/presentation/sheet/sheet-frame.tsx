@@ -11,9 +11,6 @@ import { moveFocusTo, provideBackButton } from './sheet-platform';
 
 provideBackButton();
 
-/** Modules load at first use, and this one would hold up the first tap. */
-export const loadSheetLibrary = (): unknown => Modal;
-
 interface Props {
   readonly label: string;
   readonly phase: Selection['phase'];
