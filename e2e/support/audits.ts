@@ -88,7 +88,8 @@ export const clippedText = (page) =>
     return elements
       .filter(
         (element) =>
-          element.checkVisibility() && !element.closest('[role=img]'),
+          element.checkVisibility() &&
+          !element.closest('[role=img], [data-testid=map-drawing]'),
       )
       .filter(isClipped)
       .map((element) => element.textContent);

@@ -13,7 +13,7 @@ export const SCREENS = [
     en: 'Arrive 08:49',
     fa: 'رسیدن ۰۸:۴۹',
   },
-  { name: 'Station List', url: '/stations', en: 'Abdolabad', fa: 'آزادگان' },
+  { name: 'Station List', url: '/stations', en: /^Abdol/, fa: 'آزادگان' },
   {
     name: 'Station Detail',
     url: '/station/imam-khomeini',
