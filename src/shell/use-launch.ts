@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Language } from '@/core/domain/language';
 import { useFontsReady } from '@/core/platform/use-fonts-ready';
 import { useRecords } from '@/core/storage/use-records';
+import { avoidedStationKind } from '@/features/closures/domain/avoided';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { settingsKind } from '@/features/preferences/domain/settings';
 import { useActiveBundle } from '@/features/updates/presentation/use-active-bundle';
@@ -11,13 +12,16 @@ import { useUpdateServices } from '@/features/updates/presentation/use-update-se
 /** Storage that never answers must not leave the screen blank for good. */
 const PATIENCE_MS = 3000;
 
-/** Null until it is known, so that no screen flashes the wrong language or date. */
+/** Null until it is known, so that no screen flashes a wrong language, date or route. */
 export function useLaunch(): { language: Language; bundle: Bundle } | null {
   const { deviceLanguage, shippedBundle } = useUpdateServices();
   const areFontsReady = useFontsReady();
   const settings = useRecords(settingsKind);
   const bundle = useActiveBundle();
-  const isKnown = settings.status !== 'loading' && bundle !== undefined;
+  const avoided = useRecords(avoidedStationKind);
+  const isKnown =
+    [settings, avoided].every(({ status }) => status !== 'loading') &&
+    bundle !== undefined;
   const [isOverdue, setIsOverdue] = useState(false);
 
   useEffect(() => {

@@ -75,13 +75,22 @@ void i18n.init({
   lng: 'en',
   fallbackLng: false,
   defaultNS: 'common',
+  keySeparator: false,
+  nsSeparator: false,
   initAsync: false,
   interpolation: { escapeValue: false, alwaysFormat: true },
 });
+
+type Lookup = (key: string, values?: object) => string;
 
 export function stringsIn<Name extends CatalogueName>(
   language: Language,
   name: Name,
 ): Strings<Name> {
-  return i18n.getFixedT(language, name);
+  const translate = i18n.getFixedT(language, name) as Lookup;
+  const entries: Record<string, string> = catalogues[name][language];
+  // Most entries take no values, and i18next's search costs more than a view.
+  const lookup: Lookup = (key, values) =>
+    values ? translate(key, values) : entries[key];
+  return lookup as Strings<Name>;
 }
