@@ -1,7 +1,7 @@
 // The compiler may lift a callback out of a worklet, where a phone cannot call it.
 'use no memo';
 
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -30,9 +30,11 @@ export function MovingMap({
   viewport,
   selected,
 }: Props): ReactNode {
+  // What is off screen is for panning, so the map opens without it.
+  const margin = useDeferredValue(OVERSCAN, 0);
   const window = useMemo(
-    () => windowOf(drawn, viewport, bounds, OVERSCAN),
-    [drawn, viewport, bounds],
+    () => windowOf(drawn, viewport, bounds, margin),
+    [drawn, viewport, bounds, margin],
   );
   const cameraStyle = useAnimatedStyle(() => {
     const camera = live.get();
