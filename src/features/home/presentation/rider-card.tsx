@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { space } from '@/core/theme';
 import {
@@ -12,6 +17,8 @@ import { useTripUnderWayCard } from '@/features/trip/presentation/under-way/trip
 
 /** The screen's height that earns each saved trip a row, above the map's own. */
 const ROOM = { map: 560, trip: 110 };
+/** Past this, as with large text, the card scrolls and the controls keep their room. */
+const MOST_OF_SCREEN = 0.36;
 
 /** The trip under way, or else the saved trips. Nothing for a new rider. */
 export function RiderCard(): ReactNode {
@@ -21,18 +28,26 @@ export function RiderCard(): ReactNode {
   if (!underWay && !hasSavedTrips) return null;
   const rows = Math.floor((height - ROOM.map) / (ROOM.trip * fontScale));
   return (
-    <View testID="rider-card" style={[floating.card, styles.card]}>
+    <ScrollView
+      testID="rider-card"
+      bounces={false}
+      style={[
+        floating.card,
+        styles.card,
+        { maxHeight: height * MOST_OF_SCREEN },
+      ]}
+    >
       {underWay}
       <View style={styles.rows}>
         {!underWay && <SavedTrips limit={Math.max(1, rows)} />}
         <CityTimeNote />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: space.snug },
+  card: { flexGrow: 0, marginTop: space.snug },
   rows: {
     paddingStart: space.inner,
     paddingEnd: space.tight,
