@@ -81,6 +81,7 @@ const phone = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

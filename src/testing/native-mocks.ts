@@ -17,3 +17,6 @@ jest.mock('@react-native-community/netinfo', () =>
 jest
   .requireActual('@react-native/jest-preset/jest/MockNativeMethods')
   .default.measure.mockImplementation((report) => report(0, 0, 300, 200));
+
+// React takes a stack for every element, and jest makes each 100 frames deep.
+Error.stackTraceLimit = 20;

@@ -1,3 +1,4 @@
+const { Buffer } = require('node:buffer');
 const { resolve } = require('node:path');
 
 const { unstable_transformerPath } = require('expo/metro-config');
