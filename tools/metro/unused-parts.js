@@ -11,7 +11,6 @@ const ON_THE_WEB = [
   // Entering, exiting and layout animations, and the phones' half of CSS ones.
   /react-native-reanimated\/lib\/module\/layoutReanimation\/default/,
   /react-native-reanimated\/lib\/module\/layoutReanimation\/web\/animation\//,
-  /react-native-reanimated\/scripts\//,
   // Gestures are declared with Gesture and GestureDetector alone.
   /react-native-gesture-handler\/lib\/module\/components\/(touchables|Pressable|Swipeable|DrawerLayout)/,
   // The shell draws its own tabs and headers.
