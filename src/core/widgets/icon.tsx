@@ -1,4 +1,3 @@
-import type material from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
@@ -7,7 +6,8 @@ import glyphs from '@assets/fonts/icons.json';
 import { useLanguage } from '../i18n/use-language';
 import { colours } from '../theme';
 
-export type IconName = keyof typeof material;
+/** For another Material icon, write its name and run `npm run fonts`. */
+export type IconName = keyof typeof glyphs;
 
 const POINTS_ALONG_THE_TEXT = new Set<IconName>([
   'chevron-left',
@@ -21,7 +21,7 @@ export function knownIcon(name: string): IconName {
 }
 
 function glyphOf(name: IconName): string {
-  return String.fromCodePoint(glyphs[knownIcon(name) as keyof typeof glyphs]);
+  return String.fromCodePoint(glyphs[name]);
 }
 
 interface Props {
