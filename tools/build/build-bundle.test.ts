@@ -89,7 +89,11 @@ test('a place’s English name, aliases and kind are left out when blank', () =>
 p1,موزه,cultural,35.72,51.401,Museum,"Arts, Old | هنر",sight
 p2,بیمارستان,medical,35.701,51.425,,,`,
   }).bundle;
-  expect(places[0]).toMatchObject({ nameEn: 'Museum', aliases: ['Arts, Old', 'هنر'], kind: 'sight' });
+  expect(places[0]).toMatchObject({
+    nameEn: 'Museum',
+    aliases: ['Arts, Old', 'هنر'],
+    kind: 'sight',
+  });
   expect(JSON.stringify(places[1])).not.toMatch(/nameEn|aliases|kind/);
 });
 
@@ -230,10 +234,30 @@ test.each([
     'Tehran',
     'release.csv, row 2: time_zone is "Tehran"',
   ],
-  ['release', '210', '330', 'release.csv, row 2: utc_offset_minutes is 330, but on 2027-01-06 it is 210'],
-  ['release', 'Town', '@Town', 'city_en is "@Town". A spreadsheet would run it'],
-  ['stations', 'West', '=West', 'name_en is "=West". A spreadsheet would run it'],
-  ['stations', 'غربی', '-غربی', 'name_fa is "-غربی". A spreadsheet would run it'],
+  [
+    'release',
+    '210',
+    '330',
+    'release.csv, row 2: utc_offset_minutes is 330, but on 2027-01-06 it is 210',
+  ],
+  [
+    'release',
+    'Town',
+    '@Town',
+    'city_en is "@Town". A spreadsheet would run it',
+  ],
+  [
+    'stations',
+    'West',
+    '=West',
+    'name_en is "=West". A spreadsheet would run it',
+  ],
+  [
+    'stations',
+    'غربی',
+    '-غربی',
+    'name_fa is "-غربی". A spreadsheet would run it',
+  ],
   ['lines', 'Line 2', '+2', 'name_en is "+2". A spreadsheet would run it'],
   ['release', '3,', '0,', 'release.csv, row 2: version: Too small'],
 ])('in %s, %s changed to %j is refused: %s', (table, old, fresh, message) => {

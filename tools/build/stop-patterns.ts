@@ -24,7 +24,11 @@ function shapeOf({
 }
 
 /** Groups a line's trains, in an order that the order of rows cannot change. */
-function stopPatterns(file: string, line: LineRow, isSpecial: boolean): StopPattern[] {
+function stopPatterns(
+  file: string,
+  line: LineRow,
+  isSpecial: boolean,
+): StopPattern[] {
   const trains = readTimetable(file, line.stationIds, isSpecial);
   trains.sort((a, b) => a.calls[0].time - b.calls[0].time);
   return [...groupBy(trains, (train) => Object.values(shapeOf(train)).join())]

@@ -15,7 +15,11 @@ export const bundleMeta = z
   .object({ meta: bundleSchema.shape.meta })
   .transform(({ meta }) => meta);
 
-function successionCause(before: DataMeta, next: DataMeta, today: string): string | undefined {
+function successionCause(
+  before: DataMeta,
+  next: DataMeta,
+  today: string,
+): string | undefined {
   const raise = `Set version to ${before.version + 1} and published to today in release.csv`;
   if (next.version < before.version) {
     return `it is version ${before.version}, and the tables are only version ${next.version}. ${raise}`;

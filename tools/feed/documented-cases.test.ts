@@ -23,7 +23,10 @@ for (const [, name, text] of blocks) {
 
 const startingAt = (train, start) => ({
   ...train,
-  calls: train.calls.map((call) => ({ ...call, time: call.time - startOf(train) + start })),
+  calls: train.calls.map((call) => ({
+    ...call,
+    time: call.time - startOf(train) + start,
+  })),
 });
 
 /** Stands in for the operator's workbooks, which the manual says to import. */
@@ -31,16 +34,23 @@ function imported(service, lineIds, trainsIn) {
   return frozenBundle.lines
     .filter(({ id }) => lineIds.split(' ').includes(id))
     .map((line) => {
-      const usual = directionsOf(line, trainsOf(frozenBundle.timetable, line.id));
+      const usual = directionsOf(
+        line,
+        trainsOf(frozenBundle.timetable, line.id),
+      );
       const text = timetableText(usual.flatMap(trainsIn), line.stationIds);
       return [`special-services/${service}/${line.id}`, text];
     });
 }
 
-const extra = (starts) => ({ trains }) =>
-  starts.map((start) => startingAt(trains.at(-1), start));
+const extra =
+  (starts) =>
+  ({ trains }) =>
+    starts.map((start) => startingAt(trains.at(-1), start));
 const workbooks = Object.fromEntries([
-  ...imported('nowruz', '1 2 3 4 5 6 7', ({ trains }) => trains.filter((_, at) => at % 3 > 0)),
+  ...imported('nowruz', '1 2 3 4 5 6 7', ({ trains }) =>
+    trains.filter((_, at) => at % 3 > 0),
+  ),
   ...imported('ghadr', '1 2 3 4 6 7', extra([1410, 1470, 1530, 1590])),
   ...imported('summer', '1 2 3 4 6 7', (direction) =>
     direction.dayType === 'FRI_HOL' ? [] : extra([270, 290, 310])(direction),
@@ -48,15 +58,25 @@ const workbooks = Object.fromEntries([
 ]);
 
 test('the manual’s six unusual days build together, with no option', () => {
-  const tablesFolder = smallTables({ ...workbooks, ...examples }, tablesOf(frozenBundle));
+  const tablesFolder = smallTables(
+    { ...workbooks, ...examples },
+    tablesOf(frozenBundle),
+  );
   const folder = scratchFolder();
-  const options = { tablesFolder, shippedBundle: 'none', accepted: [], today: '2027-01-06' };
+  const options = {
+    tablesFolder,
+    shippedBundle: 'none',
+    accepted: [],
+    today: '2027-01-06',
+  };
   const { manifest } = writeFeed(folder, options);
   expect(manifest.notices.map((notice) => describeNotice(notice, 0))).toEqual([
     'Notice rally closes meydan-e-azadi from 2027-02-11 06:00 until 2027-02-11 14:00',
     'Notice parand suspends all of line 1-parand from 2027-06-04 00:00 until 2027-06-05 00:00',
   ]);
-  const { specialServices } = JSON.parse(readFileSync(`${folder}/${manifest.bundleUrl}`, 'utf8'));
+  const { specialServices } = JSON.parse(
+    readFileSync(`${folder}/${manifest.bundleUrl}`, 'utf8'),
+  );
   expect(specialServices.map(({ id, effect }) => `${id} ${effect}`)).toEqual([
     'nowruz replaces',
     'ghadr-19 adds',

@@ -69,16 +69,18 @@ export function readNotices(folder: string, bundle: Bundle): ServiceNotice[] {
   const file = join(folder, 'notices.csv');
   const rows = readTable(
     file,
-    z.object({
-      id: idCell,
-      text_fa: textCell,
-      text_en: textCell,
-      valid_from: instantCell(bundle, 0),
-      valid_until: instantCell(bundle, MINUTES_PER_DAY),
-      lines: idsAmong(bundle.lines),
-      stations: idsAmong(bundle.stations),
-      effect: blankOr(effectCell).optional(),
-    }).catchall(noteCell),
+    z
+      .object({
+        id: idCell,
+        text_fa: textCell,
+        text_en: textCell,
+        valid_from: instantCell(bundle, 0),
+        valid_until: instantCell(bundle, MINUTES_PER_DAY),
+        lines: idsAmong(bundle.lines),
+        stations: idsAmong(bundle.stations),
+        effect: blankOr(effectCell).optional(),
+      })
+      .catchall(noteCell),
   );
   refuseRepeats({ file, rows }, 'id');
   return rows.map((cells) => {

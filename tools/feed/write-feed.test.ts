@@ -16,7 +16,13 @@ const publish = (
   feedFolder,
   edits = {},
   shippedBundle = join(feedFolder, 'none'),
-) => writeFeed(feedFolder, { tablesFolder: plausibleTables(edits), shippedBundle, accepted: [], today: '2027-01-06' });
+) =>
+  writeFeed(feedFolder, {
+    tablesFolder: plausibleTables(edits),
+    shippedBundle,
+    accepted: [],
+    today: '2027-01-06',
+  });
 
 const renamed = { stations: ['West', 'Far West'] };
 
@@ -77,7 +83,11 @@ test('a first run into an empty folder compares with the shipped bundle', () => 
   const shipped = scratchFolder();
   publish(shipped);
   const next = (edits) =>
-    publish(scratchFolder(), { ...edits, release: ['3,', '4,'] }, join(shipped, 'bundle-3.json'));
+    publish(
+      scratchFolder(),
+      { ...edits, release: ['3,', '4,'] },
+      join(shipped, 'bundle-3.json'),
+    );
   expect(next(renamed).changes).toEqual([
     'Changes since version 3:',
     '  Station west is renamed from West (غربی) to Far West (غربی)',
@@ -105,7 +115,10 @@ test.each([
 
 test('an effect that the app does not know leaves its notice as text', () => {
   const { manifest } = publish(scratchFolder());
-  const later = { ...manifest, notices: [{ ...manifest.notices[0], effect: 'slow' }] };
+  const later = {
+    ...manifest,
+    notices: [{ ...manifest.notices[0], effect: 'slow' }],
+  };
   expect(manifestSchema.parse(later)).toEqual(manifest);
 });
 
@@ -118,7 +131,10 @@ test.each([
   ['the version is still 3', renamed],
   ['the version is still 3', { release: ['01-06', '01-07'] }],
   ['the tables are only version 2', { release: ['3,', '2,'] }],
-  ['it was published on 2027-01-06, after', { release: ['3,2027-01-06', '4,2027-01-05'] }],
+  [
+    'it was published on 2027-01-06, after',
+    { release: ['3,2027-01-06', '4,2027-01-05'] },
+  ],
   [
     'row 2: stations is "west oast". "oast" is unknown',
     { notices: ['east', 'oast'] },
@@ -129,7 +145,10 @@ test.each([
     { notices: ['14:30', '14:30Z'] },
   ],
   ['closed needs the stations', notice('2027-01-14,1,,closed')],
-  ['north is on none of the notice’s lines', notice('2027-01-14,1,north,closed')],
+  [
+    'north is on none of the notice’s lines',
+    notice('2027-01-14,1,north,closed'),
+  ],
   ['line 2 calls at none', notice('2027-01-14,1 2,west,closed')],
   ['suspended needs the lines', notice('2027-01-14,,west east,suspended')],
   ['takes the two stations', notice('2027-01-14,1,west,suspended')],
@@ -138,7 +157,10 @@ test.each([
   ['name its column effect', notice('2027-01-14,1,,suspended', 'efect')],
   ['lasts 366 days at most', notice('2072-01-14,1,,suspended')],
   ['Its letters were lost', { notices: ['تعمیرات', '??????? ?? 1'] }],
-  ['--accept line-1-thu', { 'timetables/1': [/\nTHU.*/g, ''], release: ['3,', '4,'] }],
+  [
+    '--accept line-1-thu',
+    { 'timetables/1': [/\nTHU.*/g, ''], release: ['3,', '4,'] },
+  ],
   ['over the limit of 64000', { notices: [/$/, longNotices] }],
 ])('a refusal leaves the feed as it was: %s', (message, edits) => {
   const folder = scratchFolder();

@@ -25,14 +25,21 @@ export function calendarFiles(
     .map(({ date }) => date)
     .filter((date) => date >= first && date <= last);
 
-  const exceptions = ({ id, dayType, isWeekly, dates }: GtfsService): GtfsRow[] =>
-    [...new Set([...(isWeekly ? holidays : []), ...dates])].sort().flatMap((date) => {
-      const isOwnType = serviceDayOn(bundle, date).dayType === dayType;
-      const runs = isWeekly ? isOwnType && !dates.includes(date) : true;
-      const runsByWeekday = isWeekly && usualType(date) === dayType;
-      if (runs === runsByWeekday) return [];
-      return [[id, compactDate(date), runs ? ADDED : REMOVED]];
-    });
+  const exceptions = ({
+    id,
+    dayType,
+    isWeekly,
+    dates,
+  }: GtfsService): GtfsRow[] =>
+    [...new Set([...(isWeekly ? holidays : []), ...dates])]
+      .sort()
+      .flatMap((date) => {
+        const isOwnType = serviceDayOn(bundle, date).dayType === dayType;
+        const runs = isWeekly ? isOwnType && !dates.includes(date) : true;
+        const runsByWeekday = isWeekly && usualType(date) === dayType;
+        if (runs === runsByWeekday) return [];
+        return [[id, compactDate(date), runs ? ADDED : REMOVED]];
+      });
   return {
     'calendar.txt': [
       ['service_id', ...WEEKDAYS, 'start_date', 'end_date'],

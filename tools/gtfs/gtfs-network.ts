@@ -54,10 +54,16 @@ function stopFiles({ stations, transfers }: Bundle): GtfsFiles {
 }
 
 /** Names are Persian, and English in translations.txt. */
-export function networkFiles(bundle: Bundle, services: readonly GtfsService[], agencyUrl: string): GtfsFiles {
+export function networkFiles(
+  bundle: Bundle,
+  services: readonly GtfsService[],
+  agencyUrl: string,
+): GtfsFiles {
   const { city, lines, stations, meta } = bundle;
   const ends = new Set(
-    services.flatMap(({ patterns }) => patterns.map((it) => it.stationIds.at(-1))),
+    services.flatMap(({ patterns }) =>
+      patterns.map((it) => it.stationIds.at(-1)),
+    ),
   );
   const agency = {
     nameFa: `متروی ${city.nameFa}`,
@@ -102,8 +108,16 @@ export function networkFiles(bundle: Bundle, services: readonly GtfsService[], a
       ),
     ],
     'feed_info.txt': [
-      columns('feed_publisher_name feed_publisher_url feed_lang feed_start_date feed_end_date feed_version'),
-      ['Metro Routing Guide', agencyUrl, 'fa', ...feedPeriod(bundle).map(compactDate), meta.version],
+      columns(
+        'feed_publisher_name feed_publisher_url feed_lang feed_start_date feed_end_date feed_version',
+      ),
+      [
+        'Metro Routing Guide',
+        agencyUrl,
+        'fa',
+        ...feedPeriod(bundle).map(compactDate),
+        meta.version,
+      ],
     ],
   };
 }

@@ -67,6 +67,7 @@ function servicesOn(bundle: Bundle, dayType: DayType): GtfsService[] {
 /** Those that have trains. */
 export function gtfsServices(bundle: Bundle): GtfsService[] {
   return DAY_TYPES.flatMap((dayType) => servicesOn(bundle, dayType)).filter(
-    ({ dayType, patterns }) => patterns.some((it) => it.starts[dayType].length > 0),
+    ({ dayType, patterns }) =>
+      patterns.some((it) => it.starts[dayType].length > 0),
   );
 }

@@ -35,7 +35,10 @@ function* stopTimeRows(trips: readonly Trip[]): Generator<GtfsRow> {
   }
 }
 
-export function tripFiles(bundle: Bundle, services: readonly GtfsService[]): GtfsFiles {
+export function tripFiles(
+  bundle: Bundle,
+  services: readonly GtfsService[],
+): GtfsFiles {
   const trips = services.flatMap(({ id: serviceId, dayType, patterns }) =>
     patterns.flatMap((pattern) =>
       pattern.starts[dayType].map((start) => ({ pattern, serviceId, start })),

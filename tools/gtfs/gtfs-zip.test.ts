@@ -69,14 +69,30 @@ test('a name that a spreadsheet would run is refused', () => {
 });
 
 test('on every date, the feed runs the trains that the special services leave', () => {
-  const trainsOn = (lineId) => frozenBundle.timetable.filter((it) => it.lineId === lineId);
-  const once = (start) => ({ SAT_WED: [start], THU: [], FRI_HOL: [start, start + 9] });
-  const special = (id, effect, lineIds, fromDate, untilDate, timetable) =>
-    ({ id, effect, lineIds, fromDate, untilDate, timetable });
+  const trainsOn = (lineId) =>
+    frozenBundle.timetable.filter((it) => it.lineId === lineId);
+  const once = (start) => ({
+    SAT_WED: [start],
+    THU: [],
+    FRI_HOL: [start, start + 9],
+  });
+  const special = (id, effect, lineIds, fromDate, untilDate, timetable) => ({
+    id,
+    effect,
+    lineIds,
+    fromDate,
+    untilDate,
+    timetable,
+  });
   const specialServices = [
-    special('thin', 'replaces', ['1-parand', '5-hashtgerd'], '2027-03-18', '2027-03-27', [
-      { ...trainsOn('1-parand')[0], starts: once(600) },
-    ]),
+    special(
+      'thin',
+      'replaces',
+      ['1-parand', '5-hashtgerd'],
+      '2027-03-18',
+      '2027-03-27',
+      [{ ...trainsOn('1-parand')[0], starts: once(600) }],
+    ),
     special('none', 'replaces', ['1-parand'], '2027-04-01', '2027-04-01', []),
     special('night', 'adds', ['1-parand'], '2027-03-26', '2027-03-29', [
       { ...trainsOn('1-parand')[1], starts: once(1500) },
@@ -85,20 +101,32 @@ test('on every date, the feed runs the trains that the special services leave', 
   const timetable = ['1-parand', '5-hashtgerd', '4-mehrabad'].flatMap(trainsOn);
   const feed = feedOf({ ...frozenBundle, timetable, specialServices });
   for (let date = '2027-03-15'; date < '2027-04-05'; date = addDays(date, 1)) {
-    const weekday = new Date(date).toLocaleString('en', { weekday: 'long', timeZone: 'UTC' }).toLowerCase();
-    const running = new Set(feed.calendar.filter((it) => it[weekday] === '1').map((it) => it.service_id));
+    const weekday = new Date(date)
+      .toLocaleString('en', { weekday: 'long', timeZone: 'UTC' })
+      .toLowerCase();
+    const running = new Set(
+      feed.calendar
+        .filter((it) => it[weekday] === '1')
+        .map((it) => it.service_id),
+    );
     for (const it of feed.calendar_dates) {
       if (it.date !== date.replaceAll('-', '')) continue;
       running[it.exception_type === '1' ? 'add' : 'delete'](it.service_id);
     }
-    const active = specialServices.filter((it) => it.fromDate <= date && date <= it.untilDate);
-    const replaced = active.filter((it) => it.effect === 'replaces').flatMap((it) => it.lineIds);
+    const active = specialServices.filter(
+      (it) => it.fromDate <= date && date <= it.untilDate,
+    );
+    const replaced = active
+      .filter((it) => it.effect === 'replaces')
+      .flatMap((it) => it.lineIds);
     const { dayType } = serviceDayOn(frozenBundle, date);
     const expected = timetable
       .filter((it) => !replaced.includes(it.lineId))
       .concat(active.flatMap((it) => it.timetable))
       .flatMap((it) => it.starts[dayType].map(() => it.lineId));
-    const routes = feed.trips.filter((it) => running.has(it.service_id)).map((it) => it.route_id);
+    const routes = feed.trips
+      .filter((it) => running.has(it.service_id))
+      .map((it) => it.route_id);
     expect([date, routes.sort()]).toEqual([date, expected.sort()]);
   }
 });

@@ -41,7 +41,8 @@ export const holdsDate: Kind = ({ value }) =>
 
 function isOneOf(words: string): Kind {
   const known = new Set(words.split('|').map(lettersOf));
-  return ({ value }) => typeof value === 'string' && known.has(lettersOf(value));
+  return ({ value }) =>
+    typeof value === 'string' && known.has(lettersOf(value));
 }
 
 export const isExpressMark = isOneOf('exp|express|تندرو|اکسپرس|سریع السیر');

@@ -48,7 +48,9 @@ test.each([
   const tablesFolder = smallTables();
   importWorkbooks([smallWorkbook()], { tablesFolder });
   const file = smallWorkbook(
-    { 'ماموت جمعه': eastward('جمعه').slice(0, 5) }, 'xlsx', '',
+    { 'ماموت جمعه': eastward('جمعه').slice(0, 5) },
+    'xlsx',
+    '',
     (book) => setCell(address, value)(book.Sheets['ماموت - عادي']),
   );
   const [line] = importWorkbooks([file], { tablesFolder }).imported;
@@ -78,7 +80,11 @@ nights,شب قدر,Nights,2027-02-27,2027-02-27,adds,${lines}`,
     smallWorkbook({
       'ماموت - عادي': null,
       'ماموت جمعه': null,
-      كلاهدوز: [['شب قدر'], westward()[0], [10, at(2, 55), at(2, 59), at(3, 2)]],
+      كلاهدوز: [
+        ['شب قدر'],
+        westward()[0],
+        [10, at(2, 55), at(2, 59), at(3, 2)],
+      ],
     });
 
   test('fills that service, and leaves the line as it is', () => {
@@ -87,7 +93,9 @@ nights,شب قدر,Nights,2027-02-27,2027-02-27,adds,${lines}`,
     importWorkbooks([night()], { tablesFolder, serviceId: 'nights' });
     expect(contentsOf(tablesFolder)).toMatchObject(before);
     const [{ timetable }] = buildBundle(tablesFolder).bundle.specialServices;
-    expect(timetable).toMatchObject([{ offsets: [0, 4, 7], starts: { SAT_WED: [1615] } }]);
+    expect(timetable).toMatchObject([
+      { offsets: [0, 4, 7], starts: { SAT_WED: [1615] } },
+    ]);
   });
 
   test.each([
@@ -139,7 +147,11 @@ describe('a mistake stops the import and changes nothing', () => {
     ['F3', 'شمالي', 'F3: "شمالي" is not on line 1'],
     ['F3', null, 'F5: it holds a time, but its column names no station'],
     ['F3', 'غربي', 'E3: "مركزي (ره)" does not follow'],
-    ['E5', at(5, 59), 'E5: the times run backwards: 06:00 at west, then 05:59 at centre'],
+    [
+      'E5',
+      at(5, 59),
+      'E5: the times run backwards: 06:00 at west, then 05:59 at centre',
+    ],
     ['F5', 0, 'F5: the times are over four hours apart'],
     ['F7', at(0, 58), 'E7: the SAT_WED train of 23:58 at centre takes 60'],
     ['F5', '#REF!', 'F5: "#REF!" is not a time'],
@@ -148,7 +160,11 @@ describe('a mistake stops the import and changes nothing', () => {
     ['F6', null, 'C6: a train needs a time at two stations or more'],
     ['E5', null, 'E5: centre is empty'],
     ['B6', 10, 'E6: centre is empty'],
-    ['E5', '-', 'C5: the SAT_WED train of 06:00 at west skips centre, but is no express'],
+    [
+      'E5',
+      '-',
+      'C5: the SAT_WED train of 06:00 at west skips centre, but is no express',
+    ],
     ['G5', 'فقط پنجشنبه', 'G5: the import does not understand "فقط پنجشنبه"'],
     ['A9', 'جمعه حرکت ندارد', 'A9: the import does not understand'],
     ['A2', 'روزهای کاری', 'A2: the import does not understand "کاری"'],
@@ -156,7 +172,11 @@ describe('a mistake stops the import and changes nothing', () => {
     ['A2', 'شنبه تا سه شنبه', 'A2: the import does not understand "شنبه"'],
     ['A2', 'عادی به جز ماموت', 'A2: the import cannot tell what is excepted'],
     ['A2', 'عادی (جمعه تعطیل)', 'A2: the import cannot tell whether'],
-    ['A2', 'روزهای پنجشنبه', 'A2: the title says THU, but the sheet’s name says SAT_WED'],
+    [
+      'A2',
+      'روزهای پنجشنبه',
+      'A2: the title says THU, but the sheet’s name says SAT_WED',
+    ],
     ['B2', 'پنجشنبه', 'B2: this title says THU, but A2 says SAT_WED and THU'],
   ])('%s set to %j: %s', (address, value, cause) => {
     const file = editedWorkbook(setCell(address, value));
@@ -167,11 +187,16 @@ describe('a mistake stops the import and changes nothing', () => {
     ['row', (sheet) => (sheet['!rows'] = [{}, {}, {}, {}, { hidden: true }])],
     ['column', (sheet) => (sheet['!cols'] = [{}, {}, { hidden: true }])],
   ])('a hidden %s of times', (_what, hide) => {
-    expectRefusal([editedWorkbook(hide)], 'cell C5: its row or column is hidden');
+    expectRefusal(
+      [editedWorkbook(hide)],
+      'cell C5: its row or column is hidden',
+    );
   });
 
   test('a comment on a cell', () => {
-    const file = editedWorkbook((sheet) => (sheet.C5.c = [{ t: 'Clerk:\nلغو' }]));
+    const file = editedWorkbook(
+      (sheet) => (sheet.C5.c = [{ t: 'Clerk:\nلغو' }]),
+    );
     expectRefusal([file], 'cell C5: the import cannot obey the comment "لغو"');
   });
 
@@ -182,10 +207,7 @@ describe('a mistake stops the import and changes nothing', () => {
 
   test('a missing sheet, which would delete its trains', () => {
     const file = smallWorkbook({ 'ماموت جمعه': null });
-    expectRefusal(
-      [file],
-      'line 1 has no FRI_HOL train towards east',
-    );
+    expectRefusal([file], 'line 1 has no FRI_HOL train towards east');
     const options = { tablesFolder: smallTables(), allowGaps: true };
     expect(importWorkbooks([file], options).imported[0].trainCount).toBe(9);
   });

@@ -47,7 +47,8 @@ function refuseOverlaps(sheets: readonly SheetTrains[]): void {
     for (const day of days) {
       const part = `the ${day} trains of line ${line.id} towards ${towards}`;
       const holder = holders.get(part);
-      if (holder) throw new TableError(source, null, `${holder} already holds ${part}`);
+      if (holder)
+        throw new TableError(source, null, `${holder} already holds ${part}`);
       holders.set(part, source);
     }
   }
@@ -68,7 +69,9 @@ export function importWorkbooks(
   const stations = openTable(tablesFolder, 'stations');
   const lines = readLines(tablesFolder, stations).rows;
   const special =
-    serviceId === undefined ? null : specialTarget(tablesFolder, lines, serviceId);
+    serviceId === undefined
+      ? null
+      : specialTarget(tablesFolder, lines, serviceId);
   const names = readStationNames(tablesFolder, stations);
   const titleWords = special?.labels.flatMap(wordsOf) ?? [];
   const books = [...new Set(files)].map((file) =>

@@ -30,7 +30,9 @@ runCommand({
   paths: [1, Infinity],
   run: ({ tables, date, service, accept, ...options }, files) => {
     if (date !== undefined && service !== undefined) {
-      throw new Error('A service takes its dates from special-services.csv: leave out --date');
+      throw new Error(
+        'A service takes its dates from special-services.csv: leave out --date',
+      );
     }
     const { imported, notes } = importWorkbooks(files, {
       tablesFolder: typedPath(tables, TABLES_FOLDER),

@@ -44,7 +44,7 @@ function meaningsIn(
   known: ReadonlyMap<string, Meaning>,
 ): Result<Meaning[], string> {
   const meanings: Meaning[] = [];
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     let end = Math.min(words.length, at + LONGEST_PHRASE);
     while (end > at && !known.has(words.slice(at, end).join(''))) end--;
     if (end === at) return notUnderstood(words[at]);
@@ -60,7 +60,10 @@ function daysMeant(meanings: readonly Meaning[]): Result<DayType[], string> {
     DAY_TYPES.filter((day) => some.flat().includes(day));
   const at = meanings.indexOf('except');
   if (at < 0) return ok(daysIn(meanings));
-  const [named, exception] = [daysIn(meanings.slice(0, at)), meanings.slice(at + 1)];
+  const [named, exception] = [
+    daysIn(meanings.slice(0, at)),
+    meanings.slice(at + 1),
+  ];
   const left = daysIn(exception);
   const days = (named.length > 0 ? named : DAY_TYPES).filter(
     (day) => !left.includes(day),
@@ -87,9 +90,13 @@ export function titleReader(names: readonly string[]): TitleReader {
     const folded = foldText(title);
     if (FORM_FIELD.test(folded) || LEFTOVER.test(folded)) return ok([]);
     if (DAY_OFF.test(folded)) {
-      return err('the import cannot tell whether تعطیل means holidays or no trains');
+      return err(
+        'the import cannot tell whether تعطیل means holidays or no trains',
+      );
     }
-    const words = wordsOf(folded.replace(NUMBERED, ' ').replace('غیرتعطیل', 'غیر تعطیل'));
+    const words = wordsOf(
+      folded.replace(NUMBERED, ' ').replace('غیرتعطیل', 'غیر تعطیل'),
+    );
     return meaningsIn(words, known).andThen(daysMeant);
   };
 }

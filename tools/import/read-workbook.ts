@@ -99,7 +99,12 @@ export function readWorkbook(file: string): Workbook {
   for (const [index, name] of book.SheetNames.entries()) {
     const source = `${file}, sheet "${name}"`;
     if (book.Workbook?.Sheets?.[index]?.Hidden) hidden.push(source);
-    else sheets.push({ source, name, rows: rowsOf(source, book.Sheets[name] ?? {}) });
+    else
+      sheets.push({
+        source,
+        name,
+        rows: rowsOf(source, book.Sheets[name] ?? {}),
+      });
   }
   const saved = new Date(book.Props?.ModifiedDate ?? NaN);
   const isKnown = saved.getUTCFullYear() > 2000;

@@ -23,7 +23,9 @@ function callIn(source: string, cell: SheetCell, stationId: string): Call {
     refuse('its row or column is hidden. Unhide it to import it, or delete it');
   }
   if (holdsDate(cell)) {
-    refuse('it holds a date, and a timetable holds only times. =MOD(cell, 1) gives the time alone');
+    refuse(
+      'it holds a date, and a timetable holds only times. =MOD(cell, 1) gives the time alone',
+    );
   }
   return time === null
     ? refuse(`"${cell.value}" is not a time. Write it like 07:30`)
@@ -32,7 +34,8 @@ function callIn(source: string, cell: SheetCell, stationId: string): Call {
 
 /** Beside its times, a train has only its number, its headway and EXP. */
 function checkBeside(source: string, cell: SheetCell): void {
-  if ([isCount, isDuration, isDash, isExpressMark].some((is) => is(cell))) return;
+  if ([isCount, isDuration, isDash, isExpressMark].some((is) => is(cell)))
+    return;
   const cause = isDaytime(cell)
     ? 'it holds a time, but its column names no station'
     : `the import does not understand "${cell.value}". Do what it says, such as moving the train to a sheet of its own days, then delete it`;
@@ -50,7 +53,11 @@ export function rowTrain(
     const cell = beside.get(stop.column);
     beside.delete(stop.column);
     const isCall = cell && !isDash(cell);
-    return { stop, cell, call: isCall ? callIn(source, cell, stop.stationId) : null };
+    return {
+      stop,
+      cell,
+      call: isCall ? callIn(source, cell, stop.stationId) : null,
+    };
   });
   for (const cell of beside.values()) checkBeside(source, cell);
   const express = [...beside.values()].some(isExpressMark);

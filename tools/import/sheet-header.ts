@@ -71,7 +71,9 @@ export function findHeader(
   lines: readonly LineRow[],
   names: StationNames,
 ): Header | null {
-  const firstTrain = rows.find(({ cells }) => cells.filter(isDaytime).length > 1);
+  const firstTrain = rows.find(
+    ({ cells }) => cells.filter(isDaytime).length > 1,
+  );
   const above = rows
     .filter(({ row }) => row < (firstTrain?.row ?? Infinity))
     .map(({ cells }) => namedCells(cells, names));

@@ -52,17 +52,23 @@ export function workbookTrains(
   { lines, names, titleWords }: Known,
 ): { sheets: SheetTrains[]; notes: string[] } {
   const { sheets: book, hidden, savedOn } = readWorkbook(file);
-  const notes = hidden.map((source) => `${source}: it is hidden, so it is left out`);
+  const notes = hidden.map(
+    (source) => `${source}: it is hidden, so it is left out`,
+  );
   const sheets = book.flatMap((sheet) => {
     const { source, rows } = sheet;
     const header = findHeader(sheet, lines, names);
     if (!header) {
-      if (rows.length > 0) notes.push(`${source}: it has no trains, so it is left out`);
+      if (rows.length > 0)
+        notes.push(`${source}: it has no trains, so it is left out`);
       return [];
     }
     const { index, line, stops } = header;
     const { stationIds } = line;
-    const read = titleReader([...stationIds.flatMap(names.inTitles), ...titleWords]);
+    const read = titleReader([
+      ...stationIds.flatMap(names.inTitles),
+      ...titleWords,
+    ]);
     const titles = rows.slice(0, index).flatMap(({ cells }) => cells);
     const { days, note } = sheetDays(sheet, titles, book, read);
     if (note) notes.push(`${source}: ${note}`);
@@ -73,7 +79,9 @@ export function workbookTrains(
     checkTrains(trains);
     const [first, second] = stops.map((it) => stationIds.indexOf(it.stationId));
     const towards = stationIds[first < second ? stationIds.length - 1 : 0];
-    return trains.length > 0 ? [{ source, line, towards, days, trains, savedOn }] : [];
+    return trains.length > 0
+      ? [{ source, line, towards, days, trains, savedOn }]
+      : [];
   });
   if (sheets.length === 0) {
     throw new TableError(file, null, 'no sheet holds a timetable');

@@ -49,7 +49,10 @@ export function* dateDoubts(network: Network, today: string): Doubts {
 }
 
 /** A service that has run its course may stay, but nobody adds one. */
-export function* newServiceDoubts(network: Network, released?: Network): Doubts {
+export function* newServiceDoubts(
+  network: Network,
+  released?: Network,
+): Doubts {
   const published = publishedOn(network);
   const known = released?.specialServices ?? [];
   for (const { id, fromDate, untilDate } of network.specialServices ?? []) {

@@ -21,7 +21,10 @@ export interface Direction {
 
 export const startOf = (train: Train): ServiceTime => train.calls[0].time;
 
-export function runsForward({ stationIds }: LineStops, { calls }: Train): boolean {
+export function runsForward(
+  { stationIds }: LineStops,
+  { calls }: Train,
+): boolean {
   const [from, to] = [calls[0].stationId, calls[1].stationId];
   return stationIds.indexOf(from) < stationIds.indexOf(to);
 }

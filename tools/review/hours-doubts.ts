@@ -39,7 +39,9 @@ export function* intervalDoubts(
   for (const [at, minutes] of intervals.entries()) {
     if (minutes <= alwaysFine || minutes < usual * 2) continue;
     const [train, side] =
-      at === 0 ? [pairs[at][0], 'before the next'] : [pairs[at][1], 'after the one before'];
+      at === 0
+        ? [pairs[at][0], 'before the next']
+        : [pairs[at][1], 'after the one before'];
     const cause = `leaves ${minutes} minutes ${side}, where ${usual} is usual`;
     yield trainDoubt(name, train, train.calls[0], cause);
   }

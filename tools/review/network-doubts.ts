@@ -16,7 +16,10 @@ export function rideMinutes(
 ): Map<string, number> {
   const minutes = usualMinutes(trainsOf(timetable, id));
   for (const edge of edges.filter(({ lineId }) => lineId === id)) {
-    minutes.set(hopName(edge.fromStationId, edge.toStationId), edge.rideMinutes);
+    minutes.set(
+      hopName(edge.fromStationId, edge.toStationId),
+      edge.rideMinutes,
+    );
   }
   return minutes;
 }

@@ -44,10 +44,16 @@ function changesBetween(before: Bundle, after: Bundle): Change[] {
 }
 
 /** What riders already have was accepted when it was released. */
-function newDoubts(draft: Network, released: Bundle | undefined, today: string): Doubt[] {
+function newDoubts(
+  draft: Network,
+  released: Bundle | undefined,
+  today: string,
+): Doubt[] {
   const doubts = [...networkDoubts(draft, today)];
   if (!released || doubts.length === 0) return doubts;
-  const settled = new Set([...networkDoubts(released, today)].map(({ cause }) => cause));
+  const settled = new Set(
+    [...networkDoubts(released, today)].map(({ cause }) => cause),
+  );
   return doubts.filter(({ cause }) => !settled.has(cause));
 }
 

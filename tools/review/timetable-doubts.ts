@@ -32,7 +32,8 @@ export function* gapDoubts(
 ): Doubts {
   if (occasion?.effect === 'adds') return;
   for (const direction of directionsOf(line, trains)) {
-    if (!(occasion?.dayTypes ?? DAY_TYPES).includes(direction.dayType)) continue;
+    if (!(occasion?.dayTypes ?? DAY_TYPES).includes(direction.dayType))
+      continue;
     const name = dayName(subjectOf(line, occasion), direction.dayType);
     yield* coverageDoubts(name, line, direction, trains[0].file);
   }

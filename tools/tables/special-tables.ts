@@ -23,14 +23,19 @@ export function readServices(
     : [];
   refuseRepeats({ file, rows: listed }, 'id');
   const rows = listed.map((service) => {
-    const unknown = service.lines.find((id) => !lines.some((it) => it.id === id));
+    const unknown = service.lines.find(
+      (id) => !lines.some((it) => it.id === id),
+    );
     if (unknown || service.lines.length === 0) {
       const cause = unknown
         ? `unknown line "${unknown}"`
         : 'lines is empty. List the lines that it is about';
       throw new TableError(file, service.row, cause);
     }
-    return { ...service, timetables: join(parent, service.folder ?? service.id) };
+    return {
+      ...service,
+      timetables: join(parent, service.folder ?? service.id),
+    };
   });
   for (const path of namesIn(parent).map((name) => join(parent, name))) {
     if (!rows.some(({ timetables }) => timetables === path)) {

@@ -77,13 +77,21 @@ export function readTimetable(
       return typeof time === 'number' ? [{ stationId, time }] : [];
     });
     const [first, last] = spanOf(calls, stationIds);
-    const gap = stationIds.slice(first, last).find((id) => (cells[id] ?? null) === null);
+    const gap = stationIds
+      .slice(first, last)
+      .find((id) => (cells[id] ?? null) === null);
     if (gap && !express) {
       const cause = `${gap} is empty. Write its time, or "${PASSES}" if the train runs through`;
       throw new TableError(file, row, cause);
     }
     const ordered = inOrderOfTravel(onServiceDay(calls));
-    return days.map((dayType) => ({ dayType, express, calls: ordered, file, row }));
+    return days.map((dayType) => ({
+      dayType,
+      express,
+      calls: ordered,
+      file,
+      row,
+    }));
   });
   checkTrains(trains);
   return trains;

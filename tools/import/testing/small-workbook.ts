@@ -26,7 +26,12 @@ export const westward = () => [
 ];
 
 /** Every day type in both directions. A sheet set to null is left out. */
-export function smallWorkbook(changes = {}, bookType = 'xls', savedOn = '', edit = (_book) => {}) {
+export function smallWorkbook(
+  changes = {},
+  bookType = 'xls',
+  savedOn = '',
+  edit = (_book) => {},
+) {
   const sheets = {
     راهنما: [['A cover with no trains']],
     'ماموت - عادي': eastward(),

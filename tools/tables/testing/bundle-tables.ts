@@ -11,10 +11,39 @@ const table = (name, rows = []) =>
 export function tablesOf(bundle) {
   const { meta, city, lines, stations, schematic } = bundle;
   const rows = {
-    release: [[meta.version, meta.publishedAt.slice(0, 10), city.nameFa, city.nameEn, city.timeZone, city.utcOffsetMinutes, bundle.holidaysUntil]],
-    lines: lines.map((it) => [it.id, it.number, it.nameFa, it.nameEn, it.colour, it.isSuburban]),
-    'line-stations': lines.flatMap((it) => it.stationIds.map((id, at) => [it.id, at, id, ''])),
-    stations: stations.map((it) => [it.id, it.nameFa, it.nameEn, it.address, it.addressEn, 'no', it.lat, it.lng, '']),
+    release: [
+      [
+        meta.version,
+        meta.publishedAt.slice(0, 10),
+        city.nameFa,
+        city.nameEn,
+        city.timeZone,
+        city.utcOffsetMinutes,
+        bundle.holidaysUntil,
+      ],
+    ],
+    lines: lines.map((it) => [
+      it.id,
+      it.number,
+      it.nameFa,
+      it.nameEn,
+      it.colour,
+      it.isSuburban,
+    ]),
+    'line-stations': lines.flatMap((it) =>
+      it.stationIds.map((id, at) => [it.id, at, id, '']),
+    ),
+    stations: stations.map((it) => [
+      it.id,
+      it.nameFa,
+      it.nameEn,
+      it.address,
+      it.addressEn,
+      'no',
+      it.lat,
+      it.lng,
+      '',
+    ]),
     transfers: bundle.transfers.map(Object.values),
     holidays: bundle.holidays.map(Object.values),
     schematic: schematic.stations.map((it) => [it.stationId, it.x, it.y]),

@@ -81,7 +81,10 @@ type TableName = keyof typeof SMALL_TABLES;
 
 /** A table's new text, or a piece of it and what replaces that. */
 export type TableEdits = Partial<
-  Record<TableName | `special-services${string}`, string | readonly [string | RegExp, string]>
+  Record<
+    TableName | `special-services${string}`,
+    string | readonly [string | RegExp, string]
+  >
 >;
 
 const folders: string[] = [];
@@ -97,7 +100,8 @@ afterAll(() => folders.forEach((it) => rmSync(it, { recursive: true })));
 export function smallTables(edits: TableEdits = {}, tables = SMALL_TABLES) {
   const folder = scratchFolder();
   for (const [name, edit] of Object.entries({ ...tables, ...edits })) {
-    const text = typeof edit === 'string' ? edit : tables[name].replace(...edit);
+    const text =
+      typeof edit === 'string' ? edit : tables[name].replace(...edit);
     const file = join(folder, `${name}.csv`);
     mkdirSync(dirname(file), { recursive: true });
     writeFileSync(file, `${text}\n`);
@@ -106,10 +110,18 @@ export function smallTables(edits: TableEdits = {}, tables = SMALL_TABLES) {
 }
 
 /** Rows for line 1: a train each way, every so many minutes, both ends included. */
-export function trainRows(days: string, first: number, last: number, every = 15) {
+export function trainRows(
+  days: string,
+  first: number,
+  last: number,
+  every = 15,
+) {
   const rows: string[] = [];
   for (let start = first; start <= last; start += every) {
-    for (const offsets of [[0, 3, 7], [7, 4, 0]]) {
+    for (const offsets of [
+      [0, 3, 7],
+      [7, 4, 0],
+    ]) {
       const times = offsets.map((offset) => formatServiceTime(start + offset));
       rows.push([days, 'no', ...times].join());
     }
@@ -123,7 +135,10 @@ export const timetableOf = (...rows: string[]) =>
 /** The small network with trains from 06:00 to 22:00, so that nothing is in doubt. */
 export function plausibleTables(edits: TableEdits = {}) {
   const days = DAY_TYPES.map((day) => trainRows(day, 360, 1320));
-  return smallTables(edits, { ...SMALL_TABLES, 'timetables/1': timetableOf(...days) });
+  return smallTables(edits, {
+    ...SMALL_TABLES,
+    'timetables/1': timetableOf(...days),
+  });
 }
 
 /** Every file under a folder, with its text. */

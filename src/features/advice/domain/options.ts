@@ -39,29 +39,46 @@ export function optionsFor(
 
   const usual: Option = { kind: 'usual', journey };
   const isOnlyOneLeft =
-    request.when.kind === 'arriveBy' && now !== null && journey.depart < now && now <= best.depart;
+    request.when.kind === 'arriveBy' &&
+    now !== null &&
+    journey.depart < now &&
+    now <= best.depart;
   return isOnlyOneLeft || gainOver(usual, other, request.when) >= NOTABLE_DELAY
     ? [other, usual]
     : [usual, other];
 }
 
 /** How much sooner one arrives or, for `arriveBy`, how much later it leaves. */
-export function gainOver(base: Option, better: Option, { kind }: When): Minutes {
+export function gainOver(
+  base: Option,
+  better: Option,
+  { kind }: When,
+): Minutes {
   return kind === 'leaveAt'
     ? base.journey.arrive - better.journey.arrive
     : better.journey.depart - base.journey.depart;
 }
 
 /** The one of a kind, or else the first. */
-export function chosen(options: readonly Option[], kind: OptionKind | undefined): Option | null {
-  return options.find((option) => option.kind === kind) ?? options.at(0) ?? null;
+export function chosen(
+  options: readonly Option[],
+  kind: OptionKind | undefined,
+): Option | null {
+  return (
+    options.find((option) => option.kind === kind) ?? options.at(0) ?? null
+  );
 }
 
 /** The option that is not shown, unless the two come to much the same. */
-export function alternativeTo(shown: Option | null, options: readonly Option[], when: When): Option | null {
+export function alternativeTo(
+  shown: Option | null,
+  options: readonly Option[],
+  when: When,
+): Option | null {
   if (options.length < 2) return null;
   const [first, second] = options;
-  const differ = first.kind === 'other' || gainOver(first, second, when) > NEGLIGIBLE_GAIN;
+  const differ =
+    first.kind === 'other' || gainOver(first, second, when) > NEGLIGIBLE_GAIN;
   if (!differ) return null;
   return shown === first ? second : first;
 }

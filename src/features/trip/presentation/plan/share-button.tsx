@@ -34,7 +34,14 @@ export function ShareButton({ advice, summary, warnings }: Props): ReactNode {
   function text(): string {
     const { link, day, request, shown } = advice;
     const exact =
- shown && request.when.kind === 'leaveAt' ? linkToOption(link, day.date, shown) : { ...endsOf(link), date: day.date, when: request.when, option: shown?.kind };
+      shown && request.when.kind === 'leaveAt'
+        ? linkToOption(link, day.date, shown)
+        : {
+            ...endsOf(link),
+            date: day.date,
+            when: request.when,
+            option: shown?.kind,
+          };
     // A route with no train is no way to send anyone.
     const steps = (shown ? words.guide(shown.journey) : []).map(
       ({ start, instruction }, at) =>

@@ -56,7 +56,9 @@ export function useTripSummary(advice: Advice, isToday: boolean): TripSummary {
   function date(): string {
     const { holiday } = day;
     if (!holiday) return formats.day(day.date);
-    const name = calendar(holiday.isExpected ? 'expectedHoliday' : 'holiday', { name: labelIn(language, holiday) });
+    const name = calendar(holiday.isExpected ? 'expectedHoliday' : 'holiday', {
+      name: labelIn(language, holiday),
+    });
     return [formats.day(day.date), name].join(t('separator'));
   }
 
