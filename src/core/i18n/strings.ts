@@ -2,8 +2,8 @@ import { createInstance, type FormatterModule, type TFunction } from 'i18next';
 
 import { digitsIn } from '../domain/digits';
 import type { Language } from '../domain/language';
-import { closures } from './catalogues/closures';
 import { calendar } from './catalogues/calendar';
+import { closures } from './catalogues/closures';
 import { common } from './catalogues/common';
 import { favourites } from './catalogues/favourites';
 import { geo } from './catalogues/geo';
@@ -89,8 +89,13 @@ export function stringsIn<Name extends CatalogueName>(
 ): Strings<Name> {
   const translate = i18n.getFixedT(language, name) as Lookup;
   const entries: Record<string, string> = catalogues[name][language];
-  // Most entries take no values, and i18next's search costs more than a view.
-  const lookup: Lookup = (key, values) =>
-    values ? translate(key, values) : entries[key];
+  // i18next's search for a key costs more than a view, and only plurals need it.
+  const lookup: Lookup = (key, values) => {
+    const entry = entries[key];
+    if (entry === undefined) return translate(key, values);
+    return values
+      ? i18n.services.interpolator.interpolate(entry, values, language, {})
+      : entry;
+  };
   return lookup as Strings<Name>;
 }

@@ -18,8 +18,7 @@ import { useDisruptions } from '@/features/closures/presentation/use-disruptions
 import { useToday } from '@/features/network/presentation/use-today';
 
 import { isAbout } from '../domain/kept-trip';
-import { TripResult } from './plan/trip-result';
-import { TripUnderWay } from './under-way/trip-under-way';
+import { TripSheet } from './trip-sheet';
 import { useTripUnderWay } from './under-way/use-kept-trips';
 
 export function RouteScreen(): ReactNode {
@@ -30,24 +29,28 @@ export function RouteScreen(): ReactNode {
       readTripLink({ from, to, fromPlace, toPlace, date, day, at, by, route }),
     [from, to, fromPlace, toPlace, date, day, at, by, route],
   );
-  const { trip, time, isLoading } = useTripUnderWay();
   if (link.isErr()) return <Unplanned cause={link.error} />;
-  if (isLoading) return null;
-  if (trip && isAbout(trip, link.value))
-    return <TripUnderWay trip={trip} time={time} />;
-  return <PlannedTrip link={link.value} />;
+  return <LinkedTrip link={link.value} />;
 }
 
 /** Plans a link's trip, and again each minute and when the data or notices change. */
-function PlannedTrip({ link }: { link: TripLink }): ReactNode {
+function LinkedTrip({ link }: { link: TripLink }): ReactNode {
   const disruptions = useDisruptions();
   const today = useToday();
+  const { trip, time, isLoading } = useTripUnderWay();
   const advice = useMemo(
     () => adviseTrip(disruptions, link, today),
     [disruptions, link, today],
   );
   if (advice.isErr()) return <Unplanned cause={advice.error} />;
-  return <TripResult advice={advice.value} />;
+  if (isLoading) return null;
+  return (
+    <TripSheet
+      advice={advice.value}
+      trip={trip && isAbout(trip, link) ? trip : null}
+      time={time}
+    />
+  );
 }
 
 function Unplanned({ cause }: { cause: LinkFailure | TripFailure }): ReactNode {

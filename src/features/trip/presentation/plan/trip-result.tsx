@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
@@ -6,8 +6,6 @@ import { Button } from '@/core/widgets/button';
 import { Deliberate } from '@/core/widgets/tap';
 import type { Advice } from '@/features/advice/domain/advise-trip';
 import { useAvoided } from '@/features/closures/presentation/use-avoided';
-import { RouteMap } from '@/features/map/presentation/route-map';
-import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
 import { openStation } from '@/features/network/presentation/open-station';
 import { useToday } from '@/features/network/presentation/use-today';
 
@@ -26,7 +24,12 @@ import { useTripSummary } from './use-trip-summary';
 /** What a note and a starting place take together with the answer and the first train. */
 const CROWDED_HEIGHT = 780;
 
-export function TripResult({ advice }: { advice: Advice }): ReactNode {
+interface Props {
+  readonly advice: Advice;
+  readonly sheet: RefObject<ScrollView | null>;
+}
+
+export function TripResult({ advice, sheet }: Props): ReactNode {
   const { link, ends, day, journey, tightChanges } = advice;
   const isToday = useToday().date === day.date;
   const summary = useTripSummary(advice, isToday);
@@ -34,17 +37,16 @@ export function TripResult({ advice }: { advice: Advice }): ReactNode {
   const [changeId, setChangeId] = useState<string>();
   useRememberShown(advice);
 
-  // Each trip opens on its answer, with the sheet raised if the first train needs the room.
-  const sheet = useRef<ScrollView>(null);
+  // The sheet rises over the map where the first train needs the room.
   const { height } = useWindowDimensions();
   const isCrowded = Boolean(ends.from.place && notes.above);
   const raised = isCrowded ? Math.max(0, CROWDED_HEIGHT - height) : 0;
   useEffect(() => {
-    sheet.current?.scrollTo({ y: raised, animated: false });
-  }, [link, raised]);
+    if (raised > 0) sheet.current?.scrollTo({ y: raised, animated: false });
+  }, [sheet, link, raised]);
 
   return (
-    <SheetOverMap ref={sheet} map={<RouteMap legs={journey.legs} />}>
+    <>
       <TripSlab
         advice={advice}
         summary={summary}
@@ -77,7 +79,7 @@ export function TripResult({ advice }: { advice: Advice }): ReactNode {
           onDismiss={() => setChangeId(undefined)}
         />
       )}
-    </SheetOverMap>
+    </>
   );
 }
 

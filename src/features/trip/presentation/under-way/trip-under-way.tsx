@@ -7,11 +7,9 @@ import { Button } from '@/core/widgets/button';
 import { Note } from '@/core/widgets/note';
 import { Deliberate } from '@/core/widgets/tap';
 import { TitleSlab } from '@/core/widgets/title-slab';
-import { findEnds } from '@/features/advice/domain/walks';
+import type { Ends } from '@/features/advice/domain/walks';
 import { ServiceNotices } from '@/features/closures/presentation/service-notices';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
-import { RouteMap } from '@/features/map/presentation/route-map';
-import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
 
 import {
   afterCorrecting,
@@ -30,25 +28,20 @@ import { useTripKeeping } from './use-kept-trips';
 
 interface Props {
   readonly trip: KeptTrip;
+  readonly ends: Ends;
   readonly time: ServiceTime;
 }
 
 /** The Route Result of a trip that has been started. */
-export function TripUnderWay({ trip, time }: Props): ReactNode {
+export function TripUnderWay({ trip, ends, time }: Props): ReactNode {
   const t = useStrings('underWay');
   const disruptions = useDisruptions();
   const { bundle } = disruptions;
   const { progress, instruction, arrival, closure } = useGuidance(trip, time);
   const { keep, end } = useTripKeeping();
   const [tapped, setTapped] = useState<LegStop>();
-  const ends = findEnds(bundle, trip.link);
-  if (!ends) return null;
 
   const { legs, link } = trip;
-  const { stationId, leftStationId } = progress;
-  const position = leftStationId
-    ? { stationId: leftStationId, nextStationId: stationId }
-    : { stationId };
 
   function replanFrom(
     stop: LegStop,
@@ -85,8 +78,12 @@ export function TripUnderWay({ trip, time }: Props): ReactNode {
 
   const canReplanFrom = (stop: LegStop): boolean =>
     stop.stationId !== link.toStationId;
+  // On the last hop there is no stop left but the closed one, so the one before stands in.
+  const nextToLeaveAt = canReplanFrom(progress)
+    ? progress
+    : { ...progress, stationId: progress.leftStationId ?? link.fromStationId };
   return (
-    <SheetOverMap map={<RouteMap legs={legs} position={position} />}>
+    <>
       <TitleSlab
         hasBackButton
         title={instruction}
@@ -107,15 +104,7 @@ export function TripUnderWay({ trip, time }: Props): ReactNode {
           text={closure}
           action={{
             label: t('replan'),
-            onPress: () =>
-              replanFrom(
-                canReplanFrom(progress)
-                  ? progress
-                  : {
-                      ...progress,
-                      stationId: leftStationId ?? link.fromStationId,
-                    },
-              ),
+            onPress: () => replanFrom(nextToLeaveAt),
           }}
         />
       )}
@@ -166,6 +155,6 @@ export function TripUnderWay({ trip, time }: Props): ReactNode {
           )}
         </StopDialog>
       )}
-    </SheetOverMap>
+    </>
   );
 }
