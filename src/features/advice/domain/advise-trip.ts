@@ -17,6 +17,7 @@ import {
 } from '@/features/routing/domain/router';
 
 import { earlierOption, laterOptions } from './adjacent-options';
+import { betterStation, type BetterStation } from './better-station';
 import { tightChanges, type TightChange } from './changes';
 import { hindranceTo, type Hindrance } from './hindrance';
 import {
@@ -36,14 +37,7 @@ import {
 } from './shortfall';
 import type { TripLink } from './trip-link';
 import { timeOfLink, timeOnDate } from './trip-time';
-import {
-  betterStation,
-  findEnds,
-  quickerWalk,
-  type BetterStation,
-  type Ends,
-  type Walk,
-} from './walks';
+import { findEnds, quickerWalk, type Ends, type Walk } from './walks';
 
 export type TripFailure = 'sameStation' | 'unknownStation' | 'noRoute';
 

@@ -6,20 +6,17 @@ import {
 } from '@/features/network/domain/distance';
 import { findStation } from '@/features/network/domain/lookup';
 import type {
-  Router,
   TimedJourney,
   TripRequest,
 } from '@/features/routing/domain/router';
 
-import { optionsFor } from './options';
 import type { Side, TripEnds } from './trip-link';
 
 /** Streets are this much longer than the straight line. */
 const DETOUR = 1.3;
 const METRES_A_MINUTE = 80;
 const LONGEST_WALK_METRES = 2000;
-const OTHER_STATION_METRES = 1200;
-const WORTHWHILE_GAIN: Minutes = 5;
+export const WORTHWHILE_GAIN: Minutes = 5;
 
 export interface Walk {
   /** In a straight line. */
@@ -36,20 +33,13 @@ export interface End {
 
 export type Ends = Readonly<Record<Side, End>>;
 
-export interface BetterStation {
-  readonly side: Side;
-  readonly station: Station;
-  readonly walk: Walk;
-  readonly minutesSaved: Minutes;
-}
-
 export function walkBetween(a: Position, b: Position): Walk {
   const metres = Math.round(metresBetween(a, b));
   const minutes = Math.max(1, Math.round((metres * DETOUR) / METRES_A_MINUTE));
   return { metres, minutes: metres <= LONGEST_WALK_METRES ? minutes : null };
 }
 
-function endAt(station: Station, place: Place | undefined): End {
+export function endAt(station: Station, place: Place | undefined): End {
   return {
     station,
     place: place ? { ...place, walk: walkBetween(place, station) } : null,
@@ -83,60 +73,4 @@ export function quickerWalk(
   const start = when.kind === 'leaveAt' ? when.time : journey.depart;
   const byTrain = walkAt(from) + journey.arrive - start + walkAt(to);
   return byTrain - walk.minutes >= WORTHWHILE_GAIN ? walk : null;
-}
-
-/** Minutes from door to door, counted from or back from the time asked. */
-function doorToDoor(
-  router: Router,
-  request: TripRequest,
-  { from, to }: Ends,
-): Minutes {
-  const { kind, time } = request.when;
-  const atStation =
-    kind === 'leaveAt' ? time + walkAt(from) : time - walkAt(to);
-  const [option] = optionsFor(router, {
-    ...request,
-    fromStationId: from.station.id,
-    toStationId: to.station.id,
-    when: { kind, time: atStation },
-  });
-  if (!option) return Infinity;
-  return kind === 'leaveAt'
-    ? option.journey.arrive + walkAt(to) - time
-    : time - option.journey.depart + walkAt(from);
-}
-
-/** Another station near a place that saves time, or still has a train. */
-export function betterStation(
-  bundle: Bundle,
-  router: Router,
-  request: TripRequest,
-  ends: Ends,
-): BetterStation | null {
-  if (!ends.from.place && !ends.to.place) return null;
-  const shown = doorToDoor(router, request, ends);
-  let best: BetterStation | null = null;
-  let toBeat = shown - WORTHWHILE_GAIN + 1;
-  for (const side of ['to', 'from'] as const) {
-    const { place } = ends[side];
-    if (!place) continue;
-    for (const station of bundle.stations) {
-      if (station === ends.from.station || station === ends.to.station)
-        continue;
-      if (metresBetween(place, station) > OTHER_STATION_METRES) continue;
-      const minutes = doorToDoor(router, request, {
-        ...ends,
-        [side]: endAt(station, place),
-      });
-      if (minutes >= toBeat) continue;
-      toBeat = minutes;
-      best = {
-        side,
-        station,
-        walk: walkBetween(place, station),
-        minutesSaved: shown - minutes,
-      };
-    }
-  }
-  return best;
 }

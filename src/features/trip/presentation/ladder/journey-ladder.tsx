@@ -15,7 +15,8 @@ import type { LegStop, Progress } from '../../domain/progress';
 import { useJourneyWords } from '../use-journey-words';
 import { PlaceRung } from './place-rung';
 import { Ride } from './ride';
-import { Rung, WalkGap } from './rung';
+import { Rung } from './rung';
+import { WalkGap } from './walk-gap';
 
 interface Props {
   readonly legs: readonly Leg[];

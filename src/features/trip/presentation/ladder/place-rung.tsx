@@ -8,7 +8,8 @@ import type { Side } from '@/features/advice/domain/trip-link';
 import type { End } from '@/features/advice/domain/walks';
 
 import { useJourneyWords } from '../use-journey-words';
-import { Rung, WalkGap } from './rung';
+import { Rung } from './rung';
+import { WalkGap } from './walk-gap';
 
 interface Props {
   readonly side: Side;

@@ -10,7 +10,8 @@ import { useBundle } from '@/features/network/presentation/use-bundle';
 import { routerFor, type Leg } from '@/features/routing/domain/router';
 
 import { useJourneyWords } from '../use-journey-words';
-import { ladderStyles, Mark } from './rung';
+import { ladderStyles } from './ladder-styles';
+import { Mark } from './mark';
 
 interface Props {
   readonly leg: Leg;

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormats } from '@/core/i18n/use-language';
-import { colours, radius, size, space } from '@/core/theme';
+import { colours, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
 
-const RAIL_WIDTH = 6;
+import { ladderStyles } from './ladder-styles';
+import { Mark } from './mark';
 
 interface Props {
   readonly marker: ReactNode;
@@ -118,56 +119,7 @@ export function Rung(props: Props): ReactNode {
   );
 }
 
-export function Mark({ text }: { text: string }): ReactNode {
-  return (
-    <AppText size="caption" weight="bold" style={styles.mark}>
-      {text}
-    </AppText>
-  );
-}
-
-/** The dashed gap between two trains, or between a station and a place. */
-export function WalkGap({ text }: { text: string }): ReactNode {
-  return (
-    <View style={ladderStyles.row}>
-      <View style={[ladderStyles.track, styles.dashes]}>
-        <View style={styles.dash} />
-        <View style={styles.dash} />
-        <View style={styles.dash} />
-      </View>
-      <View style={ladderStyles.text}>
-        <AppText size="detail" tone="muted">
-          {text}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
-export const ladderStyles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.inner },
-  track: { width: size.target, alignItems: 'center' },
-  rail: { flex: 1, width: RAIL_WIDTH },
-  text: { flex: 1, justifyContent: 'center' },
-  spread: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.snug,
-  },
-  // Takes the room beside the time, or a line of its own when text is large.
-  name: { flexGrow: 1, flexBasis: '55%', maxWidth: '100%' },
-});
-
 const styles = StyleSheet.create({
-  mark: {
-    alignSelf: 'flex-start',
-    overflow: 'hidden',
-    paddingHorizontal: space.snug,
-    borderRadius: radius.small,
-    backgroundColor: colours.brand,
-  },
   signs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -175,11 +127,4 @@ const styles = StyleSheet.create({
     columnGap: space.snug,
   },
   sign: { maxWidth: '100%' },
-  dashes: { minHeight: 40, justifyContent: 'space-evenly' },
-  dash: {
-    width: RAIL_WIDTH,
-    height: 8,
-    borderRadius: radius.small / 4,
-    backgroundColor: colours.outline,
-  },
 });

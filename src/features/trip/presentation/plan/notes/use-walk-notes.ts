@@ -1,7 +1,8 @@
 import { useFormats, useStrings } from '@/core/i18n/use-language';
 import type { Advice } from '@/features/advice/domain/advise-trip';
+import type { BetterStation } from '@/features/advice/domain/better-station';
 import { endsOf } from '@/features/advice/domain/trip-link';
-import { walkAt, type BetterStation } from '@/features/advice/domain/walks';
+import { walkAt } from '@/features/advice/domain/walks';
 
 import { showLink } from '../../show-link';
 import { useJourneyWords } from '../../use-journey-words';
