@@ -142,7 +142,7 @@ test('the sheet never hides its station, and a swipe closes it', async ({
 });
 
 test('the keyboard reaches a station through the search', async ({ page }) => {
-  await page.getByRole('textbox', { name: 'Find a station' }).fill('karaj');
+  await page.getByRole('textbox', { name: 'Station or place' }).fill('karaj');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog', { name: 'Karaj' })).toBeFocused();
   await expect(names(page).filter({ hasText: 'Karaj' })).toBeInViewport();
@@ -158,7 +158,7 @@ test('travel times frame the network, and move no name', async ({ page }) => {
   const places = () =>
     names(page).evaluateAll((all) => all.map(({ style }) => style.cssText));
   const before = await places();
-  await page.getByRole('textbox', { name: 'Find a station' }).fill('tajrish');
+  await page.getByRole('textbox', { name: 'Station or place' }).fill('tajrish');
   await page.keyboard.press('Enter');
   expect((await restingCamera(page)).scale).toBeGreaterThan(opening.scale);
   await button(page, 'Travel times').click();

@@ -4,7 +4,7 @@ export const map = catalogue(
   {
     networkMap: 'Map of the metro network. Use the search to open a station.',
     routeMap: 'Map of the route from {{from}} to {{to}}',
-    search: 'Find a station',
+    search: 'Station or place',
     nearMe: 'Nearest station to me',
     noLocation: 'Location unavailable — choose a station',
     nearestTo: 'Nearest station to {{place}}, {{distance}} away',
@@ -28,7 +28,7 @@ export const map = catalogue(
   {
     networkMap: 'نقشهٔ شبکهٔ مترو. برای باز کردن ایستگاه، آن را جست‌وجو کنید.',
     routeMap: 'نقشهٔ مسیر از {{from}} تا {{to}}',
-    search: 'یافتن ایستگاه',
+    search: 'ایستگاه یا مکان',
     nearMe: 'نزدیک‌ترین ایستگاه به من',
     noLocation: 'موقعیت در دسترس نیست — یک ایستگاه انتخاب کنید',
     nearestTo: 'نزدیک‌ترین ایستگاه به {{place}}، با فاصلهٔ {{distance}}',

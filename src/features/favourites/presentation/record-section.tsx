@@ -2,9 +2,9 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { Divider } from '@/core/widgets/list-row';
+import { SectionHeading } from '@/core/widgets/section-heading';
 
 import { newestFirst, type Stamped } from '../domain/records';
 
@@ -27,15 +27,7 @@ export function RecordSection<Item extends Stamped>({
   if (items.length === 0) return null;
   return (
     <View>
-      <AppText
-        role="heading"
-        aria-level={2}
-        size="detail"
-        weight="bold"
-        tone="muted"
-      >
-        {title}
-      </AppText>
+      <SectionHeading text={title} />
       {newestFirst(items)
         .slice(0, shown)
         .map((item, index) => (

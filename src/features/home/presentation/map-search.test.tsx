@@ -10,7 +10,7 @@ import { find, openMap, sheetTitle, tapStation } from '../testing/map-actions';
 
 test('a tap on a station closes the list of suggestions', async () => {
   await openMap();
-  await typeInto('Find a station', 'taj');
+  await typeInto('Station or place', 'taj');
   expect(screen.getAllByLabelText(/^Tajrish,/)).not.toEqual([]);
   await tapStation('saadi');
   expect(screen.queryByLabelText(/^Tajrish,/)).toBeNull();
@@ -18,8 +18,8 @@ test('a tap on a station closes the list of suggestions', async () => {
 
 test('Search settles a whole name that other names begin with', async () => {
   await openMap();
-  await typeInto('Find a station', 'Imam Khomeini');
-  fireEvent(screen.getByLabelText('Find a station'), 'submitEditing');
+  await typeInto('Station or place', 'Imam Khomeini');
+  fireEvent(screen.getByLabelText('Station or place'), 'submitEditing');
   await passTime(500);
   expect(sheetTitle()).toBe('Imam Khomeini');
 });
@@ -60,11 +60,11 @@ test('a search result opens the sheet, with its address', async () => {
   expect(sheetTitle()).toBe('Teatr-e Shahr');
   const { addressEn } = stationOf(frozenBundle, 'teatr-e-shahr');
   expect(screen.getByText(addressEn)).toBeTruthy();
-  expect(screen.getByLabelText('Find a station').props.value).toBe('');
+  expect(screen.getByLabelText('Station or place').props.value).toBe('');
 });
 
 test('a search that finds nothing says so', async () => {
   await openMap();
-  fireEvent.changeText(screen.getByLabelText('Find a station'), 'qqqqqq');
+  fireEvent.changeText(screen.getByLabelText('Station or place'), 'qqqqqq');
   expect(screen.getByText(/Check the spelling/)).toBeTruthy();
 });

@@ -24,7 +24,7 @@ export async function openMap(overrides) {
 }
 
 export async function find(query, suggestion) {
-  fireEvent.changeText(screen.getByLabelText('Find a station'), query);
+  fireEvent.changeText(screen.getByLabelText('Station or place'), query);
   await press(suggestion);
   await passTime(500);
 }

@@ -2,8 +2,8 @@ import { Fragment, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { AppText } from '@/core/widgets/app-text';
 import { Divider } from '@/core/widgets/list-row';
+import { SectionHeading } from '@/core/widgets/section-heading';
 import { tripAddress, type TripEnds } from '@/features/advice/domain/trip-link';
 import { useSavedTrips } from '@/features/favourites/presentation/saved-trips';
 import { TripGlance } from '@/features/favourites/presentation/trip-glance';
@@ -44,15 +44,7 @@ function TripList({ title, trips }: ListProps): ReactNode {
   if (trips.length === 0) return null;
   return (
     <View>
-      <AppText
-        role="heading"
-        aria-level={2}
-        size="detail"
-        weight="bold"
-        tone="muted"
-      >
-        {title}
-      </AppText>
+      <SectionHeading text={title} />
       {trips.map(({ ends, name }, at) => (
         <Fragment key={tripAddress(ends)}>
           {at > 0 && <Divider />}
