@@ -1,5 +1,6 @@
 import { createRecordStore } from '@/core/storage/record-store';
 import { memoryStorage } from '@/core/storage/testing/memory-storage';
+import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { memoryFiles } from '../testing/memory-files';
@@ -47,6 +48,28 @@ it('validates a download once more for a new app version', async () => {
   await settle();
   expect(await launch(device).openActive()).toEqual(second);
   expect(device.loadFeedReader).toHaveBeenCalledTimes(1);
+});
+
+it('opens whole a download that the first release stored', async () => {
+  const stored = {
+    ...firstRelease,
+    meta: { ...firstRelease.meta, version: 9 },
+  };
+  const text = JSON.stringify(stored);
+  const record = {
+    version: 9,
+    checksum: await sha256(text),
+    validatedBy: '1.0.0',
+  };
+  const device = {
+    ...(await deviceWithSecond()),
+    appVersion: '1.1.0',
+    storage: memoryStorage({
+      'download/current': JSON.stringify({ format: 1, record }),
+    }),
+  };
+  await device.bundleFiles.write(9, text);
+  expect(await launch(device).openActive()).toEqual(stored);
 });
 
 it("leaves alone a later app's download that it cannot read", async () => {
