@@ -2,6 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 /** What axe rates serious or critical, contrast included. */
 export async function seriousViolations(page) {
+  // A dialog gets its role only once it has faded in.
+  await page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
