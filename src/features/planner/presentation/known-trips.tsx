@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { Fragment, memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
@@ -23,7 +23,8 @@ export const KnownTrips = memo(function KnownTrips(): ReactNode {
   const t = useStrings('planner');
   const saved = useSavedTrips().slice(0, MOST_IN_A_LIST);
   const shown = new Set(saved.map(({ ends }) => tripAddress(ends)));
-  const recent = useRecentTrips().flatMap(([from, to]) => {
+  // A trip joins the list as its result opens, which must not wait for a hidden row.
+  const recent = useDeferredValue(useRecentTrips()).flatMap(([from, to]) => {
     const ends = tripBetween(from, to);
     if (!ends || shown.has(tripAddress(ends))) return [];
     shown.add(tripAddress(ends));
