@@ -67,7 +67,8 @@ it('says when to leave to arrive by a time, in green only while that can be done
   expect(screen.getByText('Leave 08:00, in 1 h')).toHaveStyle({
     color: colours.success,
   });
-  await passTime(61 * 60_000);
+  screen.unmount();
+  await open(`${TO_BAHARESTAN}&date=2027-01-09&by=08:49`, '2027-01-09T08:01');
   expect(screen.getByText('The 08:00 has gone')).toHaveStyle({
     color: colours.danger,
   });
