@@ -42,6 +42,7 @@ export const route = catalogue(
     missedConnection:
       'By the time you reach {{from}}, {{line}} has no train left to {{to}}.',
     lastStartWas: 'The last that gets there leaves at {{time}}.',
+    specialService: 'Special service: {{name}}.',
     tooEarly: 'The day’s first trains arrive later.',
     tooLate: 'It is too late to arrive by {{time}}.',
     nextArrival: 'Next: leave {{depart}}, arrive {{arrive}}',
@@ -149,6 +150,7 @@ export const route = catalogue(
     missedConnection:
       'وقتی به {{from}} برسید، {{line}} دیگر قطاری به {{to}} ندارد.',
     lastStartWas: 'آخرین قطاری که می‌رساند ساعت {{time}} است.',
+    specialService: 'سرویس ویژه: {{name}}.',
     tooEarly: 'نخستین قطارهای روز دیرتر می‌رسند.',
     tooLate: 'برای رسیدن تا ساعت {{time}} دیر شده است.',
     nextArrival: 'بعدی: حرکت {{depart}}، رسیدن {{arrive}}',

@@ -188,6 +188,27 @@ it('avoids a change from the ladder, and undoes that in a tap', async () => {
   sees('Change at Imam Khomeini');
 });
 
+it('names the special service that has taken a line’s trains away', async () => {
+  const specialServices = [
+    {
+      id: 'rally',
+      labelFa: 'مراسم',
+      labelEn: 'Ceremony',
+      fromDate: '2027-01-09',
+      untilDate: '2027-01-09',
+      effect: 'replaces',
+      lineIds: ['1-parand'],
+      timetable: [],
+    },
+  ];
+  await open('from=tajrish&to=parand', undefined, {
+    shippedBundle: { ...frozenBundle, specialServices },
+  });
+  sees('No more trains today');
+  sees(/^Special service: Ceremony\. By the time you reach Shahed/);
+  sees(/^Timetable: Saturday to Wednesday, Ceremony, as of/);
+});
+
 describe('with notices', () => {
   const withNotice = async (query, now, published) => {
     const feed = fakeFeed(release(frozenBundle, { notices: [published] }));

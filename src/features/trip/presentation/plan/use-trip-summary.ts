@@ -5,6 +5,7 @@ import { lineOf } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { NEGLIGIBLE_GAIN } from '@/features/routing/domain/router';
 
+import { specialServiceOf } from '../../domain/service-of';
 import { useJourneyWords } from '../use-journey-words';
 
 export interface TripSummary {
@@ -63,10 +64,11 @@ export function useTripSummary(advice: Advice, isToday: boolean): TripSummary {
   }
 
   function timetable(): string {
-    const special = (bundle.specialServices ?? [])
-      .filter(({ id }) => legs.some((leg) => leg.specialServiceId === id))
-      .map((service) => labelIn(language, service));
-    const usualLegs = legs.filter((leg) => leg.specialServiceId === null);
+    const services = legs.map((leg) => specialServiceOf(bundle, leg, day.date));
+    const special = new Set(
+      services.flatMap((it) => (it ? labelIn(language, it) : [])),
+    );
+    const usualLegs = legs.filter((_, at) => !services[at]);
     const [oldest] = usualLegs
       .flatMap((leg) => lineOf(bundle, leg.lineId).timetableDate ?? [])
       .sort();

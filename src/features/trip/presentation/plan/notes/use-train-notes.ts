@@ -1,13 +1,16 @@
-import { useFormats, useStrings } from '@/core/i18n/use-language';
+import { labelIn } from '@/core/domain/language';
+import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import type { Advice } from '@/features/advice/domain/advise-trip';
 import type {
   DatedOption,
   Shortfall,
 } from '@/features/advice/domain/shortfall';
 import { addDays } from '@/features/network/domain/calendar';
+import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 
 import { SOON } from '../../../domain/countdown';
+import { specialServiceOf } from '../../../domain/service-of';
 import { linkToOption, showLink } from '../../show-link';
 import { useJourneyWords } from '../../use-journey-words';
 import type { TripNote } from './trip-note';
@@ -22,6 +25,8 @@ export function useTrainNotes(advice: Advice): TrainNotes {
   const t = useStrings('route');
   const formats = useFormats();
   const words = useJourneyWords();
+  const language = useLanguage();
+  const bundle = useBundle();
   const today = useToday();
   const {
     link,
@@ -61,9 +66,15 @@ export function useTrainNotes(advice: Advice): TrainNotes {
       lack.legIndex === 0
         ? t('missedLeg', { ...ends, line: words.line(leg) })
         : t('missedConnection', { ...ends, line: words.lineInSentence(leg) });
-    return lastDeparture === null
-      ? cause
-      : `${cause} ${t('lastStartWas', { time: formats.time(lastDeparture) })}`;
+    const special = specialServiceOf(bundle, leg, day.date);
+    return [
+      special && t('specialService', { name: labelIn(language, special) }),
+      cause,
+      lastDeparture !== null &&
+        t('lastStartWas', { time: formats.time(lastDeparture) }),
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
 
   function noTrain(): TripNote | null {
