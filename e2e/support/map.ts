@@ -87,3 +87,10 @@ export const drawnCollisions = (page) =>
       )
       .map(({ text }) => text);
   });
+
+/** A press on a sheet that is still rising would end on another button. */
+export async function sheetAtRest(page) {
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toBeFocused();
+  await expect(sheet).toBeInViewport({ ratio: 0.999 });
+}

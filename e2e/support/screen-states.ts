@@ -1,4 +1,5 @@
 import { stringsIn } from '../../src/core/i18n/strings';
+import { sheetAtRest } from './map';
 
 const TRIP = '/route?from=tajrish&to=karaj';
 
@@ -22,6 +23,7 @@ const startTrip = press('underWay', 'start');
 const openSheet = [
   type('map', 'search', 'تجریش'),
   pressRow(/^(Tajrish|تجریش)[,،]/),
+  sheetAtRest,
 ];
 
 /** The fullest states of the screens, and the steps that lead to each. */
