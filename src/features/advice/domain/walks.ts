@@ -4,7 +4,7 @@ import {
   metresBetween,
   type Position,
 } from '@/features/network/domain/distance';
-import { findStation } from '@/features/network/domain/lookup';
+import { findPlace, findStation } from '@/features/network/domain/lookup';
 import type {
   TimedJourney,
   TripRequest,
@@ -51,11 +51,9 @@ export function findEnds(bundle: Bundle, ids: TripEnds): Ends | null {
   const from = findStation(bundle, ids.fromStationId);
   const to = findStation(bundle, ids.toStationId);
   if (!from || !to) return null;
-  const placeOf = (id?: string): Place | undefined =>
-    id === undefined ? id : bundle.places.find((place) => place.id === id);
   return {
-    from: endAt(from, placeOf(ids.fromPlaceId)),
-    to: endAt(to, placeOf(ids.toPlaceId)),
+    from: endAt(from, findPlace(bundle, ids.fromPlaceId)),
+    to: endAt(to, findPlace(bundle, ids.toPlaceId)),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ServiceTime } from '@/core/domain/minutes';
 
-import type { Bundle, Holiday } from './bundle';
+import type { Bundle, Holiday, SpecialService } from './bundle';
 import type { DayType } from './day-type';
 
 /** What a wall clock and a calendar read somewhere. */
@@ -46,4 +46,13 @@ export function serviceDayOn(bundle: Bundle, date: string): ServiceDay {
     holiday,
     isPastHolidayList: date > bundle.holidaysUntil,
   };
+}
+
+export function specialServicesOnDate(
+  { specialServices = [] }: Bundle,
+  date: string,
+): SpecialService[] {
+  return specialServices.filter(
+    ({ fromDate, untilDate }) => fromDate <= date && date <= untilDate,
+  );
 }

@@ -1,6 +1,6 @@
 import { oncePer } from '@/core/domain/once-per';
 
-import type { Bundle, Line, Station } from './bundle';
+import type { Bundle, Line, Place, Station } from './bundle';
 
 const byId = <Item extends { id: string }>(items: Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.id, item]));
@@ -14,6 +14,14 @@ export function findStation(
   id: string | null | undefined,
 ): Station | undefined {
   return id == null ? undefined : stationsById(bundle).get(id);
+}
+
+/** With no id, the places are not read, and so not parsed. */
+export function findPlace(
+  bundle: Bundle,
+  id: string | null | undefined,
+): Place | undefined {
+  return id ? bundle.places.find((place) => place.id === id) : undefined;
 }
 
 /** For an id from the bundle itself, which validation has vouched for. */

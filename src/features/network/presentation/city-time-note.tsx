@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
-import { useNow, useUtcOffset } from '@/core/time/use-now';
+import { useUtcOffset } from '@/core/time/use-now';
 import { AppText } from '@/core/widgets/app-text';
 import { Note } from '@/core/widgets/note';
 import {
@@ -10,20 +10,20 @@ import {
   useSetting,
 } from '@/features/preferences/presentation/use-settings';
 
-import { localTimeAt } from '../domain/calendar';
 import { useBundle } from './use-bundle';
+import { useCityNow } from './use-city-now';
 
 function CityTime(): ReactNode {
   const t = useStrings('common');
   const language = useLanguage();
   const formats = useFormats();
   const { city } = useBundle();
-  const now = useNow();
+  const now = useCityNow();
   const followsCityTime = useSetting('followsCityTime');
   const changeSettings = useChangeSettings();
   const values = {
     city: nameIn(language, city),
-    time: formats.time(localTimeAt(now, city.utcOffsetMinutes).time),
+    time: formats.time(now.time),
   };
   return followsCityTime ? (
     <AppText size="caption" tone="muted">

@@ -1,6 +1,6 @@
 import type { TripEnds } from '@/features/advice/domain/trip-link';
 import type { Bundle } from '@/features/network/domain/bundle';
-import { findStation } from '@/features/network/domain/lookup';
+import { findPlace, findStation } from '@/features/network/domain/lookup';
 import {
   foundPlace,
   foundStation,
@@ -20,8 +20,7 @@ export function endOf({ station, place }: Found): TripEnd {
 
 /** The end as the data has it now. Null if an update has removed its station. */
 export function foundAt(bundle: Bundle, end: TripEnd | null): Found | null {
-  const place =
-    end?.placeId && bundle.places.find(({ id }) => id === end.placeId);
+  const place = findPlace(bundle, end?.placeId);
   if (place) return foundPlace(bundle, place);
   const station = findStation(bundle, end?.stationId);
   return station ? foundStation(station) : null;

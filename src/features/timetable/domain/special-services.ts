@@ -3,14 +3,14 @@ import type {
   Line,
   SpecialService,
 } from '@/features/network/domain/bundle';
+import { specialServicesOnDate } from '@/features/network/domain/calendar';
 
 export function specialServicesOn(
-  { specialServices = [] }: Bundle,
+  bundle: Bundle,
   line: Line,
   date: string,
 ): SpecialService[] {
-  return specialServices.filter(
-    ({ lineIds, fromDate, untilDate }) =>
-      lineIds.includes(line.id) && fromDate <= date && date <= untilDate,
+  return specialServicesOnDate(bundle, date).filter(({ lineIds }) =>
+    lineIds.includes(line.id),
   );
 }

@@ -1,7 +1,11 @@
 import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import type { Minutes } from '@/core/domain/minutes';
 import type { Bundle, SpecialService } from '@/features/network/domain/bundle';
-import { addDays, serviceDayOn } from '@/features/network/domain/calendar';
+import {
+  addDays,
+  serviceDayOn,
+  specialServicesOnDate,
+} from '@/features/network/domain/calendar';
 import type { DayType } from '@/features/network/domain/day-type';
 
 import type { Closure } from '../closure';
@@ -86,9 +90,7 @@ export function buildServiceDays(
   const [today, yesterday] = [day.date, addDays(day.date, -1)].map((date) =>
     timetableOf(
       serviceDayOn(bundle, date).dayType,
-      (bundle.specialServices ?? []).filter(
-        ({ fromDate, untilDate }) => fromDate <= date && date <= untilDate,
-      ),
+      specialServicesOnDate(bundle, date),
     ),
   );
   return yesterday.lastCall > MINUTES_PER_DAY

@@ -8,15 +8,11 @@ import {
   useRecords,
   useRecordStore,
 } from '@/core/storage/use-records';
-import { useNow } from '@/core/time/use-now';
 import type { Advice } from '@/features/advice/domain/advise-trip';
 import { tripAddress } from '@/features/advice/domain/trip-link';
 import { timeOnDate } from '@/features/advice/domain/trip-time';
-import {
-  localTimeAt,
-  type LocalTime,
-} from '@/features/network/domain/calendar';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { useCityNow } from '@/features/network/presentation/use-city-now';
 
 import { countdownTo, SOON } from '../../domain/countdown';
 import {
@@ -35,11 +31,6 @@ interface Kept {
   /** Now, as the trip's date counts it. */
   readonly time: ServiceTime;
   readonly isLoading: boolean;
-}
-
-/** Trains run by the city's clock, whatever the device's says. */
-function useCityNow(): LocalTime {
-  return localTimeAt(useNow(), useBundle().city.utcOffsetMinutes);
 }
 
 function useKept(
