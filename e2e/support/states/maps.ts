@@ -1,0 +1,2 @@
+/** The street map and the schematic. */
+export const STATES = [];

@@ -1,0 +1,2 @@
+/** Settings, and the pages that it leads to. */
+export const STATES = [];

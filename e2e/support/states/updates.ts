@@ -1,0 +1,2 @@
+/** Data updates and notifications. */
+export const STATES = [];
