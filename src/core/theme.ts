@@ -1,4 +1,20 @@
-export const colours = {
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { oncePer } from './domain/once-per';
+
+export type Scheme = 'light' | 'dark';
+
+/** The same by day and by night, for what stands on a line's colour or the brand's. */
+const fixed = {
+  black: '#000000',
+  white: '#FFFFFF',
+  /** Carries black, never ink, and is too pale to be text itself. */
+  brand: '#53C46C',
+};
+
+const light = {
+  ...fixed,
   paper: '#FFFFFF',
   ink: '#000000',
   muted: '#626267',
@@ -8,14 +24,60 @@ export const colours = {
   /** Cards that float over the map. */
   frost: 'rgba(255, 255, 255, 0.96)',
   scrim: 'rgba(0, 0, 0, 0.18)',
-  /** Carries ink, never white, and is too pale to be text itself. */
-  brand: '#53C46C',
   brandWash: '#DDF3E2',
   success: '#1B7233',
   warningWash: '#FFF3CD',
   danger: '#B9231B',
   dangerWash: '#FDE9E7',
-} as const;
+};
+
+export type Colours = Readonly<typeof light>;
+
+const dark: Colours = {
+  ...fixed,
+  paper: '#121214',
+  ink: '#F5F5F7',
+  muted: '#A8A8AF',
+  tint: '#2A2A2E',
+  faintTint: '#1C1C1F',
+  outline: '#46464C',
+  frost: 'rgba(18, 18, 20, 0.96)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  brandWash: '#183823',
+  success: '#6FD787',
+  warningWash: '#3A3012',
+  danger: '#FF9189',
+  dangerWash: '#401B19',
+};
+
+export const palettes: Record<Scheme, Colours> = { light, dark };
+
+/** @deprecated Light only. Use `useColours` or `themedStyles`. */
+export const colours = light;
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
+}
+
+export function useColours(): Colours {
+  return palettes[useScheme()];
+}
+
+/** A hook for styles that name colours. Each palette's are made once, on first use. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (
+    colours: Colours,
+  ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const stylesFor = oncePer((palette: Colours) =>
+    StyleSheet.create(describe(palette)),
+  );
+  return function useStyles() {
+    return stylesFor(useColours());
+  };
+}
 
 export const space = {
   hair: 2,

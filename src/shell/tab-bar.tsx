@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { colours, radius, size, space } from '@/core/theme';
+import { radius, size, space, themedStyles, useColours } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
@@ -31,6 +31,8 @@ const TabButton = memo(function TabButton({
   isOpen,
   onOpen,
 }: TabProps): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
   const label = useStrings('common')(tab.label);
   const tone = isOpen ? 'ink' : 'muted';
   return (
@@ -59,6 +61,7 @@ const TabButton = memo(function TabButton({
 
 /** Our own, because the stock bar's labels clip Persian letters. */
 export function TabBar({ openRoute, onOpen }: Props): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -76,7 +79,7 @@ export function TabBar({ openRoute, onOpen }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   bar: {
     alignItems: 'center',
     borderTopWidth: 1,
@@ -97,4 +100,4 @@ const styles = StyleSheet.create({
   },
   openPill: { backgroundColor: colours.brandWash },
   label: { fontSize: 12 },
-});
+}));

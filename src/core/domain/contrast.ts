@@ -22,13 +22,13 @@ function contrastWithWhite(channels: Channels): number {
  */
 export function readableOn(colour: string): {
   fill: string;
-  tone: 'ink' | 'paper';
+  tone: 'black' | 'white';
 } {
   for (const shade of SHADES) {
     const shaded = channelsOf(colour).map((level) => Math.round(level * shade));
     if (contrastWithWhite(shaded) >= READABLE_CONTRAST) {
-      return { fill: `rgb(${shaded.join(', ')})`, tone: 'paper' };
+      return { fill: `rgb(${shaded.join(', ')})`, tone: 'white' };
     }
   }
-  return { fill: colour, tone: 'ink' };
+  return { fill: colour, tone: 'black' };
 }

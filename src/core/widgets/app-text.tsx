@@ -9,9 +9,18 @@ import {
   scriptStyle,
   startAlignment,
 } from '../platform/script';
-import { colours, typeScale, type FontWeight } from '../theme';
+import {
+  palettes,
+  typeScale,
+  useScheme,
+  type FontWeight,
+  type Scheme,
+} from '../theme';
+import { LiveText } from './live-text';
 
-export type TextTone = 'ink' | 'paper' | 'muted' | 'success' | 'danger';
+/** Black and white stay so at night, for text on a line's colour or the brand's. */
+export type TextTone =
+  'ink' | 'paper' | 'muted' | 'success' | 'danger' | 'black' | 'white';
 
 interface Look {
   readonly size?: keyof typeof typeScale;
@@ -25,9 +34,13 @@ interface Look {
 // Registered styles are far cheaper to apply than inline ones, on the web most.
 const registered = new Map<string, TextStyle>();
 
-function styleFor(layout: Language, look: Required<Look>): TextStyle {
+function styleFor(
+  layout: Language,
+  scheme: Scheme,
+  look: Required<Look>,
+): TextStyle {
   const { size, weight, tone, isCentred, script } = look;
-  const key = [layout, size, weight, tone, isCentred, script].join();
+  const key = [layout, scheme, size, weight, tone, isCentred, script].join();
   let style = registered.get(key);
   if (!style) {
     style = StyleSheet.create({
@@ -36,7 +49,7 @@ function styleFor(layout: Language, look: Required<Look>): TextStyle {
         fontFamily: fontFamily(script, weight),
         fontSize: typeScale[size].fontSize,
         lineHeight: typeScale[size][script],
-        color: colours[tone],
+        color: palettes[scheme][tone],
         textAlign: isCentred ? 'center' : startAlignment(directionOf(layout)),
       },
     }).text;
@@ -45,6 +58,10 @@ function styleFor(layout: Language, look: Required<Look>): TextStyle {
   return style;
 }
 
+/**
+ * With `aria-live="polite"` a screen reader says each change of the text, and
+ * with `role="alert"` its appearance too.
+ */
 export function AppText({
   size = 'body',
   weight = 'regular',
@@ -56,12 +73,14 @@ export function AppText({
 }: Look & TextProps): ReactNode {
   const language = useLanguage();
   const script = ownScript ?? language;
+  const scheme = useScheme();
+  const Shown = text['aria-live'] || text.role === 'alert' ? LiveText : Text;
   return (
-    <Text
+    <Shown
       {...scriptProps(script, language)}
       {...text}
       style={[
-        styleFor(language, { size, weight, tone, isCentred, script }),
+        styleFor(language, scheme, { size, weight, tone, isCentred, script }),
         style,
       ]}
     />

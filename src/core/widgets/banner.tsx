@@ -7,12 +7,12 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguage, useStrings } from '../i18n/use-language';
 import type { Words } from '../i18n/words';
-import { colours, radius, size, space } from '../theme';
+import { radius, size, space, themedStyles, useColours } from '../theme';
 import { useProvided } from '../use-provided';
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -52,6 +52,8 @@ export function useFailureBanner(text: Words): {
 }
 
 export function BannerHost({ children }: { children: ReactNode }): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
   const t = useStrings('common');
   const language = useLanguage();
   const { top } = useSafeAreaInsets();
@@ -97,7 +99,7 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   banner: {
     position: 'absolute',
     alignSelf: 'center',
@@ -116,4 +118,4 @@ const styles = StyleSheet.create({
     backgroundColor: colours.paper,
   },
   text: { flex: 1 },
-});
+}));

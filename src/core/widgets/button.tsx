@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
-  StyleSheet,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
-import { colours, radius, size, space } from '../theme';
+import { radius, size, space, themedStyles, useColours } from '../theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
@@ -22,6 +21,13 @@ interface Props {
   readonly style?: StyleProp<ViewStyle>;
 }
 
+const TONES = {
+  main: 'black',
+  tinted: 'ink',
+  small: 'ink',
+  destructive: 'danger',
+} as const;
+
 export function Button({
   label,
   onPress,
@@ -31,8 +37,9 @@ export function Button({
   isDisabled = false,
   style,
 }: Props): ReactNode {
-  const enabledTone = kind === 'destructive' ? 'danger' : 'ink';
-  const tone = isDisabled ? 'muted' : enabledTone;
+  const colours = useColours();
+  const styles = useStyles();
+  const tone = isDisabled ? 'muted' : TONES[kind];
   return (
     <Tap
       label={label}
@@ -48,7 +55,7 @@ export function Button({
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colours.ink} />
+        <ActivityIndicator aria-hidden color={colours[tone]} />
       ) : (
         icon && <Icon name={icon} size={20} colour={colours[tone]} />
       )}
@@ -65,7 +72,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   button: {
     minHeight: size.button,
     flexDirection: 'row',
@@ -82,4 +89,4 @@ const styles = StyleSheet.create({
   small: { minHeight: size.target, paddingHorizontal: space.inner },
   disabled: { backgroundColor: colours.faintTint },
   label: { flexShrink: 1 },
-});
+}));

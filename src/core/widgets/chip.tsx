@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { colours, radius, space } from '../theme';
+import { radius, space, themedStyles, useColours } from '../theme';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Tap } from './tap';
@@ -21,6 +20,8 @@ export function Chip({
   role = 'checkbox',
   leading,
 }: Props): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
   return (
     <Tap
       role={role}
@@ -30,15 +31,19 @@ export function Chip({
       style={[styles.chip, isChosen && styles.chosen]}
     >
       {leading}
-      <AppText size="detail" style={styles.label}>
+      <AppText
+        size="detail"
+        tone={isChosen ? 'black' : 'ink'}
+        style={styles.label}
+      >
         {label}
       </AppText>
-      {isChosen && <Icon name="check" size={18} />}
+      {isChosen && <Icon name="check" size={18} colour={colours.black} />}
     </Tap>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -50,4 +55,4 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: colours.brand },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 
-import { colours, radius, space } from '../theme';
+import { radius, space, themedStyles } from '../theme';
 import { AppText } from './app-text';
 import { ButtonRow } from './button-row';
 import { DirectionView } from './direction-view';
@@ -27,6 +22,7 @@ export function Dialog({
   buttons,
   children,
 }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <Modal
       transparent
@@ -57,7 +53,7 @@ export function Dialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
@@ -70,9 +66,11 @@ const styles = StyleSheet.create({
     maxHeight: '80%',
     gap: space.section,
     padding: 16,
+    borderWidth: 1,
+    borderColor: colours.outline,
     borderRadius: radius.dialog,
     borderCurve: 'continuous',
     backgroundColor: colours.paper,
   },
   contents: { gap: space.inner },
-});
+}));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readableOn } from '../domain/contrast';
-import { colours, radius, size } from '../theme';
+import { radius, size, useColours } from '../theme';
 import { Icon, type IconName } from './icon';
 
 interface Props {
@@ -12,12 +12,9 @@ interface Props {
   readonly diameter?: number;
 }
 
-export function Disc({
-  icon,
-  colour = colours.tint,
-  diameter = size.disc,
-}: Props): ReactNode {
-  const { fill, tone } = readableOn(colour);
+export function Disc({ icon, colour, diameter = size.disc }: Props): ReactNode {
+  const colours = useColours();
+  const { fill, tone } = readableOn(colour ?? colours.tint);
   return (
     <View
       style={[

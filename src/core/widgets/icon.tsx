@@ -4,7 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 import glyphs from '@assets/fonts/icons.json';
 
 import { useLanguage } from '../i18n/use-language';
-import { colours } from '../theme';
+import { useColours } from '../theme';
 
 /** For another Material icon, write its name and run `npm run fonts`. */
 export type IconName = keyof typeof glyphs;
@@ -32,11 +32,8 @@ interface Props {
 }
 
 /** Decoration: whatever holds it says what it means. */
-export function Icon({
-  name,
-  size = 24,
-  colour = colours.ink,
-}: Props): ReactNode {
+export function Icon({ name, size = 24, colour }: Props): ReactNode {
+  const colours = useColours();
   const isRtl = useLanguage() === 'fa';
   const isSingle = typeof name === 'string';
   return (
@@ -45,7 +42,7 @@ export function Icon({
       allowFontScaling={false}
       style={[
         styles.glyph,
-        { fontSize: size, lineHeight: size, color: colour },
+        { fontSize: size, lineHeight: size, color: colour ?? colours.ink },
         isSingle
           ? isRtl && POINTS_ALONG_THE_TEXT.has(name) && styles.mirrored
           : styles.run,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colours, space } from '../theme';
+import { space, themedStyles } from '../theme';
 
 interface Props {
   readonly leading?: ReactNode;
@@ -11,6 +11,7 @@ interface Props {
 
 /** A disc, some lines of text and an action. Wrap it in a Tap to press it. */
 export function ListRow({ leading, trailing, children }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       {leading}
@@ -21,10 +22,11 @@ export function ListRow({ leading, trailing, children }: Props): ReactNode {
 }
 
 export function Divider(): ReactNode {
+  const styles = useStyles();
   return <View style={styles.divider} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   row: {
     minHeight: 56,
     flexDirection: 'row',
@@ -34,4 +36,4 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: space.hair },
   divider: { height: 1, backgroundColor: colours.tint },
-});
+}));

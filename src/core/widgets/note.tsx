@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colours, radius, space } from '../theme';
+import { useAlert } from '../access/announce';
+import { radius, space, themedStyles, useColours } from '../theme';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -23,11 +24,13 @@ export function Note({
   text,
   action,
 }: Props): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
   const isUrgent = tone === 'warning' || tone === 'danger';
+  useAlert(isUrgent ? [title, text].filter(Boolean).join('\n') : '');
   return (
     <View
       role={isUrgent ? 'alert' : undefined}
-      aria-live={isUrgent ? 'polite' : undefined}
       style={[styles.note, styles[tone]]}
     >
       <Icon
@@ -55,7 +58,7 @@ export function Note({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   note: {
     flexDirection: 'row',
     gap: space.inner,
@@ -74,4 +77,4 @@ const styles = StyleSheet.create({
     marginTop: space.tight,
     backgroundColor: colours.paper,
   },
-});
+}));

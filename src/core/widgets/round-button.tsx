@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
-import { colours, radius } from '../theme';
+import { radius, themedStyles } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
 
@@ -21,6 +21,7 @@ export function RoundButton({
   fill = 'tint',
   style,
 }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <Tap
       label={label}
@@ -33,7 +34,7 @@ export function RoundButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
   },
   tint: { backgroundColor: colours.tint },
   paper: { backgroundColor: colours.paper },
-});
+}));

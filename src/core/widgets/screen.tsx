@@ -1,12 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '../platform/above-keyboard';
-import { colours, size, space } from '../theme';
+import { size, space, themedStyles } from '../theme';
 
 /** A centred column clear of the system's bars and keyboard, for a screen with a list. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <AboveKeyboard style={[styles.ground, { paddingTop: insets.top }]}>
@@ -27,6 +28,7 @@ interface Props {
 
 /** A screen whose contents scroll as one, a gutter apart. */
 export function ScrollingScreen({ children, ref }: Props): ReactNode {
+  const styles = useStyles();
   const endPadding = useEndPadding();
   return (
     <Screen>
@@ -42,8 +44,8 @@ export function ScrollingScreen({ children, ref }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   ground: { flex: 1, alignItems: 'center', backgroundColor: colours.paper },
   column: { flex: 1, width: '100%', maxWidth: size.content },
   contents: { padding: space.gutter, gap: space.gutter },
-});
+}));

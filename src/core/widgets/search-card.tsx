@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useStrings } from '../i18n/use-language';
-import { colours, radius, space } from '../theme';
+import { radius, space, themedStyles, useColours } from '../theme';
 import { Icon } from './icon';
 import { RoundButton } from './round-button';
 import { TextBox, type TextBoxProps } from './text-box';
@@ -19,6 +19,8 @@ interface Props extends Omit<TextBoxProps, 'children' | 'style'> {
 const MAX_QUERY_LENGTH = 200;
 
 export function SearchCard({ leading, children, ...box }: Props): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
   const t = useStrings('common');
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -63,7 +65,7 @@ export function SearchCard({ leading, children, ...box }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   card: {
     overflow: 'hidden',
     borderWidth: 2,
@@ -83,4 +85,4 @@ const styles = StyleSheet.create({
   },
   input: { flex: 1 },
   suggestions: { maxHeight: 250 },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { colours, radius, space } from '../theme';
+import { radius, space, themedStyles } from '../theme';
 import { AppText } from './app-text';
 import { Tap } from './tap';
 
@@ -24,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   role = 'radio',
 }: Props<Value>): ReactNode {
+  const styles = useStyles();
   const chosenState = role === 'tab' ? 'aria-selected' : 'aria-checked';
   const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   return (
@@ -61,7 +62,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   track: {
     flexDirection: 'row',
     // Only very large text wraps the segments; ordinary labels wrap inside.
@@ -82,4 +83,4 @@ const styles = StyleSheet.create({
   },
   equal: { flexBasis: 0, minWidth: 'auto' },
   thumb: { borderColor: colours.ink, backgroundColor: colours.paper },
-});
+}));

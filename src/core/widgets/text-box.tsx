@@ -1,9 +1,17 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { useLanguage } from '../i18n/use-language';
 import { fontFamily } from '../platform/script';
-import { colours, radius, size, space, typeScale } from '../theme';
+import {
+  radius,
+  size,
+  space,
+  themedStyles,
+  typeScale,
+  useColours,
+  useScheme,
+} from '../theme';
 
 export interface TextBoxProps extends TextInputProps {
   readonly label: string;
@@ -18,6 +26,9 @@ export function TextBox({
   style,
   ...input
 }: TextBoxProps): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
+  const scheme = useScheme();
   const language = useLanguage();
   return (
     <TextInput
@@ -28,6 +39,7 @@ export function TextBox({
       spellCheck={false}
       placeholderTextColor={colours.muted}
       selectionColor={colours.brand}
+      keyboardAppearance={scheme}
       {...input}
       style={[
         styles.box,
@@ -39,7 +51,7 @@ export function TextBox({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   box: {
     minWidth: 0,
     minHeight: size.target,
@@ -56,4 +68,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colours.tint,
   },
-});
+}));

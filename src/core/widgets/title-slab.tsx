@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStrings } from '../i18n/use-language';
-import { colours, radius, size, space, typeScale } from '../theme';
+import { radius, size, space, themedStyles, typeScale } from '../theme';
 import { AppText } from './app-text';
 import { RoundButton } from './round-button';
 
@@ -46,6 +46,7 @@ export function TitleSlab({
   children,
   footer,
 }: Props): ReactNode {
+  const styles = useStyles();
   const t = useStrings('common');
   const buttons = Number(hasBackButton) + Number(Boolean(actions));
   const room =
@@ -79,7 +80,7 @@ export function TitleSlab({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   slab: {
     minHeight: 78,
     justifyContent: 'center',
@@ -93,4 +94,4 @@ const styles = StyleSheet.create({
   footer: { gap: space.hair },
   text: { flex: 1, gap: space.hair },
   actions: { flexDirection: 'row', gap: space.snug },
-});
+}));

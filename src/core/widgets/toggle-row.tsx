@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colours, radius, space } from '../theme';
+import { radius, space, themedStyles, useColours } from '../theme';
 import { AppText } from './app-text';
 import { Disc } from './disc';
 import type { IconName } from './icon';
@@ -17,6 +17,8 @@ interface Props {
 
 /** The whole row is the switch. The stock one ignores the app's own direction. */
 export function ToggleRow({ icon, label, isOn, onChange }: Props): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
   return (
     <Tap
       role="switch"
@@ -42,7 +44,7 @@ export function ToggleRow({ icon, label, isOn, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   track: {
     width: 54,
     flexDirection: 'row',
@@ -51,4 +53,4 @@ const styles = StyleSheet.create({
     backgroundColor: colours.muted,
   },
   on: { justifyContent: 'flex-end', backgroundColor: colours.success },
-});
+}));
