@@ -29,6 +29,15 @@ const light = {
   warningWash: '#FFF3CD',
   danger: '#B9231B',
   dangerWash: '#FDE9E7',
+  // The street map's ground.
+  land: '#F1F0EC',
+  road: '#FFFFFF',
+  roadEdge: '#DAD8D1',
+  expressway: '#F7EFD9',
+  park: '#D9EBD3',
+  water: '#CFE4F2',
+  /** A line without its colour. */
+  track: '#C4C4C9',
 };
 
 export type Colours = Readonly<typeof light>;
@@ -48,6 +57,13 @@ const dark: Colours = {
   warningWash: '#3A3012',
   danger: '#FF9189',
   dangerWash: '#401B19',
+  land: '#17181B',
+  road: '#303238',
+  roadEdge: '#17181B',
+  expressway: '#3D3B35',
+  park: '#18291E',
+  water: '#142838',
+  track: '#5A5A61',
 };
 
 export const palettes: Record<Scheme, Colours> = { light, dark };
