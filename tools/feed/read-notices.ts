@@ -7,10 +7,10 @@ import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { addDays } from '@/features/network/domain/calendar';
 import {
-  NOTICE_EFFECTS,
   type ServiceNotice,
   serviceNoticeSchema,
 } from '@/features/updates/domain/manifest';
+import { NOTICE_EFFECTS } from '@/features/updates/domain/service-notices';
 
 import { cityInstant } from '../build/release';
 import { columnOf } from '../build/origins';

@@ -46,7 +46,8 @@ export const settings = catalogue(
     notifyDataUpdates: 'Data updates',
     notifyServiceNotices: 'Service notices',
     serviceNotice: 'Service notice',
-    channelName: 'Data updates and service notices',
+    noticeFromDay: 'From {{day}}',
+    noticeFromTime: 'From {{time}} on {{day}}',
     arriveOnOpening:
       'New data and service notices arrive when you open the app with a connection.',
     nothingArrives: 'With no update source, there is nothing to notify you of.',
@@ -103,7 +104,8 @@ export const settings = catalogue(
     notifyDataUpdates: 'به‌روزرسانی داده‌ها',
     notifyServiceNotices: 'اطلاعیه‌های سرویس‌دهی',
     serviceNotice: 'اطلاعیهٔ سرویس‌دهی',
-    channelName: 'به‌روزرسانی‌ها و اطلاعیه‌ها',
+    noticeFromDay: 'از {{day}}',
+    noticeFromTime: 'از ساعت\u00A0{{time}} {{day}}',
     arriveOnOpening:
       'داده‌های تازه و اطلاعیه‌ها وقتی می‌رسند که برنامه را با اتصال به اینترنت باز کنید.',
     nothingArrives:

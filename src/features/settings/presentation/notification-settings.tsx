@@ -16,7 +16,12 @@ import {
 import type { Permission } from '@/features/updates/domain/notifier';
 import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
 
-type Toggle = 'notifyDataUpdates' | 'notifyServiceNotices';
+const TOPICS = {
+  notifyDataUpdates: 'data',
+  notifyServiceNotices: 'notices',
+} as const;
+
+type Toggle = keyof typeof TOPICS;
 
 const SETTINGS_NOT_OPENED = wordsFor('settings', 'settingsNotOpened');
 
@@ -65,7 +70,7 @@ export function NotificationSettings(): ReactNode {
   async function turn(toggle: Toggle, isOn: boolean): Promise<void> {
     if (isOn) {
       const answer = await notifier
-        .askPermission(t('channelName'))
+        .askPermission({ topic: TOPICS[toggle], topicName: t(toggle) })
         .catch((): Permission => 'unsupported');
       setPermission(answer);
       if (answer !== 'granted') return;

@@ -6,7 +6,7 @@ import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { downloadPointerKind } from '../domain/download-pointer';
 import { createDownloads } from '../domain/downloads';
-import { nextBundle } from '../testing/releases';
+import { asDownload, nextBundle } from '../testing/releases';
 import { sha256 } from '../testing/sha256';
 import { bundleFiles } from './bundle-files';
 
@@ -33,9 +33,9 @@ it('lists no file before the first download', async () => {
 });
 
 it('opens the last download after a restart, and keeps only its file', async () => {
-  await launch().install(second);
+  await launch().install(asDownload(second));
   expect(await launch().openActive()).toEqual(second);
-  await launch().install(third);
+  await launch().install(asDownload(third));
   await settle();
   expect(await launch().openActive()).toEqual(third);
   expect(
@@ -51,10 +51,10 @@ it.each([
 ])(
   'opens the shipped data when the file is %s, and writes it again',
   async (_, damage) => {
-    await launch().install(second);
+    await launch().install(asDownload(second));
     damage(new File(folder(), `${second.meta.version}.json`));
     expect(await launch().openActive()).toBe(frozenBundle);
-    await launch().install(second);
+    await launch().install(asDownload(second));
     expect(await launch().openActive()).toEqual(second);
   },
 );

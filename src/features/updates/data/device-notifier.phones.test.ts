@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { notifyIfAllowed } from '../domain/notifier';
 import { deviceNotifier } from './device-notifier';
@@ -26,9 +27,13 @@ const NATIVE_MODULES = {
   ExpoNotificationChannelManager: {
     async setNotificationChannelAsync(id, channel) {
       if (phone.isExpoGo) throw new Error('No NotificationsChannelsProvider');
-      phone.calls.push(`channel ${id}: ${channel.name}`);
+      phone.calls.push(`channel ${id}: ${channel.name}, ${channel.importance}`);
       return { id, ...channel };
     },
+  },
+  ExpoNotificationsHandlerModule: {
+    handleNotificationAsync: async (id, behaviour) =>
+      (phone.behaviour = behaviour),
   },
   ExpoNotificationScheduler: {
     async scheduleNotificationAsync(id, content, trigger) {
@@ -50,7 +55,8 @@ beforeAll(() => {
   jest.spyOn(console, 'debug').mockImplementation(() => {});
 });
 
-const NEWS = { title: 'Service notice', body: 'Line 3 is closed' };
+const WORDS = { title: 'Service notice', body: 'Line 3 is closed' };
+const NEWS = { topic: 'notices', topicName: 'Notices', ...WORDS };
 const isAndroid = Platform.OS === 'android';
 
 beforeEach(() => {
@@ -64,28 +70,55 @@ beforeEach(() => {
 });
 
 it('makes Android’s channel before it prompts, and posts there at once', async () => {
-  expect(await deviceNotifier.askPermission('Notices')).toBe('granted');
+  expect(await deviceNotifier.askPermission(NEWS)).toBe('granted');
   expect(phone.calls).toEqual(
-    isAndroid ? ['channel notices: Notices', 'prompt'] : ['prompt'],
+    isAndroid
+      ? [
+          `channel service-notices: Notices, ${AndroidImportance.HIGH}`,
+          'prompt',
+        ]
+      : ['prompt'],
   );
   expect(await notifyIfAllowed(deviceNotifier, NEWS)).toBe(true);
   expect(phone.posted).toEqual([
     {
-      content: NEWS,
-      trigger: isAndroid ? { type: 'channel', channelId: 'notices' } : null,
+      content: { ...WORDS, sound: true, data: { topic: 'notices' } },
+      trigger: isAndroid
+        ? { type: 'channel', channelId: 'service-notices' }
+        : null,
     },
   ]);
 });
 
+it.each([
+  ['notices', true],
+  ['data', false],
+])('with the app in front, sounds for %s: %s', async (topic, isSounded) => {
+  phone.status = 'granted';
+  await notifyIfAllowed(deviceNotifier, { ...NEWS, topic });
+  // A rider of the first releases gave permission before this channel existed.
+  expect(phone.calls).toHaveLength(isAndroid ? 1 : 0);
+  const [request] = phone.posted;
+  DeviceEventEmitter.emit('onHandleNotification', {
+    id: '1',
+    notification: { request },
+  });
+  await new Promise(setImmediate);
+  expect(phone.behaviour).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: isSounded,
+  });
+});
+
 it('still gets permission and posts when the channel cannot be made', async () => {
   phone.isExpoGo = true;
-  expect(await deviceNotifier.askPermission('Notices')).toBe('granted');
+  expect(await deviceNotifier.askPermission(NEWS)).toBe('granted');
   expect(await notifyIfAllowed(deviceNotifier, NEWS)).toBe(true);
 });
 
 it('reports a refusal', async () => {
   phone.answer = 'denied';
-  expect(await deviceNotifier.askPermission('Notices')).toBe('refused');
+  expect(await deviceNotifier.askPermission(NEWS)).toBe('refused');
 });
 
 it.each(['undetermined', 'denied'])(

@@ -2,7 +2,7 @@ import { isInstant, isText, type RecordKind } from '@/core/domain/record-kind';
 import type { RecordStore } from '@/core/storage/record-store';
 
 import type { ServiceNotice } from './manifest';
-import { isInForce } from './service-notices';
+import { isOver } from './service-notices';
 
 interface AnnouncedNotice {
   readonly noticeId: string;
@@ -16,27 +16,30 @@ export const announcedNoticeKind: RecordKind<AnnouncedNotice> = {
   keyOf: ({ noticeId }) => noticeId,
 };
 
-/** Announces each notice in force, once for each id. */
+/** An id that comes back for a later period is another notice. */
+function isNews(notice: ServiceNotice, announced?: AnnouncedNotice): boolean {
+  return !announced || isOver(announced, Date.parse(notice.validFrom));
+}
+
+/** Announces each notice that is not over, once, as soon as it is known. */
 export async function announceNotices(
   notices: readonly ServiceNotice[],
   now: number,
   announced: RecordStore<AnnouncedNotice>,
   notify: (notice: ServiceNotice) => Promise<boolean>,
 ): Promise<void> {
-  for (const notice of notices.filter((each) => isInForce(each, now))) {
+  for (const notice of notices.filter((each) => !isOver(each, now))) {
     const { id, validUntil } = notice;
     // Recorded first, so that two checks or two tabs do not both announce it.
-    const before = await announced.change(
-      id,
-      (stored) => stored ?? { noticeId: id, validUntil },
+    const before = await announced.change(id, (stored) =>
+      isNews(notice, stored) ? { noticeId: id, validUntil } : stored,
     );
-    if (before.isErr() || before.value) continue;
+    if (before.isErr() || !isNews(notice, before.value)) continue;
     if (!(await notify(notice))) await announced.change(id, () => undefined);
   }
-  for (const { noticeId, validUntil } of announced.snapshot().items) {
-    const isOver =
-      Date.parse(validUntil) <= now &&
-      !notices.some(({ id }) => id === noticeId);
-    if (isOver) await announced.change(noticeId, () => undefined);
+  for (const record of announced.snapshot().items) {
+    const isListed = notices.some(({ id }) => id === record.noticeId);
+    if (isListed || !isOver(record, now)) continue;
+    await announced.change(record.noticeId, () => undefined);
   }
 }

@@ -1,4 +1,5 @@
 import {
+  isFlag,
   isText,
   ONLY_KEY,
   optional,
@@ -12,8 +13,8 @@ export interface DownloadPointer {
   readonly checksum: string;
   /** The app version that validated the file. Any other does so again. */
   readonly validatedBy: string;
-  /** The app version that wrote the file, with only the fields that it knew. */
-  readonly installedBy?: string;
+  /** Absent where an app before 1.2 wrote the file, with only the fields that it knew. */
+  readonly isAsSent?: boolean;
 }
 
 export const downloadPointerKind: RecordKind<DownloadPointer> = {
@@ -23,7 +24,7 @@ export const downloadPointerKind: RecordKind<DownloadPointer> = {
     version: Number.isInteger,
     checksum: isText,
     validatedBy: isText,
-    installedBy: optional(isText),
+    isAsSent: optional(isFlag),
   },
   keyOf: () => ONLY_KEY,
 };

@@ -1,10 +1,12 @@
+import { ok } from 'neverthrow';
+
 import { createRecordStore } from '@/core/storage/record-store';
 import { memoryStorage } from '@/core/storage/testing/memory-storage';
 import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { memoryFiles } from '../testing/memory-files';
-import { nextBundle } from '../testing/releases';
+import { asDownload, nextBundle } from '../testing/releases';
 import { sha256 } from '../testing/sha256';
 import { downloadPointerKind } from './download-pointer';
 import { createDownloads } from './downloads';
@@ -32,7 +34,7 @@ async function deviceWithSecond() {
     shippedBundle: frozenBundle,
     storage: memoryStorage(),
   };
-  await launch(device).install(second);
+  await launch(device).install(asDownload(second));
   return device;
 }
 
@@ -48,6 +50,18 @@ it('validates a download once more for a new app version', async () => {
   await settle();
   expect(await launch(device).openActive()).toEqual(second);
   expect(device.loadFeedReader).toHaveBeenCalledTimes(1);
+});
+
+it('keeps for a later app the fields that this one does not know', async () => {
+  const device = await deviceWithSecond();
+  const text = JSON.stringify({ ...third, fares: [7] });
+  const bundle = (await feedReader.checkBundle(text)).value;
+  await launch(device).install({ bundle, text });
+  // Stands for the later app's validator, which lets the new field through.
+  const reader = { checkBundle: async (stored) => ok(JSON.parse(stored)) };
+  const later = { appVersion: '2.0.0', loadFeedReader: async () => reader };
+  expect(bundle.fares).toBeUndefined();
+  expect((await launch(device, later).openActive()).fares).toEqual([7]);
 });
 
 it('opens whole a download that the first release stored', async () => {
@@ -74,10 +88,9 @@ it('opens whole a download that the first release stored', async () => {
 
 it("leaves alone a later app's download that it cannot read", async () => {
   const device = await deviceWithSecond();
-  await launch(device, { appVersion: '2.0.0' }).install({
-    ...third,
-    format: 2,
-  });
+  await launch(device, { appVersion: '2.0.0' }).install(
+    asDownload({ ...third, format: 2 }),
+  );
   expect(await launch(device).openActive()).toBe(frozenBundle);
   await settle();
   expect(await device.bundleFiles.versions()).toEqual([third.meta.version]);
@@ -96,7 +109,7 @@ it.each([
     const device = await deviceWithSecond();
     damage(device.bundleFiles.files);
     expect(await launch(device).openActive()).toBe(frozenBundle);
-    await launch(device).install(second);
+    await launch(device).install(asDownload(second));
     expect(await launch(device).openActive()).toEqual(second);
   },
 );
@@ -152,7 +165,9 @@ describe('on a full disk', () => {
   ])('keeps the old data, and no new file, when %s', async (_, fill) => {
     const device = await deviceWithSecond();
     fill(device);
-    expect((await launch(device).install(third)).error).toBe('notStored');
+    expect((await launch(device).install(asDownload(third))).error).toBe(
+      'notStored',
+    );
     expect(await device.bundleFiles.versions()).toEqual([SECOND]);
     expect(await launch(device).openActive()).toEqual(second);
   });
@@ -179,14 +194,15 @@ it('opens whole data when the app is killed at any step of the swap', async () =
     launch(device, {
       bundleFiles: mortal(device.bundleFiles),
       storage: mortal(device.storage),
-    }).install(third);
+    }).install(asDownload(third));
     await settle();
 
     const active = await launch(device).openActive();
     expect([second, third]).toContainEqual(active);
     outcomes.push(active.meta.version - SECOND);
 
-    if (active.meta.version === SECOND) await launch(device).install(third);
+    if (active.meta.version === SECOND)
+      await launch(device).install(asDownload(third));
     await settle();
     expect(await device.bundleFiles.versions()).toEqual([third.meta.version]);
   }

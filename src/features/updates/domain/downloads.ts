@@ -1,8 +1,10 @@
 import { ResultAsync } from 'neverthrow';
+import type { z } from 'zod';
 
 import { ONLY_KEY } from '@/core/domain/record-kind';
 import type { RecordStore } from '@/core/storage/record-store';
 import type { Bundle } from '@/features/network/domain/bundle';
+import type { bundleSchema } from '@/features/network/domain/bundle-schema';
 
 import type { DownloadPointer } from './download-pointer';
 import type { FeedReader } from './feed-reader';
@@ -20,6 +22,12 @@ export interface BundleFiles {
   remove(version: number): Promise<void>;
 }
 
+/** A validated bundle, and the text that the feed sent for it. */
+export interface Download {
+  readonly bundle: Bundle;
+  readonly text: string;
+}
+
 export interface DownloadServices {
   readonly appVersion: string;
   readonly bundleFiles: BundleFiles;
@@ -31,11 +39,15 @@ export interface DownloadServices {
 export interface Downloads {
   /** The download if it is newer, intact and readable; else the shipped data. */
   openActive(): Promise<Bundle>;
-  /** Whether another app version downloaded it, and dropped what it did not know. */
+  /** Whether an early app version downloaded it, and dropped what it did not know. */
   mayLackFields(active: Bundle): boolean;
-  /** Stores a validated bundle. Stopping at any step leaves the old one active. */
-  install(bundle: Bundle): ResultAsync<void, 'notStored'>;
+  /** Stores it as it came. Stopping at any step leaves the old one active. */
+  install(download: Download): ResultAsync<void, 'notStored'>;
 }
+
+/** This compiles only while the schema fills in and converts nothing. */
+const parseValidated = (text: string): Bundle =>
+  JSON.parse(text) as z.input<typeof bundleSchema>;
 
 export function createDownloads(
   services: DownloadServices,
@@ -59,24 +71,23 @@ export function createDownloads(
   async function open(pointer: DownloadPointer): Promise<Bundle | null> {
     const text = await bundleFiles.read(pointer.version);
     if ((await sha256(text)) !== pointer.checksum) return null;
-    if (pointer.validatedBy === appVersion) return JSON.parse(text) as Bundle;
+    if (pointer.validatedBy === appVersion) return parseValidated(text);
 
-    const checked = (await services.loadFeedReader()).checkBundle(text);
+    const checked = await (await services.loadFeedReader()).checkBundle(text);
     if (checked.isErr()) return null;
-    // The shortcut above parses the file as it is, so it must need no changes.
-    if (JSON.stringify(checked.value) === text) {
-      void pointers.change(ONLY_KEY, (stored) =>
-        stored?.checksum === pointer.checksum
-          ? { ...stored, validatedBy: appVersion }
-          : stored,
-      );
-    }
+    void pointers.change(ONLY_KEY, (stored) =>
+      stored?.checksum === pointer.checksum
+        ? { ...stored, validatedBy: appVersion }
+        : stored,
+    );
     return checked.value;
   }
 
-  async function writeFile(bundle: Bundle): Promise<DownloadPointer> {
+  async function writeFile({
+    bundle,
+    text,
+  }: Download): Promise<DownloadPointer> {
     const { version } = bundle.meta;
-    const text = JSON.stringify(bundle);
     await bundleFiles.write(version, text);
     const isWhole = (await bundleFiles.read(version)) === text;
     if (!isWhole) throw new Error('The file was cut short');
@@ -84,14 +95,13 @@ export function createDownloads(
       version,
       checksum: await sha256(text),
       validatedBy: appVersion,
-      installedBy: appVersion,
+      isAsSent: true,
     };
   }
 
   return {
     mayLackFields: (active) =>
-      active !== shippedBundle &&
-      pointers.snapshot().items.at(0)?.installedBy !== appVersion,
+      active !== shippedBundle && !pointers.snapshot().items.at(0)?.isAsSent,
     async openActive() {
       const pointer = (await pointers.load()).items.at(0);
       if (!pointer) return shippedBundle;
@@ -103,13 +113,15 @@ export function createDownloads(
       tidy(active);
       return active;
     },
-    install: (bundle) =>
-      ResultAsync.fromPromise(writeFile(bundle), () => 'writeFailed')
+    install: (download) =>
+      ResultAsync.fromPromise(writeFile(download), () => 'writeFailed')
         .andThen((pointer) => pointers.change(ONLY_KEY, () => pointer))
-        .map(() => tidy(bundle))
+        .map(() => tidy(download.bundle))
         .mapErr(async () => {
           // A full disk needs the room back, for the rider's own records.
-          await bundleFiles.remove(bundle.meta.version).catch(() => {});
+          await bundleFiles
+            .remove(download.bundle.meta.version)
+            .catch(() => {});
           return 'notStored' as const;
         }),
   };

@@ -40,14 +40,16 @@ async function readFrom(alter = () => {}) {
 const answering = (path, reply) => (server) => server.answer(path, reply);
 
 it('reads a good release', async () => {
-  expect((await readFrom()).value).toEqual(next);
+  expect((await readFrom()).value).toEqual({ bundle: next, text: good.body });
 });
 
 it('checks the exact bytes, a byte-order mark included', async () => {
   const body = `\uFEFF${good.body}`;
   const withSum = (checksum) => (server) =>
     server.publish({ body, manifest: { ...good.manifest, checksum } });
-  expect((await readFrom(withSum(checksumOf(body)))).value).toEqual(next);
+  expect((await readFrom(withSum(checksumOf(body)))).value.bundle).toEqual(
+    next,
+  );
   expect((await readFrom(withSum(checksumOf(good.body)))).error).toBe(
     'badChecksum',
   );
@@ -82,7 +84,7 @@ it('refuses a Wi-Fi login page sent as 200', async () => {
 it('takes a manifest of 64,000 bytes, and not one more', async () => {
   const padded = (size) =>
     answering(MANIFEST_PATH, send(JSON.stringify(good.manifest).padEnd(size)));
-  expect((await readFrom(padded(64_000))).value).toEqual(next);
+  expect((await readFrom(padded(64_000))).value.bundle).toEqual(next);
   expect((await readFrom(padded(64_001))).error).toBe('tooLarge');
 });
 
@@ -109,7 +111,7 @@ it('gives up after 10 seconds of silence, but not of slow progress', async () =>
     readFrom(answering(BUNDLE_PATH, trickle)),
   ]);
   expect([silent.error, stalled.error]).toEqual(['stalled', 'stalled']);
-  expect(slow.value).toEqual(next);
+  expect(slow.value.bundle).toEqual(next);
 });
 
 it('does not ask another origin for the bundle', async () => {

@@ -4,12 +4,12 @@ import type { Bundle } from '@/features/network/domain/bundle';
 import { readBundle } from '@/features/network/domain/read-bundle';
 
 import { askFeed, type ContentFeed } from './content-feed';
-import type { Sha256 } from './downloads';
+import type { Download, Sha256 } from './downloads';
 import {
   manifestSchema,
   MAX_BUNDLE_BYTES,
   MAX_MANIFEST_BYTES,
-  type Manifest,
+  type SentManifest,
 } from './manifest';
 import type { UpdateFailure } from './update-failure';
 
@@ -20,20 +20,21 @@ const parseReply = Result.fromThrowable(
   (): UpdateFailure => 'notTheFeed',
 );
 
-function checkManifest(json: unknown): Result<Manifest, UpdateFailure> {
-  const parsed = manifestSchema.safeParse(json);
-  return parsed.success ? ok(parsed.data) : err('badManifest');
+/** Gives it back as it came, so that a later app finds what this one does not know. */
+function checkManifest(json: unknown): Result<SentManifest, UpdateFailure> {
+  const { success } = manifestSchema.safeParse(json);
+  return success ? ok(json as SentManifest) : err('badManifest');
 }
 
-function checkBundle(text: string): Result<Bundle, UpdateFailure> {
-  return readBundle(text).mapErr(({ kind }) =>
-    kind === 'newerFormat' ? kind : 'badBundle',
-  );
+function checkBundle(text: string): ResultAsync<Bundle, UpdateFailure> {
+  return readBundle(text)
+    .asyncMap(async (bundle) => bundle)
+    .mapErr(({ kind }) => (kind === 'newerFormat' ? kind : 'badBundle'));
 }
 
 function fetchManifest(
   feed: ContentFeed,
-): ResultAsync<Manifest, UpdateFailure> {
+): ResultAsync<SentManifest, UpdateFailure> {
   return askFeed(() => feed.fetchManifest(MAX_MANIFEST_BYTES))
     .andThen(parseReply)
     .andThen(checkManifest);
@@ -41,21 +42,26 @@ function fetchManifest(
 
 function fetchBundle(
   feed: ContentFeed,
-  manifest: Manifest,
+  manifest: SentManifest,
   sha256: Sha256,
-): ResultAsync<Bundle, UpdateFailure> {
+): ResultAsync<Download, UpdateFailure> {
   return askFeed(() => feed.fetchBundle(manifest.bundleUrl, MAX_BUNDLE_BYTES))
     .andThrough((bytes) =>
       ResultAsync.fromPromise(
         sha256(bytes),
         () => 'badChecksum' as const,
       ).andThen((checksum) =>
-        checksum === manifest.checksum ? ok() : err('badChecksum' as const),
+        checksum === manifest.checksum.toLowerCase()
+          ? ok()
+          : err('badChecksum' as const),
       ),
     )
-    .andThen((bytes) => checkBundle(textOf(bytes)))
-    .andThrough(({ meta }) =>
-      meta.version === manifest.version ? ok() : err('badBundle' as const),
+    .map(textOf)
+    .andThen((text) => checkBundle(text).map((bundle) => ({ bundle, text })))
+    .andThrough(({ bundle }) =>
+      bundle.meta.version === manifest.version
+        ? ok()
+        : err('badBundle' as const),
     );
 }
 
@@ -64,7 +70,6 @@ function fetchBundle(
  * gets it from `DownloadServices.loadFeedReader`, so that none of it runs at start-up.
  */
 export const feedReader = {
-  checkManifest,
   checkBundle,
   fetchManifest,
   fetchBundle,

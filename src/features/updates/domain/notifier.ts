@@ -1,6 +1,12 @@
 export type Permission = 'granted' | 'refused' | 'unsupported';
 
-export interface Notification {
+/** Android lets the rider tune each topic, and lists it under its name. */
+export interface Topic {
+  readonly topic: 'data' | 'notices';
+  readonly topicName: string;
+}
+
+export interface Notification extends Topic {
   readonly title: string;
   readonly body: string;
 }
@@ -8,8 +14,7 @@ export interface Notification {
 /** Local notifications. Any call may reject. */
 export interface Notifier {
   permission(): Promise<Permission>;
-  /** Android lists the app's notifications under `channelName`. */
-  askPermission(channelName: string): Promise<Permission>;
+  askPermission(topic: Topic): Promise<Permission>;
   show(notification: Notification): Promise<void>;
   /** Null in a browser, which lets no page open its settings. */
   readonly openSettings: (() => Promise<void>) | null;

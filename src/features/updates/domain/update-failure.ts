@@ -18,3 +18,8 @@ export function isConnectionFailure(failure: UpdateFailure): boolean {
     failure,
   );
 }
+
+/** The file arrived whole, so another download of it would fail too. */
+export function isFaultOfBundle(failure: UpdateFailure): boolean {
+  return failure === 'badBundle' || failure === 'newerFormat';
+}

@@ -9,21 +9,22 @@ import type { ResultAsync } from 'neverthrow';
 import type { KeyValueStore } from '@/core/storage/key-value-store';
 
 import { askFeed, FeedError, type ContentFeed } from '../domain/content-feed';
-import type { Manifest, ServiceNotice } from '../domain/manifest';
-import { isWholeNotice } from '../domain/service-notices';
+import type { SentManifest, ServiceNotice } from '../domain/manifest';
+import { isOlder } from '../domain/manifest-order';
+import { isWholeNotice, noticesIn } from '../domain/service-notices';
 import type { UpdateFailure } from '../domain/update-failure';
 import type { UpdateServices } from './use-update-services';
 
 const MANIFEST = 'manifest';
 const CACHE_FORMAT = '1';
-const NO_NOTICES: readonly ServiceNotice[] = [];
 
 /** A damaged cache reads as an empty one, which the next check fills. */
 function readCache(text: string): PersistedClient {
   try {
     const cache: PersistedClient = JSON.parse(text);
     const [query] = cache.clientState.queries;
-    if ((query.state.data as Manifest).notices.every(isWholeNotice)) {
+    const manifest = query.state.data as SentManifest;
+    if (manifest.version > 0 && noticesIn(manifest).every(isWholeNotice)) {
       return { ...cache, clientState: { mutations: [], queries: [query] } };
     }
   } catch {}
@@ -31,7 +32,7 @@ function readCache(text: string): PersistedClient {
   return { timestamp: Date.now(), buster: CACHE_FORMAT, clientState };
 }
 
-/** Keeps the last manifest on the device, so that its notices act offline. */
+/** Keeps the last manifest on the device, as it came, so that its notices act offline. */
 export function manifestPersistence(
   storage: KeyValueStore,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
@@ -53,11 +54,13 @@ export function manifestPersistence(
   };
 }
 
+/** Gives the feed's manifest, or the one held if that is the later. */
 export function refreshManifest(
   queryClient: QueryClient,
   feed: ContentFeed,
-  { loadFeedReader }: UpdateServices,
-): ResultAsync<Manifest, UpdateFailure> {
+  { clock, loadFeedReader }: UpdateServices,
+): ResultAsync<SentManifest, UpdateFailure> {
+  const held = queryClient.getQueryData<SentManifest>([MANIFEST]);
   // After the clock is put back, a cached manifest would pass for a fresh one.
   void queryClient.invalidateQueries({
     queryKey: [MANIFEST],
@@ -71,7 +74,7 @@ export function refreshManifest(
         askFeed(loadFeedReader)
           .andThen((reader) => reader.fetchManifest(feed))
           .match(
-            (manifest) => manifest,
+            (sent) => (held && isOlder(sent, held, clock.now()) ? held : sent),
             (failure) => {
               throw new FeedError(failure);
             },
@@ -82,9 +85,9 @@ export function refreshManifest(
 
 /** The notices of the last manifest that was read, whether or not in force. */
 export function useKnownNotices(): readonly ServiceNotice[] {
-  const { data } = useQuery<Manifest>({
+  const { data } = useQuery<SentManifest>({
     queryKey: [MANIFEST],
     queryFn: skipToken,
   });
-  return data?.notices ?? NO_NOTICES;
+  return noticesIn(data);
 }

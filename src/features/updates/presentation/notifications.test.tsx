@@ -54,19 +54,43 @@ it('notifies once of new data', async () => {
   expect(bodies(services)).toEqual([`Data updated ${CHANGES.date}`]);
 });
 
-it('notifies once of each notice, when it comes into force', async () => {
+it('notifies once of each notice when it learns of it, tomorrow’s too', async () => {
   const services = await openSettings();
   await press('Service notices', 'switch');
-  const notices = [
+  const tomorrow = (time) => ({
+    validFrom: `2027-01-10T${time}:00+03:30`,
+    validUntil: '2027-01-11T00:00:00+03:30',
+  });
+  await publish(services, next, [
     notice('now'),
-    notice('soon', { validFrom: '2027-01-09T08:02:00+03:30' }),
+    notice('day', tomorrow('00:00')),
+    notice('evening', tomorrow('17:00')),
     notice('over', { validUntil: '2027-01-09T07:00:00+03:30' }),
+  ]);
+  const shown = () =>
+    services.notifier.shown.map(({ title, body }) => `${title}: ${body}`);
+  const all = [
+    'Service notice: Notice now',
+    'From Sunday 10 January: Notice day',
+    'From 17:00 on Sunday 10 January: Notice evening',
   ];
-  await publish(services, next, notices);
-  expect(bodies(services)).toEqual(['Notice now']);
-  await passTime(120_000);
-  await restartApp('/settings', services);
-  expect(bodies(services)).toEqual(['Notice now', 'Notice soon']);
+  expect(shown()).toEqual(all);
+  const clock = clockAt('2027-01-10T18:00:00+03:30');
+  await restartApp('/settings', { ...services, clock });
+  expect(shown()).toEqual(all);
+});
+
+it('notifies of an id that comes back for a later day, but not of one that is extended', async () => {
+  const services = await openSettings();
+  await press('Service notices', 'switch');
+  const validUntil = '2027-02-02T00:00:00+03:30';
+  await publish(services, frozenBundle, [notice('a')]);
+  await publish(services, frozenBundle, [notice('a', { validUntil })]);
+  expect(bodies(services)).toHaveLength(1);
+  await publish(services, frozenBundle, [
+    notice('a', { validFrom: '2027-02-01T00:00:00+03:30', validUntil }),
+  ]);
+  expect(bodies(services)).toHaveLength(2);
 });
 
 it('sends nothing once permission is taken back, and turns the toggles off', async () => {

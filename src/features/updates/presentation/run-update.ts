@@ -1,12 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { okAsync, type Result, type ResultAsync } from 'neverthrow';
+import { errAsync, okAsync, type Result, type ResultAsync } from 'neverthrow';
 
 import type { Bundle } from '@/features/network/domain/bundle';
 
 import { askFeed, type ContentFeed } from '../domain/content-feed';
 import type { Downloads } from '../domain/downloads';
-import type { Manifest } from '../domain/manifest';
-import type { UpdateFailure } from '../domain/update-failure';
+import type { SentManifest } from '../domain/manifest';
+import { isFaultOfBundle, type UpdateFailure } from '../domain/update-failure';
 import { refreshManifest } from './manifest-query';
 import { activeBundleQuery } from './use-active-bundle';
 import type { UpdateServices } from './use-update-services';
@@ -14,26 +14,38 @@ import type { UpdateServices } from './use-update-services';
 /** The bundle that was installed, or null if the active one is the newest. */
 export type UpdateResult = Result<Bundle | null, UpdateFailure>;
 
+/** By checksum: the same bytes would be refused again, at a cost in data. */
+export type RefusedBundles = Map<string, UpdateFailure>;
+
 interface Parts {
   readonly downloads: Downloads;
   readonly feed: ContentFeed;
   readonly queryClient: QueryClient;
+  readonly refused: RefusedBundles;
   readonly services: UpdateServices;
 }
 
 /** Asks the feed, and makes a newer bundle the one that every screen shows. */
 export async function runUpdate(
-  { downloads, feed, queryClient, services }: Parts,
+  { downloads, feed, queryClient, refused, services }: Parts,
   onDownload: () => void,
 ): Promise<UpdateResult> {
   const query = activeBundleQuery(downloads);
   const active = await queryClient.ensureQueryData(query);
 
-  const install = (manifest: Manifest): ResultAsync<Bundle, UpdateFailure> => {
+  const install = (
+    manifest: SentManifest,
+  ): ResultAsync<Bundle, UpdateFailure> => {
+    const refusal = refused.get(manifest.checksum);
+    if (refusal) return errAsync(refusal);
     onDownload();
     return askFeed(services.loadFeedReader)
       .andThen((reader) => reader.fetchBundle(feed, manifest, services.sha256))
+      .orTee((failure) => {
+        if (isFaultOfBundle(failure)) refused.set(manifest.checksum, failure);
+      })
       .andThrough(downloads.install)
+      .map(({ bundle }) => bundle)
       .andTee((bundle) => queryClient.setQueryData(query.queryKey, bundle));
   };
 

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useRef } from 'react';
 
 import { ONLY_KEY } from '@/core/domain/record-kind';
 import { formatsIn } from '@/core/i18n/formats';
@@ -14,7 +14,10 @@ import {
 } from '@/features/preferences/domain/settings';
 
 import { notifyIfAllowed } from '../domain/notifier';
-import { isConnectionFailure } from '../domain/update-failure';
+import {
+  isConnectionFailure,
+  type UpdateFailure,
+} from '../domain/update-failure';
 import type { UpdateResult } from './run-update';
 import { useUpdateServices } from './use-update-services';
 
@@ -23,13 +26,10 @@ export type CheckKind = 'manual' | 'silent';
 /** "Update failed, using data from <date>", for the active bundle. */
 export function useUpdateFailedText(): Words {
   const { publishedAt } = useBundle().meta;
-  return useCallback(
-    (language) =>
-      stringsIn(language, 'settings')('updateFailed', {
-        date: formatsIn[language].date(publishedAt),
-      }),
-    [publishedAt],
-  );
+  return (language) =>
+    stringsIn(language, 'settings')('updateFailed', {
+      date: formatsIn[language].date(publishedAt),
+    });
 }
 
 /** Records a finished check, and tells the rider as much as its kind calls for. */
@@ -44,14 +44,18 @@ export function useReportUpdate(): (
   const showBanner = useShowBanner();
   const { clock, notifier } = useUpdateServices();
   const settings = useRecordStore(settingsKind);
+  const lastShown = useRef<UpdateFailure>(undefined);
 
   return (result, kind) => {
     if (result.isErr()) {
-      if (kind === 'manual' || !isConnectionFailure(result.error)) {
-        failure.show();
-      }
+      const isQuiet = isConnectionFailure(result.error);
+      // A fault that lasts is met at each check, and is news only once.
+      const isNews = !isQuiet && result.error !== lastShown.current;
+      if (kind === 'manual' || isNews) failure.show();
+      if (!isQuiet) lastShown.current = result.error;
       return;
     }
+    lastShown.current = undefined;
     failure.withdraw();
     const installed = result.value;
     const lastCheckAt = new Date(clock.now()).toISOString();
@@ -63,6 +67,8 @@ export function useReportUpdate(): (
     if (installed && settings.snapshot().items.at(0)?.notifyDataUpdates) {
       const date = formats.date(installed.meta.publishedAt);
       void notifyIfAllowed(notifier, {
+        topic: 'data',
+        topicName: t('notifyDataUpdates'),
         title: t('updated'),
         body: common('dataUpdated', { date }),
       });

@@ -1,34 +1,14 @@
-import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useReducer, type ReactNode } from 'react';
 
-import { onEachOpening } from '@/core/platform/on-each-opening';
-
+import { CHECK_EVERY_MS } from '../domain/check-schedule';
 import type { ContentFeed } from '../domain/content-feed';
-import type { UpdateFailure } from '../domain/update-failure';
 import { NoticeAnnouncer } from './notice-announcer';
-import { runUpdate } from './run-update';
-import { useDownloads } from './use-active-bundle';
-import { useReportUpdate, type CheckKind } from './use-report-update';
+import { useChecks, type CheckStatus } from './use-checks';
+import { CountAskersContext } from './use-frequent-checks';
+import { useSilentChecks } from './use-silent-checks';
 import { useUpdateServices } from './use-update-services';
 
-/** A phone may keep the app alive for days, so a good check lasts only this long. */
-const RECHECK_AFTER_MS = 60 * 60_000;
-
-interface Status {
-  readonly phase: 'idle' | 'checking' | 'downloading';
-  /** Why the last check failed, if it did. */
-  readonly failure?: UpdateFailure;
-}
-
-interface Updates extends Status {
+interface Updates extends CheckStatus {
   checkNow(): void;
 }
 
@@ -48,67 +28,20 @@ export function UpdatesProvider({ children }: Props): ReactNode {
   return feed ? <FeedUpdates feed={feed}>{children}</FeedUpdates> : children;
 }
 
+const sum = (count: number, step: number): number => count + step;
+
 function FeedUpdates({
   feed,
   children,
 }: Props & { feed: ContentFeed }): ReactNode {
-  const services = useUpdateServices();
-  const queryClient = useQueryClient();
-  const isRestoring = useIsRestoring();
-  const downloads = useDownloads();
-  // It starts busy, because the launch check is about to begin.
-  const [status, setStatus] = useState<Status>({ phase: 'checking' });
-  const isRunning = useRef(false);
-  const nextSilentCheck = useRef(0);
-
-  // The rider may change language while a check runs.
-  const report = useReportUpdate();
-  const latestReport = useRef(report);
-  useEffect(() => {
-    latestReport.current = report;
-  });
-
-  async function check(kind: CheckKind): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setStatus({ phase: 'checking' });
-    const result = await runUpdate(
-      { downloads, feed, queryClient, services },
-      () => setStatus({ phase: 'downloading' }),
-    );
-    isRunning.current = false;
-    const failure = result.isErr() ? result.error : undefined;
-    nextSilentCheck.current = failure
-      ? 0
-      : services.clock.now() + RECHECK_AFTER_MS;
-    setStatus({ phase: 'idle', failure });
-    // Each opening tries again after a failure, but need not repeat its banner.
-    const isOldNews =
-      kind === 'silent' && failure && failure === status.failure;
-    if (!isOldNews) latestReport.current(result, kind);
-  }
-
-  const checkIfDue = useEffectEvent(() => {
-    if (services.clock.now() >= nextSilentCheck.current) void check('silent');
-  });
-
-  useEffect(() => {
-    if (isRestoring) return;
-    const stopOpening = onEachOpening(() => checkIfDue());
-    let wasOnline = true;
-    const stopListening = services.connectivity.subscribe((isOnline) => {
-      if (isOnline && !wasOnline) checkIfDue();
-      wasOnline = isOnline;
-    });
-    return () => {
-      stopOpening();
-      stopListening();
-    };
-  }, [isRestoring, services]);
+  const checks = useChecks(feed);
+  const [askers, countAskers] = useReducer(sum, 0);
+  useSilentChecks(checks, CHECK_EVERY_MS[askers > 0 ? 'frequent' : 'usual']);
+  const checkNow = (): void => void checks.run('manual');
 
   return (
-    <UpdatesContext value={{ ...status, checkNow: () => void check('manual') }}>
-      {children}
+    <UpdatesContext value={{ ...checks.status, checkNow }}>
+      <CountAskersContext value={countAskers}>{children}</CountAskersContext>
       <NoticeAnnouncer />
     </UpdatesContext>
   );

@@ -22,6 +22,11 @@ export function nextBundle(bundle) {
   return next;
 }
 
+export const asDownload = (bundle) => ({
+  bundle,
+  text: JSON.stringify(bundle),
+});
+
 /** A bundle's file, and a manifest that describes it rightly but for `changes`. */
 export function release(bundle, changes = {}) {
   const body = JSON.stringify(bundle);
