@@ -9,6 +9,7 @@ import { readBundle } from '@/features/network/domain/read-bundle';
 import { MAX_BUNDLE_BYTES } from '@/features/updates/domain/manifest';
 
 import { buildSchematic } from '../schematic/build-schematic';
+import { buildStreetMap } from '../streets/build-street-map';
 import { readLines } from '../tables/line-tables';
 import { TableError } from '../tables/table-error';
 import { openTable } from '../tables/tables';
@@ -56,6 +57,7 @@ function readNetwork(folder: string): { draft: Network; network: Network } {
     ...lineLists(folder, lines),
     ...guideLists(folder),
     ...specialLists(folder, lines.rows),
+    ...buildStreetMap(folder, stations.rows),
     places: fromTable(places, placeOf),
   };
   const checked = checkNetwork(bundleSchema.omit({ schematic: true }), draft);

@@ -3,7 +3,7 @@ import { Result } from 'neverthrow';
 import { formatServiceTime } from '@/core/domain/minutes';
 
 import { TableError } from '../tables/table-error';
-import { openTable, type RowOf } from '../tables/tables';
+import { onlyRow, openTable, type RowOf } from '../tables/tables';
 
 export type Release = RowOf<'release'> & { readonly file: string };
 
@@ -21,12 +21,9 @@ function offsetOn(date: string, zone: Intl.DateTimeFormat): number {
 }
 
 export function readRelease(folder: string): Release {
-  const { file, rows } = openTable(folder, 'release');
-  if (rows.length !== 1) {
-    const cause = 'it takes exactly one row under its header';
-    throw new TableError(file, rows[1]?.row ?? null, cause);
-  }
-  const [release] = rows;
+  const table = openTable(folder, 'release');
+  const { file } = table;
+  const release = onlyRow(table);
   const zone = zoneNamed(release.time_zone).unwrapOr(null);
   if (!zone) {
     const cause = `time_zone is "${release.time_zone}". Write an IANA name, like Asia/Tehran`;

@@ -1,12 +1,6 @@
 import { ACCEPT, runCommand, TABLES_FOLDER, typedPath } from '../command';
-import { parseDate } from '../tables/parse-date';
+import { dateOption } from '../tables/parse-date';
 import { type ImportedLine, importWorkbooks } from './import-workbooks';
-
-function dateOption(text: string): string {
-  const date = parseDate(text);
-  if (date.isErr()) throw new Error(`--date is "${text}". ${date.error}`);
-  return date.value;
-}
 
 function describe(line: ImportedLine, serviceId: string | undefined): string {
   const state = line.isChanged ? 'written' : 'unchanged';

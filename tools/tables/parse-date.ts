@@ -54,3 +54,10 @@ export function parseDate(text: string): Result<string, string> {
   }
   return err(`The day and the month could be either way round. ${FIX}`);
 }
+
+/** Reads a command's --date. */
+export function dateOption(text: string): string {
+  const date = parseDate(text);
+  if (date.isErr()) throw new Error(`--date is "${text}". ${date.error}`);
+  return date.value;
+}

@@ -1,10 +1,14 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { namesIn } from './files';
 import type { LineRow } from './line-tables';
 import { TableError } from './table-error';
-import { openTable, refuseRepeats, type RowOf, type Table } from './tables';
+import {
+  openOptionalTable,
+  refuseRepeats,
+  type RowOf,
+  type Table,
+} from './tables';
 
 export type ServiceRow = RowOf<'special-services'> & {
   /** The folder that holds a timetable for each of its lines. */
@@ -17,10 +21,7 @@ export function readServices(
   lines: readonly LineRow[],
 ): Table<ServiceRow> {
   const parent = join(folder, 'special-services');
-  const file = `${parent}.csv`;
-  const listed = existsSync(file)
-    ? openTable(folder, 'special-services').rows
-    : [];
+  const { file, rows: listed } = openOptionalTable(folder, 'special-services');
   refuseRepeats({ file, rows: listed }, 'id');
   const rows = listed.map((service) => {
     const unknown = service.lines.find(

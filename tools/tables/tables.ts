@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import {
   PLACE_CATEGORIES,
   PLACE_KINDS,
 } from '@/features/network/domain/place-category';
+import { AREA_KINDS, ROAD_CLASSES } from '@/features/network/domain/road-class';
 
 import {
   blankOr,
@@ -23,6 +25,7 @@ import {
   yesNoCell,
 } from './cells';
 import { readTable, type Row } from './read-table';
+import { linesCell, ringsCell } from './shape-cells';
 import { TableError } from './table-error';
 
 const names = { name_fa: nameCell, name_en: nameCell };
@@ -105,9 +108,27 @@ const TABLES = {
   'taxi-routes': z.object({
     station: idCell,
     destination: textCell,
+    destination_en: blankOr(textCell).optional(),
     pickup_note: textCell,
+    pickup_note_en: blankOr(textCell).optional(),
     reported_on: dateCell,
   }),
+  'riding-facts': z.object({ ...names, ...labels, reported_on: dateCell }),
+  entrances: z.object({ station: idCell, ...position }),
+  streets: z.object({
+    name: blankOr(nameCell),
+    class: oneOf(ROAD_CLASSES),
+    wkt: linesCell,
+  }),
+  'street-names': z.object({
+    name: nameCell,
+    name_en: blankOr(nameCell),
+    aliases: blankOr(textsCell).optional(),
+    aliases_near: blankOr(idCell).optional(),
+    joins: blankOr(textsCell).optional(),
+  }),
+  areas: z.object({ kind: oneOf(AREA_KINDS), wkt: ringsCell }),
+  'street-source': z.object({ as_of: dateCell, ...labels }),
   credits: z.object(labels),
 };
 
@@ -125,6 +146,24 @@ export function openTable<Name extends TableName>(
 ): Table<RowOf<Name>> {
   const file = join(folder, `${name}.csv`);
   return { file, rows: readTable(file, TABLES[name]) };
+}
+
+/** A table that is not there has no rows. */
+export function openOptionalTable<Name extends TableName>(
+  folder: string,
+  name: Name,
+): Table<RowOf<Name>> {
+  const file = join(folder, `${name}.csv`);
+  return existsSync(file) ? openTable(folder, name) : { file, rows: [] };
+}
+
+export function onlyRow<Item extends { row: number }>({
+  file,
+  rows,
+}: Table<Item>): Item {
+  if (rows.length === 1) return rows[0];
+  const cause = 'it takes exactly one row under its header';
+  throw new TableError(file, rows[1]?.row ?? null, cause);
 }
 
 /** Groups a table's rows under known ids, and refuses a row with another. */

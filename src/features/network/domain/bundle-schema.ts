@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { LAST_SERVICE_MINUTE } from '@/core/domain/minutes';
 
+import { arePackedPaths } from './paths';
 import { PLACE_CATEGORIES, PLACE_KINDS } from './place-category';
+import { AREA_KINDS, ROAD_CLASSES } from './road-class';
 import { schematicSchema } from './schematic-schema';
 
 /** Raised when an app that reads the old format would misread the new one. */
@@ -79,6 +81,32 @@ const specialService = z.object({
   timetable: z.array(stopPattern),
 });
 
+const MAX_PATHS_LENGTH = 100_000;
+
+/** See paths.ts. */
+const packedPaths = z
+  .string()
+  .max(MAX_PATHS_LENGTH, { abort: true })
+  .refine(arePackedPaths, 'Must be encoded polylines');
+
+const streetMap = z.object({
+  /** The credit that stands on the map. */
+  ...labels,
+  asOf: z.iso.date(),
+  /** Of namesakes, the longest comes first. */
+  roads: z.array(
+    z.object({
+      name: text.optional(),
+      nameEn: text.optional(),
+      /** Former and everyday names, in either script. */
+      aliases: z.array(text).max(50).optional(),
+      paths: z.partialRecord(z.enum(ROAD_CLASSES), packedPaths),
+    }),
+  ),
+  /** An area's first ring is its edge, and the others are its holes. */
+  areas: z.array(z.object({ kind: z.enum(AREA_KINDS), rings: packedPaths })),
+});
+
 export const bundleSchema = z.object({
   format: z.literal(BUNDLE_FORMAT),
   meta: z.object({
@@ -141,13 +169,21 @@ export const bundleSchema = z.object({
       id,
       stationId: id,
       destination: text,
+      destinationEn: text.optional(),
       pickupNote: text,
+      pickupNoteEn: text.optional(),
       reportedOn: z.iso.date(),
     }),
   ),
   busRoutes: z.array(
     z.object({ id, stationId: id, routeNumber: text, from: text, to: text }),
   ),
+  /** What a first-time rider should know: the name is the fact's heading. */
+  ridingFacts: z
+    .array(z.object({ ...names, ...labels, reportedOn: z.iso.date() }))
+    .optional(),
+  entrances: z.array(z.object({ stationId: id, ...position })).optional(),
+  streetMap: streetMap.optional(),
   credits: z.array(z.object(labels)),
   schematic: schematicSchema,
 });

@@ -12,3 +12,6 @@ export type SpecialService = NonNullable<Bundle['specialServices']>[number];
 export type Holiday = Bundle['holidays'][number];
 export type Facility = Bundle['facilities'][number];
 export type Place = Bundle['places'][number];
+export type RidingFact = NonNullable<Bundle['ridingFacts']>[number];
+export type StreetMap = NonNullable<Bundle['streetMap']>;
+export type Road = StreetMap['roads'][number];

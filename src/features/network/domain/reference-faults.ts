@@ -70,4 +70,5 @@ export function* referenceFaults(network: Network): Faults {
   yield* stations(['places'], column(network.places, 'nearestStationId'));
   yield* stations(['taxiRoutes'], column(network.taxiRoutes, 'stationId'));
   yield* stations(['busRoutes'], column(network.busRoutes, 'stationId'));
+  yield* stations(['entrances'], column(network.entrances ?? [], 'stationId'));
 }

@@ -13,6 +13,8 @@ const MAX_ENTRIES = {
   places: 30_000,
   taxiRoutes: 20_000,
   busRoutes: 20_000,
+  ridingFacts: 100,
+  entrances: 20_000,
   credits: 100,
 } as const;
 

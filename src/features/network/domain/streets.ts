@@ -1,0 +1,85 @@
+import { oncePer } from '@/core/domain/once-per';
+
+import type { Bundle, Road } from './bundle';
+import type { Position } from './distance';
+import { metresToPaths } from './path-distance';
+import { type Path, unpackPaths } from './paths';
+import { ROAD_CLASSES, type RoadClass } from './road-class';
+
+/** A road with a name. Namesakes that do not meet are different streets. */
+export interface Street extends Road {
+  /** Its name, and its place among its namesakes if it is not the longest. */
+  readonly id: string;
+  readonly name: string;
+  /** The largest class that any of it has. */
+  readonly roadClass: RoadClass;
+}
+
+export interface NearestStreet {
+  readonly street: Street;
+  readonly metres: number;
+}
+
+/** Further than this, a street's name no longer says where a point is. */
+const NEAR_METRES = 500;
+
+/** Reads no geometry. Empty when the bundle has no street map. */
+export const streetsOf = oncePer((bundle: Bundle): readonly Street[] => {
+  const counts = new Map<string, number>();
+  return (bundle.streetMap?.roads ?? []).flatMap((road) => {
+    const { name } = road;
+    const roadClass = ROAD_CLASSES.find((each) => road.paths[each]);
+    if (name === undefined || !roadClass) return [];
+    const place = (counts.get(name) ?? 0) + 1;
+    counts.set(name, place);
+    const id = place === 1 ? name : `${name}~${place}`;
+    return [{ ...road, id, name, roadClass }];
+  });
+});
+
+/** With no id, the streets are not read, and so not parsed. */
+export function findStreet(
+  bundle: Bundle,
+  id: string | null | undefined,
+): Street | undefined {
+  return id ? streetsOf(bundle).find((street) => street.id === id) : undefined;
+}
+
+const pathsByClass = oncePer((packed: Road['paths']) =>
+  ROAD_CLASSES.flatMap((roadClass) => {
+    const paths = packed[roadClass];
+    return paths ? [{ roadClass, paths: unpackPaths(paths) }] : [];
+  }),
+);
+
+/** A road's stretches of each class, decoded when first asked for. */
+export function stretchesOf(
+  road: Road,
+): readonly { roadClass: RoadClass; paths: readonly Path[] }[] {
+  return pathsByClass(road.paths);
+}
+
+/** In no order, and with both carriageways of a divided road. */
+export function pathsOf(road: Road): Path[] {
+  return stretchesOf(road).flatMap(({ paths }) => paths);
+}
+
+export function metresToStreet(from: Position, street: Street): number {
+  return metresToPaths(from, pathsOf(street));
+}
+
+/** The first call decodes every street. Nothing when none is within 500 m. */
+export function nearestStreet(
+  bundle: Bundle,
+  position: Position,
+): NearestStreet | undefined {
+  let nearest: Street | undefined;
+  let least = NEAR_METRES;
+  for (const street of streetsOf(bundle)) {
+    for (const { paths } of stretchesOf(street)) {
+      const metres = metresToPaths(position, paths);
+      if (metres < least) [nearest, least] = [street, metres];
+    }
+  }
+  return nearest && { street: nearest, metres: Math.round(least) };
+}
