@@ -7,6 +7,7 @@ import { rideFaults } from './ride-faults';
 import { listSizeFaults, stopTimeFaults } from './size-faults';
 import { specialServiceFaults } from './special-service-faults';
 import { stationFaults } from './station-faults';
+import { runAtOnce, type Steps } from './steps';
 
 function* integrityFaults(network: Network): Faults {
   yield* stopTimeFaults(network);
@@ -16,18 +17,36 @@ function* integrityFaults(network: Network): Faults {
   yield* specialServiceFaults(network);
 }
 
-/** Checks size, then shape, then integrity, and gives the first fault. */
-export function checkNetwork<Checked extends Network>(
-  schema: z.ZodType<Checked>,
+type NetworkSchema<Checked> = z.ZodType<Checked> & {
+  readonly shape: Record<string, z.ZodType>;
+};
+
+/** Checks size, then each field's shape, then integrity. Gives the first fault. */
+export function* checkNetworkInSteps<Checked extends Network>(
+  schema: NetworkSchema<Checked>,
   json: Record<string, unknown>,
-): Result<Checked, BundleFault> {
+): Steps<Result<Checked, BundleFault>> {
   const [oversized] = listSizeFaults(json);
   if (oversized) return err(oversized);
-  const parsed = schema.safeParse(json);
-  if (!parsed.success) {
-    const [{ path, message }] = parsed.error.issues;
-    return err({ path, cause: message });
+  const fields: Record<string, unknown> = {};
+  for (const [name, field] of Object.entries(schema.shape)) {
+    yield;
+    const parsed = field.safeParse(json[name]);
+    if (!parsed.success) {
+      const [{ path, message }] = parsed.error.issues;
+      return err({ path: [name, ...path], cause: message });
+    }
+    if (name in json) fields[name] = parsed.data;
   }
-  const [fault] = integrityFaults(parsed.data);
-  return fault ? err(fault) : ok(parsed.data);
+  yield;
+  const network = fields as Checked;
+  const [fault] = integrityFaults(network);
+  return fault ? err(fault) : ok(network);
+}
+
+export function checkNetwork<Checked extends Network>(
+  schema: NetworkSchema<Checked>,
+  json: Record<string, unknown>,
+): Result<Checked, BundleFault> {
+  return runAtOnce(checkNetworkInSteps(schema, json));
 }

@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import type { Bundle } from './bundle';
 import { BUNDLE_FORMAT, bundleSchema } from './bundle-schema';
-import { checkNetwork } from './check-network';
+import { checkNetworkInSteps } from './check-network';
 import { schematicFaults } from './schematic-faults';
+import { runAtOnce, type Steps } from './steps';
 
 export interface BundleFailure {
   readonly kind: 'notJson' | 'newerFormat' | 'invalid';
@@ -21,15 +22,24 @@ const parseJson = Result.fromThrowable(
 
 const invalid = (cause: string): BundleFailure => ({ kind: 'invalid', cause });
 
-function validate(json: unknown): Result<Bundle, BundleFailure> {
-  const envelope = z.looseObject({ format: z.int() }).safeParse(json);
+/**
+ * The one validation of a bundle from outside the app: its format, its shape,
+ * then the network's integrity. Names the first fault.
+ */
+export function* readBundleInSteps(
+  text: string,
+): Steps<Result<Bundle, BundleFailure>> {
+  const json = parseJson(text);
+  if (json.isErr()) return err(json.error);
+  yield;
+  const envelope = z.looseObject({ format: z.int() }).safeParse(json.value);
   if (!envelope.success) return err(invalid('not a bundle: it has no format'));
   const { format } = envelope.data;
   if (format > BUNDLE_FORMAT) {
     const cause = `format ${format} is newer than format ${BUNDLE_FORMAT}, which this app reads`;
     return err({ kind: 'newerFormat', cause });
   }
-  return checkNetwork(bundleSchema, envelope.data)
+  return (yield* checkNetworkInSteps(bundleSchema, envelope.data))
     .mapErr(({ path, cause }) =>
       invalid(`${z.core.toDotPath(path) || 'bundle'}: ${cause}`),
     )
@@ -39,10 +49,6 @@ function validate(json: unknown): Result<Bundle, BundleFailure> {
     });
 }
 
-/**
- * The one validation of a bundle from outside the app: its format, its shape,
- * then the network's integrity. Names the first fault.
- */
 export function readBundle(text: string): Result<Bundle, BundleFailure> {
-  return parseJson(text).andThen(validate);
+  return runAtOnce(readBundleInSteps(text));
 }
