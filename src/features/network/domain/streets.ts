@@ -2,8 +2,9 @@ import { oncePer } from '@/core/domain/once-per';
 
 import type { Bundle, Road } from './bundle';
 import type { Position } from './distance';
+import { extentAround, extentsMeet } from './extent';
 import { metresToPaths } from './path-distance';
-import { type Path, unpackPaths } from './paths';
+import { type Path, type Shape, unpackShape } from './paths';
 import { ROAD_CLASSES, type RoadClass } from './road-class';
 
 /** A road with a name. Namesakes that do not meet are different streets. */
@@ -45,18 +46,23 @@ export function findStreet(
   return id ? streetsOf(bundle).find((street) => street.id === id) : undefined;
 }
 
-const pathsByClass = oncePer((packed: Road['paths']) =>
-  ROAD_CLASSES.flatMap((roadClass) => {
-    const paths = packed[roadClass];
-    return paths ? [{ roadClass, paths: unpackPaths(paths) }] : [];
-  }),
-);
+/** The part of a road that has one class. */
+export interface Stretch extends Shape {
+  readonly roadClass: RoadClass;
+}
 
-/** A road's stretches of each class, decoded when first asked for. */
-export function stretchesOf(
-  road: Road,
-): readonly { roadClass: RoadClass; paths: readonly Path[] }[] {
-  return pathsByClass(road.paths);
+/** Decoded when first asked for. */
+const stretchesIn = oncePer((packed: Road['paths']) => {
+  const stretches: Stretch[] = [];
+  for (const roadClass of ROAD_CLASSES) {
+    const paths = packed[roadClass];
+    if (paths) stretches.push({ roadClass, ...unpackShape(paths) });
+  }
+  return stretches;
+});
+
+export function stretchesOf(road: Road): readonly Stretch[] {
+  return stretchesIn(road.paths);
 }
 
 /** In no order, and with both carriageways of a divided road. */
@@ -75,8 +81,10 @@ export function nearestStreet(
 ): NearestStreet | undefined {
   let nearest: Street | undefined;
   let least = NEAR_METRES;
+  const near = extentAround(position, NEAR_METRES);
   for (const street of streetsOf(bundle)) {
-    for (const { paths } of stretchesOf(street)) {
+    for (const { paths, extent } of stretchesOf(street)) {
+      if (!extentsMeet(near, extent)) continue;
       const metres = metresToPaths(position, paths);
       if (metres < least) [nearest, least] = [street, metres];
     }
