@@ -20,6 +20,7 @@ import {
 } from './geometry';
 import { DETAIL_FROM, END_ROOM } from './network-scene';
 import type { Scene } from './scene';
+import type { Terrain } from './terrain';
 
 // `area` is the part of the screen that no card covers.
 
@@ -53,12 +54,13 @@ export function limitsOf(
   diagram: Diagram,
   area: Box,
   textScale: number,
+  terrain?: Terrain,
 ): CameraLimits {
   const { width, height } = sizeOf(area);
   return {
     minScale: Math.min(SMALLEST_OPENING, wholeMap(diagram, area).scale),
-    maxScale: DETAIL_FROM.closest * textScale,
-    bounds: diagram.bounds,
+    maxScale: terrain?.closest ?? DETAIL_FROM.closest * textScale,
+    bounds: terrain?.bounds ?? diagram.bounds,
     focus: grown(area, -Math.min(width, height) / 4),
   };
 }
@@ -69,14 +71,14 @@ export function closeUpOf(stop: Stop, camera: Camera, area: Box): Camera {
   return aimed(stop, high, Math.max(camera.scale, STATION_SCALE));
 }
 
-/** Moves only if the station is hidden, and then to the middle. */
-export function revealing(stop: Stop, camera: Camera, area: Box): Camera {
-  const at = screenPointOf(camera, stop);
+/** Moves only if the point is hidden, and then to the middle. */
+export function revealing(point: Point, camera: Camera, area: Box): Camera {
+  const at = screenPointOf(camera, point);
   if (holds(grown(area, -8), at)) return camera;
   const middle = centreOf(area);
   const isBeside = at.x < area.left + 8 || at.x > area.right - 8;
   return aimed(
-    stop,
+    point,
     { x: isBeside ? middle.x : at.x, y: middle.y },
     camera.scale,
   );

@@ -3,7 +3,15 @@ import type { Language } from '@/core/domain/language';
 import { placeEndBadge } from './badges';
 import { clamp } from './camera';
 import { isLandmark, type Diagram, type Stop } from './diagram';
-import { centreOf, sizeOf, type Box } from './geometry';
+import {
+  centreOf,
+  EVERYWHERE,
+  grown,
+  holds,
+  scaled,
+  sizeOf,
+  type Box,
+} from './geometry';
 import { labelRequestFor } from './label-request';
 import { placeLabels, type LabelRequest } from './place-labels';
 import { occupancyOf } from './room';
@@ -24,6 +32,8 @@ export interface SceneOptions {
   readonly viewportWidth: number;
   /** Stations that are named first, at every scale. */
   readonly featuredIds?: readonly string[];
+  /** Stations far from it are left out. For a map that is too large to name whole. */
+  readonly window?: Box;
 }
 
 /** The scales, in pixels per grid unit, at which the map gains detail. */
@@ -40,6 +50,8 @@ export const END_ROOM = 31;
 
 const SMALL_TEXT = { en: 10.5, fa: 11 };
 const SCREEN_MARGIN = 3;
+/** In pixels: a station this far outside a window may have its name inside. */
+const NAME_REACH = 160;
 
 function dotOf(stop: Stop, trackWidth: number, scale: number): Dot {
   return {
@@ -84,11 +96,15 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
     isDimmed: false,
   }));
   const isDetailed = scale >= DETAIL_FROM.landmarks;
-  const stops = diagram.stops.filter((stop) => isDetailed || isLandmark(stop));
+  const near = grown(options.window ?? EVERYWHERE, NAME_REACH);
+  const isNear = (stop: Stop): boolean => holds(near, scaled(stop, scale));
+  const stops = diagram.stops.filter(
+    (stop) => (isDetailed || isLandmark(stop)) && isNear(stop),
+  );
   const discOf = (stop: Stop): Dot => dotOf(stop, width, scale);
   const dots = stops.map(discOf);
 
-  const drawn = occupancyOf(strokes, dots);
+  const drawn = occupancyOf(strokes, dots, grown(near, NAME_REACH));
   const frame = frameOf(diagram.bounds, options);
   const isOverview = scale < DETAIL_FROM.allNames;
   // From afar, an interchange needs its room for its name.
@@ -114,6 +130,7 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
   });
   const featured = featuredIds
     .map(diagram.stopOf)
+    .filter(isNear)
     .map((stop) => request(stop, { ...discOf(stop), radius: BADGE_RADIUS }));
   const others = (): LabelRequest[] => [
     ...stops

@@ -25,6 +25,8 @@ export interface Caption {
   readonly box: Box;
   /** The edge that the text keeps to: the one nearest its dot. */
   readonly anchor: 'left' | 'center' | 'right';
+  /** Clockwise about the middle of its box, in degrees. */
+  readonly turn?: number;
 }
 
 export interface Label extends Caption {

@@ -1,5 +1,10 @@
-import type { Point } from './geometry';
-import { createOccupancy, octagonAlong, type Occupancy } from './occupancy';
+import { boxesMeet, EVERYWHERE, type Box, type Point } from './geometry';
+import {
+  createOccupancy,
+  octagonAlong,
+  type Occupancy,
+  type Octagon,
+} from './occupancy';
 import type { Dot, Stroke } from './scene';
 
 /** The space that names leave around dots and tracks. */
@@ -15,12 +20,11 @@ export function occupyDisc(
 }
 
 /** An octagon hugs only a stretch at a multiple of 45°, so others go in pieces. */
-function occupyStretch(
-  drawn: Occupancy,
+export function octagonsAlong(
   from: Point,
   to: Point,
   reach: number,
-): void {
+): Octagon[] {
   const [across, down] = [to.x - from.x, to.y - from.y];
   const [wide, tall] = [Math.abs(across), Math.abs(down)];
   const skew = Math.min(wide, tall, Math.abs(wide - tall));
@@ -29,20 +33,26 @@ function occupyStretch(
     x: from.x + (across * piece) / pieces,
     y: from.y + (down * piece) / pieces,
   });
-  for (let piece = 0; piece < pieces; piece++) {
-    drawn.add({ shape: octagonAlong(after(piece), after(piece + 1), reach) });
-  }
+  return Array.from({ length: pieces }, (_, piece) =>
+    octagonAlong(after(piece), after(piece + 1), reach),
+  );
 }
 
-/** The room that names must keep out of. */
+/** The room that names must keep out of, within a box. */
 export function occupancyOf(
   strokes: readonly Stroke[],
   dots: readonly Dot[],
+  within: Box = EVERYWHERE,
 ): Occupancy {
   const drawn = createOccupancy();
   for (const { points, width } of strokes) {
+    const reach = width / 2 + GAP.track;
     for (let at = 1; at < points.length; at++) {
-      occupyStretch(drawn, points[at - 1], points[at], width / 2 + GAP.track);
+      const [from, to] = [points[at - 1], points[at]];
+      if (!boxesMeet(within, octagonAlong(from, to, reach))) continue;
+      for (const shape of octagonsAlong(from, to, reach)) {
+        if (boxesMeet(within, shape)) drawn.add({ shape });
+      }
     }
   }
   for (const dot of dots) occupyDisc(drawn, dot);

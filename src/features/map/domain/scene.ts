@@ -22,7 +22,7 @@ export interface Dot extends Point {
   readonly ringWidth: number;
   /** Ink, unless given. */
   readonly ring?: string;
-  /** Paper, unless given. */
+  /** Unless given, paper in a ring of ink, and otherwise white. */
   readonly fill?: string;
 }
 
@@ -40,6 +40,22 @@ export interface MinuteMark extends Point, Size {
   readonly fontSize: number;
 }
 
+/** Shapes of one colour, as path data: filled, or drawn as lines if they have a width in pixels. */
+export interface GroundLayer {
+  readonly id: string;
+  readonly d: string;
+  readonly colour:
+    'park' | 'water' | 'road' | 'roadEdge' | 'expressway' | 'brand';
+  readonly width?: number;
+}
+
+/** What lies under the lines, from the lowest layer up. */
+export interface Ground {
+  /** Pixels per unit of the layers' path data, which is the same at every zoom. */
+  readonly scale: number;
+  readonly layers: readonly GroundLayer[];
+}
+
 /** The map at one scale, ready to draw. In pixels: grid units times scale. */
 export interface Scene {
   readonly scale: number;
@@ -54,6 +70,9 @@ export interface Scene {
   readonly crosses?: readonly Point[];
   /** Names of things other than stations. */
   readonly captions?: readonly Caption[];
+  readonly captionLettering?: Lettering;
+  readonly ground?: Ground;
+  readonly entrances?: readonly Point[];
 }
 
 /** A scene that is seen through a fixed window. */

@@ -1,5 +1,11 @@
 import type { TrackPoint } from './diagram';
-import { distanceBetween, type Box, type Point, type Size } from './geometry';
+import {
+  distanceBetween,
+  grown,
+  type Box,
+  type Point,
+  type Size,
+} from './geometry';
 
 const CORNER_RADIUS = 10;
 
@@ -49,4 +55,12 @@ export function pillPath({ x, y, width, height }: Point & Size): string {
 export function crossPath({ x, y }: Point, arm: number): string {
   const [top, side] = [y - arm, 2 * arm];
   return `M${pair({ x: x - arm, y: top })}l${side} ${side}M${pair({ x: x + arm, y: top })}l${-side} ${side}`;
+}
+
+export function squarePath({ x, y }: Point, side: number): string {
+  return boxPath(grown({ left: x, top: y, right: x, bottom: y }, side / 2));
+}
+
+export function stairsPath({ x, y }: Point): string {
+  return `M${pair({ x: x - 5, y: y + 3.5 })}h3.3v-3.5h3.4v-3.5h3.3`;
 }

@@ -13,6 +13,12 @@ import {
 /** In pixels: how far names and badges stand out beyond the outermost dots. */
 const LABEL_OVERHANG = 280;
 
+/** In pixels: how far past the screen the map is drawn, and how much of that must be left. */
+interface Overscan {
+  readonly margin: number;
+  readonly spare: number;
+}
+
 /** The screen, in grid units times scale. */
 export function windowShownBy(camera: Camera, viewport: Size): Box {
   'worklet';
@@ -37,23 +43,36 @@ export function windowOf(
 }
 
 /**
- * Whether a drawing made for one camera, with a margin, can stand in for another
- * and still have `spare` pixels beyond the screen.
+ * Whether a drawing made for one camera, with a margin, fills the screen of
+ * another and still has `spare` pixels beyond it.
  */
-export function stillCovers(
+export function covers(
   drawn: Camera,
   live: Camera,
   viewport: Size,
   bounds: Box,
-  { margin, spare }: { margin: number; spare: number },
+  { margin, spare }: Overscan,
 ): boolean {
   'worklet';
   const stretch = live.scale / drawn.scale;
-  if (stretch > 3.5 || stretch < 0.48) return false;
   const has = windowOf(drawn, viewport, bounds, margin);
   const needs = sharedPart(
     scaledBox(windowOf(live, viewport, bounds, spare), 1 / stretch),
     grown(scaledBox(bounds, drawn.scale), LABEL_OVERHANG),
   );
   return encloses(grown(has, 1), needs);
+}
+
+/** Whether it covers, and is not stretched or shrunk past reading. */
+export function stillCovers(
+  drawn: Camera,
+  live: Camera,
+  viewport: Size,
+  bounds: Box,
+  overscan: Overscan,
+): boolean {
+  'worklet';
+  const stretch = live.scale / drawn.scale;
+  if (stretch > 3.5 || stretch < 0.48) return false;
+  return covers(drawn, live, viewport, bounds, overscan);
 }

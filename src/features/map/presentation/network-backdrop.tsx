@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useLanguage } from '@/core/i18n/use-language';
 import { findStation } from '@/features/network/domain/lookup';
@@ -7,6 +7,7 @@ import { useBundle } from '@/features/network/presentation/use-bundle';
 import { diagramOf } from '../domain/diagram';
 import type { Size } from '../domain/geometry';
 import { networkPicture } from '../domain/network-picture';
+import type { Picture } from '../domain/scene';
 import { StillMap } from './still-map';
 
 interface Props {
@@ -15,20 +16,12 @@ interface Props {
 }
 
 /** The whole network behind a form, with the form's stations marked. */
-export const NetworkBackdrop = memo(function NetworkBackdrop({
-  fromId,
-  toId,
-}: Props): ReactNode {
+export function NetworkBackdrop({ fromId, toId }: Props): ReactNode {
   const language = useLanguage();
   const bundle = useBundle();
   const diagram = diagramOf(bundle);
-  const ids = useMemo(
-    () => [fromId, toId].flatMap((id) => findStation(bundle, id)?.id ?? []),
-    [bundle, fromId, toId],
-  );
-  const pictureFor = useCallback(
-    (size: Size) => networkPicture(diagram, size, language, ids),
-    [diagram, language, ids],
-  );
+  const ids = [fromId, toId].flatMap((id) => findStation(bundle, id)?.id ?? []);
+  const pictureFor = (size: Size): Picture =>
+    networkPicture(diagram, size, language, ids);
   return <StillMap pictureFor={pictureFor} marks={ids.map(diagram.stopOf)} />;
-});
+}

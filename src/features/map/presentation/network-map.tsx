@@ -1,41 +1,28 @@
 import {
-  memo,
-  useCallback,
-  useImperativeHandle,
-  useMemo,
+  useDeferredValue,
+  useEffect,
+  useState,
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { motion } from '@/core/theme';
 import { DirectionView } from '@/core/widgets/direction-view';
 
-import { zoomed, type Camera } from '../domain/camera';
-import {
-  closeUpOf,
-  limitsOf,
-  revealing,
-  stationTapped,
-  wholeMap,
-} from '../domain/framing';
-import { centreOf, type Box, type Point, type Size } from '../domain/geometry';
-import { TouchSurface } from './camera/touch-surface';
-import { useCamera } from './camera/use-camera';
-import { MovingMap } from './drawing/moving-map';
+import { isSame, onWholePixels, type Camera } from '../domain/camera';
+import { limitsOf } from '../domain/framing';
+import { scaled, type Box, type Point, type Size } from '../domain/geometry';
+import { windowOf } from '../domain/window';
+import { LiveMap, type MapHandle, type MapTouches } from './camera/live-map';
+import { layerStyle } from './drawing/layer-style';
+import { OVERSCAN } from './drawing/moving-layer';
+import { SceneDrawing } from './drawing/scene-drawing';
+import { SelectionMark } from './drawing/selection-mark';
 import { useScene, useTextScale, type SceneLook } from './use-scene';
 
-export interface MapHandle {
-  zoomBy(factor: number): void;
-  showWhole(): void;
-  /** For when the map changes too: it is then drawn only once. */
-  cutToWhole(): void;
-  showCloseUp(stationId: string): void;
-  /** `clear` is the part of the screen that the cards and the sheet leave. */
-  reveal(stationId: string, clear: Box): void;
-}
+export type { MapHandle };
 
-interface Props extends SceneLook {
+interface Props extends SceneLook, MapTouches {
   readonly ref: Ref<MapHandle>;
   readonly label: string;
   readonly viewport: Size;
@@ -44,71 +31,74 @@ interface Props extends SceneLook {
   readonly opening: Camera;
   /** A grid point to mark. */
   readonly selected: Point | undefined;
-  readonly onTap: (stationId: string | undefined) => void;
-  /** Follows the `onTap` of its first tap, and the map zooms in. */
-  readonly onDoubleTap?: () => void;
-  /** Lies over the map, and knows the scale that it is drawn at. */
+  /** Move with the map, and know the scale that it is drawn at. */
+  readonly marks?: (scale: number) => ReactNode;
+  /** Lies still over the map, and knows that scale too. */
   readonly overlay?: (scale: number) => ReactNode;
 }
 
+let hasShownAMap = false;
+
+/** Reanimated and the gestures are slow to load, so the app's first map is shown before them. */
+function useIsLive(): boolean {
+  useEffect(() => {
+    hasShownAMap = true;
+  }, []);
+  return useDeferredValue(true, hasShownAMap);
+}
+
 /** A diagram that pans, zooms and takes taps. */
-export const NetworkMap = memo(function NetworkMap({
-  ref,
-  ...props
-}: Props): ReactNode {
-  const { diagram, viewport, area, onTap } = props;
-  const textScale = useTextScale();
-  const limits = useMemo(
-    () => limitsOf(diagram, area, textScale),
-    [diagram, area, textScale],
-  );
-  const rig = useCamera(diagram, viewport, area, props.opening);
-  const { live, glideTo } = rig;
-  const scene = useScene(props, rig.drawn.scale, viewport.width);
-  const { labels, scale } = scene;
-  const pick = useCallback(
-    (at: Point) =>
-      onTap(stationTapped(diagram, live.get(), at, { labels, scale })),
-    [onTap, diagram, live, labels, scale],
-  );
+export function NetworkMap({ ref, ...props }: Props): ReactNode {
+  const { diagram, terrain, viewport, area, selected } = props;
+  const isLive = useIsLive();
+  const opening = onWholePixels(props.opening);
+  const [drawn, setDrawn] = useState(opening);
+  if (!isLive && !isSame(drawn, opening)) setDrawn(opening);
 
-  useImperativeHandle(ref, () => ({
-    zoomBy: (by) => glideTo(zoomed(live.get(), by, centreOf(area), limits)),
-    showWhole: () => glideTo(wholeMap(diagram, area), motion.settle),
-    cutToWhole: () => rig.cutTo(wholeMap(diagram, area)),
-    showCloseUp: (id) =>
-      glideTo(closeUpOf(diagram.stopOf(id), live.get(), area)),
-    reveal(id, clear) {
-      const camera = live.get();
-      const target = revealing(diagram.stopOf(id), camera, clear);
-      if (target !== camera) glideTo(target, motion.settle);
-    },
-  }));
+  const limits = limitsOf(diagram, area, useTextScale(), terrain);
+  // What is off screen is for panning, so the map opens without it.
+  const margin = useDeferredValue(OVERSCAN, 0);
+  const window = windowOf(drawn, viewport, (terrain ?? diagram).bounds, margin);
+  const scene = useScene(props, drawn.scale, viewport.width, window);
 
+  const mark = selected && scaled(selected, scene.scale);
+  const isWrittenOn =
+    scene.minuteMarks !== undefined ||
+    scene.crosses?.some(({ x, y }) => x === mark?.x && y === mark.y);
+  const drawing = (
+    <>
+      <SceneDrawing scene={scene} window={window} />
+      {mark && <SelectionMark at={mark} isHollow={isWrittenOn} />}
+      {props.marks?.(scene.scale)}
+    </>
+  );
+  const placed = [{ translateX: drawn.x }, { translateY: drawn.y }];
   return (
     <DirectionView
       direction="ltr"
       style={[StyleSheet.absoluteFill, styles.map]}
     >
-      <MovingMap
-        scene={scene}
-        rig={rig}
-        bounds={diagram.bounds}
-        viewport={viewport}
-        selected={props.selected}
-      />
-      <TouchSurface
-        label={props.label}
-        live={live}
-        glideTo={glideTo}
-        settle={rig.settle}
-        limits={limits}
-        onTap={pick}
-        onDoubleTap={props.onDoubleTap}
-      />
-      {props.overlay?.(scale)}
+      {isLive ? (
+        <LiveMap
+          {...props}
+          ref={ref}
+          scene={scene}
+          limits={limits}
+          drawn={drawn}
+          onRedraw={setDrawn}
+        >
+          {drawing}
+        </LiveMap>
+      ) : (
+        <View aria-hidden style={[layerStyle, { transform: placed }]}>
+          {drawing}
+        </View>
+      )}
+      {props.overlay?.(scene.scale)}
     </DirectionView>
   );
-});
+}
 
-const styles = StyleSheet.create({ map: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+});

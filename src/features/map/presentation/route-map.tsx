@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
@@ -8,6 +8,7 @@ import { diagramOf } from '../domain/diagram';
 import type { Size } from '../domain/geometry';
 import { gridPointOfRider, type RiderPosition } from '../domain/rider-position';
 import { routeScene, type RouteLeg } from '../domain/route-scene';
+import type { Picture } from '../domain/scene';
 import { StillMap } from './still-map';
 
 interface Props {
@@ -28,16 +29,14 @@ function useRides(legs: readonly RouteLeg[]): readonly RouteLeg[] {
 }
 
 /** A journey on the schematic, fitted to the box that it is given. */
-export const RouteMap = memo(function RouteMap(props: Props): ReactNode {
+export function RouteMap(props: Props): ReactNode {
   const t = useStrings('map');
   const language = useLanguage();
   const diagram = diagramOf(useBundle());
   const legs = useRides(props.legs);
   const { position } = props;
-  const pictureFor = useCallback(
-    (size: Size) => routeScene(diagram, legs, size, language),
-    [diagram, legs, language],
-  );
+  const pictureFor = (size: Size): Picture =>
+    routeScene(diagram, legs, size, language);
   const nameOf = (id: string): string =>
     nameIn(language, diagram.stopOf(id).station);
   return (
@@ -50,4 +49,4 @@ export const RouteMap = memo(function RouteMap(props: Props): ReactNode {
       marks={position ? [gridPointOfRider(diagram, legs, position)] : []}
     />
   );
-});
+}

@@ -1,17 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colours, size, space } from '@/core/theme';
+import { AboveKeyboard } from '@/core/platform/above-keyboard';
+import { size, space, themedStyles } from '@/core/theme';
 import { useEndPadding } from '@/core/widgets/screen';
 
 import { clamp } from '../domain/camera';
-import { floating } from './floating';
+import { useFloating } from './floating';
 import { useIsDocked } from './use-is-docked';
 
 interface Props {
@@ -29,13 +25,17 @@ function stripOf(height: number): number {
 
 /** A screen as a sheet that scrolls up over a map, or docks beside it. */
 export function SheetOverMap({ map, children, ref }: Props): ReactNode {
+  const styles = useStyles();
+  const floating = useFloating();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const strip = stripOf(useWindowDimensions().height - top - bottom);
   const isDocked = useIsDocked();
   const endPadding = useEndPadding();
   const side = Math.max(left, right);
   return (
-    <View style={[styles.ground, { paddingTop: top, paddingHorizontal: side }]}>
+    <AboveKeyboard
+      style={[styles.ground, { paddingTop: top, paddingHorizontal: side }]}
+    >
       <View
         style={[
           styles.map,
@@ -60,11 +60,11 @@ export function SheetOverMap({ map, children, ref }: Props): ReactNode {
           {children}
         </View>
       </ScrollView>
-    </View>
+    </AboveKeyboard>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   ground: { flex: 1, overflow: 'hidden', backgroundColor: colours.faintTint },
   map: { position: 'absolute', start: 0, end: 0 },
   beside: { start: size.floatingPanel + space.gutter, bottom: 0 },
@@ -72,4 +72,4 @@ const styles = StyleSheet.create({
   docked: { width: size.floatingPanel, marginStart: space.gutter },
   scrolled: { flexGrow: 1 },
   sheet: { flexGrow: 1, gap: space.gutter, padding: space.inner },
-});
+}));

@@ -5,14 +5,17 @@ import { useLanguage } from '@/core/i18n/use-language';
 
 import { clamp } from '../domain/camera';
 import type { Diagram } from '../domain/diagram';
+import type { Box } from '../domain/geometry';
 import { networkScene } from '../domain/network-scene';
 import type { Scene } from '../domain/scene';
+import type { Terrain } from '../domain/terrain';
 
 export interface SceneLook {
   readonly diagram: Diagram;
   readonly featuredIds?: readonly string[];
+  readonly terrain?: Terrain;
   /** Adds to the scene. A new function places no name again. */
-  readonly decorate: (scene: Scene) => Scene;
+  readonly decorate?: (scene: Scene) => Scene;
 }
 
 /** Names follow the rider's text size, up to double. */
@@ -21,22 +24,28 @@ export function useTextScale(): number {
 }
 
 export function useScene(
-  { diagram, featuredIds, decorate }: SceneLook,
+  { diagram, featuredIds, terrain, decorate }: SceneLook,
   scale: number,
   viewportWidth: number,
+  window: Box,
 ): Scene {
   const language = useLanguage();
   const textScale = useTextScale();
-  const plain = useMemo(
-    () =>
-      networkScene(diagram, {
-        scale,
-        language,
-        textScale,
-        viewportWidth,
-        featuredIds,
-      }),
-    [diagram, scale, language, textScale, viewportWidth, featuredIds],
-  );
-  return useMemo(() => decorate(plain), [decorate, plain]);
+  // With no terrain the scene is whole, so that a pan places no name again.
+  const part = terrain && window;
+  const plain = useMemo(() => {
+    const options = { scale, language, textScale, viewportWidth, featuredIds };
+    const network = networkScene(diagram, { ...options, window: part });
+    return terrain && part ? terrain.under(network, part) : network;
+  }, [
+    diagram,
+    scale,
+    language,
+    textScale,
+    viewportWidth,
+    featuredIds,
+    terrain,
+    part,
+  ]);
+  return decorate ? decorate(plain) : plain;
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStrings } from '@/core/i18n/use-language';
 import { RoundButton } from '@/core/widgets/round-button';
 
-import { floating } from './floating';
+import { useFloating } from './floating';
 import type { MapHandle } from './network-map';
 
 const ZOOM_STEP = 1.8;
@@ -14,6 +14,7 @@ export function ZoomButtons({
 }: {
   map: RefObject<MapHandle | null>;
 }): ReactNode {
+  const floating = useFloating();
   const t = useStrings('map');
   return (
     <View style={floating.card}>

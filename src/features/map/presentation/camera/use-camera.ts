@@ -1,14 +1,9 @@
 // The compiler may lift a callback out of a worklet, where a phone cannot call it.
 'use no memo';
 
+import { startTransition, useCallback, useEffect, useRef } from 'react';
 import {
-  startTransition,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import {
+  cancelAnimation,
   Easing,
   useAnimatedReaction,
   useSharedValue,
@@ -19,27 +14,48 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '@/core/theme';
 
-import { isSame, onWholePixels, type Camera } from '../../domain/camera';
-import { stillCovers } from '../../domain/window';
+import {
+  isSame,
+  onWholePixels,
+  type Camera,
+  type CameraLimits,
+} from '../../domain/camera';
 import type { Diagram } from '../../domain/diagram';
 import { rescued } from '../../domain/framing';
 import type { Box, Size } from '../../domain/geometry';
+import type { Terrain } from '../../domain/terrain';
+import { covers, stillCovers } from '../../domain/window';
 import { OVERSCAN } from '../drawing/moving-layer';
 
-export interface CameraRig {
-  /** Changes on every frame of a gesture, outside React. */
-  readonly live: SharedValue<Camera>;
+export interface CameraSetting {
+  readonly diagram: Diagram;
+  readonly terrain?: Terrain;
+  readonly viewport: Size;
+  readonly area: Box;
+  readonly limits: CameraLimits;
+  readonly opening: Camera;
   /** What the map was last drawn for. */
   readonly drawn: Camera;
-  /** Callable from either thread. */
+  readonly onRedraw: (camera: Camera) => void;
+}
+
+export interface CameraMoves {
+  /** Changes on every frame of a gesture, outside React. */
+  readonly live: SharedValue<Camera>;
+  /** Goes there smoothly, and draws the map once at most. */
   readonly glideTo: (target: Camera, duration?: number) => void;
-  /** Goes there at once, drawing nothing on the way. */
-  readonly cutTo: (target: Camera) => void;
+  /** A worklet: stops the map under a finger. */
+  readonly grab: () => void;
+  /** A worklet: carries a finger's movement on, drawing what comes into view. */
+  readonly coastTo: (target: Camera, duration: number) => void;
   /** Call when movement ends, to draw the map sharp where it came to rest. */
   readonly settle: () => void;
 }
 
-export type CameraMoves = Pick<CameraRig, 'live' | 'glideTo' | 'settle'>;
+interface CameraRig extends CameraMoves {
+  /** Goes there at once, drawing nothing on the way. */
+  readonly cutTo: (target: Camera) => void;
+}
 
 /** A redraw costs frames, so it waits for a rest unless the edge is about to show. */
 const MOVING = { margin: OVERSCAN, spare: OVERSCAN / 8 };
@@ -47,7 +63,7 @@ const AT_REST = { margin: OVERSCAN, spare: OVERSCAN / 2 };
 
 const EASE_OUT = Easing.out(Easing.cubic);
 
-function glide(
+function animate(
   live: SharedValue<Camera>,
   camera: Camera,
   duration: number,
@@ -66,65 +82,92 @@ function glide(
  * One transform moves a drawing that is larger than the screen. React draws
  * again only when a zoom ends or the drawing no longer covers the screen.
  */
-export function useCamera(
-  diagram: Diagram,
-  viewport: Size,
-  area: Box,
-  opening: Camera,
-): CameraRig {
-  const [drawn, setDrawn] = useState(() => onWholePixels(opening));
+export function useCamera(setting: CameraSetting): CameraRig {
+  const { diagram, viewport, area, opening, drawn, onRedraw } = setting;
+  const { bounds } = setting.limits;
+  const isRoaming = setting.terrain !== undefined;
   const live = useSharedValue<Camera>(drawn);
   const requested = useSharedValue<Camera>(drawn);
-  const { bounds } = diagram;
+  const isGliding = useSharedValue(false);
   // The old drawing is still on screen, so a tap or the sheet may go first.
   const redraw = useCallback(
-    (camera: Camera) => startTransition(() => setDrawn(camera)),
-    [],
+    (camera: Camera) => startTransition(() => onRedraw(camera)),
+    [onRedraw],
   );
 
   useAnimatedReaction(
     () => live.get(),
     ({ x, y, scale }) => {
       const now = { x, y, scale };
+      if (isGliding.get()) return;
       if (stillCovers(requested.get(), now, viewport, bounds, MOVING)) return;
       requested.set(now);
       scheduleOnRN(redraw, now);
     },
-    [viewport, bounds],
+    [viewport, bounds, redraw],
   );
 
-  const sharpen = useCallback(() => {
-    const { x, y, scale } = live.get();
-    const [had, now] = [requested.get(), { x, y, scale }];
-    const isSharp = scale === had.scale;
-    if (isSharp && stillCovers(had, now, viewport, bounds, AT_REST)) return;
-    requested.set(now);
-    redraw(now);
-  }, [live, requested, redraw, viewport, bounds]);
+  const sharpen = useCallback(
+    ({ x, y, scale }: Camera) => {
+      const [had, now] = [requested.get(), { x, y, scale }];
+      const isSharp = scale === had.scale;
+      if (isSharp && stillCovers(had, now, viewport, bounds, AT_REST)) return;
+      requested.set(now);
+      redraw(now);
+    },
+    [requested, redraw, viewport, bounds],
+  );
+
+  const restingPlace = useCallback(
+    (camera: Camera) => (isRoaming ? camera : rescued(diagram, camera, area)),
+    [isRoaming, diagram, area],
+  );
+
+  const glideTo = useCallback(
+    (camera: Camera, duration: number = motion.quick) => {
+      const target = onWholePixels(restingPlace(camera));
+      isGliding.set(true);
+      // Where the old drawing would leave part of the screen bare, the new one goes first.
+      if (!covers(requested.get(), target, viewport, bounds, MOVING)) {
+        sharpen(target);
+      }
+      animate(live, target, duration, () => {
+        sharpen(target);
+        isGliding.set(false);
+      });
+    },
+    [live, requested, isGliding, restingPlace, sharpen, viewport, bounds],
+  );
+
+  const settle = useCallback(() => {
+    const camera = live.get();
+    if (restingPlace(camera) === camera) sharpen(camera);
+    else glideTo(camera, motion.settle);
+  }, [live, restingPlace, sharpen, glideTo]);
+
+  const grab = useCallback(() => {
+    'worklet';
+    cancelAnimation(live);
+    isGliding.set(false);
+  }, [live, isGliding]);
+
+  const coastTo = useCallback(
+    (target: Camera, duration: number) => {
+      'worklet';
+      animate(live, target, duration, settle);
+    },
+    [live, settle],
+  );
 
   const cutTo = useCallback(
     (camera: Camera) => {
       const target = onWholePixels(camera);
-      live.set(target);
+      if (!isSame(requested.get(), target)) onRedraw(target);
       requested.set(target);
-      setDrawn((had) => (isSame(had, target) ? had : target));
+      live.set(target);
+      isGliding.set(false);
     },
-    [live, requested],
-  );
-
-  const settle = useCallback(() => {
-    sharpen();
-    const camera = live.get();
-    const target = rescued(diagram, camera, area);
-    if (target !== camera) glide(live, target, motion.settle, sharpen);
-  }, [diagram, area, live, sharpen]);
-
-  const glideTo = useCallback(
-    (target: Camera, duration?: number) => {
-      'worklet';
-      glide(live, target, duration ?? motion.quick, settle);
-    },
-    [live, settle],
+    [live, requested, isGliding, onRedraw],
   );
 
   // A map that the rider has not moved keeps fitting the room that it has.
@@ -135,5 +178,5 @@ export function useCamera(
     if (!isSame(before, after) && isSame(before, live.get())) cutTo(after);
   }, [opening, live, cutTo]);
 
-  return { live, drawn, glideTo, cutTo, settle };
+  return { live, glideTo, grab, coastTo, cutTo, settle };
 }

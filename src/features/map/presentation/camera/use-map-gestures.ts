@@ -3,7 +3,7 @@
 
 import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { panned, zoomed, type CameraLimits } from '../../domain/camera';
@@ -13,35 +13,48 @@ import type { CameraMoves } from './use-camera';
 /** An ease-out cubic starts at three times its mean speed: the finger's. */
 const FLING_MS = 480;
 const FLING_SECONDS_AT_FULL_SPEED = FLING_MS / 3000;
+/** A finger that rests sends nothing, so its reported speed is that of its last move. */
+const RESTING_AFTER_MS = 100;
 const TAP_SLOP = 8;
+const LONG_PRESS_MS = 450;
+
+function now(): number {
+  'worklet';
+  return performance.now();
+}
 
 /** Pan, fling and pinch on the UI thread. Taps go to `onTap` at once. */
 export function useMapGestures(
-  { live, glideTo, settle }: CameraMoves,
+  { live, grab, coastTo, settle }: CameraMoves,
   limits: CameraLimits,
   onTap: (at: Point) => void,
+  onLongPress: ((at: Point) => void) | undefined,
 ): ComposedGesture {
   const hasPinched = useSharedValue(false);
+  const movedAt = useSharedValue(0);
   return useMemo(() => {
     const pan = Gesture.Pan()
       .minDistance(TAP_SLOP)
       .averageTouches(true)
       .onBegin(() => hasPinched.set(false))
-      .onStart(() => cancelAnimation(live))
-      .onChange(({ changeX, changeY }) => {
-        live.set(panned(live.get(), { x: changeX, y: changeY }, limits));
+      .onStart(() => grab())
+      .onChange(({ changeX: x, changeY: y }) => {
+        if (x !== 0 || y !== 0) movedAt.set(now());
+        live.set(panned(live.get(), { x, y }, limits));
       })
       .onEnd(({ velocityX, velocityY }) => {
+        const isResting = now() - movedAt.get() > RESTING_AFTER_MS;
         // Fingers leave a pinch one by one, which is no fling.
-        const carry = hasPinched.get() ? 0 : FLING_SECONDS_AT_FULL_SPEED;
+        const isFling = !isResting && !hasPinched.get();
+        const carry = isFling ? FLING_SECONDS_AT_FULL_SPEED : 0;
         const by = { x: velocityX * carry, y: velocityY * carry };
-        glideTo(panned(live.get(), by, limits), carry > 0 ? FLING_MS : 0);
+        coastTo(panned(live.get(), by, limits), isFling ? FLING_MS : 0);
       });
 
     const pinch = Gesture.Pinch()
       .onStart(() => {
         hasPinched.set(true);
-        cancelAnimation(live);
+        grab();
       })
       .onChange(({ scaleChange, focalX, focalY }) => {
         const about = { x: focalX, y: focalY };
@@ -57,6 +70,24 @@ export function useMapGestures(
         if (isTap) onTap({ x, y });
       });
 
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
-  }, [live, glideTo, settle, limits, onTap, hasPinched]);
+    const longPress = Gesture.LongPress()
+      .withTestId('map-long-press')
+      .enabled(onLongPress !== undefined)
+      .minDuration(LONG_PRESS_MS)
+      .maxDistance(TAP_SLOP)
+      .runOnJS(true)
+      .onStart(({ x, y }) => onLongPress?.({ x, y }));
+
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap, longPress);
+  }, [
+    live,
+    grab,
+    coastTo,
+    settle,
+    limits,
+    onTap,
+    onLongPress,
+    hasPinched,
+    movedAt,
+  ]);
 }

@@ -7,7 +7,7 @@ const REST_MS = 120;
 
 export function useWheelZoom(
   surface: RefObject<HTMLElement | null>,
-  { live, glideTo }: CameraMoves,
+  { live, grab, coastTo }: CameraMoves,
   limits: CameraLimits,
 ): void {
   useEffect(() => {
@@ -20,14 +20,15 @@ export function useWheelZoom(
       const about = { x: event.clientX - left, y: event.clientY - top };
       // A pinch on a trackpad arrives as small wheel steps with Ctrl held.
       const steps = -event.deltaY / (event.ctrlKey ? 70 : 300);
+      grab();
       live.set(zoomed(live.get(), 2 ** clamp(steps, -1, 1), about, limits));
       clearTimeout(rest);
-      rest = setTimeout(() => glideTo(live.get(), 0), REST_MS);
+      rest = setTimeout(() => coastTo(live.get(), 0), REST_MS);
     };
     element.addEventListener('wheel', onWheel, { passive: false });
     return () => {
       clearTimeout(rest);
       element.removeEventListener('wheel', onWheel);
     };
-  }, [surface, live, glideTo, limits]);
+  }, [surface, live, grab, coastTo, limits]);
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { boxesMeet, grown, holds, type Box } from '../../domain/geometry';
 import type { Scene } from '../../domain/scene';
@@ -12,10 +12,7 @@ interface Props {
 }
 
 /** Draws at the scene's own coordinates, in a left-to-right parent. */
-export const SceneDrawing = memo(function SceneDrawing({
-  scene,
-  window,
-}: Props): ReactNode {
+export function SceneDrawing({ scene, window }: Props): ReactNode {
   if (window.right <= window.left || window.bottom <= window.top) return null;
   const near = grown(window, 12);
   return (
@@ -43,9 +40,9 @@ export const SceneDrawing = memo(function SceneDrawing({
             key={`${caption.box.left} ${caption.box.top}`}
             isStation={false}
             label={caption}
-            lettering={scene.lettering}
+            lettering={scene.captionLettering ?? scene.lettering}
           />
         ))}
     </>
   );
-});
+}

@@ -4,7 +4,7 @@ import { Path, Text } from 'react-native-svg';
 import { readableOn } from '@/core/domain/contrast';
 import { useLanguage } from '@/core/i18n/use-language';
 import { fontFamily } from '@/core/platform/script';
-import { colours } from '@/core/theme';
+import { useColours } from '@/core/theme';
 
 import type { MinuteMark } from '../../domain/scene';
 import { pillPath } from '../../domain/svg-paths';
@@ -20,6 +20,7 @@ export function SceneMinutes({
 }: {
   marks: readonly MinuteMark[];
 }): ReactNode {
+  const colours = useColours();
   const language = useLanguage();
   return TIME_BANDS.flatMap(({ colour }) => {
     const band = marks.filter(

@@ -1,7 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { colours } from '@/core/theme';
+import { useColours, type Colours } from '@/core/theme';
 
 import {
   boxAround,
@@ -13,12 +13,13 @@ import {
 } from '../../domain/geometry';
 import type { Dot, Scene } from '../../domain/scene';
 import { boxPath, circlePath } from '../../domain/svg-paths';
+import { SceneEntrances, SceneGround } from './scene-ground';
 import { SceneMinutes } from './scene-minutes';
 import { SceneCrosses, SceneGaps } from './scene-shut';
 import { PlainTracks, SceneTracks } from './scene-tracks';
 
 /** Dots that look alike share one path, however many there are. */
-function dotPaths(dots: readonly Dot[]): ReactNode[] {
+function dotPaths(dots: readonly Dot[], colours: Colours): ReactNode[] {
   const paths = new Map<string, { look: Dot; d: string }>();
   for (const dot of dots) {
     const key = [dot.fill, dot.ring, dot.ringWidth].join();
@@ -29,7 +30,7 @@ function dotPaths(dots: readonly Dot[]): ReactNode[] {
     <Path
       key={key}
       d={d}
-      fill={look.fill ?? colours.paper}
+      fill={look.fill ?? (look.ring ? colours.white : colours.paper)}
       stroke={look.ring ?? colours.ink}
       strokeWidth={look.ringWidth}
     />
@@ -43,15 +44,14 @@ interface Props {
 
 /** Only as large as the window: Android draws an SVG into a bitmap of its size. */
 export function SceneShapes({ scene, window }: Props): ReactNode {
+  const colours = useColours();
   // Phones cut an SVG's size to whole pixels, which would shift it off its names.
   const [left, top] = [Math.floor(window.left), Math.floor(window.top)];
   const width = Math.ceil(window.right) - left;
   const height = Math.ceil(window.bottom) - top;
-  const near = useMemo(() => grown(window, 12), [window]);
-  const strokes = useMemo(
-    () =>
-      scene.strokes.filter(({ points }) => boxesMeet(near, boxAround(points))),
-    [scene.strokes, near],
+  const near = grown(window, 12);
+  const strokes = scene.strokes.filter(({ points }) =>
+    boxesMeet(near, boxAround(points)),
   );
   const isNear = (point: Point): boolean => holds(near, point);
   return (
@@ -61,6 +61,7 @@ export function SceneShapes({ scene, window }: Props): ReactNode {
       viewBox={`${left} ${top} ${width} ${height}`}
       style={{ position: 'absolute', left, top }}
     >
+      {scene.ground && <SceneGround ground={scene.ground} />}
       <SceneTracks strokes={strokes} />
       {scene.minuteMarks && <PlainTracks strokes={strokes} />}
       {/* Names avoid only the lines in full colour, so they blank the rest. */}
@@ -71,7 +72,8 @@ export function SceneShapes({ scene, window }: Props): ReactNode {
         />
       )}
       {scene.gaps && <SceneGaps gaps={scene.gaps} />}
-      {dotPaths(scene.dots.filter(isNear))}
+      {scene.entrances && <SceneEntrances at={scene.entrances} />}
+      {dotPaths(scene.dots.filter(isNear), colours)}
       {scene.minuteMarks && (
         <SceneMinutes marks={scene.minuteMarks.filter(isNear)} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { colours } from '@/core/theme';
+import { useColours } from '@/core/theme';
 
 import type { Point } from '../../domain/geometry';
 import type { Stroke } from '../../domain/scene';
@@ -11,13 +11,14 @@ const CROSS = { disc: 6.5, arm: 2.8 };
 
 /** Fades a stretch, and breaks it into dashes. */
 export function SceneGaps({ gaps }: { gaps: readonly Stroke[] }): ReactNode {
+  const colours = useColours();
   if (gaps.length === 0) return null;
   const { width } = gaps[0];
   const over = {
     d: gaps.map(({ points }) => trackPath(points)).join(''),
     fill: 'none',
     stroke: colours.paper,
-    strokeWidth: width + 1,
+    strokeWidth: width + 2,
   };
   return (
     <>
@@ -29,6 +30,7 @@ export function SceneGaps({ gaps }: { gaps: readonly Stroke[] }): ReactNode {
 
 export function SceneCrosses(props: { crosses: readonly Point[] }): ReactNode {
   const { crosses } = props;
+  const colours = useColours();
   if (crosses.length === 0) return null;
   return (
     <>

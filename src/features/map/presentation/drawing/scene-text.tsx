@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { readableOn } from '@/core/domain/contrast';
@@ -22,14 +22,15 @@ interface NameProps {
   readonly lettering: Lettering;
 }
 
-export const MapName = memo(function MapName({
+export function MapName({
   isStation,
-  label: { text, box, anchor, isBold },
+  label: { text, box, anchor, isBold, turn },
   lettering,
 }: NameProps): ReactNode {
+  const kind = turn === undefined ? 'map-caption' : 'map-street';
   return (
     <AppText
-      testID={isStation ? 'map-label' : 'map-caption'}
+      testID={isStation ? 'map-label' : kind}
       tone={isStation || isBold ? 'ink' : 'muted'}
       weight={isBold ? 'bold' : 'regular'}
       // The scene has applied the rider's text size, and made room for it.
@@ -43,14 +44,15 @@ export const MapName = memo(function MapName({
           width: box.right - box.left + SLACK,
           textAlign: anchor,
         },
+        turn !== undefined && { transform: [{ rotate: `${turn}deg` }] },
       ]}
     >
       {text}
     </AppText>
   );
-});
+}
 
-export const LineNumber = memo(function LineNumber({
+export function LineNumber({
   badge: { x, y, value, colour },
 }: {
   badge: Badge;
@@ -76,7 +78,7 @@ export const LineNumber = memo(function LineNumber({
       {useFormats().digits(value)}
     </AppText>
   );
-});
+}
 
 const styles = StyleSheet.create({
   text: { position: 'absolute', userSelect: 'none', includeFontPadding: false },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colours, radius } from '@/core/theme';
+import { radius, themedStyles } from '@/core/theme';
 
 import type { Point } from '../../domain/geometry';
 
@@ -15,6 +15,7 @@ const HALO = 44;
 
 /** A view of its own, so that choosing a station redraws nothing else. */
 export function SelectionMark({ at, isHollow }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <View
       testID="map-selection"
@@ -25,7 +26,7 @@ export function SelectionMark({ at, isHollow }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   halo: {
     position: 'absolute',
     width: HALO,
@@ -42,4 +43,4 @@ const styles = StyleSheet.create({
   },
   hollow: { width: 24, height: 24, borderWidth: 2 },
   filled: { width: 18, height: 18, backgroundColor: colours.brand },
-});
+}));
