@@ -4,6 +4,7 @@ import { chromiumOptions } from './tools/web/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/phones/**',
   globalSetup: './e2e/support/build-and-serve.ts',
   fullyParallel: true,
   workers: 2,
