@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackProvider } from '@/core/navigation/back';
 import { RecordsProvider } from '@/core/storage/use-records';
 import { BundleContext } from '@/features/network/presentation/use-bundle';
 import { PlannerProvider } from '@/features/planner/presentation/use-planner';
@@ -16,7 +17,9 @@ import { useWarmUp } from './use-warm-up';
 const screens = (
   <UpdatesProvider>
     <PlannerProvider>
-      <AppStack />
+      <BackProvider>
+        <AppStack />
+      </BackProvider>
     </PlannerProvider>
   </UpdatesProvider>
 );

@@ -16,7 +16,7 @@ function NavigatorTabBar(): ReactNode {
 
 export function TabLayout(): ReactNode {
   return (
-    <Navigator router={TabRouter} routerOptions={{ backBehavior: 'history' }}>
+    <Navigator router={TabRouter}>
       <WebScenes />
       <NavigatorTabBar />
     </Navigator>

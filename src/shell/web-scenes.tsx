@@ -1,7 +1,8 @@
 import { Navigator, type StackNavigationState } from 'expo-router';
 import { useState, type CSSProperties, type ReactNode } from 'react';
 
-import { HeldLanguage } from './held-language';
+import { Scene } from './scene';
+import { useSceneFocus } from './use-scene-focus';
 
 const stage: CSSProperties = { position: 'relative', flex: 1 };
 const shown: CSSProperties = {
@@ -10,6 +11,7 @@ const shown: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   contain: 'strict',
+  outline: 'none',
 };
 // Unlike `display: none`, this keeps a screen's layout and scroll position.
 const hidden: CSSProperties = {
@@ -32,13 +34,13 @@ export function WebScenes(): ReactNode {
     <NavigationContent>
       <div style={stage}>
         {[...state.routes, ...preloadedRoutes].map((route, index) => (
-          <Scene
+          <WebScene
             key={route.key}
             isShown={index === state.index}
             isPrefetched={index >= state.routes.length}
           >
             {(descriptors[route.key] ?? describe(route, true)).render()}
-          </Scene>
+          </WebScene>
         ))}
       </div>
     </NavigationContent>
@@ -51,14 +53,15 @@ interface SceneProps {
   readonly children: ReactNode;
 }
 
-function Scene({ isShown, isPrefetched, children }: SceneProps): ReactNode {
+function WebScene({ isShown, isPrefetched, children }: SceneProps): ReactNode {
   const isWanted = isShown || isPrefetched;
   const [isDrawn, setIsDrawn] = useState(isWanted);
   if (isWanted && !isDrawn) setIsDrawn(true);
+  const scene = useSceneFocus(isShown);
   if (!isDrawn) return null;
   return (
-    <div style={isShown ? shown : hidden}>
-      <HeldLanguage isShown={isShown}>{children}</HeldLanguage>
+    <div ref={scene} style={isShown ? shown : hidden}>
+      <Scene isOnTop={isShown}>{children}</Scene>
     </div>
   );
 }

@@ -2,6 +2,7 @@ import { isRepeatedTap } from './repeated-tap';
 
 const bin = {
   controlId: 'bin',
+  screenId: 'favourites',
   at: 1000,
   point: { x: 300, y: 200 },
   isDeliberate: true,
@@ -18,6 +19,11 @@ it.each([
   ['the same control by keyboard', bin, after(150, bin, { point: null })],
   ['the bin that moved up', bin, after(150, bin, { controlId: 'next-bin' })],
   ['a bin that the first tap brought up', zoom, after(150, bin)],
+  [
+    'the screen that the first tap opened',
+    zoom,
+    after(150, zoom, { controlId: 'times', screenId: 'station' }),
+  ],
   ['whatever was behind a dialog', bin, after(150, zoom)],
 ])('drops a second tap on %s', (_, last, tap) => {
   expect(isRepeatedTap(last, tap)).toBe(true);

@@ -1,5 +1,7 @@
 export interface TapMade {
   readonly controlId: string;
+  /** Empty for a control outside every screen, such as a tab. */
+  readonly screenId: string;
   /** Milliseconds on the touch screen's own clock. */
   readonly at: number;
   /** Null for a keyboard or a screen reader. */
@@ -20,12 +22,12 @@ function isSameSpot({ point: a }: TapMade, { point: b }: TapMade): boolean {
 
 /**
  * Whether a tap is only the second half of a double tap that began or ended on
- * a deliberate control. The spot counts as well as the control, because the
- * first tap may have moved another one under the finger.
+ * a deliberate control, or that changed the screen. The spot counts as well as the
+ * control, because the first tap may have moved another one under the finger.
  */
 export function isRepeatedTap(last: TapMade, tap: TapMade): boolean {
   return (
-    (last.isDeliberate || tap.isDeliberate) &&
+    (last.isDeliberate || tap.isDeliberate || last.screenId !== tap.screenId) &&
     Math.abs(tap.at - last.at) < MOMENT_MS &&
     (tap.controlId === last.controlId || isSameSpot(last, tap))
   );

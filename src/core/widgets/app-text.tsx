@@ -16,6 +16,7 @@ import {
   type FontWeight,
   type Scheme,
 } from '../theme';
+import { HeadingText } from './heading-text';
 import { LiveText } from './live-text';
 
 /** Black and white stay so at night, for text on a line's colour or the brand's. */
@@ -60,7 +61,8 @@ function styleFor(
 
 /**
  * With `aria-live="polite"` a screen reader says each change of the text, and
- * with `role="alert"` its appearance too.
+ * with `role="alert"` its appearance too. A heading with no level is the title
+ * of its screen, and takes the focus.
  */
 export function AppText({
   size = 'body',
@@ -74,7 +76,9 @@ export function AppText({
   const language = useLanguage();
   const script = ownScript ?? language;
   const scheme = useScheme();
-  const Shown = text['aria-live'] || text.role === 'alert' ? LiveText : Text;
+  const isLive = text['aria-live'] || text.role === 'alert';
+  const isTitle = text.role === 'heading' && !('aria-level' in text);
+  const Shown = isLive ? LiveText : isTitle ? HeadingText : Text;
   return (
     <Shown
       {...scriptProps(script, language)}

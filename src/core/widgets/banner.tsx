@@ -15,6 +15,7 @@ import type { Words } from '../i18n/words';
 import { radius, size, space, themedStyles, useColours } from '../theme';
 import { useProvided } from '../use-provided';
 import { AppText } from './app-text';
+import { Button } from './button';
 import { Icon } from './icon';
 import { RoundButton } from './round-button';
 import { Deliberate } from './tap';
@@ -22,9 +23,13 @@ import { Deliberate } from './tap';
 interface Message {
   readonly tone: 'success' | 'danger';
   readonly text: Words;
+  /** Such as Undo. Pressing it closes the banner. */
+  readonly action?: { readonly label: Words; onPress(): void };
 }
 
-const SHOWN_MS = { success: 3000, danger: 10_000 };
+const GLANCE_MS = 3000;
+/** For a failure, or to decide on an action. */
+const READING_MS = 10_000;
 
 const SetMessageContext = createContext<Dispatch<
   SetStateAction<Message | null>
@@ -63,7 +68,11 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (!message || !text) return;
     AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(() => setMessage(null), SHOWN_MS[message.tone]);
+    const isBrief = message.tone === 'success' && !message.action;
+    const timer = setTimeout(
+      () => setMessage(null),
+      isBrief ? GLANCE_MS : READING_MS,
+    );
     return () => clearTimeout(timer);
   }, [message, text]);
 
@@ -86,6 +95,16 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
             {text}
           </AppText>
           <Deliberate>
+            {message.action && (
+              <Button
+                kind="small"
+                label={message.action.label(language)}
+                onPress={() => {
+                  setMessage(null);
+                  message.action?.onPress();
+                }}
+              />
+            )}
             <RoundButton
               icon="close"
               fill="none"

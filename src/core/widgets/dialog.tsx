@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 
+import { useBackLayer } from '../navigation/back';
 import { radius, space, themedStyles } from '../theme';
 import { AppText } from './app-text';
 import { ButtonRow } from './button-row';
@@ -9,7 +10,7 @@ import { Deliberate } from './tap';
 
 interface Props {
   readonly title: string;
-  /** Android's back button and the Escape key call this. */
+  /** Back, Escape and leaving the screen call this. */
   readonly onDismiss: () => void;
   readonly buttons: readonly ReactNode[];
   readonly children?: ReactNode;
@@ -23,6 +24,7 @@ export function Dialog({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
+  useBackLayer(true, onDismiss);
   return (
     <Modal
       transparent
@@ -30,7 +32,8 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onDismiss}
+      // Android's dialog takes the back button for itself.
+      onRequestClose={process.env.EXPO_OS === 'web' ? undefined : onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <DirectionView style={styles.card}>

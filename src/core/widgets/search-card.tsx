@@ -1,7 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { Children, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useStrings } from '../i18n/use-language';
+import { useBackLayer } from '../navigation/back';
+import { arrowKeyProps } from '../platform/arrow-keys';
 import { radius, space, themedStyles, useColours } from '../theme';
 import { Icon } from './icon';
 import { RoundButton } from './round-button';
@@ -14,17 +16,26 @@ interface Props extends Omit<TextBoxProps, 'children' | 'style'> {
   readonly leading?: ReactNode;
   /** Suggestions, which grow inside the card. */
   readonly children?: ReactNode;
+  /** Closes the suggestions, for Back, Escape and leaving the screen. */
+  readonly onDismiss?: () => void;
 }
 
 const MAX_QUERY_LENGTH = 200;
 
-export function SearchCard({ leading, children, ...box }: Props): ReactNode {
+export function SearchCard({
+  leading,
+  children,
+  onDismiss,
+  ...box
+}: Props): ReactNode {
   const colours = useColours();
   const styles = useStyles();
   const t = useStrings('common');
   const [isFocused, setIsFocused] = useState(false);
+  const hasSuggestions = Children.toArray(children).length > 0;
+  useBackLayer(hasSuggestions && onDismiss !== undefined, () => onDismiss?.());
   return (
-    <View style={[styles.card, isFocused && styles.focused]}>
+    <View {...arrowKeyProps} style={[styles.card, isFocused && styles.focused]}>
       <View style={styles.field}>
         {leading ?? <Icon name="search" size={28} colour={colours.muted} />}
         <TextBox
@@ -52,15 +63,16 @@ export function SearchCard({ leading, children, ...box }: Props): ReactNode {
           />
         )}
       </View>
-      {children ? (
+      {hasSuggestions && (
         <ScrollView
+          testID="suggestions"
           keyboardShouldPersistTaps="handled"
           nestedScrollEnabled
           style={styles.suggestions}
         >
           {children}
         </ScrollView>
-      ) : null}
+      )}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { notePress } from '../access/focus';
 import { isRepeatedTap, type TapMade } from '../domain/repeated-tap';
 import { spaceKeyProps } from '../platform/space-key';
 import { size } from '../theme';
@@ -22,6 +23,9 @@ export function Deliberate({ children }: { children: ReactNode }): ReactNode {
   return <DeliberateContext value>{children}</DeliberateContext>;
 }
 
+/** Tells screens apart, so that a double tap does not reach through to the next. */
+export const ScreenIdContext = createContext('');
+
 /** Lets a gesture around some controls say whether a press on one counts. */
 export const PressGate = createContext((): boolean => true);
 
@@ -30,7 +34,7 @@ let lastTap: TapMade | undefined;
 /** Remembers a press, and tells whether it only repeats the one before. */
 function repeatsLastTap(
   { nativeEvent: { pageX: x, pageY: y }, timeStamp }: GestureResponderEvent,
-  control: Pick<TapMade, 'controlId' | 'isDeliberate'>,
+  control: Pick<TapMade, 'controlId' | 'screenId' | 'isDeliberate'>,
 ): boolean {
   const tap = { ...control, at: timeStamp, point: x || y ? { x, y } : null };
   const isRepeat = lastTap !== undefined && isRepeatedTap(lastTap, tap);
@@ -57,7 +61,11 @@ export function Tap({
   onLongPress,
   ...pressable
 }: Props): ReactNode {
-  const control = { controlId: useId(), isDeliberate: use(DeliberateContext) };
+  const control = {
+    controlId: useId(),
+    screenId: use(ScreenIdContext),
+    isDeliberate: use(DeliberateContext),
+  };
   const allowPress = use(PressGate);
   return (
     <Pressable
@@ -67,7 +75,9 @@ export function Tap({
       {...pressable}
       onPress={(event) => {
         const isRepeat = event?.nativeEvent && repeatsLastTap(event, control);
-        if (!isRepeat && allowPress()) onPress?.(event);
+        if (isRepeat || !allowPress()) return;
+        notePress(event?.currentTarget);
+        onPress?.(event);
       }}
       onLongPress={
         onLongPress && ((event) => allowPress() && onLongPress(event))

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useStrings } from '../i18n/use-language';
 import { radius, size, space, themedStyles, typeScale } from '../theme';
 import { AppText } from './app-text';
-import { RoundButton } from './round-button';
+import { BackButton } from './back-button';
 
 interface Props {
   readonly title: string;
@@ -33,12 +31,6 @@ function sizeToFit(title: string, room: number): keyof typeof typeScale {
     : 'row';
 }
 
-/** A screen opened from a link has nothing behind it, so it goes home. */
-function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 export function TitleSlab({
   title,
   hasBackButton = false,
@@ -47,21 +39,13 @@ export function TitleSlab({
   footer,
 }: Props): ReactNode {
   const styles = useStyles();
-  const t = useStrings('common');
   const buttons = Number(hasBackButton) + Number(Boolean(actions));
   const room =
     useWindowDimensions().width - SLAB_MARGINS - buttons * BUTTON_ROOM;
   return (
     <View style={styles.slab}>
       <View style={styles.head}>
-        {hasBackButton && (
-          <RoundButton
-            icon="chevron-left"
-            label={t('back')}
-            fill="paper"
-            onPress={goBack}
-          />
-        )}
+        {hasBackButton && <BackButton />}
         <View style={styles.text}>
           <AppText
             role="heading"

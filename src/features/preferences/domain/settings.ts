@@ -8,6 +8,9 @@ import {
   type RecordKind,
 } from '@/core/domain/record-kind';
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+export type Theme = (typeof THEMES)[number];
+
 /** As stored. The optional fields are absent from the first release's record. */
 interface StoredSettings {
   readonly notifyDataUpdates: boolean;
@@ -19,6 +22,10 @@ interface StoredSettings {
   readonly followsCityTime?: boolean;
   /** Added to every change of trains. */
   readonly extraMinutes?: Minutes;
+  /** public/index.html reads it too, to paint the page before the app loads. */
+  readonly theme?: Theme;
+  /** Whether a trip under way vibrates before the stop to get off at. */
+  readonly buzzesBeforeStop?: boolean;
 }
 
 export type Settings = Required<StoredSettings>;
@@ -32,6 +39,8 @@ const DEFAULT_SETTINGS: Settings = {
   lastCheckAt: null,
   followsCityTime: false,
   extraMinutes: 0,
+  theme: 'system',
+  buzzesBeforeStop: false,
 };
 
 function isExtraMinutes(value: unknown): boolean {
@@ -49,6 +58,8 @@ export const settingsKind: RecordKind<StoredSettings> = {
     lastCheckAt: (value) => value === null || isInstant(value),
     followsCityTime: optional(isFlag),
     extraMinutes: optional(isExtraMinutes),
+    theme: optional((value) => THEMES.some((id) => id === value)),
+    buzzesBeforeStop: optional(isFlag),
   },
   keyOf: () => ONLY_KEY,
 };

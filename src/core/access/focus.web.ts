@@ -1,0 +1,20 @@
+export function notePress(_control: unknown): void {}
+
+export function moveFocusTo(element: HTMLElement): void {
+  if (element.tabIndex < 0) element.tabIndex = -1;
+  // A sheet starts below the screen, and must not drag the page after it.
+  element.focus({ preventScroll: true });
+}
+
+/** Gives a function that returns the focus to where it is now, if it gets lost. */
+export function rememberFocus(): () => void {
+  const element = document.activeElement as HTMLElement;
+  return () => {
+    // Focusing a text box on a touch screen would bring its keyboard back.
+    const raisesKeyboard =
+      element instanceof HTMLInputElement &&
+      matchMedia('(pointer: coarse)').matches;
+    if (document.activeElement === document.body && !raisesKeyboard)
+      element.focus({ preventScroll: true });
+  };
+}

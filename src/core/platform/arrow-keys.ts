@@ -1,0 +1,2 @@
+/** Phones move between controls from a keyboard by themselves. */
+export const arrowKeyProps: object = {};
