@@ -6,7 +6,7 @@ import {
 } from '@/features/network/domain/place-category';
 import { placeNameIn } from '@/features/network/domain/place-name';
 import { compareNames } from '@/features/search/domain/alphabetical';
-import { find, type Found } from '@/features/search/domain/find';
+import { find, type Result } from '@/features/search/domain/find';
 import { foundPlace } from '@/features/search/domain/found';
 
 export type Scope = 'sights' | 'all' | PlaceCategory;
@@ -27,16 +27,20 @@ export function scopesOf({ places }: Bundle): Scope[] {
   ];
 }
 
-/** In alphabetical order, or best first for a query. */
+/**
+ * In alphabetical order, or best first for a query. Under "All" a query finds
+ * stations and streets too, since an airport or a town may be only a station.
+ */
 export function listPlaces(
   bundle: Bundle,
   language: Language,
   query: string,
   scope: Scope,
-): Found[] {
+): Result[] {
   if (query.trim() !== '') {
+    if (scope === 'all') return find(bundle, query, { first: 'place' });
     return find(bundle, query, { only: 'place' }).filter(
-      ({ place }) => place && isIn(scope, place),
+      (found) => found.kind !== 'street' && found.place && isIn(scope, found.place),
     );
   }
   const compare = compareNames(language);

@@ -1,3 +1,4 @@
+import { LONGEST_WALK_METRES } from '@/features/advice/domain/walk';
 import type { Bundle, Place, Station } from '@/features/network/domain/bundle';
 import { stationNearPlace } from '@/features/network/domain/distance';
 
@@ -6,12 +7,12 @@ export interface NearPlace {
   readonly metres: number;
 }
 
-/** The places whose nearest station this is, by category. Both go closest first. */
+/** The places within a walk whose nearest station this is, by category. Both go closest first. */
 export function placesNear(bundle: Bundle, station: Station): NearPlace[] {
   const near = bundle.places
     .flatMap((place) => {
       const nearest = stationNearPlace(bundle, place);
-      return nearest.station.id === station.id
+      return nearest.station.id === station.id && nearest.metres <= LONGEST_WALK_METRES
         ? { place, metres: nearest.metres }
         : [];
     })

@@ -1,71 +1,101 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
-import { colours, space } from '@/core/theme';
+import { space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { Disc } from '@/core/widgets/disc';
 import { ListRow } from '@/core/widgets/list-row';
 import { RoundButton } from '@/core/widgets/round-button';
 import { useMapsApp } from '@/features/geo/presentation/use-maps-app';
-import type { Place } from '@/features/network/domain/bundle';
+import { lineNamesAt } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
+import { useBundle } from '@/features/network/presentation/use-bundle';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
-import type { Found } from '@/features/search/domain/found';
-import { foundWordsIn } from '@/features/search/presentation/found-words';
+import { scriptOf } from '@/features/search/domain/fold-text';
+import type { Found, Result } from '@/features/search/domain/found';
+import { KIND_ICONS } from '@/features/search/presentation/found-row';
+import { useFoundWords } from '@/features/search/presentation/found-words';
+import { openStreetMap } from '@/features/search/presentation/open-street';
 
 import { CATEGORY_ICONS } from './category-icons';
-import { PlaceNames } from './place-names';
-
-interface Props {
-  readonly found: Found;
-  readonly place: Place;
-}
+import { openPlaces } from './open-places';
 
 export const PLACE_ROW_HEIGHT = 150;
 
-export const PlaceRow = memo(function PlaceRow({
-  found,
-  place,
-}: Props): ReactNode {
-  const t = useStrings('places');
-  const planner = usePlanner();
-  const { name, whereabouts, reason } = foundWordsIn(useLanguage(), found);
-  const mapsApp = useMapsApp(place, name);
+/** A result with its two actions. */
+export function PlaceRow({ found }: { found: Result }): ReactNode {
+  const styles = useStyles();
+  const bundle = useBundle();
+  const language = useLanguage();
+  const actions = useActions(found);
+  const { name, persianName, whereabouts, reason } = useFoundWords(found);
+  const point = found.kind === 'street' ? null : found;
+  const icon = point?.place
+    ? CATEGORY_ICONS[point.place.category]
+    : KIND_ICONS[found.kind];
   return (
     <View role="group" aria-label={name} style={styles.result}>
       <ListRow
-        leading={<Disc icon={CATEGORY_ICONS[place.category]} />}
-        trailing={<RoundButton icon="map" fill="none" {...mapsApp} />}
+        leading={<Disc icon={icon} />}
+        trailing={point && <MapsAppButton found={point} name={name} />}
       >
-        <PlaceNames place={place} isTitle />
+        <AppText size="row" weight="bold" script={scriptOf(name)}>
+          {name}
+        </AppText>
+        {persianName !== null && (
+          <AppText size="detail" tone="muted" script="fa">
+            {persianName}
+          </AppText>
+        )}
         {reason !== null && (
-          <AppText size="detail" tone="success">
+          <AppText size="detail" tone="muted">
             {reason}
           </AppText>
         )}
-        <AppText size="detail">{whereabouts}</AppText>
+        <AppText size="detail">
+          {whereabouts ?? (point && lineNamesAt(bundle, point.station, language))}
+        </AppText>
       </ListRow>
       <View style={styles.actions}>
-        <Button
-          kind="small"
-          label={t('routeToHere')}
-          onPress={() => planner.planTo(found.station.id, place.id)}
-          style={styles.action}
-        />
-        <Button
-          kind="small"
-          label={t('openStation')}
-          onPress={() => openStation(found.station.id)}
-          style={styles.action}
-        />
+        {actions.map((action, at) => (
+          <Button key={at} kind="small" {...action} style={styles.action} />
+        ))}
       </View>
     </View>
   );
-});
+}
 
-const styles = StyleSheet.create({
+function useActions(found: Result): { label: string; onPress: () => void }[] {
+  const t = useStrings('places');
+  const search = useStrings('search');
+  const planner = usePlanner();
+  if (found.kind === 'street') {
+    const { street } = found;
+    return [
+      {
+        label: t('itsStations'),
+        onPress: () => openPlaces({ street: street.id }),
+      },
+      { label: search('onTheMap'), onPress: () => openStreetMap(street) },
+    ];
+  }
+  return [
+    {
+      label: t('routeToHere'),
+      onPress: () => planner.planTo(found.station.id, found.place?.id),
+    },
+    { label: t('openStation'), onPress: () => openStation(found.station.id) },
+  ];
+}
+
+function MapsAppButton({ found, name }: { found: Found; name: string }): ReactNode {
+  const mapsApp = useMapsApp(found.place ?? found.pin ?? found.station, name);
+  return <RoundButton icon="map" fill="none" {...mapsApp} />;
+}
+
+const useStyles = themedStyles((colours) => ({
   result: {
     paddingBottom: space.inner,
     borderBottomWidth: 1,
@@ -73,4 +103,4 @@ const styles = StyleSheet.create({
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug },
   action: { flexGrow: 1, maxWidth: '100%' },
-});
+}));

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { Chip } from '@/core/widgets/chip';
@@ -16,7 +16,7 @@ interface Props {
 
 const ICONS = { ...CATEGORY_ICONS, sights: 'photo-camera' } as const;
 
-export const ScopeChips = memo(function ScopeChips({
+export function ScopeChips({
   scopes,
   chosen,
   onChange,
@@ -25,29 +25,15 @@ export const ScopeChips = memo(function ScopeChips({
   return (
     <ChipStrip role="radiogroup" label={t('category')}>
       {scopes.map((scope) => (
-        <ScopeChip
+        <Chip
           key={scope}
-          scope={scope}
+          role="radio"
+          label={t(scope)}
+          leading={scope !== 'all' && <Icon name={ICONS[scope]} size={18} />}
           isChosen={scope === chosen}
-          onChange={onChange}
+          onPress={() => onChange(scope)}
         />
       ))}
     </ChipStrip>
   );
-});
-
-const ScopeChip = memo(function ScopeChip({
-  scope,
-  isChosen,
-  onChange,
-}: Pick<Props, 'onChange'> & { scope: Scope; isChosen: boolean }): ReactNode {
-  return (
-    <Chip
-      role="radio"
-      label={useStrings('places')(scope)}
-      leading={scope !== 'all' && <Icon name={ICONS[scope]} size={18} />}
-      isChosen={isChosen}
-      onPress={() => onChange(scope)}
-    />
-  );
-});
+}

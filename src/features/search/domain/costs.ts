@@ -35,6 +35,12 @@ export const COST = {
   guessedPlace: 3,
   /** A place that is neither a neighbourhood nor a sight. */
   minorPlace: 2,
+  /** For the order of streets, of which riders mostly mean the big ones. */
+  roadClass: { expressway: 0, primary: 0, secondary: 12, tertiary: 30 },
+  /** Taken off a street for each of its first few stations. */
+  station: 8,
+  /** A street, when no word of the query says that one is meant. */
+  unaskedStreet: 54,
 } as const;
 
 /** A guess is shown only when it costs at most this much above the best. */

@@ -1,7 +1,6 @@
-import { meaningsOf } from './common-words';
 import { COST } from './costs';
 import { asExtraWord, UNMET, type ExtraWord } from './extra-words';
-import { hitsFor } from './find-hits';
+import { lookUp } from './find-hits';
 import type { Hit, TextIndex } from './text-index';
 
 /** One way to account for the query's words so far. */
@@ -16,6 +15,10 @@ export interface Cover {
   /** The bits of `UNMET`, for typed words that the phrase does not hold. */
   readonly unmet: number;
 }
+
+/** A guess that takes more than the start of a word that sounds the same. */
+export const isLoose = ({ isGuess, cost }: Cover): boolean =>
+  isGuess && cost > COST.sound;
 
 export interface CoverOptions {
   readonly forgivesSlips: boolean;
@@ -43,7 +46,8 @@ const NOTHING: Cover = {
 const burdenOf = (cover: Cover): number =>
   cover.cost +
   (cover.isUnfinished || cover.isGuess ? COST.prefix : 0) +
-  (cover.unmet & UNMET.word ? COST.slip : 0);
+  (cover.unmet & UNMET.word ? COST.slip : 0) +
+  (cover.unmet & UNMET.streetWord ? COST.prefix : 0);
 
 function keepCheaper(
   covers: Map<number, Cover>,
@@ -102,13 +106,13 @@ export function coverQuery(
     if (reached[from].size === 0) continue;
     const furthest = Math.min(words.length, from + LONGEST_RUN);
     for (let to = from + 1; to <= furthest; to++) {
-      const typed = words.slice(from, to);
-      const isLast = to === words.length;
-      const meanings = meaningsOf(typed, isLast, forgivesSlips);
-      const run = { words: typed, meanings, isFirst: from === 0, isLast };
-      for (const hit of hitsFor(index, run, forgivesSlips)) {
-        extend(from, to, hit);
-      }
+      const typed = {
+        words: words.slice(from, to),
+        isFirst: from === 0,
+        isLast: to === words.length,
+      };
+      const { run, hits } = lookUp(index, typed, forgivesSlips);
+      for (const hit of hits) extend(from, to, hit);
       const extra = asExtraWord(run, impliedWords, ignoresAnyWord);
       if (extra) passOver(from, to, extra);
     }

@@ -3,7 +3,7 @@ import type { TypedRun } from './find-variants';
 import type { WordRole } from './vocabulary';
 
 /** A bit for each kind of typed word that a name may fail to account for. */
-export const UNMET = { stop: 1, city: 2, word: 4 } as const;
+export const UNMET = { stop: 1, city: 2, word: 4, streetWord: 8 } as const;
 
 /** The price of passing over a typed word that the name lacks. */
 export interface ExtraWord {
@@ -13,12 +13,15 @@ export interface ExtraWord {
 }
 
 const TITLE = { cost: COST.extraTitle, isGuess: true, unmet: UNMET.word };
+/** Maps and signs give a street with its title and "Street", or without them. */
+const STREET_WORD = { ...TITLE, isGuess: false, unmet: UNMET.streetWord };
 
 const BY_ROLE: Partial<Record<WordRole, ExtraWord>> = {
   filler: { cost: COST.extraFiller, isGuess: false, unmet: 0 },
   stop: { cost: COST.extraFiller, isGuess: false, unmet: UNMET.stop },
-  title: TITLE,
-  road: TITLE,
+  title: STREET_WORD,
+  way: STREET_WORD,
+  spot: TITLE,
 };
 
 /** The cheapest way to pass over a run of the query, if it may be. */
@@ -31,7 +34,7 @@ export function asExtraWord(
     const way = BY_ROLE[role];
     if (!way) return [];
     // Half a word may be the start of a longer name just as well.
-    const base = isUnfinished ? TITLE : way;
+    const base = isUnfinished && role !== 'way' ? TITLE : way;
     return [{ ...base, cost: base.cost + cost }];
   });
   if (impliedWords.includes(words.join('')))

@@ -1,3 +1,6 @@
+import { oncePer } from '@/core/domain/once-per';
+
+import { meaningsOf } from './common-words';
 import { COST } from './costs';
 import { findBySound } from './find-by-sound';
 import {
@@ -12,8 +15,41 @@ const MIN_SHORTENED_LETTERS = 3;
 /** Shorter names are often one letter from each other. */
 const MIN_LETTERS_TO_TRUST_A_SLIP = 6;
 
-/** Everything that a run of typed words may stand for. */
-export function hitsFor(
+/** Enough for every reading of a long query, and for the usual general words. */
+const RUNS_KEPT = 200;
+
+interface Lookup {
+  readonly run: TypedRun;
+  readonly hits: readonly Hit[];
+}
+
+const recentLookups = oncePer((_: TextIndex) => new Map<string, Lookup>());
+
+/**
+ * Everything that a run of typed words may stand for. Each key, and each
+ * reading, asks again for the runs before it, so the latest are kept.
+ */
+export function lookUp(
+  index: TextIndex,
+  typed: Omit<TypedRun, 'meanings'>,
+  forgivesSlips: boolean,
+): Lookup {
+  const { words, isFirst, isLast } = typed;
+  const key = [words, isFirst, isLast, forgivesSlips].join();
+  const recent = recentLookups(index);
+  let lookup = recent.get(key);
+  if (!lookup) {
+    const run = { ...typed, meanings: meaningsOf(words, isLast, forgivesSlips) };
+    lookup = { run, hits: hitsFor(index, run, forgivesSlips) };
+  }
+  recent.delete(key);
+  recent.set(key, lookup);
+  const [oldest] = recent.keys();
+  if (recent.size > RUNS_KEPT) recent.delete(oldest);
+  return lookup;
+}
+
+function hitsFor(
   index: TextIndex,
   run: TypedRun,
   forgivesSlips: boolean,
@@ -29,10 +65,18 @@ export function hitsFor(
   const doubtsSlips =
     isKnown || words.length > 1 || typed.length < MIN_LETTERS_TO_TRUST_A_SLIP;
 
+  const sounded = findBySound(index, words, isLast).filter(
+    (hit) => !(isKnown && hit.isGuess),
+  );
+  // "Karadj" is Karaj, so it only resembles the start of کره جنوبی.
+  const isKnownBySound = sounded.some((hit) => !hit.isGuess);
+
   const hits = [
     ...spelt.filter((hit) => isLast || isLong || !hit.isUnfinished),
-    ...findBySound(index, words, isLast).filter(
-      (hit) => !(isKnown && hit.isGuess),
+    ...sounded.map((hit) =>
+      hit.isUnfinished && (isKnownBySound || hit.last - hit.first >= words.length)
+        ? { ...hit, isDoubtful: true }
+        : hit,
     ),
     ...(forgivesSlips ? findMistyped(index, run) : []),
   ];

@@ -82,14 +82,12 @@ export function findMistyped(
   const typed = words.join('');
   const spellings = [...new Set([typed, respell(typed)])];
   return LOOSE_SPELLINGS.filter(([letters]) => letters.test(typed))
-    .flatMap((swap) =>
-      findBySound(
-        index,
-        words.map((word) => word.replace(...swap)),
-        false,
-      ),
-    )
-    .filter((hit) => !hit.isGuess)
+    .map((swap) => words.map((word) => word.replace(...swap)))
+    .flatMap((loose) => [
+      ...findSpelt(index, loose.join('')),
+      ...findBySound(index, loose, false),
+    ])
+    .filter((hit) => !hit.isGuess && !hit.isUnfinished)
     .map((hit): Hit => ({ ...hit, cost: COST.likelySlip, isGuess: true }))
     .concat(...spellings.map((text) => findSlips(index, text, isLast)));
 }

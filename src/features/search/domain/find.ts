@@ -1,30 +1,33 @@
 import type { Bundle } from '@/features/network/domain/bundle';
 
-import type { Found, FoundKind } from './found';
-import { rank } from './rank';
+import { FIT } from './fit';
+import type { Found, FoundStreet, Result } from './found';
+import type { Ranked } from './order';
+import { rank, type RankOptions } from './rank';
 
-export type { Found, FoundKind };
+export type { Found, FoundStreet, Result };
 
-interface Options {
-  /** Puts this kind before the other, among the sure and among the similar. */
-  readonly first?: FoundKind;
-  /** Searches as if the other kind were not there, so it hides no near miss. */
-  readonly only?: FoundKind;
+export interface FindOptions extends RankOptions {
+  /** Puts this kind first among the whole names, the parts and the similar. */
+  readonly first?: 'station' | 'place';
 }
 
-/** Stations and places, best first and similar ones last. Blank text finds none. */
+function closenessOf({ fit }: Ranked): number {
+  if (fit === FIT.similar) return 2;
+  return fit <= FIT.guessed ? 0 : 1;
+}
+
+/** Best first and similar ones last. Blank text finds nothing. */
 export function find(
   bundle: Bundle,
   text: string,
-  { first, only }: Options = {},
-): Found[] {
-  const results = rank(bundle, text, only).map(({ found }) => found);
-  if (!first) return results;
-  return [false, true].flatMap((isSimilar) => {
-    const group = results.filter((found) => found.isSimilar === isSimilar);
-    return [
-      ...group.filter(({ kind }) => kind === first),
-      ...group.filter(({ kind }) => kind !== first),
-    ];
-  });
+  { first, ...options }: FindOptions = {},
+): Result[] {
+  const ranked = rank(bundle, text, options);
+  if (first) {
+    const placeOf = (row: Ranked): number =>
+      closenessOf(row) * 2 + (row.found.kind === first ? 0 : 1);
+    ranked.sort((a, b) => placeOf(a) - placeOf(b));
+  }
+  return ranked.map(({ found }) => found);
 }

@@ -1,9 +1,8 @@
 import { wordRoles } from './common-words';
 import type { Cover } from './cover-query';
 import { UNMET } from './extra-words';
-import type { TextKind } from './price-cover';
 import type { Reading } from './readings';
-import type { TextIndex } from './text-index';
+import type { TextIndex, TextKind } from './text-index';
 import type { WordRole } from './vocabulary';
 
 /** How much of a name the query is, the closest first. */
@@ -16,9 +15,11 @@ export const FIT = {
   short: 2,
   /** The whole name, by a guess. */
   guessed: 3,
-  /** The name accounts for every typed word, and has more. */
-  part: 4,
-  similar: 5,
+  /** The name accounts for every typed word, and they are most of it. */
+  most: 4,
+  /** The name accounts for every typed word, and has much more. */
+  part: 5,
+  similar: 6,
 } as const;
 
 export type Fit = (typeof FIT)[keyof typeof FIT];
@@ -28,7 +29,8 @@ const FEW_LETTERS = 3;
 const FIT_WITHOUT: Partial<Record<WordRole, Fit>> = {
   filler: FIT.said,
   title: FIT.short,
-  road: FIT.short,
+  way: FIT.short,
+  spot: FIT.short,
 };
 
 /**
@@ -48,17 +50,52 @@ function isOfAnotherKind(name: readonly string[], named: number): boolean {
   return name.some((_, at) => isNamed(at) && isKind(at));
 }
 
+/** Whether the named words of an address stand together, and are a street. */
+function namesAStreet(address: readonly string[], named: number): boolean {
+  const roles = wordRoles();
+  const [first, last] = [31 - Math.clz32(named & -named), 31 - Math.clz32(named)];
+  const isWay = (at: number): boolean => roles.get(address[at]) === 'way';
+  return (
+    isWay(first) !== isWay(last) &&
+    address
+      .slice(first, last)
+      .every((word, at) => named & (1 << (first + at)) || roles.get(word) === 'title')
+  );
+}
+
+/** By its letters, leaving aside the words that a whole name may go without. */
+function isMostOf(
+  name: readonly string[],
+  named: number,
+  typedLetters: number,
+): boolean {
+  const roles = wordRoles();
+  let [all, given] = [0, 0];
+  name.forEach((word, at) => {
+    const isNamed = named & (1 << at);
+    if (isNamed || !FIT_WITHOUT[roles.get(word) ?? 'plain']) all += word.length;
+    if (isNamed) given += word.length;
+  });
+  return Math.min(given, typedLetters) * 2 > all;
+}
+
 export function fitOf(
   { words, firstWordOf, letters }: TextIndex,
   reading: Reading,
   { phrase, named, unmet, cost, isUnfinished, isGuess }: Cover,
   { kind, isStop }: { kind: TextKind; isStop: boolean },
 ): Fit {
-  // A street is long, so a station on it is only one of the ways to get there.
-  if (kind === 'address' || reading.isScattered) return FIT.similar;
+  if (reading.isScattered) return FIT.similar;
   if (unmet & UNMET.word || (unmet & UNMET.stop && !isStop)) return FIT.similar;
 
   const [first, end] = [firstWordOf[phrase], firstWordOf[phrase + 1] - 1];
+  // An address mentions much that is only nearby.
+  if (kind === 'address') {
+    const isSure = !isGuess && !isUnfinished;
+    return isSure && namesAStreet(words.slice(first, end), named)
+      ? FIT.part
+      : FIT.similar;
+  }
   const roles = wordRoles();
   let fit: Fit = isUnfinished ? FIT.part : FIT.said;
   for (let at = first; fit < FIT.part && at < end; at++) {
@@ -79,7 +116,11 @@ export function fitOf(
   // So few letters sound like a part of many a name.
   if (fit === FIT.part && cost > 0 && typed.length <= FEW_LETTERS)
     return FIT.similar;
-  if (isGuess) return fit === FIT.part ? fit : FIT.guessed;
+  if (fit === FIT.part)
+    return isMostOf(words.slice(first, end), named, typed.length)
+      ? FIT.most
+      : FIT.part;
+  if (isGuess) return FIT.guessed;
   if (fit !== FIT.said) return fit;
   const written = letters.text.slice(
     letters.offsets[first],

@@ -1,4 +1,5 @@
 import { toLatinDigits } from '@/core/domain/digits';
+import type { Language } from '@/core/domain/language';
 
 const LETTER_FORMS: Record<string, string> = {
   ي: 'ی',
@@ -42,4 +43,9 @@ export function wordsOf(text: string): string[] {
 
 export function isPersian(word: string): boolean {
   return word >= 'ا';
+}
+
+/** A name's script, which is Persian in English too when it has no other. */
+export function scriptOf(name: string): Language {
+  return /^[^a-z]*[\u0600-\u06ff]/i.test(name) ? 'fa' : 'en';
 }

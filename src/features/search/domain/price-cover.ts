@@ -1,33 +1,21 @@
 import { wordRoles } from './common-words';
 import { COST } from './costs';
-import type { Cover } from './cover-query';
+import { isLoose, type Cover } from './cover-query';
 import type { Reading } from './readings';
-import type { TextIndex } from './text-index';
+import { refusalsFor } from './refusals';
+import type { TextIndex, TextKind } from './text-index';
 import type { WordRole } from './vocabulary';
-
-export type TextKind = 'name' | 'alias' | 'address';
 
 /** A name that lacks only such words has still been said in full. */
 const MINOR_WORD_COST: Partial<Record<WordRole, number>> = {
   filler: 0.25,
   stop: 1,
   title: 1,
-  road: 2,
+  way: 2,
+  spot: 2,
   kind: 3,
+  side: 3,
 };
-
-/** Fewer letters than these would match too much by chance. */
-const MIN_LETTERS = { retypedPart: 4, guess: 5 };
-
-/** Addresses hold so many words that a loose match needs more to go on. */
-function fewestForAddress({ cost, isGuess, isUnfinished }: Cover): number {
-  if (isGuess) return 6;
-  return cost > 0 || isUnfinished ? 4 : 3;
-}
-
-/** A guess that takes more than the start of a word that sounds the same. */
-export const isLoose = ({ isGuess, cost }: Cover): boolean =>
-  isGuess && cost > COST.sound;
 
 interface Omission {
   /** For the words that the query leaves out. */
@@ -40,7 +28,10 @@ interface Omission {
 
 function omissionOf(index: TextIndex, cover: Cover, kind: TextKind): Omission {
   if (kind === 'address') {
-    const wordsCost = cover.isUnfinished ? COST.unfinishedAddress : 0;
+    // An address opens with the station's own street, and goes on to what is near.
+    const wordsCost =
+      (cover.isUnfinished ? COST.unfinishedAddress : 0) +
+      (cover.named & 1 ? 0 : COST.omittedWord);
     return { wordsCost, partCost: COST.address, namesMajorWord: false };
   }
   const roles = wordRoles();
@@ -75,20 +66,11 @@ function omissionOf(index: TextIndex, cover: Cover, kind: TextKind): Omission {
  */
 export function pricerFor(
   index: TextIndex,
-  {
-    words,
-    isRetyped,
-    isScattered,
-    isParted,
-    forgivesSlips,
-    ignoresAnyWord,
-  }: Reading,
+  reading: Reading,
 ): (cover: Cover, kind: TextKind) => number {
-  const letters = words.join('').length;
-  const isShort = letters < MIN_LETTERS.guess && !/\d/.test(words.join(''));
-
+  const refusals = refusalsFor(reading);
   return (cover, kind) => {
-    if (isScattered) {
+    if (reading.isScattered) {
       const isSure = !cover.isGuess && !cover.isUnfinished;
       return isSure ? cover.cost + COST.scattered : Infinity;
     }
@@ -98,35 +80,14 @@ export function pricerFor(
       kind,
     );
     const isPart = partCost > 0;
-
-    if (
-      isParted &&
-      (cover.cost >= COST.otherVowel || (isPart && isLoose(cover)))
-    )
-      return Infinity;
-    if (ignoresAnyWord) {
-      const namesOneWord = (cover.named & (cover.named - 1)) === 0;
-      if (cover.isUnfinished) return Infinity;
-      if (namesOneWord && !namesMajorWord) return Infinity;
-      if (isPart && (namesOneWord || !namesMajorWord)) return Infinity;
-    }
-    if (kind === 'address' && letters < fewestForAddress(cover))
-      return Infinity;
-    if (isShort && isLoose(cover) && (isPart || kind !== 'name'))
-      return Infinity;
-    if (isRetyped) {
-      if (cover.isUnfinished && cover.unmet) return Infinity;
-      if (isPart && (cover.isGuess || letters < MIN_LETTERS.retypedPart))
-        return Infinity;
-      if (cover.isGuess && !forgivesSlips) return Infinity;
-      if (isShort && cover.cost > 0) return Infinity;
-    }
+    const candidate = { cover, kind, isPart, namesMajorWord };
+    if (refusals.some((refuses) => refuses(candidate))) return Infinity;
     return (
       cover.cost +
       wordsCost +
       partCost +
       (kind === 'alias' ? COST.alias : 0) +
-      (isRetyped ? COST.otherKeyboard : 0) +
+      (reading.isRetyped ? COST.otherKeyboard : 0) +
       (isPart && isLoose(cover) ? COST.guessedPart : 0)
     );
   };

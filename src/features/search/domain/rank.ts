@@ -1,60 +1,120 @@
 import type { Bundle } from '@/features/network/domain/bundle';
+import { positionIn } from '@/features/network/domain/coordinates';
+import { metresToStreet } from '@/features/network/domain/streets';
 
-import { indexOf } from './bundle-index';
-import { COST } from './costs';
+import { indexOf, type Item } from './bundle-index';
+import { wordRoles } from './common-words';
 import { FIT } from './fit';
-import type { Found, FoundKind } from './found';
+import { wordsOf } from './fold-text';
+import { foundPin, subjectOf } from './found';
+import { membersOf, type Group } from './groups';
+import {
+  asSimilar,
+  byRank,
+  NO_CLAIM,
+  rankedOf,
+  unmatched,
+  type Ranked,
+  type ResultMatch,
+} from './order';
 import { search, type Match } from './search-engine';
+import { weighStreets } from './weigh-streets';
 
-export interface Ranked {
-  readonly found: Found;
-  /** When the text is a whole name or alias, its claim to it: the lowest wins. */
-  readonly claim: number;
+export interface RankOptions {
+  /** Searches as if the other kinds were not there, so it hides no near miss. */
+  readonly only?: 'station' | 'place';
+  /** Lets a facility's name find the stations that have it. */
+  readonly findsFacilities?: boolean;
 }
 
-export const NO_CLAIM = 8;
+/** Longer than any name or address that a rider would type or paste. */
+export const MAX_QUERY_LENGTH = 200;
+/** Further than this from every station, a point is in another city. */
+const FURTHEST_PIN_METRES = 100_000;
+/** About as far as a town reaches from the station of its name. */
+const TOWN_METRES = 10_000;
 
-/** The very letters beat another spelling, then a name an alias, then a station a place. */
-function claimOf({ fit, entry }: Match<Found>): number {
-  if (fit > FIT.said) return NO_CLAIM;
-  return fit * 4 + (entry.kind === 'alias' ? 2 : 0) + (entry.isStop ? 0 : 1);
+const isGroup = (item: Item): item is Group => 'members' in item;
+const isSure = ({ found }: Ranked): boolean => !found.isSimilar;
+
+function isWanted(
+  { entry: { item }, fit }: Match<Item>,
+  { only, findsFacilities }: RankOptions,
+): boolean {
+  if (!isGroup(item)) return item.kind === (only ?? item.kind);
+  if (item.kind === 'facility' && !findsFacilities) return false;
+  const kind = item.kind === 'category' ? 'place' : 'station';
+  return fit <= FIT.guessed && kind === (only ?? kind);
 }
 
-/** Stations' own names come first, with or without their titles. */
-function tierOf(match: Match<Found>): number {
-  const { fit, entry } = match;
-  if (fit === FIT.similar) return NO_CLAIM + 1;
-  const isStationName =
-    entry.isStop && entry.kind === 'name' && fit <= FIT.short;
-  return isStationName ? fit - FIT.guessed : claimOf(match);
+/** A group's members follow the whole names. What only holds its name is then similar. */
+function withMembers(bundle: Bundle, ranked: Ranked[], group: Group): Ranked[] {
+  const members = new Set<unknown>(group.members);
+  const others = ranked.filter(({ found }) => !members.has(subjectOf(found)));
+  return [
+    ...others.filter(({ claim }) => claim < NO_CLAIM),
+    ...membersOf(bundle, group).map((found) => unmatched(found, FIT.part)),
+    ...others.filter(({ claim }) => claim === NO_CLAIM).map(asSimilar),
+  ];
 }
 
-function priceOf({ fit, cost, entry }: Match<Found>): number {
-  if (entry.isStop) return cost;
-  const handicap =
-    fit === FIT.similar || fit === FIT.guessed ? COST.guessedPlace : COST.place;
-  return cost + handicap + (entry.item.place?.kind ? 0 : COST.minorPlace);
+function rankNames(
+  bundle: Bundle,
+  text: string,
+  options: RankOptions,
+  asksForStreet: boolean,
+): Ranked[] {
+  const matches = search(indexOf(bundle), text, (match) =>
+    isWanted(match, options),
+  );
+  const rows = matches
+    .filter((match): match is ResultMatch => !isGroup(match.entry.item))
+    .map((match) => rankedOf(match, asksForStreet))
+    .sort(byRank);
+  const ranked = weighStreets(bundle, rows);
+  const group = matches.map(({ entry }) => entry.item).find(isGroup);
+  return group ? withMembers(bundle, ranked, group) : ranked;
 }
 
-function foundBy({ entry: { item, kind, text }, fit }: Match<Found>): Found {
-  if (kind === 'name' && fit !== FIT.similar) return item;
-  return {
-    ...item,
-    isSimilar: fit === FIT.similar,
-    ...(kind === 'alias' && { alias: text }),
-    ...(kind === 'address' && { isByAddress: true }),
-  };
+/** Every town has its Taleghani, so a first or last word may say which: "Karaj". */
+function streetsInTown(bundle: Bundle, words: string[]): Ranked[] {
+  return [
+    { town: words.slice(-1), street: words.slice(0, -1) },
+    { town: words.slice(0, 1), street: words.slice(1) },
+  ].flatMap(({ town, street }) => {
+    const [named] = rankNames(bundle, town.join(), {}, false);
+    if (!named || named.claim === NO_CLAIM || named.found.kind === 'street')
+      return [];
+    const centre = named.found.place ?? named.found.station;
+    return rankNames(bundle, street.join(' '), {}, true).filter(
+      ({ found, fit }) =>
+        found.kind === 'street' &&
+        fit <= FIT.most &&
+        metresToStreet(centre, found.street) <= TOWN_METRES,
+    );
+  });
 }
 
 /** Everything that the text may mean, best first. */
-export function rank(bundle: Bundle, text: string, only?: FoundKind): Ranked[] {
-  return search(indexOf(bundle), text, ({ kind }) => kind === (only ?? kind))
-    .map((match) => ({
-      found: foundBy(match),
-      claim: claimOf(match),
-      tier: tierOf(match),
-      price: priceOf(match),
-      at: match.at,
-    }))
-    .sort((a, b) => a.tier - b.tier || a.price - b.price || a.at - b.at);
+export function rank(
+  bundle: Bundle,
+  text: string,
+  options: RankOptions = {},
+): Ranked[] {
+  const position = positionIn(bundle, text);
+  if (position) {
+    const pin = foundPin(bundle, position);
+    const isInReach = Number(pin.metres) <= FURTHEST_PIN_METRES;
+    return isInReach && !options.only ? [unmatched(pin, FIT.spelt)] : [];
+  }
+  if (text.trim().length > MAX_QUERY_LENGTH) return [];
+
+  const words = wordsOf(text);
+  const asksForStreet = words.some((word) => wordRoles().get(word) === 'way');
+  const ranked = rankNames(bundle, text, options, asksForStreet);
+  if (!asksForStreet || options.only || words.length < 3 || ranked.some(isSure))
+    return ranked;
+  const inTown = streetsInTown(bundle, words);
+  const streets = new Set(inTown.map(({ found }) => subjectOf(found)));
+  return [...inTown, ...ranked.filter(({ found }) => !streets.has(subjectOf(found)))];
 }

@@ -1,7 +1,8 @@
-import { partGeneralWords } from './common-words';
+import { partGeneralWords, wordRoles } from './common-words';
 import { COST, GUESS_MARGIN } from './costs';
 import { wordsOf } from './fold-text';
 import { onOtherKeyboards } from './keyboard';
+import type { WordRole } from './vocabulary';
 
 /** One way to take the query. */
 export interface Reading {
@@ -22,13 +23,17 @@ export interface Reading {
 const LINE_NUMBER = /(?:^|\s)(?:line|خط)\s*[\d۰-۹٠-٩](?=\s|$)/gi;
 /** The "-e" or "-ye" that joins a word to the next, which is yet to be typed. */
 const OPEN_EZAFE = /(\S)[\s-]+(?:ye?|e|i)\s*$/i;
+const ASIDES: (WordRole | undefined)[] = ['stop', 'filler'];
 const MIN_LETTERS_FOR_A_RETYPED_SLIP = 7;
 
 /** The plainest reading first. */
 export function readingsOf(query: string): Reading[] {
-  const words = wordsOf(
-    query.replace(LINE_NUMBER, ' ').replace(OPEN_EZAFE, '$1'),
-  );
+  const closed = query.replace(OPEN_EZAFE, '$1');
+  const named = wordsOf(closed.replace(LINE_NUMBER, ' '));
+  // A line beside a name only says where it is. On its own it is what is sought.
+  const roles = wordRoles();
+  const hasName = named.some((word) => !ASIDES.includes(roles.get(word)));
+  const words = hasName ? named : wordsOf(closed);
   const parted = words.flatMap(partGeneralWords);
   const retyped = [
     ...new Set(onOtherKeyboards(query).map((text) => wordsOf(text).join(' '))),

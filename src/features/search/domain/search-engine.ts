@@ -1,13 +1,13 @@
 import { wordRoles } from './common-words';
 import { COST, GUESS_MARGIN } from './costs';
-import { coverQuery } from './cover-query';
+import { coverQuery, isLoose, type Cover } from './cover-query';
+import { UNMET } from './extra-words';
 import { FIT, fitOf, type Fit } from './fit';
 import { wordsOf } from './fold-text';
-import type { TextKind } from './price-cover';
-import { isLoose, pricerFor } from './price-cover';
+import { pricerFor } from './price-cover';
 import type { Reading } from './readings';
 import { readingsOf } from './readings';
-import type { TextIndex } from './text-index';
+import type { TextIndex, TextKind } from './text-index';
 import { buildTextIndex } from './text-index';
 
 /** One of the texts by which an item can be found. */
@@ -17,6 +17,8 @@ export interface Entry<Item> {
   readonly text: string;
   /** The word "station" may be added to it. */
   readonly isStop: boolean;
+  /** So may "street" and a title. */
+  readonly isStreet: boolean;
 }
 
 export interface SearchIndex<Item> {
@@ -39,8 +41,6 @@ export interface Match<Item> {
   readonly fit: Fit;
 }
 
-/** Longer than any name or address that a rider would type or paste. */
-export const MAX_QUERY_LENGTH = 200;
 const MAX_QUERY_WORDS = 24;
 
 /** An item's entries must be adjacent. Earlier items win ties. */
@@ -61,6 +61,12 @@ export function buildSearchIndex<Item>(
   };
 }
 
+/** To anything but a street, an added "street" or title is a word that it lacks. */
+function heldTo(entry: Entry<unknown>, cover: Cover): Cover {
+  if (entry.isStreet || !(cover.unmet & UNMET.streetWord)) return cover;
+  return { ...cover, isGuess: true, unmet: cover.unmet | UNMET.word };
+}
+
 function matchesFor<Item>(
   { texts, entries, itemOf, impliedWords }: SearchIndex<Item>,
   reading: Reading,
@@ -72,9 +78,10 @@ function matchesFor<Item>(
   const groupOf = reading.isScattered ? itemOf : undefined;
   const options = { forgivesSlips, ignoresAnyWord, impliedWords, groupOf };
   const matches: Match<Item>[] = [];
-  for (const cover of coverQuery(texts, words, options)) {
-    const at = cover.phrase;
+  for (const covered of coverQuery(texts, words, options)) {
+    const at = covered.phrase;
     const entry = entries[at];
+    const cover = heldTo(entry, covered);
     const cost = priceOf(cover, entry.kind);
     if (cost === Infinity) continue;
     const liberty = cover.cost + (reading.isRetyped ? COST.otherKeyboard : 0);
@@ -88,18 +95,15 @@ function matchesFor<Item>(
 export function search<Item>(
   index: SearchIndex<Item>,
   query: string,
-  isWanted: (item: Item) => boolean,
+  isWanted: (match: Match<Item>) => boolean,
 ): Match<Item>[] {
-  const text = query.trim();
-  if (text.length > MAX_QUERY_LENGTH) return [];
-
   const matches: Match<Item>[] = [];
   let best = { cost: Infinity, liberty: 0 };
   let bestSure = best;
-  for (const reading of readingsOf(text)) {
+  for (const reading of readingsOf(query.trim())) {
     if (bestSure.cost < reading.floor) continue;
     for (const match of matchesFor(index, reading)) {
-      if (!isWanted(match.entry.item)) continue;
+      if (!isWanted(match)) continue;
       matches.push(match);
       if (match.cost < best.cost) best = match;
       if (match.fit !== FIT.similar && match.cost < bestSure.cost)

@@ -12,9 +12,11 @@ export interface Strip {
   readonly offsets: Int32Array;
   /** For each place in `text`, the word that starts there, or 0. */
   readonly wordAt: Int32Array;
-  /** For each opening of up to two letters that was sought, where it starts a word. */
+  /** For each opening of a few letters that was sought, where it starts a word. */
   readonly openings: Map<string, number[]>;
 }
+
+export type TextKind = 'name' | 'alias' | 'address';
 
 export interface TextIndex {
   /** Folded. A line break stands before each phrase and after the last. */
@@ -86,22 +88,32 @@ export function buildTextIndex(phrases: string[]): TextIndex {
   };
 }
 
-/** Where `needle` stands at the start of a word. */
-export function wordStartsOf(
-  { text, wordAt, openings }: Strip,
-  needle: string,
-): number[] {
-  const opening = needle.slice(0, 2);
-  let starts = openings.get(opening);
-  if (!starts) {
-    starts = [];
-    let at = text.indexOf(opening);
-    for (; at >= 0; at = text.indexOf(opening, at + 1)) {
-      if (wordAt[at] > 0) starts.push(at);
-    }
-    openings.set(opening, starts);
+/** Openings of these lengths are remembered. Each narrows the one before. */
+const OPENING = { shortest: 2, longest: 4 };
+
+function scanFor({ text, wordAt }: Strip, opening: string): number[] {
+  const starts = [];
+  let at = text.indexOf(opening);
+  for (; at >= 0; at = text.indexOf(opening, at + 1)) {
+    if (wordAt[at] > 0) starts.push(at);
   }
-  return starts.filter((at) => text.startsWith(needle, at));
+  return starts;
+}
+
+/** Where `needle` stands at the start of a word. */
+export function wordStartsOf(strip: Strip, needle: string): readonly number[] {
+  const { text, openings } = strip;
+  const known = openings.get(needle);
+  if (known) return known;
+  const shorter = needle.slice(0, Math.min(needle.length - 1, OPENING.longest));
+  const starts =
+    needle.length <= OPENING.shortest
+      ? scanFor(strip, needle)
+      : wordStartsOf(strip, shorter).filter((at) => text.startsWith(needle, at));
+  // Only what the text holds is kept, which bounds the memory.
+  const longestKept = starts.length > 0 ? OPENING.longest : OPENING.shortest;
+  if (needle.length <= longestKept) openings.set(needle, starts);
+  return starts;
 }
 
 /** The word that holds the character before `end`, looking on from `first`. */

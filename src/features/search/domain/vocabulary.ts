@@ -42,7 +42,7 @@ const NUMBERS = [...ONES, ...TEN_TO_TWENTY, ...TWENTIES]
 
 export const ENTRIES = {
   /** Says that a station is meant. */
-  stop: ['ایستگاه station stn stop', 'مترو متروی metro subway underground'],
+  stop: ['ایستگاه ایستگاههای station stn stop', 'مترو متروی metro subway underground'],
   /** Says nothing about which place is meant. */
   filler: [
     'و o va and',
@@ -72,12 +72,15 @@ export const ENTRIES = {
     'خواجه khajeh',
     'سردار سپهبد sardar sepahbod general',
   ],
-  /** A name is often said with the wrong one of these, or with none. */
-  road: [
-    'میدان میدون فلکه م meydan square sq roundabout',
+  /** Says that a street is meant, though often by the wrong one of these. */
+  way: [
     'خیابان خیابون خ street st avenue ave road rd جاده',
-    'بلوار boulevard blvd',
-    'بزرگراه اتوبان ازادراه expressway highway freeway',
+    'بلوار بولوار boulevard blvd',
+    'بزرگراه اتوبان ازادراه expressway highway freeway expy hwy',
+  ],
+  /** A name is often said with the wrong one of these, or with none. */
+  spot: [
+    'میدان میدون فلکه م meydan square sq roundabout',
     'چهارراه چهاراه چارراه 4راه 4rah تقاطع crossroads crossroad junction intersection',
     'محله neighbourhood neighborhood',
   ],
@@ -141,6 +144,9 @@ export const ENTRIES = {
     'ورزشی sport sports',
     'جنگلی forest',
     'دریاچه lake',
+  ],
+  /** Tells the halves of a street apart, and is often left out. */
+  side: [
     'شمال شمالی north northern',
     'جنوب جنوبی south southern',
     'شرق شرقی east eastern',

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/core/theme';
 
-import type { Found } from '../domain/found';
 import { SimilarHeading } from './list-heading';
 
 interface Props {
-  readonly results: readonly Found[];
+  readonly results: readonly { readonly isSimilar: boolean }[];
   readonly index: number;
 }
 

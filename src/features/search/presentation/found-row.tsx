@@ -1,10 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormats, useLanguage } from '@/core/i18n/use-language';
-import { colours, space } from '@/core/theme';
+import { space, useColours } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
-import { Icon } from '@/core/widgets/icon';
+import { Icon, type IconName } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
 import {
   LineDots,
@@ -12,27 +12,33 @@ import {
 } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import type { Found } from '../domain/found';
-import { foundWordsIn } from './found-words';
+import { scriptOf } from '../domain/fold-text';
+import type { Result } from '../domain/found';
+import { useFoundWords } from './found-words';
 
-interface Props {
-  readonly found: Found;
-  readonly onPick: (found: Found) => void;
+interface Props<Shown extends Result> {
+  readonly found: Shown;
+  readonly onPick: (found: Shown) => void;
 }
 
-/** A station with its lines, or a place with its nearest station. */
-export const FoundRow = memo(function FoundRow({
+export const KIND_ICONS = {
+  station: 'directions-subway',
+  place: 'place',
+  pin: 'push-pin',
+  street: 'signpost',
+} as const satisfies Record<Result['kind'], IconName>;
+
+/** A station with its lines, or anything else with the stations that serve it. */
+export function FoundRow<Shown extends Result>({
   found,
   onPick,
-}: Props): ReactNode {
+}: Props<Shown>): ReactNode {
   const bundle = useBundle();
   const language = useLanguage();
   const formats = useFormats();
-  const { station, place } = found;
-  const { name, persianName, whereabouts, reason } = foundWordsIn(
-    language,
-    found,
-  );
+  const colours = useColours();
+  const { name, persianName, whereabouts, reason } = useFoundWords(found);
+  const station = found.kind === 'station' ? found.station : null;
   // The mark keeps a line that starts in Persian from turning round.
   const captions = [
     persianName && `\u200e${persianName}`,
@@ -43,13 +49,13 @@ export const FoundRow = memo(function FoundRow({
     <Tap
       label={formats.list([
         name,
-        whereabouts ?? lineNamesAt(bundle, station, language),
+        station ? lineNamesAt(bundle, station, language) : `${whereabouts}`,
       ])}
       onPress={() => onPick(found)}
       style={styles.row}
     >
       <View style={styles.text}>
-        <AppText size="row" script={persianName === null ? 'fa' : language}>
+        <AppText size="row" script={scriptOf(name)}>
           {name}
         </AppText>
         {captions.length > 0 && (
@@ -58,14 +64,14 @@ export const FoundRow = memo(function FoundRow({
           </AppText>
         )}
       </View>
-      {place ? (
-        <Icon name="place" colour={colours.muted} />
-      ) : (
+      {station ? (
         <LineDots station={station} />
+      ) : (
+        <Icon name={KIND_ICONS[found.kind]} colour={colours.muted} />
       )}
     </Tap>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,30 +1,35 @@
-import {
-  Fragment,
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { Fragment, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
 import { EmptyLine } from '@/core/widgets/empty-line';
+import type { Street } from '@/features/network/domain/streets';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { find, type Found, type FoundKind } from '../domain/find';
+import { find, type FindOptions, type Found } from '../domain/find';
+import { ChoiceList } from './choice-list';
 import { FoundRow } from './found-row';
 import { SimilarHeading } from './list-heading';
+import type { Choosing } from './open-street';
+import { StreetChoices } from './street-choices';
+import { useWhyNothing } from './use-why-nothing';
 
 interface Props {
   readonly text: string;
+  /** A station, a place or a pin. A street is narrowed to a station first. */
   readonly onPick: (found: Found) => void;
-  readonly first?: FoundKind;
+  readonly first?: FindOptions['first'];
+  /** The planner's field, so that a street's map can fill it. */
+  readonly choosing?: Choosing;
+}
+
+/** What the rider has opened, which holds only for the text that it was opened under. */
+interface Opened {
+  readonly text: string;
+  readonly rows: number;
+  readonly street?: Street;
 }
 
 /** About what the card shows without scrolling, so that a key draws no more. */
@@ -32,37 +37,51 @@ const FIRST_ROWS = 5;
 const MORE_ROWS = 20;
 
 /** What typed text may mean, for the inside of a search card. */
-export function Suggestions({ text, onPick, first }: Props): ReactNode {
+export function Suggestions({ text, ...props }: Props): ReactNode {
   // The key shows at once, and the old rows stay until the new ones are ready.
   const shownText = useDeferredValue(text);
-  const latestPick = useRef(onPick);
-  useEffect(() => {
-    latestPick.current = onPick;
-  });
-  const pick = useCallback((found: Found) => latestPick.current(found), []);
-  return <Rows text={shownText} onPick={pick} first={first} />;
+  return (
+    <ChoiceList>
+      {shownText.trim() !== '' && <Choices text={shownText} {...props} />}
+    </ChoiceList>
+  );
 }
 
-const Rows = memo(function Rows({ text, onPick, first }: Props): ReactNode {
+function Choices({ text, onPick, first, choosing }: Props): ReactNode {
   const t = useStrings('search');
-  const bundle = useBundle();
-  const results = useMemo(
-    () => find(bundle, text, { first }),
-    [bundle, text, first],
-  );
-  const [grown, setGrown] = useState({ text, rows: FIRST_ROWS });
-  const rows = grown.text === text ? grown.rows : FIRST_ROWS;
-  if (text.trim() === '') return null;
-  if (results.length === 0) return <EmptyLine text={t('nothingFound')} />;
+  const results = find(useBundle(), text, { first });
+  const whyNothing = useWhyNothing(text);
+  const [opened, open] = useState<Opened>();
+  const { rows, street }: Opened =
+    opened?.text === text ? opened : { text, rows: FIRST_ROWS };
+
+  if (results.length === 0) return <EmptyLine text={whyNothing} />;
+  if (street) {
+    return (
+      <StreetChoices
+        street={street}
+        choosing={choosing}
+        onPick={onPick}
+        onBack={() => open({ text, rows })}
+      />
+    );
+  }
 
   const firstSimilar = results.findIndex(({ isSimilar }) => isSimilar);
   const more = Math.min(MORE_ROWS, results.length - rows);
   return (
     <>
-      {results.slice(0, rows).map((found, at) => (
+      {results.slice(0, rows).map((result, at) => (
         <Fragment key={at}>
           {at === firstSimilar && <SimilarHeading isAlone={at === 0} />}
-          <FoundRow found={found} onPick={onPick} />
+          <FoundRow
+            found={result}
+            onPick={(found) =>
+              found.kind === 'street'
+                ? open({ text, rows, street: found.street })
+                : onPick(found)
+            }
+          />
         </Fragment>
       ))}
       {more > 0 && (
@@ -70,11 +89,11 @@ const Rows = memo(function Rows({ text, onPick, first }: Props): ReactNode {
           kind="small"
           label={t('more', { total: more })}
           style={styles.more}
-          onPress={() => setGrown({ text, rows: rows + more })}
+          onPress={() => open({ text, rows: rows + more })}
         />
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ more: { margin: space.snug } });

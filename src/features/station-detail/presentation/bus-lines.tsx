@@ -8,13 +8,18 @@ import { Divider, ListRow } from '@/core/widgets/list-row';
 import type { Station } from '@/features/network/domain/bundle';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-export function BusLines({ station }: { station: Station }): ReactNode {
+interface Props {
+  readonly station: Station;
+  readonly rows: number;
+}
+
+export function BusLines({ station, rows }: Props): ReactNode {
   const t = useStrings('stations');
   const formats = useFormats();
   const { busRoutes } = useBundle();
   const routes = busRoutes.filter(({ stationId }) => stationId === station.id);
   if (routes.length === 0) return <EmptyLine text={t('noBus')} />;
-  return routes.map((route, index) => (
+  return routes.slice(0, rows).map((route, index) => (
     <Fragment key={route.id}>
       {index > 0 && <Divider />}
       <ListRow leading={<Disc icon="directions-bus" />}>

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { colours, space } from '@/core/theme';
+import { space, themedStyles } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
 import { ButtonRow } from '@/core/widgets/button-row';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
 
 /** Stays under the thumb, however long the page above it is. */
 export function PlanBar({ stationId }: { stationId: string }): ReactNode {
+  const styles = useStyles();
   const t = useStrings('common');
   const planner = usePlanner();
   const paddingBottom = useSafeAreaInsets().bottom + space.snug;
@@ -32,11 +33,11 @@ export function PlanBar({ stationId }: { stationId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   bar: {
     paddingHorizontal: space.gutter,
     paddingTop: space.snug,
     borderTopWidth: 1,
     borderColor: colours.tint,
   },
-});
+}));

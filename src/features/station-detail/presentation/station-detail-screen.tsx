@@ -8,6 +8,7 @@ import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Screen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
+import { AvoidButton } from '@/features/closures/presentation/avoid-button';
 import { StarButton } from '@/features/favourites/presentation/star-button';
 import { findStation } from '@/features/network/domain/lookup';
 import { UnknownStationScreen } from '@/features/network/presentation/unknown-station-screen';
@@ -17,11 +18,15 @@ import { FacilityGrid } from './facility-grid';
 import { PlanBar } from './plan-bar';
 import { StationLines } from './station-lines';
 import { StationTabs } from './station-tabs';
+import { useRowsInReach } from './use-rows-in-reach';
 import { Whereabouts } from './whereabouts';
+
+const SCROLL_REPORT_MS = 50;
 
 export function StationDetailScreen(): ReactNode {
   const language = useLanguage();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { rows, onScroll } = useRowsInReach();
   const station = findStation(useBundle(), id);
   // The facilities start low on the page, so they follow the first paint.
   const isFootDue = useDeferredValue(true, false);
@@ -30,7 +35,7 @@ export function StationDetailScreen(): ReactNode {
   const other = otherLanguage(language);
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.contents}>
+      <ScrollView contentContainerStyle={styles.contents} onScroll={onScroll} scrollEventThrottle={SCROLL_REPORT_MS}>
         <TitleSlab
           title={nameIn(language, station)}
           hasBackButton
@@ -41,9 +46,10 @@ export function StationDetailScreen(): ReactNode {
             {nameIn(other, station)}
           </AppText>
         </TitleSlab>
-        <StationTabs station={station} />
+        <StationTabs key={tab} station={station} initialTab={tab} rows={rows} />
         <Whereabouts station={station} />
         {isFootDue && <FacilityGrid station={station} />}
+        {isFootDue && <AvoidButton stationId={id} />}
       </ScrollView>
       <PlanBar stationId={id} />
     </Screen>

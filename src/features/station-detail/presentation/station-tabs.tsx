@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
@@ -19,13 +19,17 @@ const PANELS = {
 type Tab = keyof typeof PANELS;
 const TABS = Object.keys(PANELS) as Tab[];
 
-export const StationTabs = memo(function StationTabs({
-  station,
-}: {
-  station: Station;
-}): ReactNode {
+interface Props {
+  readonly station: Station;
+  /** From a link. Anything but a tab's name opens the first. */
+  readonly initialTab?: string;
+  /** How many of a list's rows the rider could have scrolled to so far. */
+  readonly rows: number;
+}
+
+export function StationTabs({ station, initialTab, rows }: Props): ReactNode {
   const t = useStrings('stations');
-  const [tab, setTab] = useState<Tab>('timetable');
+  const [tab, setTab] = useState(TABS.find((name) => name === initialTab) ?? TABS[0]);
   const Panel = PANELS[tab];
   return (
     <View>
@@ -37,8 +41,8 @@ export const StationTabs = memo(function StationTabs({
         onChange={setTab}
       />
       <View role="tabpanel" aria-label={t(tab)}>
-        <Panel station={station} />
+        <Panel station={station} rows={rows} />
       </View>
     </View>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
@@ -13,7 +13,7 @@ import type { Station } from '@/features/network/domain/bundle';
 import { addressIn } from '@/features/network/presentation/address-in';
 
 /** A station's address. The Persian is there to show to a driver. */
-export const Whereabouts = memo(function Whereabouts({
+export function Whereabouts({
   station,
 }: {
   station: Station;
@@ -44,6 +44,6 @@ export const Whereabouts = memo(function Whereabouts({
       </ButtonRow>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ section: { gap: space.snug } });

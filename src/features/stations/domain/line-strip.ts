@@ -73,3 +73,24 @@ export function lineStrip(bundle: Bundle, lineNumber: number): StripStop[] {
   });
   return [...stops, ...leaving(null)];
 }
+
+/** Stops in a row that a filter hides. It is drawn where the first of them was. */
+export interface StripGap extends StripStop {
+  readonly hidden: number;
+}
+
+/** Marks each run of hidden stops, so that those on either side are not joined. */
+export function withGaps(
+  stops: readonly StripStop[],
+  shown: ReadonlySet<Station>,
+): (StripStop | StripGap)[] {
+  const rows: (StripStop | StripGap)[] = [];
+  for (const stop of stops) {
+    const last = rows.at(-1);
+    if (shown.has(stop.station)) rows.push(stop);
+    else if (last && 'hidden' in last && last.line === stop.line)
+      rows[rows.length - 1] = { ...last, hidden: last.hidden + 1 };
+    else rows.push({ ...stop, hidden: 1 });
+  }
+  return rows;
+}

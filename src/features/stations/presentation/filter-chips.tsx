@@ -1,9 +1,9 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { labelIn, nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
-import { colours, radius, space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { Chip } from '@/core/widgets/chip';
 import { ChipStrip } from '@/core/widgets/chip-strip';
 import { Icon, knownIcon } from '@/core/widgets/icon';
@@ -23,10 +23,11 @@ interface Props {
   readonly onChange: (filter: StationFilter) => void;
 }
 
-export const FilterChips = memo(function FilterChips({
+export function FilterChips({
   filter,
   onChange,
 }: Props): ReactNode {
+  const styles = useStyles();
   const t = useStrings('stations');
   const bundle = useBundle();
   const language = useLanguage();
@@ -67,9 +68,9 @@ export const FilterChips = memo(function FilterChips({
       </ChipStrip>
     </View>
   );
-});
+}
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   strips: { gap: space.snug, paddingBottom: space.tight },
   line: {
     flexGrow: 1,
@@ -83,4 +84,4 @@ const styles = StyleSheet.create({
   },
   // A green fill would swallow a green line's badge, so it takes an outline.
   chosenLine: { borderColor: colours.ink, backgroundColor: colours.brandWash },
-});
+}));

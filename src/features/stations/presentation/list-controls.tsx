@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
@@ -6,6 +6,8 @@ import { space } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
 import { RoundButton } from '@/core/widgets/round-button';
 import { SegmentedControl } from '@/core/widgets/segmented-control';
+import type { Street } from '@/features/network/domain/streets';
+import { openStreetMap } from '@/features/search/presentation/open-street';
 
 import { NO_FILTER, type StationFilter } from '../domain/station-filter';
 import { FilterChips } from './filter-chips';
@@ -19,13 +21,16 @@ interface Props {
   /** Null when there is no choice of order. */
   readonly order: Order | null;
   readonly onOrder: (order: Order) => void;
+  /** The street whose stations lead the list. */
+  readonly street: Street | null;
 }
 
-export const ListControls = memo(function ListControls({
+export function ListControls({
   filter,
   onFilter,
   order,
   onOrder,
+  street,
 }: Props): ReactNode {
   const t = useStrings('stations');
   const isFiltered =
@@ -56,9 +61,18 @@ export const ListControls = memo(function ListControls({
           {order && <RoundButton {...clear} />}
         </View>
       )}
+      {street && (
+        <Button
+          kind="small"
+          icon="map"
+          label={t('streetOnMap')}
+          onPress={() => openStreetMap(street)}
+          style={styles.map}
+        />
+      )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
@@ -67,5 +81,6 @@ const styles = StyleSheet.create({
     gap: space.snug,
     paddingVertical: space.tight,
   },
+  map: { marginVertical: space.tight },
   wide: { flex: 1 },
 });

@@ -3,19 +3,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { colours, radius, space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
 
 /** Opens Places Search with what was typed, which may have been a place. */
 export function PlacesButton({ query }: { query: string }): ReactNode {
+  const styles = useStyles();
   const label = useStrings('stations')('places');
   const params = query.trim() === '' ? {} : { q: query };
   return (
     <Tap
       label={label}
-      onPress={() => router.navigate({ pathname: '/places', params })}
+      onPress={() => router.push({ pathname: '/places', params })}
       style={styles.button}
     >
       <Icon name="place" size={22} />
@@ -26,7 +27,7 @@ export function PlacesButton({ query }: { query: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     backgroundColor: colours.tint,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colours, radius } from '@/core/theme';
+import { radius, themedStyles } from '@/core/theme';
 
 import type { StripStop } from '../domain/line-strip';
 
@@ -13,6 +13,7 @@ const BEND = LANE / 2 + RAIL / 2;
 
 /** The main line, running past a row of its branch. */
 export function PassingLane({ stop }: { stop: StripStop }): ReactNode {
+  const styles = useStyles();
   const fill = { backgroundColor: stop.line.colour };
   return (
     <View style={styles.lane}>
@@ -23,6 +24,7 @@ export function PassingLane({ stop }: { stop: StripStop }): ReactNode {
 
 /** A rail with a station on it: ringed in black where one can change. */
 export function StopLane({ stop }: { stop: StripStop }): ReactNode {
+  const styles = useStyles();
   const { line, rail, changes, isJunction } = stop;
   return (
     <View style={styles.lane}>
@@ -46,8 +48,22 @@ export function StopLane({ stop }: { stop: StripStop }): ReactNode {
   );
 }
 
+/** Stands for stations that are not shown: the rail breaks into dots. */
+export function GapLane({ stop }: { stop: StripStop }): ReactNode {
+  const styles = useStyles();
+  const dot = [styles.dot, { backgroundColor: stop.line.colour }];
+  return (
+    <View style={[styles.lane, styles.dots]}>
+      <View style={dot} />
+      <View style={dot} />
+      <View style={dot} />
+    </View>
+  );
+}
+
 /** An S-bend from the main line's lane into the branch's. */
 export function Fork({ stop }: { stop: StripStop }): ReactNode {
+  const styles = useStyles();
   const stroke = { borderColor: stop.line.colour };
   return (
     <View style={styles.fork}>
@@ -62,7 +78,7 @@ export function Fork({ stop }: { stop: StripStop }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   lane: { width: LANE, alignItems: 'center', justifyContent: 'center' },
   // Each rail overlaps the next, or a seam would show between rows.
   rail: { position: 'absolute', top: 0, bottom: -1, width: RAIL },
@@ -81,6 +97,8 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderColor: colours.ink,
   },
+  dots: { justifyContent: 'space-evenly' },
+  dot: { width: RAIL, height: RAIL, borderRadius: radius.round },
   fork: { width: 2 * LANE, flexDirection: 'row' },
   leaving: {
     position: 'absolute',
@@ -102,4 +120,4 @@ const styles = StyleSheet.create({
     borderEndWidth: RAIL,
     borderTopEndRadius: BEND,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colours, space } from '@/core/theme';
+import { space, useColours } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 
@@ -26,6 +26,7 @@ export function BothNames({ face }: { face: StationFace }): ReactNode {
 }
 
 export function FacilityIcons({ face }: { face: StationFace }): ReactNode {
+  const colours = useColours();
   if (face.icons.length === 0) return null;
   return (
     <View style={styles.facilities}>

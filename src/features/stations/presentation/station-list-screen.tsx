@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
@@ -6,9 +6,10 @@ import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { EmptyLine } from '@/core/widgets/empty-line';
 import { Screen } from '@/core/widgets/screen';
-import { SearchCard } from '@/core/widgets/search-card';
 import { DataDate } from '@/features/network/presentation/data-date';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { QueryBox } from '@/features/search/presentation/query-box';
+import { useWhyNothing } from '@/features/search/presentation/use-why-nothing';
 
 import { listStations } from '../domain/list-stations';
 import { NO_FILTER, passesFilter } from '../domain/station-filter';
@@ -18,29 +19,30 @@ import { StationRows } from './station-rows';
 
 export function StationListScreen(): ReactNode {
   const t = useStrings('stations');
-  const search = useStrings('search');
   const bundle = useBundle();
   const language = useLanguage();
   const [query, setQuery] = useState('');
+  const [timesCleared, setTimesCleared] = useState(0);
   const [filter, setFilter] = useState(NO_FILTER);
   const [order, setOrder] = useState<Order>('alphabetical');
-  const found = useMemo(
-    () => listStations(bundle, language, query),
-    [bundle, language, query],
-  );
-  const shown = useMemo(
-    () => found.filter(({ station }) => passesFilter(bundle, station, filter)),
-    [bundle, found, filter],
-  );
+  const whyNothing = useWhyNothing(query);
+  const found = listStations(bundle, language, query);
+  const shown = found.filter(({ station }) => passesFilter(bundle, station, filter));
+  const best = shown.at(0)?.found;
   const total = bundle.stations.length;
   const matching = shown.filter(({ isSimilar }) => !isSimilar).length;
   const isSearching = query.trim() !== '';
   const hasOrders = filter.lineNumbers.length === 1 && !isSearching;
 
+  function clearSearch(): void {
+    setQuery('');
+    setTimesCleared(timesCleared + 1);
+  }
+
   function whyEmpty(): ReactElement {
     if (found.length === 0) {
-      const action = { label: t('clearSearch'), onPress: () => setQuery('') };
-      return <EmptyLine text={search('nothingFound')} action={action} />;
+      const action = { label: t('clearSearch'), onPress: clearSearch };
+      return <EmptyLine text={whyNothing} action={action} />;
     }
     const unreported =
       filter.lineNumbers.length > 0 ? 'noneOnLines' : 'noneWithFacilities';
@@ -52,11 +54,7 @@ export function StationListScreen(): ReactNode {
       <View style={styles.top}>
         <View style={styles.search}>
           <View style={styles.field}>
-            <SearchCard
-              label={t('search')}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <QueryBox key={timesCleared} label={t('search')} onQuery={setQuery} />
           </View>
           <PlacesButton query={query} />
         </View>
@@ -80,6 +78,7 @@ export function StationListScreen(): ReactNode {
             onFilter={setFilter}
             order={hasOrders ? order : null}
             onOrder={setOrder}
+            street={best?.kind === 'street' ? best.street : null}
           />
         }
         empty={shown.length === 0 ? whyEmpty() : undefined}

@@ -1,53 +1,53 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Language } from '@/core/domain/language';
 import { formatsIn } from '@/core/i18n/formats';
 import { stringsIn } from '@/core/i18n/strings';
 import { useLanguage } from '@/core/i18n/use-language';
-import { colours, space } from '@/core/theme';
+import { space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Tap } from '@/core/widgets/tap';
-import { placeNameIn } from '@/features/network/domain/place-name';
+import type { Bundle } from '@/features/network/domain/bundle';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
-import type { Found } from '@/features/search/domain/found';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+import { foundNameIn } from '@/features/search/presentation/found-words';
 
+import type { ListedStation } from '../domain/list-stations';
 import { BothNames, FacilityIcons } from './row-parts';
 import { useStationFace } from './station-face';
 
 export const STATION_ROW_HEIGHT = 105;
 
 /** Why a search found the station, when neither its name nor address shows it. */
-function whyFound(
+function whyListed(
+  bundle: Bundle,
   language: Language,
-  { place, metres, alias }: Found,
+  { found, metres }: ListedStation,
 ): string[] {
-  if (place && metres !== null) {
-    const name = placeNameIn(language, place);
-    return [
-      stringsIn(language, 'stations')('nearestTo', {
-        place: name,
-        distance: formatsIn[language].distance(metres),
-      }),
-    ];
-  }
-  if (alias === undefined) return [];
-  return [stringsIn(language, 'search')('alsoCalled', { alias })];
+  const t = stringsIn(language, 'stations');
+  const search = stringsIn(language, 'search');
+  const { alias } = found;
+  if (found.kind === 'station')
+    return alias === undefined ? [] : [search('alsoCalled', { alias })];
+  // The rider knows a street by the name that they typed.
+  const place =
+    (found.kind === 'street' && alias) || foundNameIn(bundle, language, found);
+  if (metres === null) return [t('onStreet', { street: place })];
+  const distance = formatsIn[language].distance(metres);
+  return [t('nearestTo', { place, distance })];
 }
 
-export const StationRow = memo(function StationRow({
-  found,
-}: {
-  found: Found;
-}): ReactNode {
+export function StationRow({ listed }: { listed: ListedStation }): ReactNode {
+  const styles = useStyles();
   const language = useLanguage();
-  const face = useStationFace(found.station);
-  const why = whyFound(language, found);
+  const face = useStationFace(listed.station);
+  const why = whyListed(useBundle(), language, listed);
   return (
     <Tap
       label={formatsIn[language].list([face.name, ...why, face.spoken])}
-      onPress={() => openStation(found.station.id)}
+      onPress={() => openStation(listed.station.id)}
       style={styles.row}
     >
       <View style={styles.lines}>
@@ -67,9 +67,9 @@ export const StationRow = memo(function StationRow({
       </View>
     </Tap>
   );
-});
+}
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   row: {
     flexDirection: 'row',
     gap: space.inner,
@@ -79,4 +79,4 @@ const styles = StyleSheet.create({
   },
   lines: { gap: space.tight, paddingTop: space.hair },
   text: { flex: 1, gap: space.hair },
-});
+}));

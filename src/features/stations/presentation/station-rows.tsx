@@ -1,16 +1,16 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { LongList } from '@/core/widgets/long-list';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import type { Found } from '@/features/search/domain/found';
 import { FoundHeading } from '@/features/search/presentation/found-heading';
 
-import { lineStrip, type StripStop } from '../domain/line-strip';
+import { lineStrip, withGaps, type StripStop } from '../domain/line-strip';
+import type { ListedStation } from '../domain/list-stations';
 import { STATION_ROW_HEIGHT, StationRow } from './station-row';
 import { STRIP_ROW_HEIGHT, StripRow } from './strip-row';
 
 interface Props {
-  readonly shown: readonly Found[];
+  readonly shown: readonly ListedStation[];
   /** The line to draw them along, if any. */
   readonly lineNumber: number | null;
   readonly header: ReactElement;
@@ -20,13 +20,13 @@ interface Props {
 /** One list for both orders, so that its header keeps its place and focus. */
 export function StationRows({ shown, lineNumber, ...ends }: Props): ReactNode {
   const bundle = useBundle();
-  const stops = useMemo(() => {
-    if (lineNumber === null) return null;
-    const stations = new Set(shown.map(({ station }) => station));
-    return lineStrip(bundle, lineNumber).filter(({ station }) =>
-      stations.has(station),
-    );
-  }, [bundle, lineNumber, shown]);
+  const stops =
+    lineNumber === null || shown.length === 0
+      ? null
+      : withGaps(
+          lineStrip(bundle, lineNumber),
+          new Set(shown.map(({ station }) => station)),
+        );
 
   const renderRow = ({ index }: { index: number }): ReactElement =>
     stops ? (
@@ -40,11 +40,11 @@ export function StationRows({ shown, lineNumber, ...ends }: Props): ReactNode {
     ) : (
       <>
         <FoundHeading results={shown} index={index} />
-        <StationRow found={shown[index]} />
+        <StationRow listed={shown[index]} />
       </>
     );
   return (
-    <LongList<Found | StripStop>
+    <LongList<ListedStation | StripStop>
       items={stops ?? shown}
       renderItem={renderRow}
       rowHeight={stops ? STRIP_ROW_HEIGHT : STATION_ROW_HEIGHT}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
@@ -9,43 +9,62 @@ import { Tap } from '@/core/widgets/tap';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
 
-import type { StripStop } from '../domain/line-strip';
-import { Fork, PassingLane, StopLane } from './rails';
+import type { StripGap, StripStop } from '../domain/line-strip';
+import { Fork, GapLane, PassingLane, StopLane } from './rails';
 import { BothNames, FacilityIcons } from './row-parts';
 import { useStationFace } from './station-face';
 
 interface Props {
-  readonly stop: StripStop;
+  readonly stop: StripStop | StripGap;
   readonly opensBranch: boolean;
 }
 
 export const STRIP_ROW_HEIGHT = 64;
 
-export const StripRow = memo(function StripRow({
-  stop,
-  opensBranch,
-}: Props): ReactNode {
-  const formats = useFormats();
-  const face = useStationFace(stop.station);
+export function StripRow({ stop, opensBranch }: Props): ReactNode {
   return (
     <>
       {opensBranch && <BranchHeading stop={stop} />}
-      <Tap
-        label={formats.list([face.name, face.spoken])}
-        onPress={() => openStation(stop.station.id)}
-        style={styles.row}
-      >
-        {stop.branch && <PassingLane stop={stop} />}
-        <StopLane stop={stop} />
-        <View style={styles.text}>
-          <BothNames face={face} />
-          {stop.changes.length > 0 && <Changes stop={stop} />}
-          <FacilityIcons face={face} />
-        </View>
-      </Tap>
+      {'hidden' in stop ? <Gap gap={stop} /> : <Stop stop={stop} />}
     </>
   );
-});
+}
+
+function Stop({ stop }: { stop: StripStop }): ReactNode {
+  const formats = useFormats();
+  const face = useStationFace(stop.station);
+  return (
+    <Tap
+      label={formats.list([face.name, face.spoken])}
+      onPress={() => openStation(stop.station.id)}
+      style={styles.row}
+    >
+      {stop.branch && <PassingLane stop={stop} />}
+      <StopLane stop={stop} />
+      <View style={styles.text}>
+        <BothNames face={face} />
+        {stop.changes.length > 0 && <Changes stop={stop} />}
+        <FacilityIcons face={face} />
+      </View>
+    </Tap>
+  );
+}
+
+function Gap({ gap }: { gap: StripGap }): ReactNode {
+  const t = useStrings('stations');
+  const total = gap.hidden;
+  return (
+    <View style={[styles.row, styles.gap]}>
+      {gap.branch && <PassingLane stop={gap} />}
+      <GapLane stop={gap} />
+      <View style={styles.text}>
+        <AppText size="detail" tone="muted">
+          {total === 1 ? t('oneHidden') : t('manyHidden', { total })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
 
 function Changes({ stop: { changes } }: { stop: StripStop }): ReactNode {
   const t = useStrings('stations');
@@ -88,6 +107,7 @@ function BranchHeading({ stop }: { stop: StripStop }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  gap: { minHeight: 48 },
   text: {
     flex: 1,
     justifyContent: 'center',
