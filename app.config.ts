@@ -2,9 +2,15 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { readDataBundle } from './tools/metro/data-bundle';
+import { appId } from './tools/native/app-id';
+import { feedAddressOf, readSite } from './tools/web/site-address';
 
-const APP_ID = process.env.APP_ID ?? 'org.metroroutingguide.app';
 const BRAND_GREEN = '#53C46C';
+const NIGHT_PAPER = '#121214';
+
+const site = readSite()?.url;
+// Both systems verify a site only over HTTPS, and on its usual port.
+const linkedSite = site?.protocol === 'https:' && !site.port ? site : undefined;
 
 const mapsKeys = {
   androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
@@ -34,18 +40,31 @@ const config: ExpoConfig = {
   scheme: 'metroguide',
   version,
   orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   locales: {
     en: localised('Metro Guide', locationReason.en),
     fa: localised('راهنمای مترو', locationReason.fa),
   },
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId(),
     supportsTablet: true,
-    userInterfaceStyle: 'light',
+    associatedDomains: linkedSite && [`applinks:${linkedSite.hostname}`],
   },
   android: {
-    package: APP_ID,
+    package: appId(),
+    intentFilters: linkedSite && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: ['https', 'http'].map((scheme) => ({
+          scheme,
+          host: linkedSite.hostname,
+          pathPrefix: linkedSite.pathname,
+        })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_GREEN,
@@ -56,6 +75,7 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.INTERNET',
       'android.permission.POST_NOTIFICATIONS',
+      'android.permission.VIBRATE',
     ],
     // What the template and the libraries ask for, and this app never uses.
     blockedPermissions: [
@@ -63,12 +83,15 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
-  experiments: { reactCompiler: true },
+  experiments: {
+    reactCompiler: true,
+    // Set by `build:web` alone: the phones' routes and assets have no folder.
+    baseUrl: process.env.WEB_BASE_PATH,
+  },
   web: { output: 'single' },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -97,15 +120,21 @@ const config: ExpoConfig = {
       {
         image: './assets/images/splash.png',
         imageWidth: 128,
-        backgroundColor: '#FFFFFF',
+        // The splash cannot know the rider's own choice of theme, so it is never white.
+        backgroundColor: BRAND_GREEN,
+        dark: {
+          image: './assets/images/splash.png',
+          backgroundColor: NIGHT_PAPER,
+        },
       },
     ],
     ['react-native-maps', mapsKeys],
   ],
   extra: {
     bundledDataDate: readDataBundle().meta.publishedAt,
-    feedUrl: process.env.EXPO_PUBLIC_FEED_URL,
-    siteUrl: process.env.SITE_URL,
+    feedUrl:
+      process.env.EXPO_PUBLIC_FEED_URL || (site && feedAddressOf(site.href)),
+    siteUrl: site?.href,
     hasGoogleMapsKey: {
       android: Boolean(mapsKeys.androidGoogleMapsApiKey),
       ios: Boolean(mapsKeys.iosGoogleMapsApiKey),

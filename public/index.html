@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#FFFFFF" />
-    <meta name="color-scheme" content="only light" />
+    <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/logo.svg" type="image/svg+xml" />
@@ -17,6 +17,13 @@
     <link rel="preload" href="/fonts/fa-regular.woff2" as="font" crossorigin />
     <link rel="preload" href="/fonts/fa-bold.woff2" as="font" crossorigin />
     <link rel="preload" href="/fonts/icons.woff2" as="font" crossorigin />
+    <script>
+      // The rider's choice of theme, applied before anything is painted.
+      try {
+        const { theme } = JSON.parse(localStorage['settings/current']).record;
+        document.documentElement.dataset.scheme = theme;
+      } catch {}
+    </script>
     <style>
       @font-face {
         font-family: en-regular;
@@ -37,6 +44,22 @@
       @font-face {
         font-family: icons;
         src: url(/fonts/icons.woff2);
+      }
+      html {
+        background: #ffffff;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #121214;
+        }
+      }
+      html[data-scheme='light'] {
+        background: #ffffff;
+        color-scheme: only light;
+      }
+      html[data-scheme='dark'] {
+        background: #121214;
+        color-scheme: dark;
       }
       html,
       body,

@@ -64,6 +64,7 @@ test.each([
   [['check', 'huge.json'], 'over the limit of 10000000'],
   [['import', 'none.xls'], 'none.xls: there is no such file'],
   [['gtfs', 'cut.json'], 'must end in .zip'],
+  [['web', '.'], 'holds cut.json, and is not a built site'],
   [['feed'], 'Usage: npm run feed:build'],
 ])('%j exits 1 with one line: %s', (args, message) => {
   const folder = scratchFolder();

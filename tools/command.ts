@@ -13,11 +13,15 @@ interface Command<Given extends Options> {
   /** How many paths it takes: the least and the most. */
   readonly paths: readonly [number, number];
   /** Gives the report to print. */
-  readonly run: (options: Values<Given>, paths: string[]) => string;
+  readonly run: (
+    options: Values<Given>,
+    paths: string[],
+  ) => string | Promise<string>;
 }
 
 export const TABLES_FOLDER = 'data';
 export const SHIPPED_BUNDLE = 'assets/bundle.json';
+export const SITE_FOLDER = 'dist';
 
 /** Names a doubt that is true: see review/doubt.ts. */
 export const ACCEPT = { accept: { type: 'string', multiple: true } } as const;
@@ -32,7 +36,9 @@ export function typedPath(path: string | undefined, fallback = '.'): string {
   return short === '' || short.startsWith('..') ? absolute : short;
 }
 
-function report<Given extends Options>(command: Command<Given>): string {
+async function report<Given extends Options>(
+  command: Command<Given>,
+): Promise<string> {
   const usage = `Usage: ${command.usage}`;
   if (process.argv.includes('--help')) return usage;
   const { values, positionals } = parseArgs({
@@ -51,10 +57,8 @@ function report<Given extends Options>(command: Command<Given>): string {
 export function runCommand<const Given extends Options>(
   command: Command<Given>,
 ): void {
-  try {
-    console.log(report(command));
-  } catch (error) {
+  report(command).then(console.log, (error: unknown) => {
     console.error(error instanceof Error ? error.message : String(error));
     process.exitCode = 1;
-  }
+  });
 }

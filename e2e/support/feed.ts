@@ -6,12 +6,12 @@ import { frozenBundle } from '../../src/testing/frozen-bundle';
 import { SITES } from './build-and-serve';
 import { test } from './test';
 
-/** `test` on the build that has a feed, with a real host of its own, `feed`. */
+/** `test` with a real host of its own, `feed`, on which a test may publish. */
 export const feedTest = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern.
   feed: async ({}, provide) => {
     const feed = await startFeedServer(
-      sirv(SITES.feed, { single: true, dev: true }),
+      sirv(SITES.frozen, { single: true, dev: true }),
     );
     feed.publish(release(frozenBundle));
     await provide(feed);

@@ -7,7 +7,6 @@ import { directionsOf, startOf } from '../review/directions';
 import { tablesOf } from '../tables/testing/bundle-tables';
 import { scratchFolder, smallTables } from '../tables/testing/small-tables';
 import { timetableText } from '../tables/timetable-table';
-import { describeNotice } from './describe-notice';
 import { writeFeed } from './write-feed';
 
 /** Each example table in the manual is a block that names its file. */
@@ -57,7 +56,7 @@ const workbooks = Object.fromEntries([
   ),
 ]);
 
-test('the manual’s six unusual days build together, with no option', () => {
+test('the manual’s six unusual days build together, and only the four months are doubted', () => {
   const tablesFolder = smallTables(
     { ...workbooks, ...examples },
     tablesOf(frozenBundle),
@@ -66,13 +65,14 @@ test('the manual’s six unusual days build together, with no option', () => {
   const options = {
     tablesFolder,
     shippedBundle: 'none',
-    accepted: [],
+    accepted: ['summer-dates'],
+    nowMs: Date.parse('2027-01-06'),
     today: '2027-01-06',
   };
-  const { manifest } = writeFeed(folder, options);
-  expect(manifest.notices.map((notice) => describeNotice(notice, 0))).toEqual([
-    'Notice rally closes meydan-e-azadi from 2027-02-11 06:00 until 2027-02-11 14:00',
-    'Notice parand suspends all of line 1-parand from 2027-06-04 00:00 until 2027-06-05 00:00',
+  const { manifest, changes } = writeFeed(folder, options);
+  expect(changes.filter((line) => line.startsWith('Notice'))).toEqual([
+    'Notice rally is added: it closes meydan-e-azadi from 2027-02-11 06:00 until 2027-02-11 14:00',
+    'Notice parand is added: it suspends all of line 1-parand from 2027-06-04 00:00 until 2027-06-05 00:00',
   ]);
   const { specialServices } = JSON.parse(
     readFileSync(`${folder}/${manifest.bundleUrl}`, 'utf8'),

@@ -6,7 +6,6 @@ import {
   today,
   typedPath,
 } from '../command';
-import { describeNotice } from './describe-notice';
 import { writeFeed } from './write-feed';
 
 runCommand({
@@ -28,7 +27,6 @@ runCommand({
     const { bundleUrl, publishedAt, notices } = manifest;
     return [
       ...changes,
-      ...notices.map((notice) => describeNotice(notice, Date.now())),
       `Wrote ${bundleUrl} of ${publishedAt.slice(0, 10)} and manifest.json (notices: ${notices.length}) to ${feedFolder}`,
       'Upload the bundle first, and the manifest last.',
     ].join('\n');

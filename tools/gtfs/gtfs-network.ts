@@ -1,8 +1,7 @@
 import type { Bundle } from '@/features/network/domain/bundle';
 import { SAME_LINE_CHANGE } from '@/features/routing/domain/router';
 
-import { columns, compactDate, type GtfsFiles, stopId } from './gtfs-files';
-import { feedPeriod, type GtfsService } from './gtfs-services';
+import { columns, type GtfsFiles, stopId } from './gtfs-files';
 
 const AGENCY_ID = 'metro';
 const ROUTE_TYPE = { metro: 1, rail: 2 };
@@ -53,34 +52,19 @@ function stopFiles({ stations, transfers }: Bundle): GtfsFiles {
   };
 }
 
-/** Names are Persian, and English in translations.txt. */
-export function networkFiles(
-  bundle: Bundle,
-  services: readonly GtfsService[],
-  agencyUrl: string,
-): GtfsFiles {
-  const { city, lines, stations, meta } = bundle;
-  const ends = new Set(
-    services.flatMap(({ patterns }) =>
-      patterns.map((it) => it.stationIds.at(-1)),
-    ),
-  );
-  const agency = {
-    nameFa: `متروی ${city.nameFa}`,
-    nameEn: `${city.nameEn} Metro`,
-  };
-  const english = (
-    table: string,
-    field: string,
-    items: readonly { nameFa: string; nameEn: string }[],
-  ): string[][] =>
-    [...new Map(items.map(({ nameFa, nameEn }) => [nameFa, nameEn]))].map(
-      ([nameFa, nameEn]) => [table, field, 'en', nameEn, nameFa],
-    );
+export function agencyNames({ city }: Bundle): {
+  nameFa: string;
+  nameEn: string;
+} {
+  return { nameFa: `متروی ${city.nameFa}`, nameEn: `${city.nameEn} Metro` };
+}
+
+export function networkFiles(bundle: Bundle, agencyUrl: string): GtfsFiles {
+  const { city, lines } = bundle;
   return {
     'agency.txt': [
       columns('agency_id agency_name agency_url agency_timezone agency_lang'),
-      [AGENCY_ID, agency.nameFa, agencyUrl, city.timeZone, 'fa'],
+      [AGENCY_ID, agencyNames(bundle).nameFa, agencyUrl, city.timeZone, 'fa'],
     ],
     'routes.txt': [
       columns(
@@ -96,28 +80,5 @@ export function networkFiles(
       ]),
     ],
     ...stopFiles(bundle),
-    'translations.txt': [
-      columns('table_name field_name language translation field_value'),
-      ...english('agency', 'agency_name', [agency]),
-      ...english('routes', 'route_long_name', lines),
-      ...english('stops', 'stop_name', stations),
-      ...english(
-        'trips',
-        'trip_headsign',
-        stations.filter(({ id }) => ends.has(id)),
-      ),
-    ],
-    'feed_info.txt': [
-      columns(
-        'feed_publisher_name feed_publisher_url feed_lang feed_start_date feed_end_date feed_version',
-      ),
-      [
-        'Metro Routing Guide',
-        agencyUrl,
-        'fa',
-        ...feedPeriod(bundle).map(compactDate),
-        meta.version,
-      ],
-    ],
   };
 }

@@ -8,13 +8,17 @@ import { buildBundle } from '../build/build-bundle';
 import { smallTables } from '../tables/testing/small-tables';
 import { gtfsZip } from './gtfs-zip';
 
-function feedOf(bundle) {
+const PUBLISHER = 'https://guide.example/metro/';
+
+function feedOf(bundle, addresses = { publisherUrl: PUBLISHER }) {
   const options = { header: true, skipEmptyLines: true };
   return Object.fromEntries(
-    Object.entries(unzipSync(gtfsZip(bundle))).map(([name, bytes]) => [
-      name.replace('.txt', ''),
-      Papa.parse(strFromU8(bytes), options).data,
-    ]),
+    Object.entries(unzipSync(gtfsZip(bundle, addresses))).map(
+      ([name, bytes]) => [
+        name.replace('.txt', ''),
+        Papa.parse(strFromU8(bytes), options).data,
+      ],
+    ),
   );
 }
 
@@ -61,6 +65,30 @@ test('the feed states its dates', () => {
   expect(small.feed_info).toMatchObject([
     { feed_start_date: '20270106', feed_end_date: '20270320' },
   ]);
+});
+
+test('the publisher’s address is its own, never the operator’s', () => {
+  expect(small.feed_info[0].feed_publisher_url).toBe(PUBLISHER);
+  expect(small.agency[0].agency_url).toBe('https://metro.tehran.ir');
+  const unnamed = Object.keys(feedOf(bundle, {}));
+  expect(Object.keys(small).filter((it) => !unnamed.includes(it))).toEqual([
+    'translations',
+    'feed_info',
+  ]);
+});
+
+test('each credit is an attribution, in both languages', () => {
+  const credits = [
+    { labelFa: 'ایستگاه‌ها، آزاد', labelEn: 'Stations, "open"' },
+  ];
+  const { attributions, translations } = feedOf({ ...bundle, credits });
+  expect(lines(attributions)).toEqual(['ایستگاه‌ها، آزاد 1']);
+  expect(lines(translations)).toContain(
+    'attributions organization_name en Stations, "open" ایستگاه‌ها، آزاد',
+  );
+  expect(() =>
+    gtfsZip({ ...bundle, credits: [{ labelFa: '@A1', labelEn: 'A' }] }),
+  ).toThrow('"@A1" as a formula');
 });
 
 test('a name that a spreadsheet would run is refused', () => {

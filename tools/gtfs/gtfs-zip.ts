@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import type { Bundle } from '@/features/network/domain/bundle';
 
 import { FORMULA_START } from '../tables/cells';
+import { creditFiles, creditNames, publisherFiles } from './gtfs-about';
 import { calendarFiles } from './gtfs-calendar';
 import type { GtfsRow } from './gtfs-files';
 import { networkFiles } from './gtfs-network';
@@ -30,8 +31,9 @@ function csvBytes(rows: Iterable<GtfsRow>): Uint8Array {
 }
 
 /** The build refuses these too, but a bundle may come from an earlier one. */
-function refuseFormulas({ city, lines, stations }: Bundle): void {
-  const formula = [city, ...lines, ...stations]
+function refuseFormulas(bundle: Bundle): void {
+  const { city, lines, stations } = bundle;
+  const formula = [city, ...lines, ...stations, ...creditNames(bundle)]
     .flatMap(({ nameFa, nameEn }) => [nameFa, nameEn])
     .concat(city.timeZone)
     .find((name) => FORMULA_START.test(name));
@@ -41,12 +43,23 @@ function refuseFormulas({ city, lines, stations }: Bundle): void {
   );
 }
 
+interface Addresses {
+  readonly agencyUrl?: string;
+  /** The site of whoever publishes the feed, who need not be the operator. */
+  readonly publisherUrl?: string;
+}
+
 /** The bundle as a GTFS Schedule feed: the same bundle, the same bytes. */
-export function gtfsZip(bundle: Bundle, agencyUrl = OPERATOR_URL): Uint8Array {
+export function gtfsZip(
+  bundle: Bundle,
+  { agencyUrl = OPERATOR_URL, publisherUrl }: Addresses = {},
+): Uint8Array {
   refuseFormulas(bundle);
   const services = gtfsServices(bundle);
   const files = {
-    ...networkFiles(bundle, services, agencyUrl),
+    ...networkFiles(bundle, agencyUrl),
+    ...creditFiles(bundle),
+    ...(publisherUrl ? publisherFiles(bundle, services, publisherUrl) : {}),
     ...calendarFiles(bundle, services),
     ...tripFiles(bundle, services),
   };

@@ -11,13 +11,17 @@ function resolveConfig(env) {
   );
 }
 
+const ASSOCIATED_DOMAINS = 'com.apple.developer.associated-domains';
+
 const config = resolveConfig({
   GOOGLE_MAPS_ANDROID_KEY: 'a-key',
   GOOGLE_MAPS_IOS_KEY: '',
+  SITE_URL: 'https://guide.example/metro',
+  EXPO_PUBLIC_FEED_URL: '',
 });
 const { android, ios } = config._internal.modResults;
 
-it('asks Android only for foreground location, notifications and network', () => {
+it('asks Android only for foreground location, notifications, vibration and network', () => {
   const asked = android.manifest.manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
@@ -27,6 +31,7 @@ it('asks Android only for foreground location, notifications and network', () =>
     'ACCESS_NETWORK_STATE',
     'INTERNET',
     'POST_NOTIFICATIONS',
+    'VIBRATE',
   ]);
 });
 
@@ -35,7 +40,7 @@ it('asks iOS only for location in use, with no push and no background work', () 
     key.endsWith('UsageDescription'),
   );
   expect(reasons).toEqual(['NSLocationWhenInUseUsageDescription']);
-  expect(ios.entitlements).toEqual({});
+  expect(Object.keys(ios.entitlements)).toEqual([ASSOCIATED_DOMAINS]);
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
 });
 
@@ -71,4 +76,40 @@ it('opens metroguide:// links on both phones', () => {
   expect(
     ios.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes),
   ).toContain('metroguide');
+});
+
+it('takes the feed from the site, and opens the site’s links on both phones', () => {
+  expect(config.extra).toMatchObject({
+    siteUrl: 'https://guide.example/metro/',
+    feedUrl: 'https://guide.example/metro/feed/manifest.json',
+  });
+  expect(config.experiments.baseUrl).toBeUndefined();
+  expect(ios.entitlements[ASSOCIATED_DOMAINS]).toEqual([
+    'applinks:guide.example',
+  ]);
+  const [activity] = android.manifest.manifest.application[0].activity;
+  const verified = activity['intent-filter'].find(
+    ({ $ }) => $?.['android:autoVerify'],
+  );
+  expect(verified.data[0].$).toEqual({
+    'android:scheme': 'https',
+    'android:host': 'guide.example',
+    'android:pathPrefix': '/metro/',
+  });
+});
+
+it('follows the system’s theme, behind a splash that is never white', () => {
+  expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
+  const valueOf = (items, name) => items.find(({ $ }) => $.name === name)._;
+  expect(
+    valueOf(
+      android.strings.resources.string,
+      'expo_system_ui_user_interface_style',
+    ),
+  ).toBe('automatic');
+  expect(
+    [android.colors, android.colorsNight].map(({ resources }) =>
+      valueOf(resources.color, 'splashscreen_background'),
+    ),
+  ).toEqual(['#53C46C', '#121214']);
 });

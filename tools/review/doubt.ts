@@ -38,28 +38,42 @@ export function trainDoubt(
   };
 }
 
-const MOST_SHOWN_OF_A_NAME = 10;
+/** What a review has to say: the changes, and what among them is in doubt. */
+export interface Findings {
+  readonly report: readonly string[];
+  readonly doubts: readonly Doubt[];
+}
 
-/** Throws unless each doubt is accepted by its name. */
+const lineOf = ({ where, cause, name }: Doubt): string =>
+  `${where ? `${where}: ` : ''}${cause} [${name}]`;
+
+/**
+ * Throws unless each doubt is accepted by its name, and otherwise gives a line
+ * to print for each. Either way all are shown, since a name may cover many.
+ */
 export function refuseDoubts(
   doubts: readonly Doubt[],
   accepted: readonly string[],
   preface: readonly string[] = [],
-): void {
-  const open = groupBy(
-    doubts.filter(({ name }) => !accepted.includes(name)),
-    ({ name }) => name,
-  );
-  if (open.size === 0) return;
-  const lines = [...open].flatMap(([name, alike]) => {
-    const more = alike.length - MOST_SHOWN_OF_A_NAME;
-    return alike
-      .slice(0, MOST_SHOWN_OF_A_NAME)
-      .map(({ where, cause }) => (where ? `${where}: ${cause}` : cause))
-      .concat(more > 0 ? `and ${more} more of the kind` : [])
-      .map((line) => `${line} [${name}]`);
+): string[] {
+  const byName = groupBy(doubts, ({ name }) => name);
+  const lines = [...byName].flatMap(([name, alike]) => {
+    const mark = accepted.includes(name) ? 'Accepted: ' : '';
+    return alike.map((doubt) => mark + lineOf(doubt));
   });
-  const options = [...open.keys()].map((name) => `--accept ${name}`).join(' ');
+  const names = [...byName.keys()];
+  if (names.every((name) => accepted.includes(name))) return lines;
+  const options = names.map((name) => `--accept ${name}`).join(' ');
   const advice = `Nothing was written. Correct the above or, where it is true, run again with: ${options}`;
   throw new Error([...preface, ...lines, advice].join('\n'));
+}
+
+/** Gives the whole report, or throws it with the doubts that are not accepted. */
+export function settle(
+  findings: readonly Findings[],
+  accepted: readonly string[],
+): string[] {
+  const report = findings.flatMap((found) => found.report);
+  const doubts = findings.flatMap((found) => found.doubts);
+  return [...report, ...refuseDoubts(doubts, accepted, [...report, ''])];
 }

@@ -106,6 +106,16 @@ test.each([
     special('cancels', null, '2026-02-01,2026-02-02'),
   ],
   [
+    'day-dates',
+    'day runs from 2027-02-01 to 2028-02-01, which is over 31 days',
+    special('cancels', null, '2027-02-01,2028-02-01'),
+  ],
+  [
+    'day-dates',
+    'day runs from 2026-02-01 to 2027-02-01, which is over 31 days',
+    special('cancels', null, '2026-02-01,2027-02-01'),
+  ],
+  [
     'day-line-1-days',
     'none of its trains would run',
     special('adds', ['THU,no,23:00,23:03,23:07']),
@@ -237,6 +247,38 @@ test('what was accepted once does not cover a new slip of its kind', () => {
   build(folder, trains('06:03', '-'), ['line-1-stops']);
   expect(() => build(folder, next(trains(/0[67]:03/g, '-')))).toThrow(
     'train of 07:00 at west skips centre',
+  );
+});
+
+test('a released service is doubted when its end moves by a year, and not before 32 days', () => {
+  const until = (date) => special('cancels', null, `2027-02-01,${date}`);
+  const after = (date) => () =>
+    build(released(until('2027-02-01')), next(until(date)));
+  expect(after('2028-02-01')).toThrow('--accept day-dates');
+  expect(after('2027-03-04')).toThrow('--accept day-dates');
+  expect(after('2027-03-03')).not.toThrow();
+});
+
+test('every doubt that a name covers is printed, before and after it is accepted', () => {
+  const edits = trains(/(?<=SAT_WED,no,0[6-9]:..,)..:..(?=,..:.[27])/g, '-');
+  const skips = (text) => text.match(/skips centre.*\[line-1-stops\]/g);
+  const folder = scratchFolder();
+  let refusal;
+  try {
+    build(folder, edits);
+  } catch ({ message }) {
+    refusal = message;
+  }
+  expect(skips(refusal)).toHaveLength(16);
+  const report = build(folder, edits, ['line-1-stops']);
+  const accepted = report.filter((line) => line.startsWith('Accepted: '));
+  expect(skips(accepted.join('\n'))).toEqual(skips(refusal));
+});
+
+test('accepting a far date of publication does not pass the holidays unseen', () => {
+  const edits = { release: [/2027-01-06(.*)2027/, '2027-03-01$12028'] };
+  expect(() => build(scratchFolder(), edits, ['published'])).toThrow(
+    '--accept published --accept holidays',
   );
 });
 

@@ -7,7 +7,7 @@ import type { BuiltBundle } from '../build/build-bundle';
 import { readBundleFile } from '../check/bundle-file';
 import { byId } from '../lists';
 import { newServiceDoubts } from './date-doubts';
-import { type Change, type Doubt, refuseDoubts } from './doubt';
+import { type Change, type Doubt, type Findings, settle } from './doubt';
 import { lineChanges } from './line-changes';
 import { countChanges, holidayChanges, serviceChanges } from './list-changes';
 import { networkDoubts } from './network-doubts';
@@ -57,15 +57,12 @@ function newDoubts(
   return doubts.filter(({ cause }) => !settled.has(cause));
 }
 
-/**
- * Says what a release changes. Throws where it is implausible, or loses or
- * moves a lot, unless that is accepted.
- */
-export function review(
+/** What a release changes, and where it is implausible, or loses or moves a lot. */
+export function dataFindings(
   { bundle, draft }: BuiltBundle,
   released: Bundle | undefined,
-  { accepted, today }: ReviewOptions,
-): string[] {
+  today: string,
+): Findings {
   const changes = released ? changesBetween(released, bundle) : [];
   const doubts = [
     ...newDoubts(draft, released, today),
@@ -78,8 +75,16 @@ export function review(
     heading(bundle, released, changes),
     ...changes.map(({ text }) => `  ${text}`),
   ];
-  refuseDoubts(doubts, accepted, changes.length > 0 ? [...report, ''] : []);
-  return report;
+  return { report, doubts };
+}
+
+/** Says what a release changes. Throws on a doubt that is not accepted. */
+export function review(
+  built: BuiltBundle,
+  released: Bundle | undefined,
+  { accepted, today }: ReviewOptions,
+): string[] {
+  return settle([dataFindings(built, released, today)], accepted);
 }
 
 function heading(

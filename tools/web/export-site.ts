@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
-/** Writes the production web build into a folder. */
+/** Writes Expo's production web build into a folder. */
 export function exportSite(
   folder: string,
-  { project = '.', dataBundle = process.env.DATA_BUNDLE } = {},
+  { project = '.', dataBundle = process.env.DATA_BUNDLE, env = {} } = {},
 ): void {
   execFileSync(
     process.execPath,
@@ -18,7 +18,12 @@ export function exportSite(
     {
       cwd: project,
       stdio: 'inherit',
-      env: { ...process.env, EXPO_OFFLINE: '1', DATA_BUNDLE: dataBundle },
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        DATA_BUNDLE: dataBundle,
+        ...env,
+      },
     },
   );
 }

@@ -1,3 +1,5 @@
+import { linkTo } from './link-to';
+
 /**
  * Installs the service worker that `npm run build:web` writes. A new release
  * downloads in the background and shows at the next launch: the open page is
@@ -8,5 +10,5 @@ export function keepSiteOffline(): void {
   const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
   if (__DEV__ || !workers) return;
   // Offline or out of room, the site works as it is, and tries at next launch.
-  workers.register('/service-worker.js').catch(() => {});
+  workers.register(linkTo('/service-worker.js')).catch(() => {});
 }

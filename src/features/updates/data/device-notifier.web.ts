@@ -17,7 +17,7 @@ export const deviceNotifier: Notifier = {
     // Phones' browsers show notifications only through a service worker.
     const worker = await navigator.serviceWorker?.getRegistration();
     if (worker?.active) await worker.showNotification(title, { body });
-    else new Notification(title, { body });
+    else new Notification(title, { body }).onclick = () => window.focus();
   },
 
   openSettings: null,

@@ -43,6 +43,14 @@ it('reads a good release', async () => {
   expect((await readFrom()).value).toEqual({ bundle: next, text: good.body });
 });
 
+it('lets other work run while it validates', async () => {
+  let turns = 0;
+  const other = setInterval(() => turns++, 0);
+  await feedReader.checkBundle(good.body);
+  clearInterval(other);
+  expect(turns).toBeGreaterThan(10);
+});
+
 it('checks the exact bytes, a byte-order mark included', async () => {
   const body = `\uFEFF${good.body}`;
   const withSum = (checksum) => (server) =>

@@ -1,7 +1,8 @@
 import { err, ok, Result, ResultAsync } from 'neverthrow';
 
 import type { Bundle } from '@/features/network/domain/bundle';
-import { readBundle } from '@/features/network/domain/read-bundle';
+import { readBundleInSteps } from '@/features/network/domain/read-bundle';
+import { runWithPauses } from '@/features/network/domain/steps';
 
 import { askFeed, type ContentFeed } from './content-feed';
 import type { Download, Sha256 } from './downloads';
@@ -27,9 +28,9 @@ function checkManifest(json: unknown): Result<SentManifest, UpdateFailure> {
 }
 
 function checkBundle(text: string): ResultAsync<Bundle, UpdateFailure> {
-  return readBundle(text)
-    .asyncMap(async (bundle) => bundle)
-    .mapErr(({ kind }) => (kind === 'newerFormat' ? kind : 'badBundle'));
+  return new ResultAsync(runWithPauses(readBundleInSteps(text))).mapErr(
+    ({ kind }) => (kind === 'newerFormat' ? kind : 'badBundle'),
+  );
 }
 
 function fetchManifest(
