@@ -9,7 +9,10 @@ import {
   type FoundStreet,
   type Result,
 } from '@/features/search/domain/find';
-import { stationsAlong, stationsFor } from '@/features/search/domain/street-stations';
+import {
+  stationsAlong,
+  stationsFor,
+} from '@/features/search/domain/street-stations';
 
 import type { Source } from './question';
 
@@ -40,7 +43,10 @@ function describePoint(bundle: Bundle, found: Found): object {
   const { nameFa, nameEn } = station;
   const identity = pin
     ? { id: null, ...namesOf(nearestStreet(bundle, pin)?.street) }
-    : { id: (place ?? station).id, ...(place ? namesOf(place) : { nameFa, nameEn }) };
+    : {
+        id: (place ?? station).id,
+        ...(place ? namesOf(place) : { nameFa, nameEn }),
+      };
   return { ...identity, lat, lng, station: station.id, metres };
 }
 
@@ -60,7 +66,9 @@ export function findQuestion({ bundle }: Source, body: unknown): object {
 export function searchQuestion({ bundle }: Source, body: unknown): object {
   const text = z.string().parse(body);
   const stationsOf = (found: Result) =>
-    found.kind === 'street' ? stationsAlong(bundle, found.street) : found.station;
+    found.kind === 'street'
+      ? stationsAlong(bundle, found.street)
+      : found.station;
   const stations = [
     ...find(bundle, text, { only: 'station' }),
     ...find(bundle, text),

@@ -22,7 +22,8 @@ export const search = catalogue(
   {
     similar: 'نتایج مشابه',
     onlySimilar: 'این نام پیدا نشد. نتایج مشابه:',
-    nothingFound: 'ایستگاه، مکان یا خیابانی با این نام پیدا نشد. املا را بررسی کنید.',
+    nothingFound:
+      'ایستگاه، مکان یا خیابانی با این نام پیدا نشد. املا را بررسی کنید.',
     nearest: '{{distance}} تا ایستگاه {{station}}',
     alsoCalled: 'نام دیگر: {{alias}}',
     neighbourhood: 'محله',

@@ -67,7 +67,8 @@ export const stations = catalogue(
     changeFor: 'تعویض خط به {{lines}}',
     changeAt: 'تعویض قطار در {{station}}',
     approximateAddress: '{{address}} (نشانی تقریبی)',
-    unknownStation: 'این ایستگاه در اطلاعات فعلی برنامه نیست. شاید حذف شده باشد.',
+    unknownStation:
+      'این ایستگاه در اطلاعات فعلی برنامه نیست. شاید حذف شده باشد.',
     openList: 'فهرست ایستگاه‌ها',
     address: 'نشانی',
     showOnMap: 'نمایش روی نقشه',

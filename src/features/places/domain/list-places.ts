@@ -40,7 +40,8 @@ export function listPlaces(
   if (query.trim() !== '') {
     if (scope === 'all') return find(bundle, query, { first: 'place' });
     return find(bundle, query, { only: 'place' }).filter(
-      (found) => found.kind !== 'street' && found.place && isIn(scope, found.place),
+      (found) =>
+        found.kind !== 'street' && found.place && isIn(scope, found.place),
     );
   }
   const compare = compareNames(language);

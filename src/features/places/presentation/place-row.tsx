@@ -55,7 +55,8 @@ export function PlaceRow({ found }: { found: Result }): ReactNode {
           </AppText>
         )}
         <AppText size="detail">
-          {whereabouts ?? (point && lineNamesAt(bundle, point.station, language))}
+          {whereabouts ??
+            (point && lineNamesAt(bundle, point.station, language))}
         </AppText>
       </ListRow>
       <View style={styles.actions}>
@@ -90,7 +91,13 @@ function useActions(found: Result): { label: string; onPress: () => void }[] {
   ];
 }
 
-function MapsAppButton({ found, name }: { found: Found; name: string }): ReactNode {
+function MapsAppButton({
+  found,
+  name,
+}: {
+  found: Found;
+  name: string;
+}): ReactNode {
   const mapsApp = useMapsApp(found.place ?? found.pin ?? found.station, name);
   return <RoundButton icon="map" fill="none" {...mapsApp} />;
 }

@@ -16,11 +16,7 @@ interface Props {
 
 const ICONS = { ...CATEGORY_ICONS, sights: 'photo-camera' } as const;
 
-export function ScopeChips({
-  scopes,
-  chosen,
-  onChange,
-}: Props): ReactNode {
+export function ScopeChips({ scopes, chosen, onChange }: Props): ReactNode {
   const t = useStrings('places');
   return (
     <ChipStrip role="radiogroup" label={t('category')}>

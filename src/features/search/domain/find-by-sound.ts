@@ -2,7 +2,13 @@ import { oncePer } from '@/core/domain/once-per';
 
 import { COST } from './costs';
 import { isPersian } from './fold-text';
-import { consonantsOf, soundsOf, vowelGap, vowelsOf, type Vowels } from './sounds';
+import {
+  consonantsOf,
+  soundsOf,
+  vowelGap,
+  vowelsOf,
+  type Vowels,
+} from './sounds';
 import type { Hit, TextIndex } from './text-index';
 import { wordEndingAt, wordStartsOf } from './text-index';
 

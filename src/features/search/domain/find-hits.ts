@@ -39,7 +39,10 @@ export function lookUp(
   const recent = recentLookups(index);
   let lookup = recent.get(key);
   if (!lookup) {
-    const run = { ...typed, meanings: meaningsOf(words, isLast, forgivesSlips) };
+    const run = {
+      ...typed,
+      meanings: meaningsOf(words, isLast, forgivesSlips),
+    };
     lookup = { run, hits: hitsFor(index, run, forgivesSlips) };
   }
   recent.delete(key);
@@ -74,7 +77,8 @@ function hitsFor(
   const hits = [
     ...spelt.filter((hit) => isLast || isLong || !hit.isUnfinished),
     ...sounded.map((hit) =>
-      hit.isUnfinished && (isKnownBySound || hit.last - hit.first >= words.length)
+      hit.isUnfinished &&
+      (isKnownBySound || hit.last - hit.first >= words.length)
         ? { ...hit, isDoubtful: true }
         : hit,
     ),

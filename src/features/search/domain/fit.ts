@@ -53,13 +53,19 @@ function isOfAnotherKind(name: readonly string[], named: number): boolean {
 /** Whether the named words of an address stand together, and are a street. */
 function namesAStreet(address: readonly string[], named: number): boolean {
   const roles = wordRoles();
-  const [first, last] = [31 - Math.clz32(named & -named), 31 - Math.clz32(named)];
+  const [first, last] = [
+    31 - Math.clz32(named & -named),
+    31 - Math.clz32(named),
+  ];
   const isWay = (at: number): boolean => roles.get(address[at]) === 'way';
   return (
     isWay(first) !== isWay(last) &&
     address
       .slice(first, last)
-      .every((word, at) => named & (1 << (first + at)) || roles.get(word) === 'title')
+      .every(
+        (word, at) =>
+          named & (1 << (first + at)) || roles.get(word) === 'title',
+      )
   );
 }
 

@@ -1,5 +1,8 @@
 import type { Bundle, Place, Station } from '@/features/network/domain/bundle';
-import { findStation, oneLinePerNumber } from '@/features/network/domain/lookup';
+import {
+  findStation,
+  oneLinePerNumber,
+} from '@/features/network/domain/lookup';
 import {
   PLACE_CATEGORIES,
   type PlaceCategory,
@@ -62,13 +65,11 @@ export function membersOf(bundle: Bundle, { members }: Group): Found[] {
 }
 
 export function groupsOf(bundle: Bundle): Group[] {
-  const categories = PLACE_CATEGORIES.map(
-    (category): Group => ({
-      kind: 'category',
-      names: CATEGORY_NAMES[category].flatMap(withPlaces),
-      members: bundle.places.filter((place) => place.category === category),
-    }),
-  );
+  const categories = PLACE_CATEGORIES.map((category): Group => ({
+    kind: 'category',
+    names: CATEGORY_NAMES[category].flatMap(withPlaces),
+    members: bundle.places.filter((place) => place.category === category),
+  }));
   const facilities = bundle.facilities.map(
     ({ code, labelFa, labelEn }): Group => ({
       kind: 'facility',

@@ -86,7 +86,13 @@ export function rankedOf(match: ResultMatch, asksForStreet: boolean): Ranked {
 
 export function asSimilar(row: Ranked): Ranked {
   const found = { ...row.found, isSimilar: true };
-  return { ...row, found, fit: FIT.similar, claim: NO_CLAIM, tier: TIER.similar };
+  return {
+    ...row,
+    found,
+    fit: FIT.similar,
+    claim: NO_CLAIM,
+    tier: TIER.similar,
+  };
 }
 
 /** For a result that no text of its own has found. */

@@ -116,5 +116,8 @@ export function rank(
     return ranked;
   const inTown = streetsInTown(bundle, words);
   const streets = new Set(inTown.map(({ found }) => subjectOf(found)));
-  return [...inTown, ...ranked.filter(({ found }) => !streets.has(subjectOf(found)))];
+  return [
+    ...inTown,
+    ...ranked.filter(({ found }) => !streets.has(subjectOf(found))),
+  ];
 }

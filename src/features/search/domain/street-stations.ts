@@ -10,7 +10,11 @@ import {
   metresToPaths,
 } from '@/features/network/domain/path-distance';
 import type { Path } from '@/features/network/domain/paths';
-import { pathsOf, streetsOf, type Street } from '@/features/network/domain/streets';
+import {
+  pathsOf,
+  streetsOf,
+  type Street,
+} from '@/features/network/domain/streets';
 
 import { wordRoles } from './common-words';
 import { wordsOf } from './fold-text';
@@ -57,7 +61,11 @@ function holdsName(words: readonly string[], name: string): boolean {
 }
 
 /** The stations that could be within reach, by the box around the paths. */
-function stationsAround(bundle: Bundle, points: Path, reach: number): Station[] {
+function stationsAround(
+  bundle: Bundle,
+  points: Path,
+  reach: number,
+): Station[] {
   const [lats, lngs] = [points.map((p) => p.lat), points.map((p) => p.lng)];
   const tall = reach / METRES_PER_DEGREE;
   const wide = tall / longitudeShrink(points[0]);

@@ -109,7 +109,9 @@ export function wordStartsOf(strip: Strip, needle: string): readonly number[] {
   const starts =
     needle.length <= OPENING.shortest
       ? scanFor(strip, needle)
-      : wordStartsOf(strip, shorter).filter((at) => text.startsWith(needle, at));
+      : wordStartsOf(strip, shorter).filter((at) =>
+          text.startsWith(needle, at),
+        );
   // Only what the text holds is kept, which bounds the memory.
   const longestKept = starts.length > 0 ? OPENING.longest : OPENING.shortest;
   if (needle.length <= longestKept) openings.set(needle, starts);

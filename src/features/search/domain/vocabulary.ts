@@ -42,7 +42,10 @@ const NUMBERS = [...ONES, ...TEN_TO_TWENTY, ...TWENTIES]
 
 export const ENTRIES = {
   /** Says that a station is meant. */
-  stop: ['ایستگاه ایستگاههای station stn stop', 'مترو متروی metro subway underground'],
+  stop: [
+    'ایستگاه ایستگاههای station stn stop',
+    'مترو متروی metro subway underground',
+  ],
   /** Says nothing about which place is meant. */
   filler: [
     'و o va and',

@@ -9,7 +9,11 @@ interface Props {
 }
 
 /** A list's search box. It holds the text, so that a key redraws it alone and the list follows. */
-export function QueryBox({ label, initialText = '', onQuery }: Props): ReactNode {
+export function QueryBox({
+  label,
+  initialText = '',
+  onQuery,
+}: Props): ReactNode {
   const [text, setText] = useState(initialText);
   return (
     <SearchCard

@@ -35,7 +35,11 @@ export function StationDetailScreen(): ReactNode {
   const other = otherLanguage(language);
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.contents} onScroll={onScroll} scrollEventThrottle={SCROLL_REPORT_MS}>
+      <ScrollView
+        contentContainerStyle={styles.contents}
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_REPORT_MS}
+      >
         <TitleSlab
           title={nameIn(language, station)}
           hasBackButton

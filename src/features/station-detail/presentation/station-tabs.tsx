@@ -29,7 +29,9 @@ interface Props {
 
 export function StationTabs({ station, initialTab, rows }: Props): ReactNode {
   const t = useStrings('stations');
-  const [tab, setTab] = useState(TABS.find((name) => name === initialTab) ?? TABS[0]);
+  const [tab, setTab] = useState(
+    TABS.find((name) => name === initialTab) ?? TABS[0],
+  );
   const Panel = PANELS[tab];
   return (
     <View>

@@ -13,11 +13,7 @@ import type { Station } from '@/features/network/domain/bundle';
 import { addressIn } from '@/features/network/presentation/address-in';
 
 /** A station's address. The Persian is there to show to a driver. */
-export function Whereabouts({
-  station,
-}: {
-  station: Station;
-}): ReactNode {
+export function Whereabouts({ station }: { station: Station }): ReactNode {
   const t = useStrings('stations');
   const language = useLanguage();
   const mapsApp = useMapsApp(station, nameIn(language, station));

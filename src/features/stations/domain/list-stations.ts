@@ -4,7 +4,10 @@ import type { Bundle, Station } from '@/features/network/domain/bundle';
 import { compareNames } from '@/features/search/domain/alphabetical';
 import { find, type Result } from '@/features/search/domain/find';
 import { foundStation } from '@/features/search/domain/found';
-import { stationsAlong, stationsFor } from '@/features/search/domain/street-stations';
+import {
+  stationsAlong,
+  stationsFor,
+} from '@/features/search/domain/street-stations';
 
 export interface ListedStation {
   readonly station: Station;

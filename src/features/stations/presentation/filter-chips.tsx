@@ -23,10 +23,7 @@ interface Props {
   readonly onChange: (filter: StationFilter) => void;
 }
 
-export function FilterChips({
-  filter,
-  onChange,
-}: Props): ReactNode {
+export function FilterChips({ filter, onChange }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings('stations');
   const bundle = useBundle();

@@ -27,7 +27,9 @@ export function StationListScreen(): ReactNode {
   const [order, setOrder] = useState<Order>('alphabetical');
   const whyNothing = useWhyNothing(query);
   const found = listStations(bundle, language, query);
-  const shown = found.filter(({ station }) => passesFilter(bundle, station, filter));
+  const shown = found.filter(({ station }) =>
+    passesFilter(bundle, station, filter),
+  );
   const best = shown.at(0)?.found;
   const total = bundle.stations.length;
   const matching = shown.filter(({ isSimilar }) => !isSimilar).length;
@@ -54,7 +56,11 @@ export function StationListScreen(): ReactNode {
       <View style={styles.top}>
         <View style={styles.search}>
           <View style={styles.field}>
-            <QueryBox key={timesCleared} label={t('search')} onQuery={setQuery} />
+            <QueryBox
+              key={timesCleared}
+              label={t('search')}
+              onQuery={setQuery}
+            />
           </View>
           <PlacesButton query={query} />
         </View>
