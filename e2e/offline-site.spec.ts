@@ -8,7 +8,8 @@ import { SITES } from './support/build-and-serve';
 import { SCREENS } from './support/screens';
 import { expect, test } from './support/test';
 
-test.use({ serviceWorkers: 'allow' });
+// With the server stopped, the browser logs each check of the feed.
+test.use({ serviceWorkers: 'allow', expectedErrors: /ERR_CONNECTION_REFUSED/ });
 
 let site, server, origin;
 
@@ -62,4 +63,27 @@ test('the site meets the browser’s rules for installing', async ({
   // Every test context is a private window.
   const causes = installabilityErrors.map(({ errorId }) => errorId);
   expect(causes.filter((cause) => cause !== 'in-incognito')).toEqual([]);
+});
+
+test('a tap on a notification brings the site to the front, or opens it', async ({
+  page,
+  context,
+}) => {
+  const [worker] = context.serviceWorkers();
+  // Only a real tap may focus or open a window, so those two calls are noted.
+  const tap = () =>
+    worker.evaluate(async () => {
+      const done = [];
+      WindowClient.prototype.focus = async () => done.push('focus');
+      self.clients.openWindow = async (url) => done.push(url);
+      await new Promise((waitUntil) => {
+        const notification = { close: () => done.push('close') };
+        const event = new Event('notificationclick');
+        self.dispatchEvent(Object.assign(event, { notification, waitUntil }));
+      });
+      return done;
+    });
+  expect(await tap()).toEqual(['close', 'focus']);
+  await page.goto('about:blank');
+  await expect.poll(tap).toEqual(['close', `${origin}/`]);
 });

@@ -177,13 +177,20 @@ feedTest.describe('with a feed', () => {
   );
 
   feedTest(
-    'a refused permission leaves the toggle off, and says why',
+    'a refusal’s reason is in view, with the toggle at the screen’s foot',
     async ({ page, context }) => {
       await context.grantPermissions([]);
+      await page.setViewportSize({ width: 360, height: 640 });
       await openSettings(page);
-      await page.getByRole('switch', { name: 'Data updates' }).click();
-      await expect(shown(page, 'Notifications are not allowed')).toBeVisible();
-      await expect(page.getByRole('switch', { checked: true })).toHaveCount(0);
+      const toggle = page.getByRole('switch', { name: 'Service notices' });
+      await toggle.evaluate((row) => row.scrollIntoView({ block: 'end' }));
+      await toggle.click();
+      const reason = shown(page, 'Notifications are not allowed');
+      await expect(reason).toBeInViewport({ ratio: 1 });
+      // It fails if anything, such as the tab bar, lies over the reason.
+      await reason.click({ trial: true });
+      await page.getByRole('button', { name: 'Close' }).click();
+      await expect(toggle).not.toBeChecked();
     },
   );
 

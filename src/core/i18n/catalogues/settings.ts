@@ -28,7 +28,8 @@ export const settings = catalogue(
     badAddress: 'The update’s address is not one that the app may use.',
     noConnection:
       'The update source could not be reached. Check your connection.',
-    stalled: 'Nothing arrived for 10 seconds. Try again with a better signal.',
+    stalled:
+      'Nothing arrived for 10\u00A0seconds. Try again with a better signal.',
     redirected:
       'The request was sent elsewhere. If this Wi-Fi has a login page, sign in first.',
     badStatus: 'The update source answered with an error. Try again later.',
@@ -49,72 +50,85 @@ export const settings = catalogue(
     noticeFromDay: 'From {{day}}',
     noticeFromTime: 'From {{time}} on {{day}}',
     arriveOnOpening:
-      'New data and service notices arrive when you open the app with a connection.',
+      'New data and service notices arrive when you open the app, and while it stays open.',
     nothingArrives: 'With no update source, there is nothing to notify you of.',
+    notificationsOff: 'Notifications are off',
     refused: 'Notifications are not allowed for this app.',
     openSettings: 'Open system settings',
     settingsNotOpened: 'System settings could not be opened.',
     refusedInBrowser:
       'Notifications are not allowed for this site. Allow them in your browser’s site settings.',
     noNotifications: 'Notifications are not available here.',
+
+    install: 'Install',
+    installToKeep:
+      'Install the app, so that the browser keeps your favourites and the offline map.',
+    installInSafari:
+      'Safari erases favourites and the offline map after a week without a visit. To avoid that, choose Share, then Add to Home Screen, and save your favourites there.',
   },
   {
     writeFailed:
-      'تغییر ذخیره نشد. کمی از حافظه را خالی کنید و دوباره تلاش کنید.',
-    readFailed: 'تنظیمات شما خوانده نشد. چیزی حذف نشده است.',
+      'ذخیره نشد. کمی از حافظهٔ گوشی را خالی کنید و دوباره امتحان کنید.',
+    readFailed: 'تنظیمات شما باز نشد، ولی چیزی پاک نشده است.',
     language: 'زبان',
     ownLanguageName: 'فارسی',
-    appVersion: 'نسخهٔ برنامه {{version}}، همراه با داده‌های {{date}}',
+    appVersion: 'نسخهٔ\u00A0{{version}} برنامه، با اطلاعات {{date}}',
 
     trips: 'سفرها',
-    extraMinutes: 'زمان اضافه در هر تعویض خط',
-    noExtraMinutes: 'هیچ',
-    less: 'یک دقیقه کمتر',
-    more: 'یک دقیقه بیشتر',
+    extraMinutes: 'زمان اضافه برای هر تعویض خط',
+    noExtraMinutes: 'ندارد',
+    less: 'یک\u00A0دقیقه کمتر',
+    more: 'یک\u00A0دقیقه بیشتر',
 
-    data: 'داده‌ها',
-    dataVersion: 'نسخهٔ داده‌ها: {{version}}',
-    lastCheck: 'آخرین بررسی موفق: {{date}}، ساعت {{time}}',
-    neverChecked: 'هنوز بررسی موفقی انجام نشده است',
-    noSource: 'این نسخه از برنامه منبعی برای به‌روزرسانی ندارد.',
-    check: 'بررسی به‌روزرسانی داده‌ها',
+    data: 'اطلاعات مترو',
+    dataVersion: 'نسخهٔ اطلاعات:\u00A0{{version}}',
+    lastCheck: 'آخرین بررسی موفق: {{date}}، ساعت\u00A0{{time}}',
+    neverChecked: 'هنوز بررسی نشده است',
+    noSource: 'این نسخهٔ برنامه به‌روزرسانی دریافت نمی‌کند.',
+    check: 'بررسی به‌روزرسانی',
     checking: 'در حال بررسی…',
-    downloading: 'در حال دریافت داده‌های تازه…',
-    updated: 'داده‌های تازه نصب شد',
-    upToDate: 'داده‌های شما به‌روز است',
-    updateFailed: 'به‌روزرسانی ناموفق بود؛ از داده‌های {{date}} استفاده می‌شود',
-    badAddress: 'برنامه اجازهٔ استفاده از نشانی این به‌روزرسانی را ندارد.',
-    noConnection:
-      'منبع به‌روزرسانی در دسترس نبود. اتصال اینترنت را بررسی کنید.',
-    stalled: '۱۰ ثانیه هیچ پاسخی نرسید. با اتصال بهتری دوباره تلاش کنید.',
+    downloading: 'در حال دریافت اطلاعات جدید…',
+    updated: 'اطلاعات جدید دریافت شد',
+    upToDate: 'اطلاعات شما به‌روز است',
+    updateFailed: 'به‌روزرسانی ناموفق بود؛ از اطلاعات {{date}} استفاده می‌شود',
+    badAddress: 'نشانی به‌روزرسانی معتبر نیست.',
+    noConnection: 'ارتباط با سرور برقرار نشد. اینترنت را بررسی کنید.',
+    stalled:
+      '۱۰\u00A0ثانیه پاسخی نرسید. جایی که آنتن بهتر است دوباره امتحان کنید.',
     redirected:
-      'درخواست به نشانی دیگری فرستاده شد. اگر این وای‌فای صفحهٔ ورود دارد، ابتدا وارد شوید.',
-    badStatus: 'منبع به‌روزرسانی خطا داد. بعداً دوباره تلاش کنید.',
-    tooLarge: 'حجم فایل از حد مجاز برنامه بیشتر است.',
+      'درخواست به سرور نرسید. اگر این وای‌فای صفحهٔ ورود دارد، اول وارد شوید.',
+    badStatus: 'سرور خطا داد. بعداً دوباره امتحان کنید.',
+    tooLarge: 'حجم فایل به‌روزرسانی بیش از حد مجاز است.',
     notTheFeed:
-      'پاسخ دریافتی دادهٔ به‌روزرسانی نبود. اگر این وای‌فای صفحهٔ ورود دارد، ابتدا وارد شوید.',
-    badManifest: 'مشخصات به‌روزرسانی ایراد دارد. بعداً دوباره تلاش کنید.',
-    badChecksum: 'فایل دریافتی سالم نبود. بعداً دوباره تلاش کنید.',
-    newerFormat: 'داده‌های تازه به نسخهٔ جدیدتری از برنامه نیاز دارد.',
-    badBundle: 'داده‌های منتشرشده ایراد دارد. بعداً دوباره تلاش کنید.',
+      'به‌جای به‌روزرسانی چیز دیگری دریافت شد. اگر این وای‌فای صفحهٔ ورود دارد، اول وارد شوید.',
+    badManifest: 'مشخصات به‌روزرسانی ایراد دارد. بعداً دوباره امتحان کنید.',
+    badChecksum: 'فایل سالم دریافت نشد. بعداً دوباره امتحان کنید.',
+    newerFormat: 'برای دریافت اطلاعات جدید، برنامه را به‌روز کنید.',
+    badBundle: 'اطلاعات منتشرشده ایراد دارد. بعداً دوباره امتحان کنید.',
     notStored:
-      'داده‌های تازه ذخیره نشد. کمی از حافظه را خالی کنید و دوباره تلاش کنید.',
+      'اطلاعات جدید ذخیره نشد. کمی از حافظهٔ گوشی را خالی کنید و دوباره امتحان کنید.',
 
     notifications: 'اعلان‌ها',
-    notifyDataUpdates: 'به‌روزرسانی داده‌ها',
-    notifyServiceNotices: 'اطلاعیه‌های سرویس‌دهی',
-    serviceNotice: 'اطلاعیهٔ سرویس‌دهی',
+    notifyDataUpdates: 'به‌روزرسانی اطلاعات',
+    notifyServiceNotices: 'اطلاعیه‌های مترو',
+    serviceNotice: 'اطلاعیهٔ مترو',
     noticeFromDay: 'از {{day}}',
-    noticeFromTime: 'از ساعت\u00A0{{time}} {{day}}',
+    noticeFromTime: 'از {{day}}، ساعت\u00A0{{time}}',
     arriveOnOpening:
-      'داده‌های تازه و اطلاعیه‌ها وقتی می‌رسند که برنامه را با اتصال به اینترنت باز کنید.',
-    nothingArrives:
-      'چون منبعی برای به‌روزرسانی نیست، اعلانی هم فرستاده نمی‌شود.',
+      'اطلاعات جدید و اطلاعیه‌ها وقتی می‌رسند که برنامه باز و اینترنت وصل باشد.',
+    nothingArrives: 'این نسخه به‌روزرسانی ندارد، پس اعلانی هم نمی‌فرستد.',
+    notificationsOff: 'اعلان‌ها خاموش است',
     refused: 'این برنامه اجازهٔ ارسال اعلان ندارد.',
-    openSettings: 'باز کردن تنظیمات دستگاه',
-    settingsNotOpened: 'تنظیمات دستگاه باز نشد.',
+    openSettings: 'تنظیمات گوشی',
+    settingsNotOpened: 'تنظیمات گوشی باز نشد.',
     refusedInBrowser:
-      'این سایت اجازهٔ ارسال اعلان ندارد. آن را در تنظیمات سایت در مرورگر فعال کنید.',
-    noNotifications: 'اعلان‌ها در اینجا در دسترس نیست.',
+      'این سایت اجازهٔ ارسال اعلان ندارد. در تنظیمات مرورگر به آن اجازه بدهید.',
+    noNotifications: 'اینجا امکان ارسال اعلان نیست.',
+
+    install: 'نصب',
+    installToKeep:
+      'برنامه را نصب کنید تا مرورگر علاقه‌مندی‌ها و نقشهٔ آفلاین را پاک نکند.',
+    installInSafari:
+      'اگر یک\u00A0هفته سر نزنید، سافاری علاقه‌مندی‌ها و نقشهٔ آفلاین را پاک می‌کند. از منوی اشتراک‌گذاری، برنامه را به صفحهٔ اصلی گوشی اضافه کنید و علاقه‌مندی‌ها را آنجا ذخیره کنید.',
   },
 );

@@ -2,18 +2,17 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { wordsFor } from '@/core/i18n/words';
+import { useIsShown } from '@/core/navigation/use-is-shown';
 import { onEachOpening } from '@/core/platform/on-each-opening';
 import { AppText } from '@/core/widgets/app-text';
-import { useFailureBanner } from '@/core/widgets/banner';
 import { Divider } from '@/core/widgets/list-row';
-import { Note } from '@/core/widgets/note';
 import { ToggleRow } from '@/core/widgets/toggle-row';
 import {
   useChangeSettings,
   useSetting,
 } from '@/features/preferences/presentation/use-settings';
 import type { Permission } from '@/features/updates/domain/notifier';
+import { RefusalDialog } from '@/features/updates/presentation/refusal-dialog';
 import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
 
 const TOPICS = {
@@ -23,57 +22,34 @@ const TOPICS = {
 
 type Toggle = keyof typeof TOPICS;
 
-const SETTINGS_NOT_OPENED = wordsFor('settings', 'settingsNotOpened');
-
-function PermissionNote({ permission }: { permission: Permission }): ReactNode {
-  const t = useStrings('settings');
-  const failure = useFailureBanner(SETTINGS_NOT_OPENED);
-  const { openSettings } = useUpdateServices().notifier;
-  if (permission === 'granted') return null;
-  const note = { icon: 'notifications-off', tone: 'warning' } as const;
-  if (permission === 'unsupported') {
-    return <Note {...note} text={t('noNotifications')} />;
-  }
-  if (!openSettings) return <Note {...note} text={t('refusedInBrowser')} />;
-  const open = (): void =>
-    void openSettings().then(failure.withdraw, failure.show);
-  return (
-    <Note
-      {...note}
-      text={t('refused')}
-      action={{ label: t('openSettings'), onPress: open }}
-    />
-  );
-}
-
 export function NotificationSettings(): ReactNode {
   const t = useStrings('settings');
   const { feed, notifier } = useUpdateServices();
   const notifiesUpdates = useSetting('notifyDataUpdates');
   const notifiesNotices = useSetting('notifyServiceNotices');
   const changeSettings = useChangeSettings();
-  const [permission, setPermission] = useState<Permission | null>(null);
-  const isAnyOn = notifiesUpdates || notifiesNotices;
-  const isWatching = isAnyOn || permission === 'refused';
+  const isShown = useIsShown();
+  const [answer, setAnswer] = useState<Permission>();
+  const isWatching = isShown && (notifiesUpdates || notifiesNotices);
 
-  // Permission can be given or taken back outside the app.
+  // Permission can be taken back outside the app.
   useEffect(() => {
     if (!isWatching) return;
     const follow = (current: Permission): void => {
-      setPermission(current);
-      if (current === 'granted' || !isAnyOn) return;
+      if (current === 'granted') return;
+      setAnswer(current);
       changeSettings({ notifyDataUpdates: false, notifyServiceNotices: false });
     };
     return onEachOpening(() => notifier.permission().then(follow, () => {}));
-  }, [isWatching, isAnyOn, notifier, changeSettings]);
+  }, [isWatching, notifier, changeSettings]);
 
   async function turn(toggle: Toggle, isOn: boolean): Promise<void> {
     if (isOn) {
-      const answer = await notifier
+      const given = await notifier
         .askPermission({ topic: TOPICS[toggle], topicName: t(toggle) })
         .catch((): Permission => 'unsupported');
-      setPermission(answer);
-      if (answer !== 'granted') return;
+      setAnswer(given);
+      if (given !== 'granted') return;
     }
     changeSettings({ [toggle]: isOn });
   }
@@ -95,7 +71,9 @@ export function NotificationSettings(): ReactNode {
           onChange={(isOn) => turn('notifyServiceNotices', isOn)}
         />
       </View>
-      {permission && <PermissionNote permission={permission} />}
+      {answer && answer !== 'granted' && (
+        <RefusalDialog refusal={answer} onClose={() => setAnswer(undefined)} />
+      )}
       <AppText size="caption" tone="muted">
         {t(feed ? 'arriveOnOpening' : 'nothingArrives')}
       </AppText>

@@ -41,8 +41,9 @@ it('reverts a refused toggle, and links to system settings', async () => {
     notifier: fakeNotifier('refused'),
   });
   await press('Data updates', 'switch');
-  expect(toggle('Data updates')).not.toBeChecked();
+  expect(screen.getByText(/^Notifications are not allowed/)).toBeVisible();
   await press('Open system settings');
+  expect(toggle('Data updates')).not.toBeChecked();
   expect(notifier.openSettings).toHaveBeenCalled();
 });
 
@@ -101,6 +102,8 @@ it('sends nothing once permission is taken back, and turns the toggles off', asy
   await publish(services, next, [notice('a')]);
   expect(bodies(services)).toEqual([]);
   await restartApp('/settings', services);
+  expect(screen.getByText(/^Notifications are not allowed/)).toBeVisible();
+  await press('Close');
   expect(toggle('Data updates')).not.toBeChecked();
   expect(toggle('Service notices')).not.toBeChecked();
 });
