@@ -12,14 +12,14 @@ const OPTIONAL_WORDS = /(?<=^| )(خیابان|شهید|سپهبد|دکتر|ای�
 /** A name as the tables write it, or nothing where the text is no name. */
 export function streetName(text: string): string | null {
   const name = tidy(text)
+    .replace(/^[^\p{L}\p{N}]+/u, '')
     .replaceAll('ي', 'ی')
     .replaceAll('ك', 'ک')
     .replaceAll('ـ', '')
     .replace(/ ?\u200c+ | \u200c+/g, ' ')
     .replace(/^بولوار /, 'بلوار ')
     .replace(/ (--|_) /g, ' - ')
-    .replace(/ ?\( ?([^()]*?) ?\)/g, ' ($1)')
-    .replace(/^[^\p{L}\p{N}]+/u, '');
+    .replace(/ ?\( ?([^()]*?) ?\)/g, ' ($1)');
   return /\p{L}/u.test(name) && !DESCRIPTION.test(name) ? name : null;
 }
 

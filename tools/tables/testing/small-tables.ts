@@ -82,7 +82,7 @@ type TableName = keyof typeof SMALL_TABLES;
 /** A table's new text, or a piece of it and what replaces that. */
 export type TableEdits = Partial<
   Record<
-    TableName | `special-services${string}`,
+    TableName | `special-services${string}` | `street${string}` | 'entrances',
     string | readonly [string | RegExp, string]
   >
 >;

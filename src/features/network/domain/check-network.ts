@@ -2,6 +2,7 @@ import { err, ok, type Result } from 'neverthrow';
 import type { z } from 'zod';
 
 import type { BundleFault, Faults, Network } from './bundle-fault';
+import { entranceFaults } from './entrance-faults';
 import { referenceFaults } from './reference-faults';
 import { rideFaults } from './ride-faults';
 import { listSizeFaults, stopTimeFaults } from './size-faults';
@@ -13,6 +14,7 @@ function* integrityFaults(network: Network): Faults {
   yield* stopTimeFaults(network);
   yield* referenceFaults(network);
   yield* stationFaults(network);
+  yield* entranceFaults(network);
   yield* rideFaults(network);
   yield* specialServiceFaults(network);
 }
