@@ -1,32 +1,40 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useSyncExternalStore } from 'react';
 
+import { oncePer } from '../domain/once-per';
+import { onEachOpening } from '../platform/on-each-opening';
 import { useServices } from '../services';
 import type { Clock } from './clock';
 
 const MINUTE_MS = 60_000;
 
+/** One timer for all of a clock's readers, which runs while there are any. */
+const subscriberFor = oncePer((clock: Clock) => {
+  const readers = new Set<() => void>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stopFollowingApp = (): void => {};
+
+  function tick(): void {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (clock.now() % MINUTE_MS));
+    readers.forEach((refresh) => refresh());
+  }
+
+  return (refresh: () => void) => {
+    if (readers.size === 0) stopFollowingApp = onEachOpening(tick);
+    readers.add(refresh);
+    return () => {
+      readers.delete(refresh);
+      if (readers.size > 0) return;
+      clearTimeout(timer);
+      stopFollowingApp();
+    };
+  };
+});
+
 /** Reads the clock again as each minute turns, and on return to the app. */
 function useClockReading(read: (clock: Clock) => number): number {
   const { clock } = useServices();
-  const subscribe = useCallback(
-    (refresh: () => void) => {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const tick = (): void => {
-        clearTimeout(timer);
-        timer = setTimeout(tick, MINUTE_MS - (clock.now() % MINUTE_MS));
-        refresh();
-      };
-      tick();
-      const appState = AppState.addEventListener('change', tick);
-      return () => {
-        clearTimeout(timer);
-        appState.remove();
-      };
-    },
-    [clock],
-  );
-  return useSyncExternalStore(subscribe, () => read(clock));
+  return useSyncExternalStore(subscriberFor(clock), () => read(clock));
 }
 
 /** The start of this minute. */
