@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { directionOf, type Language } from '../domain/language';
+import { withUnbrokenNumbers } from '../domain/unbroken-numbers';
 import { useLanguage } from '../i18n/use-language';
 import {
   fontFamily,
@@ -59,6 +60,9 @@ function styleFor(
   return style;
 }
 
+const unbroken = (child: ReactNode): ReactNode =>
+  typeof child === 'string' ? withUnbrokenNumbers(child) : child;
+
 /**
  * With `aria-live="polite"` a screen reader says each change of the text, and
  * with `role="alert"` its appearance too. A heading with no level is the title
@@ -71,6 +75,7 @@ export function AppText({
   isCentred = false,
   script: ownScript,
   style,
+  children,
   ...text
 }: Look & TextProps): ReactNode {
   const language = useLanguage();
@@ -87,6 +92,10 @@ export function AppText({
         styleFor(language, scheme, { size, weight, tone, isCentred, script }),
         style,
       ]}
-    />
+    >
+      {Array.isArray(children)
+        ? Children.map(children, unbroken)
+        : unbroken(children)}
+    </Shown>
   );
 }
