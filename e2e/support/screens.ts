@@ -4,7 +4,7 @@ export const SCREENS = [
     name: 'Network Map',
     url: '/',
     en: /^Data updated/,
-    fa: /^به‌روزرسانی داده‌ها/,
+    fa: /^به‌روزرسانی اطلاعات/,
   },
   { name: 'Route Planner', url: '/plan', en: 'Plan a trip', fa: 'یافتن مسیر' },
   {
@@ -39,5 +39,6 @@ export const SCREENS = [
     fa: 'تجریش',
   },
   { name: 'Favourites', url: '/favourites', en: /^No favourites yet/, fa: '★' },
+  { name: 'Riding the metro', url: '/riding', en: 'Line 7', fa: 'خط ۷' },
   { name: 'Settings', url: '/settings', en: 'English', fa: 'فارسی' },
 ];

@@ -10,6 +10,7 @@ import { geo } from './catalogues/geo';
 import { map } from './catalogues/map';
 import { places } from './catalogues/places';
 import { planner } from './catalogues/planner';
+import { riding } from './catalogues/riding';
 import { route } from './catalogues/route';
 import { search } from './catalogues/search';
 import { settings } from './catalogues/settings';
@@ -26,6 +27,7 @@ const catalogues = {
   map,
   places,
   planner,
+  riding,
   route,
   search,
   settings,
@@ -81,21 +83,9 @@ void i18n.init({
   interpolation: { escapeValue: false, alwaysFormat: true },
 });
 
-type Lookup = (key: string, values?: object) => string;
-
 export function stringsIn<Name extends CatalogueName>(
   language: Language,
   name: Name,
 ): Strings<Name> {
-  const translate = i18n.getFixedT(language, name) as Lookup;
-  const entries: Record<string, string> = catalogues[name][language];
-  // i18next's search for a key costs more than a view, and only plurals need it.
-  const lookup: Lookup = (key, values) => {
-    const entry = entries[key];
-    if (entry === undefined) return translate(key, values);
-    return values
-      ? i18n.services.interpolator.interpolate(entry, values, language, {})
-      : entry;
-  };
-  return lookup as Strings<Name>;
+  return i18n.getFixedT(language, name) as Strings<Name>;
 }

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 
 import type { Language } from '../domain/language';
 import { formatsIn, type Formats } from './formats';
@@ -13,8 +13,7 @@ export function useLanguage(): Language {
 export function useStrings<Name extends CatalogueName>(
   name: Name,
 ): Strings<Name> {
-  const language = useLanguage();
-  return useMemo(() => stringsIn(language, name), [language, name]);
+  return stringsIn(useLanguage(), name);
 }
 
 export function useFormats(): Formats {
