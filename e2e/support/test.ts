@@ -17,7 +17,9 @@ export const test = base.extend({
     const errors = [];
     page.on('pageerror', (error) => errors.push(String(error)));
     page.on('console', (message) => {
-      if (message.type() === 'error') errors.push(message.text());
+      // A test that goes offline may cut the check that each launch makes.
+      const isCheck = message.location().url.includes('/feed/manifest.json');
+      if (message.type() === 'error' && !isCheck) errors.push(message.text());
     });
     await page.clock.setSystemTime(now);
     await provide(page);

@@ -1,38 +1,61 @@
-import { LocaleProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import {
+  DarkTheme,
+  DefaultTheme,
+  LocaleProvider,
+  ThemeProvider,
+  type Theme as RouterTheme,
+} from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { directionOf, type Language } from '@/core/domain/language';
 import { LanguageContext } from '@/core/i18n/use-language';
+import { SystemChrome } from '@/core/platform/system-chrome';
 import { useDocumentLanguage } from '@/core/platform/use-document-language';
-import { colours } from '@/core/theme';
+import { palettes, SchemeContext, type Scheme } from '@/core/theme';
 import { BannerHost } from '@/core/widgets/banner';
 import { DirectionView } from '@/core/widgets/direction-view';
+import type { Theme } from '@/features/preferences/domain/settings';
 
 interface Props {
   readonly language: Language;
+  readonly theme: Theme;
   readonly children: ReactNode;
 }
 
-/** Gives every screen its language, direction, gestures and banner. */
-export function AppFrame({ language, children }: Props): ReactNode {
+/** The navigators paint this behind a screen that slides. */
+const onPaper = (stock: RouterTheme, scheme: Scheme): RouterTheme => ({
+  ...stock,
+  colors: { ...stock.colors, background: palettes[scheme].paper },
+});
+
+const ROUTER_THEMES = {
+  light: onPaper(DefaultTheme, 'light'),
+  dark: onPaper(DarkTheme, 'dark'),
+};
+
+/** Gives every screen its language, direction, colours and banner. */
+export function AppFrame({ language, theme, children }: Props): ReactNode {
   useDocumentLanguage(language);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
   return (
     <LanguageContext value={language}>
-      <LocaleProvider direction={directionOf(language)}>
-        <StatusBar style="dark" />
-        <GestureHandlerRootView style={styles.frame}>
-          <DirectionView style={styles.frame}>
-            <BannerHost>{children}</BannerHost>
-          </DirectionView>
-        </GestureHandlerRootView>
-      </LocaleProvider>
+      <SchemeContext value={scheme}>
+        <SystemChrome isChosen={theme !== 'system'} />
+        <ThemeProvider value={ROUTER_THEMES[scheme]}>
+          <LocaleProvider direction={directionOf(language)}>
+            <GestureHandlerRootView>
+              <DirectionView
+                style={{ flex: 1, backgroundColor: palettes[scheme].paper }}
+              >
+                <BannerHost>{children}</BannerHost>
+              </DirectionView>
+            </GestureHandlerRootView>
+          </LocaleProvider>
+        </ThemeProvider>
+      </SchemeContext>
     </LanguageContext>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, backgroundColor: colours.paper },
-});

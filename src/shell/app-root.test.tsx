@@ -6,7 +6,7 @@ import { renderApp } from '@/testing/render-app';
 
 it('says in Persian that an unknown page does not exist', async () => {
   await renderApp('/nowhere', { deviceLanguage: 'fa' });
-  expect(screen.getByText('این صفحه وجود ندارد.')).toBeVisible();
+  expect(screen.getByText('این صفحه پیدا نشد.')).toBeVisible();
 });
 
 it('offers another try when a screen throws, and keeps the tabs', async () => {

@@ -29,7 +29,7 @@ function LaunchedApp(): ReactNode {
   useWarmUp(launch?.bundle);
   if (!launch) return null;
   return (
-    <AppFrame language={launch.language}>
+    <AppFrame language={launch.language} theme={launch.theme}>
       <BundleContext value={launch.bundle}>{screens}</BundleContext>
     </AppFrame>
   );

@@ -5,15 +5,24 @@ import { useFontsReady } from '@/core/platform/use-fonts-ready';
 import { useRecords } from '@/core/storage/use-records';
 import { avoidedStationKind } from '@/features/closures/domain/avoided';
 import type { Bundle } from '@/features/network/domain/bundle';
-import { settingsKind } from '@/features/preferences/domain/settings';
+import {
+  settingsKind,
+  type Theme,
+} from '@/features/preferences/domain/settings';
 import { useActiveBundle } from '@/features/updates/presentation/use-active-bundle';
 import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
 
 /** Storage that never answers must not leave the screen blank for good. */
 const PATIENCE_MS = 3000;
 
-/** Null until it is known, so that no screen flashes a wrong language, date or route. */
-export function useLaunch(): { language: Language; bundle: Bundle } | null {
+interface Launch {
+  readonly language: Language;
+  readonly theme: Theme;
+  readonly bundle: Bundle;
+}
+
+/** Null until it is known, so that no screen flashes a wrong language, theme, date or route. */
+export function useLaunch(): Launch | null {
   const { deviceLanguage, shippedBundle } = useUpdateServices();
   const areFontsReady = useFontsReady();
   const settings = useRecords(settingsKind);
@@ -33,6 +42,7 @@ export function useLaunch(): { language: Language; bundle: Bundle } | null {
   if (!areFontsReady || !(isKnown || isOverdue)) return null;
   return {
     language: settings.items.at(0)?.language ?? deviceLanguage,
+    theme: settings.items.at(0)?.theme ?? 'system',
     bundle: bundle ?? shippedBundle,
   };
 }

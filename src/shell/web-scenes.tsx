@@ -11,7 +11,6 @@ const shown: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   contain: 'strict',
-  outline: 'none',
 };
 // Unlike `display: none`, this keeps a screen's layout and scroll position.
 const hidden: CSSProperties = {

@@ -1,7 +1,11 @@
 export function notePress(_control: unknown): void {}
 
 export function moveFocusTo(element: HTMLElement): void {
-  if (element.tabIndex < 0) element.tabIndex = -1;
+  if (element.tabIndex < 0) {
+    // Not a control, so it is only a place to read or tab on from.
+    element.tabIndex = -1;
+    element.style.outline = 'none';
+  }
   // A sheet starts below the screen, and must not drag the page after it.
   element.focus({ preventScroll: true });
 }

@@ -4,16 +4,21 @@ const READABLE_CONTRAST = 4.5;
 /** Darker than this, a line's colour would no longer be recognised. */
 const SHADES = [1, 0.97, 0.94, 0.91, 0.88];
 
-const channelsOf = (colour: string): Channels =>
+export const channelsOf = (colour: string): Channels =>
   [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
 
-/** As WCAG defines it. */
-function contrastWithWhite(channels: Channels): number {
+function luminanceOf(channels: Channels): number {
   const [red, green, blue] = channels.map((channel) => {
     const share = channel / 255;
     return share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4;
   });
-  return 1.05 / (0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05);
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** As WCAG defines it. */
+export function contrastOf(one: Channels, other: Channels): number {
+  const levels = [one, other].map((colour) => luminanceOf(colour) + 0.05);
+  return Math.max(...levels) / Math.min(...levels);
 }
 
 /**
@@ -26,7 +31,7 @@ export function readableOn(colour: string): {
 } {
   for (const shade of SHADES) {
     const shaded = channelsOf(colour).map((level) => Math.round(level * shade));
-    if (contrastWithWhite(shaded) >= READABLE_CONTRAST) {
+    if (contrastOf(shaded, [255, 255, 255]) >= READABLE_CONTRAST) {
       return { fill: `rgb(${shaded.join(', ')})`, tone: 'white' };
     }
   }

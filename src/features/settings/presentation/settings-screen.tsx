@@ -7,13 +7,18 @@ import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { useRecords, useRecordStore } from '@/core/storage/use-records';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
+import { Divider } from '@/core/widgets/list-row';
 import { Note } from '@/core/widgets/note';
 import { ScrollingScreen } from '@/core/widgets/screen';
 import { SegmentedControl } from '@/core/widgets/segmented-control';
 import { TitleSlab } from '@/core/widgets/title-slab';
 import { AllServiceNotices } from '@/features/closures/presentation/service-notices';
-import { settingsKind } from '@/features/preferences/domain/settings';
-import { useChangeSettings } from '@/features/preferences/presentation/use-settings';
+import { settingsKind, THEMES } from '@/features/preferences/domain/settings';
+import {
+  useChangeSettings,
+  useSetting,
+} from '@/features/preferences/presentation/use-settings';
+import { RidingLink } from '@/features/riding/presentation/riding-link';
 import { useUpdateServices } from '@/features/updates/presentation/use-update-services';
 
 import { DataSettings } from './data-settings';
@@ -46,6 +51,7 @@ export function SettingsScreen(): ReactNode {
   const t = useStrings('settings');
   const common = useStrings('common');
   const language = useLanguage();
+  const theme = useSetting('theme');
   const changeSettings = useChangeSettings();
   const { status } = useRecords(settingsKind);
   const { load } = useRecordStore(settingsKind);
@@ -70,8 +76,21 @@ export function SettingsScreen(): ReactNode {
           onChange={(chosen) => changeSettings({ language: chosen })}
         />
       </Section>
+      <Section title={common('theme')}>
+        <SegmentedControl
+          label={common('theme')}
+          options={THEMES.map((value) => ({
+            value,
+            label: common(`${value}Theme`),
+          }))}
+          value={theme}
+          onChange={(chosen) => changeSettings({ theme: chosen })}
+        />
+      </Section>
       <Section title={t('trips')}>
         <TripSettings />
+        <Divider />
+        <RidingLink />
       </Section>
       <Section title={t('data')}>
         <DataSettings />
