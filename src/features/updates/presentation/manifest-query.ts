@@ -1,8 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { skipToken, useQuery, type QueryClient } from '@tanstack/react-query';
-import type {
-  PersistQueryClientOptions,
-  PersistedClient,
+import {
+  persistQueryClientRestore,
+  type PersistQueryClientOptions,
+  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import type { ResultAsync } from 'neverthrow';
 
@@ -52,6 +53,16 @@ export function manifestPersistence(
         queryKey[0] === MANIFEST && state.data !== undefined,
     },
   };
+}
+
+/** Another browser tab may have stored a later one, which this must not write over. */
+export async function rereadManifest(
+  queryClient: QueryClient,
+  storage: KeyValueStore,
+): Promise<void> {
+  const options = { queryClient, ...manifestPersistence(storage) };
+  // If it cannot be read, the one in memory stands.
+  await persistQueryClientRestore(options).catch(() => {});
 }
 
 /** Gives the feed's manifest, or the one held if that is the later. */

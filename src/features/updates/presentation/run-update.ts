@@ -7,7 +7,7 @@ import { askFeed, type ContentFeed } from '../domain/content-feed';
 import type { Downloads } from '../domain/downloads';
 import type { SentManifest } from '../domain/manifest';
 import { isFaultOfBundle, type UpdateFailure } from '../domain/update-failure';
-import { refreshManifest } from './manifest-query';
+import { refreshManifest, rereadManifest } from './manifest-query';
 import { activeBundleQuery } from './use-active-bundle';
 import type { UpdateServices } from './use-update-services';
 
@@ -32,6 +32,7 @@ export async function runUpdate(
 ): Promise<UpdateResult> {
   const query = activeBundleQuery(downloads);
   const active = await queryClient.ensureQueryData(query);
+  await rereadManifest(queryClient, services.storage);
 
   const install = (
     manifest: SentManifest,

@@ -101,6 +101,19 @@ it('ignores an older manifest, as a stale cache sends, also after a restart', as
   expect(screen.queryByText(/Notice shut/)).toBeNull();
 });
 
+it('takes up the notices that another tab has stored, though its own check fails', async () => {
+  const { feed, storage } = await open('/settings', release(frozenBundle));
+  const cache = JSON.parse(storage.items.get('query-cache'));
+  const [{ state }] = cache.clientState.queries;
+  state.data.notices = [notice('shut')];
+  state.dataUpdatedAt += 1;
+  storage.items.set('query-cache', JSON.stringify(cache));
+  feed.release = null;
+  await press(CHECK);
+  expect(screen.getByText(/Notice shut/)).toBeVisible();
+  expect(storage.items.get('query-cache')).toContain('Notice shut');
+});
+
 it('stores the manifest as it came, and reads an unknown effect as text', async () => {
   const notices = [notice('slow', { effect: 'slowed', byMinutes: 5 })];
   const sent = release(frozenBundle, { notices, fares: 7 });
