@@ -16,6 +16,12 @@ const COUNTS: Record<string, (network: Network) => number> = {
   aliases: ({ stations }) => stations.flatMap((it) => it.aliases).length,
   facilities: ({ stations }) =>
     stations.flatMap((it) => it.facilityCodes).length,
+  streets: ({ streetMap }) => streetMap?.roads.length ?? 0,
+  'street-names': ({ streetMap }) =>
+    streetMap?.roads.filter((it) => it.nameEn).length ?? 0,
+  areas: ({ streetMap }) => streetMap?.areas.length ?? 0,
+  entrances: ({ entrances }) => entrances?.length ?? 0,
+  'riding-facts': ({ ridingFacts }) => ridingFacts?.length ?? 0,
   credits: ({ credits }) => credits.length,
 };
 

@@ -72,7 +72,7 @@ export const settings = catalogue(
     readFailed: 'تنظیمات شما باز نشد، ولی چیزی پاک نشده است.',
     language: 'زبان',
     ownLanguageName: 'فارسی',
-    appVersion: 'نسخهٔ\u00A0{{version}} برنامه، با اطلاعات {{date}}',
+    appVersion: 'نسخهٔ برنامه {{version}}، با اطلاعات {{date}}',
 
     trips: 'سفرها',
     extraMinutes: 'زمان اضافه برای هر تعویض خط',
