@@ -102,12 +102,12 @@ export function importWorkbooks(
     const trainCount = trains.length;
     return [{ lineId: line.id, trainCount, isChanged, date: newDate }];
   });
-  refuseDoubts(doubts.flat(), accepted);
+  const passed = refuseDoubts(doubts.flat(), accepted);
   if (lines.some((line) => dates.get(line.id) !== line.timetableDate)) {
     const rows = [...dates].map(([id, day]) => [id, day ?? '']);
     const file = join(tablesFolder, 'timetable-dates.csv');
     outputs.push([file, tableText([['line', 'date'], ...rows])]);
   }
   writeFiles(outputs);
-  return { imported, notes: books.flatMap(({ notes }) => notes) };
+  return { imported, notes: [...books.flatMap(({ notes }) => notes), ...passed] };
 }
