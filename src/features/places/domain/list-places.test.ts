@@ -1,3 +1,4 @@
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { frozenBundle as bundle } from '@/testing/frozen-bundle';
 
@@ -5,7 +6,7 @@ import { listPlaces, scopesOf } from './list-places';
 
 const sureFor = (query, scope = 'all', language = 'en') =>
   listPlaces(bundle, language, query, scope)
-    .filter(({ isSimilar }) => !isSimilar)
+    .filter(({ isSimilar, place }) => place && !isSimilar)
     .map(({ place }) => place.nameEn);
 const named = (pattern) =>
   bundle.places
@@ -68,4 +69,25 @@ it('can tell any two namesakes apart by category or nearest station', () => {
     );
     expect(new Set(rows).size).toBe(bundle.places.length);
   }
+});
+
+it.each([
+  ['فرودگاه امام', 'imam-khomeini-airport'],
+  ['Karaj', 'karaj'],
+])('leads with the station for "%s", which no place is called', (query, id) => {
+  for (const data of [bundle, shippedBundle]) {
+    expect(listPlaces(data, 'en', query, 'all')[0]).toMatchObject({
+      kind: 'station',
+      station: { id },
+      isSimilar: false,
+    });
+  }
+});
+
+it('finds both airports, the place first', () => {
+  const names = listPlaces(bundle, 'en', 'airport', 'all').map(
+    ({ place, station }) => (place ?? station).nameEn,
+  );
+  expect(names[0]).toBe('Mehrabad Airport');
+  expect(names).toContain('Imam Khomeini Airport');
 });

@@ -23,3 +23,14 @@ it("groups a station's places, measuring any that the bundle did not", () => {
     'gym 500',
   ]);
 });
+
+it('leaves out a town 21 km away, though no station is nearer to it', () => {
+  const near = placesNear(frozenBundle, stationOf(frozenBundle, 'kahrizak'));
+  const all = frozenBundle.places.filter(
+    ({ nearestStationId }) => nearestStationId === 'kahrizak',
+  );
+  expect(all.some(({ distanceM }) => distanceM > 20_000)).toBe(true);
+  expect(near.map(({ place }) => place)).toEqual(
+    all.filter(({ distanceM }) => distanceM <= 2000),
+  );
+});

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { press, typeInto } from '@/testing/actions';
 import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { renderApp } from '@/testing/render-app';
@@ -58,4 +59,28 @@ it('shows Persian names alone when the data has no English ones', async () => {
   expect(screen.queryByLabelText('Sights')).toBeNull();
   await type('Milad hospital');
   expect(screen.getAllByText('بیمارستان میلاد').length).toBe(1);
+});
+
+it.each(['medical', 'درمانی'])('lists the category "%s"', async (text) => {
+  await renderApp('/places');
+  await type(text);
+  expect(screen.getByText('134 places')).toBeVisible();
+});
+
+it('routes to an airport that is only a station', async () => {
+  await renderApp('/places?q=فرودگاه امام');
+  await press('Route to here');
+  expect(screen.getByLabelText('To')).toHaveDisplayValue(/Khomeini Airport/);
+});
+
+it("offers a street's stations", async () => {
+  await renderApp('/places?q=Valiasr street', { shippedBundle });
+  await press('Its stations');
+  await press('Route to here');
+  expect(screen.getByLabelText('To')).toHaveDisplayValue(/Meydan-e Jahad/);
+});
+
+it('opens as usual at the id of a place that the data has lost', async () => {
+  await renderApp('/places?id=gone');
+  expect(screen.getByText('Azadi Tower')).toBeVisible();
 });

@@ -37,10 +37,10 @@ export const COST = {
   minorPlace: 2,
   /** For the order of streets, of which riders mostly mean the big ones. */
   roadClass: { expressway: 0, primary: 0, secondary: 12, tertiary: 30 },
-  /** Taken off a street for each of its first few stations. */
-  station: 8,
+  /** Taken off a street that has no station, one, two, or more. */
+  served: [0, 18, 23, 28],
   /** A street, when no word of the query says that one is meant. */
-  unaskedStreet: 54,
+  unaskedStreet: 58,
 } as const;
 
 /** A guess is shown only when it costs at most this much above the best. */

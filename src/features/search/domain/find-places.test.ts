@@ -69,6 +69,12 @@ test.each([
   expect(found.isSimilar).toBe(true);
 });
 
+test('a name in another spelling only resembles the start of a longer one', () => {
+  expect(sureIn(frozenBundle, 'karadj').map(({ kind }) => kind)).toEqual([
+    'station',
+  ]);
+});
+
 test('a respelt word finds every name that holds it', () => {
   const all = frozenBundle.places.filter(({ name }) =>
     name.includes('بقیه‌الله'),

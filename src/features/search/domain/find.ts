@@ -8,13 +8,14 @@ import { rank, type RankOptions } from './rank';
 export type { Found, FoundStreet, Result };
 
 export interface FindOptions extends RankOptions {
-  /** Puts this kind first among the whole names, the parts and the similar. */
+  /** Puts this kind first among those that fit about as well. */
   readonly first?: 'station' | 'place';
 }
 
-function closenessOf({ fit }: Ranked): number {
-  if (fit === FIT.similar) return 2;
-  return fit <= FIT.guessed ? 0 : 1;
+function closenessOf({ fit, found }: Ranked): number {
+  if (fit <= FIT.said && found.alias === undefined) return 0;
+  if (fit <= FIT.guessed) return 1;
+  return fit === FIT.similar ? 3 : 2;
 }
 
 /** Best first and similar ones last. Blank text finds nothing. */

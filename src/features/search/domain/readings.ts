@@ -1,8 +1,7 @@
-import { partGeneralWords, wordRoles } from './common-words';
+import { partGeneralWords } from './common-words';
 import { COST, GUESS_MARGIN } from './costs';
 import { wordsOf } from './fold-text';
 import { onOtherKeyboards } from './keyboard';
-import type { WordRole } from './vocabulary';
 
 /** One way to take the query. */
 export interface Reading {
@@ -23,17 +22,14 @@ export interface Reading {
 const LINE_NUMBER = /(?:^|\s)(?:line|خط)\s*[\d۰-۹٠-٩](?=\s|$)/gi;
 /** The "-e" or "-ye" that joins a word to the next, which is yet to be typed. */
 const OPEN_EZAFE = /(\S)[\s-]+(?:ye?|e|i)\s*$/i;
-const ASIDES: (WordRole | undefined)[] = ['stop', 'filler'];
 const MIN_LETTERS_FOR_A_RETYPED_SLIP = 7;
 
 /** The plainest reading first. */
 export function readingsOf(query: string): Reading[] {
   const closed = query.replace(OPEN_EZAFE, '$1');
-  const named = wordsOf(closed.replace(LINE_NUMBER, ' '));
-  // A line beside a name only says where it is. On its own it is what is sought.
-  const roles = wordRoles();
-  const hasName = named.some((word) => !ASIDES.includes(roles.get(word)));
-  const words = hasName ? named : wordsOf(closed);
+  // A line beside a name only says where it is, unless the line is what is sought.
+  const withLine = wordsOf(closed);
+  const words = wordsOf(closed.replace(LINE_NUMBER, ' '));
   const parted = words.flatMap(partGeneralWords);
   const retyped = [
     ...new Set(onOtherKeyboards(query).map((text) => wordsOf(text).join(' '))),
@@ -41,6 +37,7 @@ export function readingsOf(query: string): Reading[] {
 
   return [
     { words, floor: 0 },
+    ...(withLine.length > words.length ? [{ words: withLine, floor: 0 }] : []),
     ...(parted.length > words.length
       ? [{ words: parted, isParted: true, floor: COST.prefix }]
       : []),

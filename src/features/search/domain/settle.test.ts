@@ -36,6 +36,35 @@ test.each([
   expect(settle(frozenBundle, text)).toBeNull();
 });
 
+test.each([
+  ['a street that a name mentions', 'خیابان آزادی'],
+  ['another such street', 'خیابان جمهوری'],
+  ['a small part of one name', 'خانه'],
+])('the rider chooses after %s, with or without a street map', (_, text) => {
+  expect(settle(shippedBundle, text)).toBeNull();
+  expect(settle(frozenBundle, text)).toBeNull();
+});
+
+test.each([
+  ['گوهردشت', 'گوهردشت (کرج)'],
+  ['رجائی شهر', 'گوهردشت (کرج)'],
+  ['عظیمیه', 'عظیمیه (کرج)'],
+  ['Azimieh Karaj', 'عظیمیه (کرج)'],
+  ['مهرشهر', 'مهرشهر (کرج)'],
+  ['فاز دو پرند', 'فاز ۲ پرند'],
+])('"%s" is that part of its town', (text, name) => {
+  expect(settle(shippedBundle, text).place.name).toBe(name);
+});
+
+test('coordinates are a pin with its nearest station, unless in another city', () => {
+  expect(settle(frozenBundle, '۳۵٫۸۰۵، ۵۱٫۴۳۴')).toMatchObject({
+    kind: 'pin',
+    pin: { lat: 35.805, lng: 51.434 },
+    station: { id: 'tajrish' },
+  });
+  expect(settle(frozenBundle, '32.6539, 51.666')).toBeNull();
+});
+
 test('every station is settled by its own names', () => {
   const astray = shippedBundle.stations.flatMap((station) =>
     [station.nameFa, station.nameEn].filter(

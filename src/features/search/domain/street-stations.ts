@@ -21,6 +21,8 @@ import { wordsOf } from './fold-text';
 
 /** A station's point is the middle of a long platform, with ways out around it. */
 const NEAR_METRES = 250;
+/** What counts as near when no station is as close as that. */
+const FAIRLY_NEAR_METRES = 400;
 /** An address that names a street further off than this means a namesake. */
 const NAMED_METRES = { street: 2000, expressway: 10_000 };
 const JOINED_METRES = 700;
@@ -47,7 +49,7 @@ function namesOf({ name, nameEn, aliases = [] }: Street): string[] {
     .filter(Boolean);
 }
 
-/** "Azadi Square" and "Azadi Stadium" do not name Azadi Street. */
+/** With its "Street" beside it, since Azadi Square and Azadi Stadium are elsewhere. */
 function holdsName(words: readonly string[], name: string): boolean {
   const roles = wordRoles();
   return words.some((first, start) => {
@@ -55,8 +57,7 @@ function holdsName(words: readonly string[], name: string): boolean {
     while (end < words.length && rest.startsWith(words[end]))
       rest = rest.slice(words[end++].length);
     if (rest !== '') return false;
-    const role = roles.get(words[/[a-z]/.test(first) ? end : start - 1]);
-    return role !== 'spot' && role !== 'kind';
+    return roles.get(words[/[a-z]/.test(first) ? end : start - 1]) === 'way';
   });
 }
 
@@ -128,10 +129,15 @@ function findStations(bundle: Bundle, street: Street): Station[] {
     (names ??= namesOf(street)).some((name) =>
       addressWords(station).some((words) => holdsName(words, name)),
     );
-  const stations = stationsAround(bundle, points, reach).filter((station) => {
-    const metres = metresToPaths(station, paths);
-    return metres <= NEAR_METRES || (metres <= reach && isNamedBy(station));
-  });
+  const around = stationsAround(bundle, points, reach)
+    .map((station) => ({ station, metres: metresToPaths(station, paths) }))
+    .filter(({ metres }) => metres <= reach);
+  const near = around.some(({ metres }) => metres <= NEAR_METRES)
+    ? NEAR_METRES
+    : FAIRLY_NEAR_METRES;
+  const stations = around
+    .filter(({ station, metres }) => metres <= near || isNamedBy(station))
+    .map(({ station }) => station);
   if (stations.length < 2) return stations;
   const progress = progressAlong(points);
   return stations.sort((a, b) => progress(a) - progress(b));

@@ -6,7 +6,7 @@ import { stationsAlong } from './street-stations';
 
 /** Finding a street's stations reads its shape, so only the likeliest are asked. */
 const STREETS_WEIGHED = 6;
-const WELL_SERVED = 3;
+const MOST_SERVED = Math.max(...COST.served);
 
 /**
  * Moves streets up for their stations. A station whose address names the street
@@ -21,8 +21,7 @@ export function weighStreets(bundle: Bundle, ranked: Ranked[]): Ranked[] {
     const { found } = row;
     if (found.kind !== 'street' || weighed++ >= STREETS_WEIGHED) return row;
     const stations = stationsAlong(bundle, found.street);
-    const price =
-      row.price - Math.min(stations.length, WELL_SERVED) * COST.station;
+    const price = row.price - (COST.served.at(stations.length) ?? MOST_SERVED);
     if (stations.length > 0 && !found.isSimilar) {
       stations.forEach((station) => served.add(station));
       lastServedPrice = Math.max(lastServedPrice, price);
@@ -35,7 +34,7 @@ export function weighStreets(bundle: Bundle, ranked: Ranked[]): Ranked[] {
       if (found.kind === 'street' || !found.isByAddress || found.isSimilar)
         return row;
       if (served.has(found.station)) return asSimilar(row);
-      const floor = Math.max(lastServedPrice + 1, -COST.station);
+      const floor = Math.max(lastServedPrice + 1, -COST.served[1]);
       return { ...row, price: floor + row.price - COST.address };
     })
     .sort(byRank);

@@ -18,6 +18,8 @@ import { useFoundWords } from './found-words';
 
 interface Props<Shown extends Result> {
   readonly found: Shown;
+  /** A street whose stations are shown below it. */
+  readonly isOpen?: boolean;
   readonly onPick: (found: Shown) => void;
 }
 
@@ -31,6 +33,7 @@ export const KIND_ICONS = {
 /** A station with its lines, or anything else with the stations that serve it. */
 export function FoundRow<Shown extends Result>({
   found,
+  isOpen = false,
   onPick,
 }: Props<Shown>): ReactNode {
   const bundle = useBundle();
@@ -52,21 +55,26 @@ export function FoundRow<Shown extends Result>({
         station ? lineNamesAt(bundle, station, language) : `${whereabouts}`,
       ])}
       onPress={() => onPick(found)}
-      style={styles.row}
+      aria-expanded={found.kind === 'street' ? isOpen : undefined}
+      style={[styles.row, isOpen && styles.open]}
     >
+      {isOpen && <Icon name="chevron-left" />}
       <View style={styles.text}>
-        <AppText size="row" script={scriptOf(name)}>
+        <AppText
+          size="row"
+          weight={isOpen ? 'bold' : 'regular'}
+          script={scriptOf(name)}
+        >
           {name}
         </AppText>
-        {captions.length > 0 && (
+        {!isOpen && captions.length > 0 && (
           <AppText size="caption" tone="muted">
             {captions.join('\n')}
           </AppText>
         )}
       </View>
-      {station ? (
-        <LineDots station={station} />
-      ) : (
+      {station && <LineDots station={station} />}
+      {!station && !isOpen && (
         <Icon name={KIND_ICONS[found.kind]} colour={colours.muted} />
       )}
     </Tap>
@@ -81,5 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.tight + space.hair,
   },
+  open: { flexGrow: 1, flexBasis: '50%', paddingStart: space.snug },
   text: { flex: 1 },
 });

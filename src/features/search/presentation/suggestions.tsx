@@ -1,7 +1,8 @@
 import { Fragment, useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { useBackLayer } from '@/core/navigation/back';
 import { space } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
 import { EmptyLine } from '@/core/widgets/empty-line';
@@ -9,11 +10,11 @@ import type { Street } from '@/features/network/domain/streets';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { find, type FindOptions, type Found } from '../domain/find';
-import { ChoiceList } from './choice-list';
+import { subjectOf, type Result } from '../domain/found';
 import { FoundRow } from './found-row';
 import { SimilarHeading } from './list-heading';
 import type { Choosing } from './open-street';
-import { StreetChoices } from './street-choices';
+import { StreetMapButton, StreetStations } from './street-choices';
 import { useWhyNothing } from './use-why-nothing';
 
 interface Props {
@@ -40,11 +41,7 @@ const MORE_ROWS = 20;
 export function Suggestions({ text, ...props }: Props): ReactNode {
   // The key shows at once, and the old rows stay until the new ones are ready.
   const shownText = useDeferredValue(text);
-  return (
-    <ChoiceList>
-      {shownText.trim() !== '' && <Choices text={shownText} {...props} />}
-    </ChoiceList>
-  );
+  return shownText.trim() !== '' && <Choices text={shownText} {...props} />;
 }
 
 function Choices({ text, onPick, first, choosing }: Props): ReactNode {
@@ -54,36 +51,35 @@ function Choices({ text, onPick, first, choosing }: Props): ReactNode {
   const [opened, open] = useState<Opened>();
   const { rows, street }: Opened =
     opened?.text === text ? opened : { text, rows: FIRST_ROWS };
-
+  useBackLayer(street !== undefined, () => open({ text, rows }));
   if (results.length === 0) return <EmptyLine text={whyNothing} />;
-  if (street) {
-    return (
-      <StreetChoices
-        street={street}
-        choosing={choosing}
-        onPick={onPick}
-        onBack={() => open({ text, rows })}
-      />
-    );
+
+  function choose(found: Result): void {
+    if (found.kind !== 'street') onPick(found);
+    else open({ text, rows, street: street ? undefined : found.street });
   }
 
   const firstSimilar = results.findIndex(({ isSimilar }) => isSimilar);
-  const more = Math.min(MORE_ROWS, results.length - rows);
+  const more = street ? 0 : Math.min(MORE_ROWS, results.length - rows);
+  // A chosen street's row stays, and so keeps the focus, while the others go.
   return (
     <>
-      {results.slice(0, rows).map((result, at) => (
-        <Fragment key={at}>
-          {at === firstSimilar && <SimilarHeading isAlone={at === 0} />}
-          <FoundRow
-            found={result}
-            onPick={(found) =>
-              found.kind === 'street'
-                ? open({ text, rows, street: found.street })
-                : onPick(found)
-            }
-          />
-        </Fragment>
-      ))}
+      {results.slice(0, rows).map((found, at) =>
+        street && subjectOf(found) !== street ? null : (
+          <Fragment key={at}>
+            {!street && at === firstSimilar && (
+              <SimilarHeading isAlone={at === 0} />
+            )}
+            <View style={street && styles.openStreet}>
+              <FoundRow found={found} isOpen={!!street} onPick={choose} />
+              {street && (
+                <StreetMapButton street={street} choosing={choosing} />
+              )}
+            </View>
+          </Fragment>
+        ),
+      )}
+      {street && <StreetStations street={street} onPick={onPick} />}
       {more > 0 && (
         <Button
           kind="small"
@@ -96,4 +92,7 @@ function Choices({ text, onPick, first, choosing }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ more: { margin: space.snug } });
+const styles = StyleSheet.create({
+  more: { margin: space.snug },
+  openStreet: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

@@ -1,6 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { stringsIn } from '@/core/i18n/strings';
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { press } from '@/testing/actions';
 import { renderApp } from '@/testing/render-app';
@@ -40,6 +42,34 @@ it('names nearby places in both scripts, and leads to each', async () => {
   expect(screen.getByDisplayValue('Golestan Palace')).toBeVisible();
 });
 
+const scrollDown = (y) =>
+  fireEvent.scroll(screen.getByRole('tab', { name: 'Taxi' }), {
+    nativeEvent: { contentOffset: { y } },
+  });
+
+it('routes to the nearby place itself, not to its namesake', async () => {
+  await renderApp('/station/hasan-abad?tab=nearby');
+  scrollDown(2000);
+  await press(/^Alvand Hospital, /);
+  expect(screen.getByText('1 place')).toBeVisible();
+  await press('Route to here');
+  expect(screen.getByLabelText('To')).toHaveDisplayValue(/Hasan/);
+});
+
+it('draws nearby places only as far as the rider has scrolled', async () => {
+  const rows = () => screen.getAllByLabelText(/, [\d.]+\sk?m$/).length;
+  const places = Array.from({ length: 80 }, (_, at) => ({
+    ...{ id: `p${at}`, name: `${at}`, category: 'medical', lat: 0, lng: 0 },
+    ...{ nearestStationId: 'tajrish', distanceM: at },
+  }));
+  await renderApp('/station/tajrish?tab=nearby', {
+    shippedBundle: { ...firstRelease, places },
+  });
+  expect(rows()).toBeLessThan(35);
+  scrollDown(3000);
+  expect(rows()).toBe(80);
+});
+
 it('lists nearby places that have no English names', async () => {
   await renderApp('/station/tajrish', { shippedBundle: firstRelease });
   await press('Nearby places', 'tab');
@@ -62,6 +92,21 @@ it('dates each taxi line', async () => {
   await press('Taxi', 'tab');
   expect(screen.getByText('میدان ونک')).toBeVisible();
   expect(screen.getAllByText('Reported 27 August 2025').length).toBe(2);
+});
+
+it('gives taxi lines in English, with the Persian that drivers call', async () => {
+  const taxi = shippedBundle.taxiRoutes[0];
+  await renderApp(`/station/${taxi.stationId}?tab=taxi`, { shippedBundle });
+  for (const text of [taxi.destinationEn, taxi.destination, taxi.pickupNoteEn])
+    expect(screen.getAllByText(text)[0]).toBeVisible();
+  expect(screen.queryByText(taxi.pickupNote)).toBeNull();
+});
+
+it('avoids the station, and undoes that', async () => {
+  await renderApp('/station/tajrish');
+  await press(/^Avoid/);
+  await press(stringsIn('en', 'closures')('stopAvoiding'));
+  expect(screen.getByLabelText(/^Avoid/)).toBeVisible();
 });
 
 it("gives a bus's number and both ends", async () => {

@@ -1,6 +1,6 @@
 import { frozenBundle as bundle } from '@/testing/frozen-bundle';
 
-import { lineStrip } from './line-strip';
+import { lineStrip, withGaps } from './line-strip';
 import { NO_FILTER, passesFilter } from './station-filter';
 
 const idsOf = (stops) => stops.map(({ station }) => station.id);
@@ -65,3 +65,19 @@ it('names the other lines at an interchange, and never its own', () => {
     ['eram-e-sabz', '4'],
   ]);
 });
+
+it.each([1, 2, 3, 4, 5, 6, 7])(
+  'marks every station of line %i that the ATM filter hides, where it was',
+  (number) => {
+    const stops = lineStrip(bundle, number);
+    const hasAtm = ({ facilityCodes }) => facilityCodes.includes('atm');
+    const rows = withGaps(stops, new Set(bundle.stations.filter(hasAtm)));
+    expect(
+      rows.flatMap(({ hidden, station, line }) =>
+        hidden ? Array(hidden).fill(line.id) : station.id,
+      ),
+    ).toEqual(
+      stops.map(({ station, line }) => (hasAtm(station) ? station : line).id),
+    );
+  },
+);

@@ -23,8 +23,8 @@ it("orders by each language's own alphabet", () => {
 });
 
 const firstFor = (query, data = bundle) => {
-  const [{ station, place, isSimilar }] = listStations(data, 'en', query);
-  return [station.id, place?.name, isSimilar];
+  const [{ station, found, isSimilar }] = listStations(data, 'en', query);
+  return [station.id, found.place?.name, isSimilar];
 };
 
 it.each([
@@ -47,7 +47,7 @@ it('lists a station once, as itself, though places share its name', () => {
   const found = listStations(bundle, 'en', 'Tajrish');
   const tajrish = found.filter(({ station }) => station.id === 'tajrish');
   expect(tajrish).toEqual([found[0]]);
-  expect(found[0].place).toBeNull();
+  expect(found[0].found.kind).toBe('station');
 });
 
 it('puts Sayyad Shirazi first for "Sayad"', () => {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { radius, space, themedStyles } from '@/core/theme';

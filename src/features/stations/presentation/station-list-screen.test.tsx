@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { press } from '@/testing/actions';
 import { frozenBundle } from '@/testing/frozen-bundle';
 import { renderApp } from '@/testing/render-app';
@@ -7,6 +8,10 @@ import { renderApp } from '@/testing/render-app';
 const total = frozenBundle.stations.length;
 const type = (text) =>
   fireEvent.changeText(screen.getByLabelText('Station or street'), text);
+const names = () =>
+  screen
+    .getAllByLabelText(/, Line \d/)
+    .map(({ props }) => props.accessibilityLabel.split(', ')[0]);
 
 it('opens with the count, the date and one screenful of rows', async () => {
   await renderApp('/stations');
@@ -65,10 +70,6 @@ it('lists what is only similar under a heading, and does not count it', async ()
 });
 
 it('offers running order for one line, and starts alphabetical', async () => {
-  const names = () =>
-    screen
-      .getAllByLabelText(/, Line \d/)
-      .map(({ props }) => props.accessibilityLabel.split(', ')[0]);
   await renderApp('/stations');
   expect(screen.queryByLabelText('Along the line')).toBeNull();
   await press('Line 4', 'checkbox');
@@ -96,4 +97,33 @@ it('takes the query along to Places Search', async () => {
   expect(screen.getByLabelText('Search places')).toHaveDisplayValue(
     'برج میلاد',
   );
+});
+
+it.each([
+  ['Resalat Expressway', 'Resalat Expressway', ['Mosalla', 'Sarsabz']],
+  ['Valiasr street', 'Valiasr Street', ['Meydan-e Jahad', 'Meydan-e Valiasr']],
+])('leads with the stations on %s', async (text, street, first) => {
+  const { app } = await renderApp('/stations', { shippedBundle });
+  type(text);
+  expect(names().slice(0, 2)).toEqual(first);
+  expect(screen.getAllByText(`On ${street}`)[0]).toBeVisible();
+  expect(screen.queryByText(/^No exact match/)).toBeNull();
+  await press('Show the street on the map');
+  expect(app.getPathname()).toBe('/geo-map');
+});
+
+it('lists a line that is typed', async () => {
+  await renderApp('/stations');
+  type('Line 3');
+  expect(screen.getByText(`25 of ${total} stations`)).toBeVisible();
+  expect(names()[0]).toBe('Azadegan');
+});
+
+it('marks the gaps that a filter leaves along a line', async () => {
+  await renderApp('/stations');
+  await press('Line 4', 'checkbox');
+  await press('Along the line', 'radio');
+  expect(screen.queryByText(/not shown$/)).toBeNull();
+  await press('ATM', 'checkbox');
+  expect(screen.getAllByText(/^\d+ stations? not shown$/)[0]).toBeVisible();
 });
