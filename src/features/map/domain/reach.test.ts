@@ -1,4 +1,5 @@
-import { routerFor } from '@/features/routing/domain/router';
+import { stoppageByRider } from '@/features/closures/domain/stoppage';
+import { atStation, routerFor } from '@/features/routing/domain/router';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { reachFrom } from './reach';
@@ -33,8 +34,8 @@ test('a long wait is counted and named, as a planned trip has it', () => {
   const { minutes, distantTrain, leavesAt } = reachAt('parand', 16, 40);
   const { legs } = routerFor(frozenBundle).journey({
     ...SATURDAY,
-    fromStationId: 'parand',
-    toStationId: 'imam-khomeini',
+    from: atStation('parand'),
+    to: atStation('imam-khomeini'),
     when: { kind: 'leaveAt', time: leavesAt },
   });
   expect(minutes.get('imam-khomeini')).toBe(3 * 60 + 23);
@@ -52,7 +53,14 @@ test('from the airport at 19:10 no train is left for the city', () => {
 });
 
 test('an avoided station is passed, and has no time', () => {
-  const { minutes } = reachAt('tajrish', 8, 0, { avoid: ['qolhak'] });
+  const { minutes } = reachAt('tajrish', 8, 0, {
+    closures: [
+      stoppageByRider(
+        { stationId: 'qolhak', date: '2027-01-09' },
+        '2027-01-09',
+      ),
+    ],
+  });
   expect([minutes.has('qolhak'), minutes.has('saadi')]).toEqual([false, true]);
 });
 

@@ -1,6 +1,10 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
-import { routerFor, type Conditions } from '@/features/routing/domain/router';
+import {
+  atStation,
+  routerFor,
+  type Conditions,
+} from '@/features/routing/domain/router';
 
 import type { MinutesByStation } from './time-bands';
 
@@ -25,7 +29,7 @@ export function reachFrom(
   const router = routerFor(bundle);
   const minutes = new Map([[originId, 0]]);
   router
-    .arrivalsFrom({ ...conditions, fromStationId: originId, time })
+    .arrivalsFrom({ ...conditions, from: atStation(originId), time })
     .forEach((arrival, id) => minutes.set(id, arrival - time));
   const next = router
     .departures({ ...conditions, stationId: originId })

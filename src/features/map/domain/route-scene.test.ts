@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { LANGUAGES } from '@/core/domain/language';
-import { routerFor } from '@/features/routing/domain/router';
+import { atStation, routerFor } from '@/features/routing/domain/router';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { diagramOf } from './diagram';
@@ -14,8 +14,8 @@ const ids = frozenBundle.stations.map(({ id }) => id);
 
 const legsOf = (fromStationId, toStationId) =>
   routerFor(frozenBundle).standardRoute({
-    fromStationId,
-    toStationId,
+    from: atStation(fromStationId),
+    to: atStation(toStationId),
     day: { dayType: 'SAT_WED' },
     when: { kind: 'leaveAt', time: 480 },
   }).journey.legs;

@@ -19,11 +19,11 @@ const PLATFORM_OFFSET = 11;
 export function withShut(
   scene: Scene,
   diagram: Diagram,
-  { closures = [], avoid = [] }: Pick<Conditions, 'closures' | 'avoid'>,
+  { closures = [] }: Pick<Conditions, 'closures'>,
   time: ServiceTime,
 ): Scene {
   const holding = closures.filter((closure) => holdsAt(closure, time));
-  if (holding.length === 0 && avoid.length === 0) return scene;
+  if (holding.length === 0) return scene;
   const { scale, strokes } = scene;
 
   const gaps = diagram.tracks.flatMap((track, at) =>
@@ -41,7 +41,6 @@ export function withShut(
   );
 
   const isClosed = ({ station: { id } }: Stop, line: Line): boolean =>
-    avoid.includes(id) ||
     holding.some((closure) => closedStations(closure, line).includes(id));
   const stations = diagram.stops.flatMap((stop) => {
     const { id, lineIds } = stop.station;

@@ -49,12 +49,11 @@ export function suspendedStretch(closure: Closure, line: Line): Stretch | null {
   if (closure.effect !== 'suspended' || !coversLine(closure, line.id)) {
     return null;
   }
-  if (closure.stationIds.length === 0) {
+  const ends = closure.stationIds.map((id) => line.stationIds.indexOf(id));
+  // Nothing tells on which side a station lies that this data does not have yet.
+  if (ends.length === 0 || ends.includes(-1)) {
     return { first: 0, last: line.stationIds.length - 1 };
   }
-  const ends = closure.stationIds
-    .map((id) => line.stationIds.indexOf(id))
-    .filter((position) => position >= 0);
   const [first, last] = [Math.min(...ends), Math.max(...ends)];
   return first < last ? { first, last } : null;
 }

@@ -10,14 +10,14 @@ import {
   suspendedStretch,
 } from './closure';
 import type { Closure } from './closure';
-import { timeAt } from './journey';
+import { isTimed, timeAt } from './journey';
 import type { Leg } from './journey';
 
 function closedEndOf(leg: Leg, line: Line, closure: Closure): string[] {
   const closed = closedStations(closure, line);
   const end = [0, leg.stationIds.length - 1].find((position) => {
     if (!closed.includes(leg.stationIds[position])) return false;
-    return holdsAt(closure, timeAt(leg, position) ?? closure.from);
+    return !isTimed(leg) || holdsAt(closure, timeAt(leg, position));
   });
   return end === undefined ? [] : [leg.stationIds[end]];
 }
@@ -31,9 +31,10 @@ function lostHopsOf(leg: Leg, line: Line, closure: Closure): string[] {
   for (let to = 1; to < positions.length; to++) {
     const [a, b] = [positions[to - 1], positions[to]];
     if (a < 0 || b < 0 || !runsOver(stretch, a, b)) continue;
-    const leaves = timeAt(leg, to - 1) ?? closure.from;
-    const arrives = timeAt(leg, to) ?? closure.until;
-    if (leaves < closure.until && arrives > closure.from) ends.push(a, b);
+    const isLost =
+      !isTimed(leg) ||
+      (timeAt(leg, to - 1) < closure.until && timeAt(leg, to) > closure.from);
+    if (isLost) ends.push(a, b);
   }
   if (ends.length === 0) return [];
   return [
@@ -74,14 +75,14 @@ export function isInTheWay(
   return partInTheWay(bundle, closure, legs) !== null;
 }
 
-function shuttingPlatform(
-  closures: readonly Closure[],
+function shuttingPlatform<Given extends Closure>(
+  closures: readonly Given[],
   line: Line,
   stationId: string,
-): Closure[] {
+): Given[] {
   const here = line.stationIds.indexOf(stationId);
-  const closing: Closure[] = [];
-  const cutting: Closure[] = [];
+  const closing: Given[] = [];
+  const cutting: Given[] = [];
   let isCutBefore = here === 0;
   let isCutAfter = here === line.stationIds.length - 1;
   for (const closure of closures) {
@@ -100,15 +101,15 @@ function shuttingPlatform(
  * The closures that leave a station without trains at a time: each of its
  * platforms is closed, or cut off both ways. None while any platform is served.
  */
-export function closuresShutting(
+export function closuresShutting<Given extends Closure>(
   bundle: Bundle,
-  closures: readonly Closure[],
+  closures: readonly Given[],
   stationId: string,
   time: ServiceTime,
-): Closure[] {
+): Given[] {
   const holding = closures.filter((closure) => holdsAt(closure, time));
   if (holding.length === 0) return [];
-  let shutting: Closure[] = [];
+  let shutting: Given[] = [];
   for (const lineId of findStation(bundle, stationId)?.lineIds ?? []) {
     const here = shuttingPlatform(holding, lineOf(bundle, lineId), stationId);
     if (here.length === 0) return [];

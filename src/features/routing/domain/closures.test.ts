@@ -1,4 +1,10 @@
-import { closuresShutting, isInTheWay, routerFor } from './router';
+import {
+  atStation,
+  callsOf,
+  closuresShutting,
+  isInTheWay,
+  routerFor,
+} from './router';
 import { at, shuttle, smallNetwork, trains } from './testing/small-network';
 
 const TIMES = '08:00 08:10 08:20 08:30 08:40 08:50 09:00 09:10';
@@ -22,11 +28,11 @@ const suspended = (lines, stations, period) =>
   closure('suspended', lines, stations, period);
 
 function trip(text, conditions = {}) {
-  const [fromStationId, toStationId, time] = text.split(' ');
+  const [from, to, time] = text.split(' ');
   const when = { kind: 'leaveAt', time: at(time) };
   return {
-    fromStationId,
-    toStationId,
+    from: atStation(from),
+    to: atStation(to),
     when,
     day: { dayType: 'SAT_WED' },
     ...conditions,
@@ -43,7 +49,7 @@ describe('a closed station', () => {
       stops: 2,
       passedStationIds: ['b'],
     });
-    expect(router.calls(leg).map(({ stationId }) => stationId)).toEqual([
+    expect(callsOf(leg).map(({ stationId }) => stationId)).toEqual([
       'a',
       'x',
       'c',
@@ -143,7 +149,7 @@ test('stored legs keep their calls, and fail cleanly on a changed network', () =
   const along = JSON.parse(JSON.stringify(journey('a z 08:00').legs));
   const changed = routerFor(smallNetwork({ red: shuttle('a 9 x', TIMES) }));
   const request = { ...trip('a z 08:00'), along };
-  expect(changed.calls(along[1])).toEqual(router.calls(along[1]));
+  expect(callsOf(along[1])).toEqual(callsOf(journey('a z 08:00').legs[1]));
   expect(changed.journey(request)).toBeNull();
   expect(changed.firstLegWithoutTrain(request)).toBe(1);
 });

@@ -48,6 +48,28 @@ describe.each([
     onEvery(everyPair, (agreement, trip) => agreement.lastDeparture(trip));
   });
 
+  test('from several starts to several ends, the doors’ times are the best', () => {
+    const ways = (stations) =>
+      fc
+        .shuffledSubarray(stations, {
+          minLength: 1,
+          maxLength: Math.min(3, stations.length),
+        })
+        .chain((some) =>
+          fc.tuple(
+            ...some.map(({ id }) =>
+              fc.record({ stationId: fc.constant(id), minutes: fc.nat(25) }),
+            ),
+          ),
+        );
+    const someDoors = ({ stations }) =>
+      fc.sample(fc.tuple(ways(stations), ways(stations)), {
+        seed: 1405,
+        numRuns: 12,
+      });
+    onEvery(someDoors, (agreement, trip) => agreement.doorToDoor(trip));
+  });
+
   test('the arrivals everywhere are each the soonest', () => {
     onEvery(everyStation, (agreement, trip) => agreement.arrivals(trip));
   });

@@ -8,30 +8,35 @@ import { createIndexes } from './engine/indexes';
 import {
   bestJourney,
   firstLegWithoutTrain,
-  lastDeparture,
+  lastJourney,
 } from './engine/journeys';
+import { trainSighted, trainsToLetGo } from './engine/platform-trains';
 import { standardRoute } from './engine/standard-route';
-import { legCalls } from './journey';
+import { wayOn } from './engine/way-on';
 import type {
-  Call,
   Departure,
   Leg,
   StandardRoute,
   TimedJourney,
+  TimedLeg,
+  TrainToLetGo,
 } from './journey';
-import type { Conditions, JourneyRequest, TripRequest } from './request';
+import type {
+  Access,
+  Conditions,
+  JourneyRequest,
+  OnwardRequest,
+  Sighting,
+  TripRequest,
+} from './request';
 
 export { closedStations, holdsAt, suspendedStretch } from './closure';
 export type { Closure } from './closure';
 export { closuresShutting, isInTheWay } from './closures-met';
-export type {
-  Call,
-  Departure,
-  Journey,
-  Leg,
-  StandardRoute,
-  TimedJourney,
-} from './journey';
+export { asFarAsItGets, waysOff } from './engine/ways-off';
+export { callsOf, isTimed, rideUpTo, untimed } from './journey';
+export type * from './journey';
+export { atStation } from './request';
 export type * from './request';
 export { END_OF_SERVICE, NEGLIGIBLE_GAIN, SAME_LINE_CHANGE } from './rules';
 
@@ -45,26 +50,34 @@ export interface Router {
   standardRoute(request: TripRequest): StandardRoute | null;
   /** The soonest arrival or, for `arriveBy`, the latest start. */
   journey(request: JourneyRequest): TimedJourney | null;
+  /** The soonest arrival from a platform or a train. A train is its first leg. */
+  wayOn(request: OnwardRequest): TimedJourney | null;
   /**
-   * Yesterday's last start while that is still to come at the request's time,
-   * and otherwise today's. Null if there is none, or no timetable to tell.
+   * Yesterday's last while that is still to come at the request's time, and
+   * otherwise today's. Null if there is none, or no timetable to tell.
    */
-  lastDeparture(request: JourneyRequest): ServiceTime | null;
+  lastJourney(request: JourneyRequest): TimedJourney | null;
   /** An index into `along`. For `arriveBy`, the whole day is tried. */
   firstLegWithoutTrain(
     request: TripRequest & { readonly along: readonly Leg[] },
   ): number | null;
-  /** The soonest arrival by station id, for those reached, the origin included. */
+  /** The soonest arrival by station id, for those reached, the starts included. */
   arrivalsFrom(
     request: Conditions & {
-      readonly fromStationId: string;
+      readonly from: readonly Access[];
       readonly time: ServiceTime;
     },
   ): ReadonlyMap<string, ServiceTime>;
-  /** From boarding to alighting, both included. */
-  calls(leg: Leg): Call[];
   /** The day's, in order. A line with no timetable has none. */
   departures(request: Conditions & { readonly stationId: string }): Departure[];
+  /** The train that a rider means, from there to its end. Null if none is due near. */
+  train(sighting: Sighting): TimedLeg | null;
+  /** Those that leave a leg's platform its way, from a time until its own train. */
+  trainsToLetGo(
+    conditions: Conditions,
+    leg: TimedLeg,
+    since: ServiceTime,
+  ): TrainToLetGo[];
   /** Builds the indexes now, so that the first question does not have to. */
   warm(): void;
 }
@@ -74,13 +87,15 @@ export const routerFor = oncePer((bundle: Bundle): Router => {
   return {
     standardRoute: (request) => standardRoute(indexes, request),
     journey: (request) => bestJourney(indexes, request),
-    lastDeparture: (request) => lastDeparture(indexes, request),
+    wayOn: (request) => wayOn(indexes, request),
+    lastJourney: (request) => lastJourney(indexes, request),
     firstLegWithoutTrain: (request) => firstLegWithoutTrain(indexes, request),
     arrivalsFrom: (request) =>
-      arrivalsFrom(indexes, request, request.fromStationId, request.time),
-    calls: legCalls,
+      arrivalsFrom(indexes, request, request.from, request.time),
     departures: (request) =>
       departuresFrom(indexes, request, request.stationId),
+    train: (sighting) => trainSighted(indexes, sighting),
+    trainsToLetGo: (...question) => trainsToLetGo(indexes, ...question),
     warm: indexes.warm,
   };
 });

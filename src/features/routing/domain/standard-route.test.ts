@@ -1,10 +1,10 @@
-import { routerFor } from './router';
+import { atStation, routerFor } from './router';
 import { shuttle, smallNetwork, trains } from './testing/small-network';
 
 function routeOf(bundle, fromStationId, toStationId) {
   const { minutes, journey } = routerFor(bundle).standardRoute({
-    fromStationId,
-    toStationId,
+    from: atStation(fromStationId),
+    to: atStation(toStationId),
     day: { dayType: 'SAT_WED' },
     when: { kind: 'leaveAt', time: 480 },
   });

@@ -2,15 +2,15 @@ import { formatServiceTime, parseServiceTime } from '@/core/domain/minutes';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import journeys from './fixtures/tehran-journeys.json';
-import { routerFor } from './router';
+import { atStation, routerFor } from './router';
 
 const router = routerFor(frozenBundle);
 const clock = (time) => (time == null ? null : formatServiceTime(time));
 
 test.each(journeys)('$from to $to on $day at $at', (row) => {
   const request = {
-    fromStationId: row.from,
-    toStationId: row.to,
+    from: atStation(row.from),
+    to: atStation(row.to),
     day: { dayType: row.day },
     when: { kind: 'leaveAt', time: parseServiceTime(row.at) },
   };
@@ -24,6 +24,6 @@ test.each(journeys)('$from to $to on $day at $at', (row) => {
     ),
     arrive: clock(router.journey({ ...request, along: journey.legs })?.arrive),
     earliest: clock(router.journey(request)?.arrive),
-    lastDeparture: clock(router.lastDeparture(request)),
+    lastDeparture: clock(router.lastJourney(request)?.depart),
   });
 });

@@ -3,7 +3,7 @@ import type { ServiceTime } from '@/core/domain/minutes';
 import type { When } from '../request';
 import { NEVER } from '../rules';
 import type { DayTimetable } from './day-timetable';
-import type { Platform } from './platforms';
+import type { Change } from './platforms';
 import type { Route } from './route';
 import { mirrorTime } from './run';
 import { scan } from './scan';
@@ -18,38 +18,40 @@ import type { Visit } from './visit';
 function scanOutAndBack(
   out: StopGraph,
   back: StopGraph,
-  origins: readonly Platform[],
-  goals: readonly Platform[],
+  origins: readonly Change[],
+  goals: readonly Change[],
   time: ServiceTime,
 ): { outward: Visit; homeward: Visit } | null {
-  const outward = scan(out, {
+  const { arrival: outward, soonestAt } = scan(out, {
     origins,
     goals,
     time,
     before: NEVER,
     maxTrains: NEVER,
+    opposite: null,
     onRide: null,
   });
   if (!outward) return null;
-  const homeward = scan(back, {
+  const { arrival: homeward } = scan(back, {
     origins: goals,
     goals: origins,
     time: mirrorTime(outward.time),
     before: mirrorTime(time) + 1,
     maxTrains: retrace(outward).length,
+    opposite: soonestAt,
     onRide: null,
   });
   return homeward && { outward, homeward };
 }
 
 /**
- * The route of the best trains, and when to set out on it. Ties go to the
+ * The route of the best trains, and when to set off for it. Ties go to the
  * fewest changes, then to the shortest time under way.
  */
 export function routeByAnyTrains(
   { forward, mirrored }: DayTimetable,
-  from: readonly Platform[],
-  to: readonly Platform[],
+  from: readonly Change[],
+  to: readonly Change[],
   kind: When['kind'],
   time: ServiceTime,
 ): { route: Route; start: ServiceTime } | null {

@@ -1,19 +1,20 @@
 import type { ServiceTime } from '@/core/domain/minutes';
 
-import type { Conditions } from '../request';
+import type { Access, Conditions } from '../request';
 import { NEVER } from '../rules';
+import { platformsOf } from './access';
 import type { Indexes } from './indexes';
 import { scan } from './scan';
 
 export function arrivalsFrom(
   { platforms, serviceDays }: Indexes,
   conditions: Conditions,
-  stationId: string,
+  from: readonly Access[],
   time: ServiceTime,
 ): Map<string, ServiceTime> {
-  const origins = platforms.at(stationId);
+  const origins = platformsOf(platforms, from);
   const soonest = new Array<ServiceTime>(platforms.all.length).fill(NEVER);
-  for (const { index } of origins) soonest[index] = time;
+  for (const { to, minutes } of origins) soonest[to.index] = time + minutes;
 
   for (const { forward, clockAhead } of serviceDays(conditions)) {
     scan(forward, {
@@ -22,6 +23,7 @@ export function arrivalsFrom(
       time: time + clockAhead,
       before: NEVER,
       maxTrains: NEVER,
+      opposite: null,
       // The scan skips most stops, so each train is carried down its run here.
       onRide({ stop, start, passage: { closed } }, last) {
         const stops = forward.stopsOf[stop.runIndex];

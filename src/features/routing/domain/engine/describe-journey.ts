@@ -2,7 +2,8 @@ import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { hasTimetable } from '@/features/network/domain/has-timetable';
 
-import type { Journey, Leg, TimedJourney } from '../journey';
+import { untimed } from '../journey';
+import type { Journey, TimedJourney, TimedLeg } from '../journey';
 import { trainsAlong } from './follow-route';
 import type { Train } from './follow-route';
 import { stopsAtPosition } from './passage';
@@ -11,12 +12,12 @@ import type { Route } from './route';
 import type { ServiceDay } from './service-days';
 import type { StopGraph } from './stop-graph';
 
-function describeLeg(
+export function describeLeg(
   train: Train,
   isFirst: boolean,
   walkMinutes: Minutes,
   clockAhead: Minutes,
-): Leg {
+): TimedLeg {
   const { board, alight, passage } = train;
   const { run, position } = board;
   const { towardsStationId } = run;
@@ -50,38 +51,47 @@ function describeLeg(
   };
 }
 
-function summarise<Time extends ServiceTime | null>(
-  legs: readonly Leg[],
-  depart: Time,
-  arrive: Time,
-): Journey & { depart: Time; arrive: Time } {
+/** Some rides, with the minutes before the first platform and after the last. */
+export function journeyOf(
+  legs: readonly TimedLeg[],
+  before: Minutes,
+  after: Minutes,
+): TimedJourney {
   let stops = 0;
   let isRough = false;
   for (let i = 0; i < legs.length; i++) {
     stops += legs[i].stops;
     isRough ||= legs[i].isRough;
   }
-  return { legs, transfers: legs.length - 1, stops, depart, arrive, isRough };
+  const depart = legs[0].depart - (legs[0].waitMinutes ?? 0);
+  const { arrive } = legs[legs.length - 1];
+  return {
+    legs,
+    transfers: legs.length - 1,
+    stops,
+    isRough,
+    setOff: depart - before,
+    depart,
+    arrive,
+    reach: arrive + after,
+  };
 }
 
 /**
  * A route followed through a day's trains from a time on its own clock, and
  * told by the request's. Null if a leg has no train left.
  */
-export function timedJourney(
+export function timedLegs(
   { forward, clockAhead }: ServiceDay,
   route: Route,
   time: ServiceTime,
-): TimedJourney | null {
+): TimedLeg[] | null {
   const trains = trainsAlong(forward, route, time);
   if (trains.length < route.length) return null;
-  const legs = trains.map((train, i) => {
+  return trains.map((train, i) => {
     const walk = walkBefore(route, i, forward.extraMinutes);
     return describeLeg(train, i === 0, walk, clockAhead);
   });
-  const depart = trains[0].depart - trains[0].board.run.wait;
-  const { arrive } = trains[trains.length - 1];
-  return summarise(legs, depart - clockAhead, arrive - clockAhead);
 }
 
 /** A route with the line graph's typical run times, and no clock times. */
@@ -91,12 +101,13 @@ export function untimedJourney(
   route: Route,
   extraMinutes: Minutes,
 ): Journey {
-  const legs = trainsAlong(lineGraph, route, 0).map((train, i) => ({
-    ...describeLeg(train, i === 0, walkBefore(route, i, extraMinutes), 0),
-    depart: null,
-    arrive: null,
-    waitMinutes: null,
-    isRough: !hasTimetable(bundle, train.board.run.line.id),
+  const rides = trainsAlong(lineGraph, route, 0).map((train, i) =>
+    describeLeg(train, i === 0, walkBefore(route, i, extraMinutes), 0),
+  );
+  const { transfers, stops } = journeyOf(rides, 0, 0);
+  const legs = rides.map((leg) => ({
+    ...untimed(leg),
+    isRough: !hasTimetable(bundle, leg.lineId),
   }));
-  return summarise(legs, null, null);
+  return { legs, transfers, stops, isRough: legs.some((leg) => leg.isRough) };
 }

@@ -5,7 +5,6 @@ import { CLEAR, passageFrom, stopsAtPosition } from './passage';
 import type { Passage } from './passage';
 import type { Platform } from './platforms';
 import type { Route } from './route';
-import { stopsByRun } from './stop-graph';
 import type { Stop, StopGraph } from './stop-graph';
 
 /** Arriving at a stop, which fixes the line one is on. */
@@ -43,7 +42,10 @@ export function dijkstra(
   extraMinutes: Minutes,
 ): { minutes: Minutes; route: Route } | null {
   const { nextInterchange } = graph;
-  const goalOfRun = stopsByRun(graph, goals);
+  const goalOfRun = new Array<Stop | null>(graph.stopsOf.length).fill(null);
+  for (const { index } of goals) {
+    for (const stop of graph.stopsAt[index]) goalOfRun[stop.runIndex] = stop;
+  }
   const fewestTransfers = new Array<number>(nextInterchange.length).fill(NEVER);
   const queue: (Label[] | undefined)[] = [];
 

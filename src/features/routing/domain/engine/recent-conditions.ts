@@ -19,20 +19,19 @@ export function rememberingRecent<Value>(
 ): (conditions: Conditions) => Value {
   const recent: { name: string; given: Required<Conditions>; value: Value }[] =
     [];
-  return ({ day, closures = NONE, avoid = NONE, extraMinutes = 0 }) => {
+  return ({ day, closures = NONE, extraMinutes = 0 }) => {
     const name = nameOf(day);
     for (let i = 0; i < recent.length; i++) {
       const { given } = recent[i];
       if (
         recent[i].name === name &&
         given.extraMinutes === extraMinutes &&
-        isSameList(given.closures, closures) &&
-        isSameList(given.avoid, avoid)
+        isSameList(given.closures, closures)
       ) {
         return recent[i].value;
       }
     }
-    const given = { day, closures, avoid, extraMinutes };
+    const given = { day, closures, extraMinutes };
     const value = build(given);
     if (recent.unshift({ name, given, value }) > KEPT) recent.pop();
     return value;

@@ -1,6 +1,5 @@
 import type { Minutes } from '@/core/domain/minutes';
 
-import type { JourneyRequest } from '../request';
 import type { Leg } from '../journey';
 import { SAME_LINE_CHANGE } from '../rules';
 import type { Platform, Platforms } from './platforms';
@@ -14,21 +13,15 @@ export interface RouteLeg {
 }
 
 /**
- * The route of some legs, between a request's stations. It stops short at a leg
- * that the network cannot have: stored legs may be older than the bundle.
+ * The route of some legs. It stops short at one that the network cannot have:
+ * stored legs may be older than the bundle.
  */
-export function routeAlong(
-  platforms: Platforms,
-  { fromStationId, toStationId }: JourneyRequest,
-  legs: readonly Leg[],
-): Route {
+export function routeAlong(platforms: Platforms, legs: readonly Leg[]): Route {
   const route: RouteLeg[] = [];
   for (let i = 0; i < legs.length; i++) {
-    const leg = legs[i];
-    const fromId = i === 0 ? fromStationId : leg.fromStationId;
-    const toId = i === legs.length - 1 ? toStationId : leg.toStationId;
-    const from = platforms.find(fromId, leg.lineId);
-    const to = platforms.find(toId, leg.lineId);
+    const { lineId, fromStationId, toStationId } = legs[i];
+    const from = platforms.find(fromStationId, lineId);
+    const to = platforms.find(toStationId, lineId);
     if (!from || !to) break;
     route.push({ from, to });
   }

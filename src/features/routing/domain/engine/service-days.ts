@@ -24,26 +24,14 @@ export interface ServiceDay extends DayTimetable {
   readonly clockAhead: Minutes;
 }
 
-export function closuresUnder({
-  closures = [],
-  avoid = [],
-}: Conditions): Closure[] {
-  const avoided = avoid.map((stationId): Closure => ({
-    id: stationId,
-    effect: 'closed',
-    lineIds: [],
-    stationIds: [stationId],
-    from: -FOREVER,
-    until: FOREVER,
-  }));
-  return [...avoided, ...closures];
-}
-
 /**
  * By a service day's own clock. One that outlasts the day never ends, or a line
  * with no timetable would offer a train days ahead.
  */
-function closuresOnDay(closures: Closure[], clockAhead: Minutes): Closure[] {
+function closuresOnDay(
+  closures: readonly Closure[],
+  clockAhead: Minutes,
+): Closure[] {
   const dayEnds = 2 * MINUTES_PER_DAY - clockAhead;
   return closures
     .filter(({ from, until }) => from < until && until > -clockAhead)
@@ -64,7 +52,7 @@ export function buildServiceDays(
   const { day, extraMinutes } = conditions;
 
   function apply(timetable: DayTimetable, clockAhead: Minutes): ServiceDay {
-    const onDay = closuresOnDay(closuresUnder(conditions), clockAhead);
+    const onDay = closuresOnDay(conditions.closures, clockAhead);
     const closures = byLine(bundle.lines, platforms, onDay);
     const beside = closures.flatMap(({ line, closed }) =>
       closed

@@ -9,7 +9,6 @@ import { dijkstra } from './dijkstra';
 import type { Indexes } from './indexes';
 import { bestJourney } from './journeys';
 import { byLine, withObstacles } from './obstacles';
-import { closuresUnder } from './service-days';
 
 /** A platform or a stretch to go round, and the closure that it is part of. */
 interface Detour {
@@ -19,7 +18,7 @@ interface Detour {
 
 function routeRound(
   { bundle, platforms, lineGraph }: Indexes,
-  { fromStationId, toStationId, extraMinutes = 0 }: TripRequest,
+  { from: [start], to: [end], extraMinutes = 0 }: TripRequest,
   detours: readonly Detour[],
 ): StandardRoute | null {
   const parts = detours.map(({ part }) => ({
@@ -32,11 +31,11 @@ function routeRound(
     byLine(bundle.lines, platforms, parts),
     'forward',
   );
-  const origins = platforms.at(fromStationId);
+  const origins = platforms.at(start.stationId);
   const found = dijkstra(
     graph,
     origins,
-    platforms.at(toStationId),
+    platforms.at(end.stationId),
     extraMinutes,
   );
   if (!found) return null;
@@ -46,7 +45,7 @@ function routeRound(
     found.route,
     extraMinutes,
   );
-  return { minutes: found.minutes, journey };
+  return { minutes: start.minutes + found.minutes + end.minutes, journey };
 }
 
 /** Where a route's trains at the time asked would first meet one of `others`. */
@@ -60,8 +59,11 @@ function nextDetour(
   const { bundle } = indexes;
   const onRoute = others.filter((it) => partInTheWay(bundle, it, along));
   if (onRoute.length === 0) return null;
-  const conditions = { closures: waitedOut, avoid: [] };
-  const timed = bestJourney(indexes, { ...request, ...conditions, along });
+  const timed = bestJourney(indexes, {
+    ...request,
+    closures: waitedOut,
+    along,
+  });
   for (const closure of onRoute) {
     // With no trains to go by, the time asked stands for the whole route.
     if (!timed && !holdsAt(closure, request.when.time)) continue;
@@ -80,8 +82,8 @@ export function standardRoute(
   indexes: Indexes,
   request: TripRequest,
 ): StandardRoute | null {
-  if (request.fromStationId === request.toStationId) return null;
-  let others = closuresUnder(request);
+  if (request.from[0].stationId === request.to[0].stationId) return null;
+  let others = request.closures ?? [];
   let waitedOut: Closure[] = [];
   let detours: Detour[] = [];
   for (;;) {

@@ -108,16 +108,3 @@ export function withSameLineChanges(
   }
   return { ...graph, changesAt, nextInterchange };
 }
-
-/** By run index: where the run calls at one of the platforms, if it does. */
-export function stopsByRun(
-  graph: StopGraph,
-  platforms: readonly Platform[],
-): (Stop | null)[] {
-  const byRun = new Array<Stop | null>(graph.stopsOf.length).fill(null);
-  for (let p = 0; p < platforms.length; p++) {
-    const stops = graph.stopsAt[platforms[p].index];
-    for (let s = 0; s < stops.length; s++) byRun[stops[s].runIndex] = stops[s];
-  }
-  return byRun;
-}

@@ -1,6 +1,6 @@
 import { deepStrictEqual, ok } from 'node:assert';
 
-import { isInTheWay, routerFor } from '../router';
+import { atStation, callsOf, isInTheWay, routerFor } from '../router';
 import { oracleOn } from './oracle';
 
 const text = JSON.stringify;
@@ -9,11 +9,11 @@ const text = JSON.stringify;
 export function agreementOn(bundle, conditions) {
   const router = routerFor(bundle);
   const oracle = oracleOn(bundle, conditions);
-  const { closures = [], avoid = [] } = conditions;
+  const { closures = [] } = conditions;
   const request = ({ from, to, time }, kind = 'leaveAt') => ({
     ...conditions,
-    fromStationId: from,
-    toStationId: to,
+    from: atStation(from),
+    to: atStation(to),
     when: { kind, time },
   });
 
@@ -31,7 +31,7 @@ export function agreementOn(bundle, conditions) {
       [...legs.map((leg) => leg.fromStationId), to],
       [from, ...legs.map((leg) => leg.toStationId)],
     );
-    const calls = legs.map((leg) => router.calls(leg));
+    const calls = legs.map((leg) => callsOf(leg));
     const isBest = (followed) =>
       calls.every((ofLeg, i) =>
         followed[i]?.some((it) => text(it) === text(ofLeg)),
@@ -61,7 +61,7 @@ export function agreementOn(bundle, conditions) {
 
   /** Unhindered, the usual route stands. Hindered, it gives way to an open one. */
   function assertGoesRound(route, usual, trip) {
-    const unhindered = { ...request(trip), closures: [], avoid: [] };
+    const unhindered = { ...request(trip), closures: [] };
     const isHindered = ({ journey: { legs: along } }) => {
       const free = router.journey({ ...unhindered, along });
       if (!free) return null;
@@ -72,11 +72,7 @@ export function agreementOn(bundle, conditions) {
     };
     const meetsAny = ({ journey: { legs: along } }) => {
       const { legs } = router.journey({ ...unhindered, along });
-      const ends = legs.flatMap((leg) => [leg.fromStationId, leg.toStationId]);
-      return (
-        avoid.some((id) => ends.includes(id)) ||
-        closures.some((closure) => isInTheWay(bundle, closure, legs))
-      );
+      return closures.some((closure) => isInTheWay(bundle, closure, legs));
     };
     if (isHindered(usual) !== null && !meetsAny(usual)) {
       deepStrictEqual(route, usual);
@@ -92,7 +88,6 @@ export function agreementOn(bundle, conditions) {
       const usual = router.standardRoute({
         ...request(trip),
         closures: [],
-        avoid: [],
       });
       const expected = oracle.usualRoutesFrom(trip.from)(trip.to);
       deepStrictEqual(
@@ -105,8 +100,7 @@ export function agreementOn(bundle, conditions) {
       const spent = legs.map((leg) => leg.rideMinutes + leg.walkMinutes + 3);
       deepStrictEqual(spent.reduce((a, b) => a + b) - 3, route.minutes);
       assertFollowed(legs, trip);
-      if (closures.length + avoid.length > 0)
-        assertGoesRound(route, usual, trip);
+      if (closures.length > 0) assertGoesRound(route, usual, trip);
     },
 
     soonestArrival(trip) {
@@ -145,16 +139,50 @@ export function agreementOn(bundle, conditions) {
 
     /** Asked late in the day, so that yesterday's trains have gone. */
     lastDeparture({ from, to }) {
-      const last = router.lastDeparture(request({ from, to, time: 1400 }));
-      if (last === null) return;
+      const last = router.lastJourney(
+        request({ from, to, time: 1400 }),
+      )?.depart;
+      if (last === undefined) return;
       ok(oracle.soonest(from, to, last));
       ok(!oracle.soonest(from, to, last + 1));
+    },
+
+    /** `from` and `to` are lists of stations, each with its walk. */
+    doorToDoor({ from, to, time }) {
+      const soonest = (setOff) => oracle.soonestBetween(from, to, setOff);
+      const walkAt = (ways, id) =>
+        ways.find((it) => it.stationId === id).minutes;
+      const ask = (kind) => {
+        const journey = router.journey({
+          ...conditions,
+          from,
+          to,
+          when: { kind, time },
+        });
+        if (!journey) return null;
+        const ends = {
+          from: journey.legs[0].fromStationId,
+          to: journey.legs.at(-1).toStationId,
+        };
+        assertRideable(journey, ends);
+        deepStrictEqual(
+          [journey.depart - journey.setOff, journey.reach - journey.arrive],
+          [walkAt(from, ends.from), walkAt(to, ends.to)],
+        );
+        return journey;
+      };
+      const leaving = ask('leaveAt');
+      deepStrictEqual(leaving?.reach ?? Infinity, soonest(time));
+      ok(!leaving || leaving.setOff >= time);
+      const arriving = ask('arriveBy');
+      ok(!arriving || arriving.reach <= time);
+      ok(soonest(arriving ? arriving.setOff + 1 : 0) > time);
     },
 
     arrivals({ from, time }) {
       const arrivals = router.arrivalsFrom({
         ...conditions,
-        fromStationId: from,
+        from: atStation(from),
         time,
       });
       for (const { id } of bundle.stations) {

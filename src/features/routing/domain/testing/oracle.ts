@@ -27,13 +27,9 @@ function calendarOf(bundle, { date, dayType }, daysBack) {
 }
 
 export function oracleOn(bundle, conditions) {
-  const { day, closures = [], avoid = [], extraMinutes = 0 } = conditions;
+  const { day, closures: all = [], extraMinutes = 0 } = conditions;
   const rides = everyRide(bundle);
   const platforms = platformTable(bundle, extraMinutes);
-  const all = [
-    ...closures,
-    { effect: 'closed', lineIds: [], stationIds: avoid, ...ALWAYS },
-  ];
   const dayWith = (daysBack, closures) =>
     serviceDayOracle(bundle, platforms, rides, {
       ...calendarOf(bundle, day, daysBack),
@@ -67,6 +63,23 @@ export function oracleOn(bundle, conditions) {
           return found ? [{ ...found, arrive: found.arrive - ahead }] : [];
         })
         .sort((a, b) => a.arrive - b.arrive || a.trains - b.trains)[0] ?? null,
+
+    /** The soonest that one is at the door, trying every start with every other end. */
+    soonestBetween(starts, ends, time) {
+      const reaches = starts.flatMap((start) =>
+        ends
+          .filter(({ stationId }) => stationId !== start.stationId)
+          .map(
+            (end) =>
+              (this.soonest(
+                start.stationId,
+                end.stationId,
+                time + start.minutes,
+              )?.arrive ?? Infinity) + end.minutes,
+          ),
+      );
+      return Math.min(...reaches);
+    },
 
     /** By service day, then by leg: the stops of each train that is best. */
     follow: (legs, time) =>

@@ -73,6 +73,15 @@ const closure = ({ lines }, shift) =>
       .map(([scope, period]) => ({ id: 'closure', ...scope, ...period }));
   });
 
+const closedAllDay = (stationId) => ({
+  id: 'avoided',
+  effect: 'closed',
+  lineIds: [],
+  stationIds: [stationId],
+  from: -3000,
+  until: 5000,
+});
+
 /** A network as timetabled, late in the evening. */
 export const usualEvening = fc.record({
   bundle: randomNetwork,
@@ -101,11 +110,15 @@ export const troubledNight = fc
         })),
       conditions: fc.record({
         day: fc.constant({ date: TODAY }),
-        closures: fc.array(closure(bundle, shift), {
-          maxLength: 5,
-          size: 'max',
-        }),
-        avoid: fc.subarray(STATIONS, { maxLength: 1 }),
+        closures: fc
+          .tuple(
+            fc.array(closure(bundle, shift), { maxLength: 5, size: 'max' }),
+            fc.subarray(STATIONS, { maxLength: 1 }),
+          )
+          .map(([closures, avoided]) => [
+            ...closures,
+            ...avoided.map(closedAllDay),
+          ]),
         extraMinutes: fc.constantFrom(0, 0, 1, 5),
       }),
       time: fc.integer({
