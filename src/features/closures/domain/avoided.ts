@@ -1,8 +1,8 @@
-import type { ServiceTime } from '@/core/domain/minutes';
 import { isInstant, isText, type RecordKind } from '@/core/domain/record-kind';
-import { addDays, type LocalTime } from '@/features/network/domain/calendar';
+import type { LocalTime } from '@/features/network/domain/calendar';
+import { serviceDateAt } from '@/features/network/domain/night';
 
-/** A station that is closed for this rider until a date's service ends. */
+/** A station that is closed for this rider until a service day ends. */
 export interface AvoidedStation {
   readonly stationId: string;
   readonly date: string;
@@ -15,23 +15,18 @@ export const avoidedStationKind: RecordKind<AvoidedStation> = {
   keyOf: ({ stationId }) => stationId,
 };
 
-/** A service day ends at 03:00 of the next. */
-export const NIGHT_ENDS: ServiceTime = 180;
-
-export function avoidedOn(
-  avoided: readonly AvoidedStation[],
-  date: string,
-): string[] {
-  return avoided.filter((it) => it.date === date).map((it) => it.stationId);
+export function avoidingFrom(
+  stationId: string,
+  now: LocalTime,
+): AvoidedStation {
+  return { stationId, date: serviceDateAt(now) };
 }
 
-/** The stations avoided at a time, which before 03:00 include yesterday's. */
 export function avoidedAt(
   avoided: readonly AvoidedStation[],
-  { date, time }: LocalTime,
+  now: LocalTime,
 ): string[] {
-  return [
-    ...avoidedOn(avoided, date),
-    ...(time < NIGHT_ENDS ? avoidedOn(avoided, addDays(date, -1)) : []),
-  ];
+  return avoided
+    .filter(({ date }) => serviceDateAt(now) <= date && date <= now.date)
+    .map(({ stationId }) => stationId);
 }

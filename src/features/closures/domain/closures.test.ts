@@ -1,16 +1,18 @@
-import { routerFor } from '@/features/routing/domain/router';
+import { atStation, routerFor } from '@/features/routing/domain/router';
 import { frozenBundle as bundle } from '@/testing/frozen-bundle';
 
 import { notice } from '../testing/notices';
-import { avoidedAt } from './avoided';
-import { closuresOn } from './closures-on';
+import { avoidedAt, avoidingFrom } from './avoided';
 import { conditionsOn } from './conditions-on';
 import { noticesFor } from './notices-for';
 
 const SATURDAY = '2027-01-09';
 const calm = { bundle, notices: [], avoided: [], extraMinutes: 0 };
 
-describe('closuresOn', () => {
+const closuresOn = (bundle, notices, date) =>
+  conditionsOn({ ...calm, bundle, notices }, date).closures;
+
+describe('a notice’s stoppage', () => {
   const evening = notice('17:00', '23:00', {
     effect: 'suspended',
     lineIds: ['3'],
@@ -50,14 +52,24 @@ describe('an avoided station', () => {
   const journeyOn = (date) =>
     routerFor(bundle).journey({
       ...conditionsOn({ ...calm, avoided }, date),
-      fromStationId: 'tajrish',
-      toStationId: 'baharestan',
+      from: atStation('tajrish'),
+      to: atStation('baharestan'),
       when: { kind: 'leaveAt', time: 480 },
     });
 
   it('is closed on its own date alone', () => {
     expect(journeyOn(SATURDAY)).toBeNull();
     expect(journeyOn('2027-01-10').arrive).toBe(529);
+  });
+
+  it('is open again at 03:00 when it was avoided at 00:10', () => {
+    const date = '2027-01-10';
+    const late = [avoidingFrom('baharestan', { date, time: 10 })];
+    expect(avoidedAt(late, { date, time: 179 })).toEqual(['baharestan']);
+    expect(avoidedAt(late, { date, time: 180 })).toEqual([]);
+    expect(
+      conditionsOn({ ...calm, avoided: late }, SATURDAY).closures,
+    ).toMatchObject([{ until: 27 * 60 }]);
   });
 
   it('stays closed for the trains after midnight', () => {

@@ -1,13 +1,21 @@
-import { MINUTES_PER_DAY, type Minutes } from '@/core/domain/minutes';
+import {
+  MINUTES_PER_DAY,
+  type Minutes,
+  type ServiceTime,
+} from '@/core/domain/minutes';
 import { oncePer } from '@/core/domain/once-per';
 import type { Bundle } from '@/features/network/domain/bundle';
-import { addDays } from '@/features/network/domain/calendar';
 import { findStation } from '@/features/network/domain/lookup';
-import type { Closure, Conditions } from '@/features/routing/domain/router';
+import type { Conditions } from '@/features/routing/domain/router';
 import type { ServiceNotice } from '@/features/updates/domain/manifest';
 
-import { avoidedOn, NIGHT_ENDS, type AvoidedStation } from './avoided';
-import { closuresOn } from './closures-on';
+import type { AvoidedStation } from './avoided';
+import {
+  stoppageByRider,
+  stoppagesByNotice,
+  stoppagesByService,
+  type Stoppage,
+} from './stoppage';
 
 /** The data, and all that the operator and the rider have said on top of it. */
 export interface Disruptions {
@@ -18,43 +26,40 @@ export interface Disruptions {
   readonly extraMinutes: Minutes;
 }
 
-/** The id of the closure that carries yesterday's avoided stations to 03:00. */
-export const AVOIDED_LAST_NIGHT = 'avoided last night';
+/** What the router must obey on a date, with the reason for each closure. */
+export interface DayConditions extends Required<Conditions> {
+  readonly day: { readonly date: string };
+  readonly closures: readonly Stoppage[];
+}
+
+/** A date's answers look from yesterday's trains to the end of tomorrow's. */
+const EARLIEST: ServiceTime = -MINUTES_PER_DAY;
+const LATEST: ServiceTime = 3 * MINUTES_PER_DAY;
 
 function buildConditions(
   { bundle, notices, avoided, extraMinutes }: Disruptions,
   date: string,
-): Required<Conditions> {
-  const known = avoided.filter((it) => findStation(bundle, it.stationId));
-  const lastNight: Closure = {
-    id: AVOIDED_LAST_NIGHT,
-    effect: 'closed',
-    lineIds: [],
-    stationIds: avoidedOn(known, addDays(date, -1)),
-    from: -MINUTES_PER_DAY,
-    until: NIGHT_ENDS,
-  };
-  return {
-    day: { date },
-    closures: [
-      ...closuresOn(bundle, notices, date),
-      ...(lastNight.stationIds.length > 0 ? [lastNight] : []),
-    ],
-    avoid: avoidedOn(known, date),
-    extraMinutes,
-  };
+): DayConditions {
+  const closures = [
+    ...notices.flatMap((notice) => stoppagesByNotice(bundle, notice, date)),
+    ...(bundle.specialServices ?? []).flatMap((service) =>
+      stoppagesByService(service, date),
+    ),
+    ...avoided
+      .filter(({ stationId }) => findStation(bundle, stationId))
+      .map((station) => stoppageByRider(station, date)),
+  ].filter(({ from, until }) => until > EARLIEST && from < LATEST);
+  return { day: { date }, closures, extraMinutes };
 }
 
 // The router reuses its indexes only for the very same closures.
-const builtFor = oncePer(
-  (_: Disruptions) => new Map<string, Required<Conditions>>(),
-);
+const builtFor = oncePer((_: Disruptions) => new Map<string, DayConditions>());
 
-/** What the router must obey on a date. The same object for the same arguments. */
+/** The same object for the same arguments. */
 export function conditionsOn(
   disruptions: Disruptions,
   date: string,
-): Required<Conditions> {
+): DayConditions {
   const built = builtFor(disruptions);
   const conditions = built.get(date) ?? buildConditions(disruptions, date);
   built.set(date, conditions);

@@ -3,7 +3,7 @@ import type { Bundle } from '@/features/network/domain/bundle';
 import { oneLinePerNumber } from '@/features/network/domain/lookup';
 import type { ServiceNotice } from '@/features/updates/domain/manifest';
 
-import { periodOn } from './closures-on';
+import { periodOn } from './stoppage';
 
 /** The times, lines and stations that a screen or a text shows. */
 export interface Shown {

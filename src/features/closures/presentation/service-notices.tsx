@@ -9,7 +9,7 @@ import type { ServiceNotice } from '@/features/updates/domain/manifest';
 import { noticeText } from '@/features/updates/domain/service-notices';
 import { useKnownNotices } from '@/features/updates/presentation/manifest-query';
 
-import { periodOn } from '../domain/closures-on';
+import { periodOn } from '../domain/stoppage';
 import { noticesFor, type Shown } from '../domain/notices-for';
 import { useMomentWords } from './use-moment-words';
 

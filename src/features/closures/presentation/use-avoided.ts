@@ -3,7 +3,7 @@ import { findStation } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 
-import { avoidedAt, avoidedStationKind } from '../domain/avoided';
+import { avoidedAt, avoidedStationKind, avoidingFrom } from '../domain/avoided';
 
 interface Avoided {
   /** The stations that the rider avoids now. */
@@ -20,7 +20,7 @@ export function useAvoided(): Avoided {
   return {
     stationIds: avoidedAt(items, today).filter((id) => findStation(bundle, id)),
     avoid: (stationId) =>
-      void change(stationId, () => ({ stationId, date: today.date })),
+      void change(stationId, () => avoidingFrom(stationId, today)),
     undo: (stationId) => void change(stationId, () => undefined),
   };
 }

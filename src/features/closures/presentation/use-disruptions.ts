@@ -3,11 +3,14 @@ import { useMemo } from 'react';
 import { useRecords } from '@/core/storage/use-records';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useSetting } from '@/features/preferences/presentation/use-settings';
-import type { Conditions } from '@/features/routing/domain/router';
 import { useKnownNotices } from '@/features/updates/presentation/manifest-query';
 
 import { avoidedStationKind } from '../domain/avoided';
-import { conditionsOn, type Disruptions } from '../domain/conditions-on';
+import {
+  conditionsOn,
+  type DayConditions,
+  type Disruptions,
+} from '../domain/conditions-on';
 
 /** Keeps its identity until one of its parts changes. */
 export function useDisruptions(): Disruptions {
@@ -21,6 +24,6 @@ export function useDisruptions(): Disruptions {
   );
 }
 
-export function useConditions(date: string): Required<Conditions> {
+export function useConditions(date: string): DayConditions {
   return conditionsOn(useDisruptions(), date);
 }

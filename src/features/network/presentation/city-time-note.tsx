@@ -11,14 +11,14 @@ import {
 } from '@/features/preferences/presentation/use-settings';
 
 import { useBundle } from './use-bundle';
-import { useCityNow } from './use-city-now';
+import { useToday } from './use-today';
 
 function CityTime(): ReactNode {
   const t = useStrings('common');
   const language = useLanguage();
   const formats = useFormats();
   const { city } = useBundle();
-  const now = useCityNow();
+  const now = useToday().city;
   const followsCityTime = useSetting('followsCityTime');
   const changeSettings = useChangeSettings();
   const values = {

@@ -1,8 +1,8 @@
 import type { ServiceTime } from '@/core/domain/minutes';
 import { oncePer } from '@/core/domain/once-per';
 import {
-  AVOIDED_LAST_NIGHT,
   conditionsOn,
+  type DayConditions,
   type Disruptions,
 } from '@/features/closures/domain/conditions-on';
 import type { Bundle } from '@/features/network/domain/bundle';
@@ -14,11 +14,11 @@ import {
 
 import type { Board } from './boards';
 
-type Running = Required<Pick<Conditions, 'day' | 'closures'>>;
+type Running = Pick<DayConditions, 'day' | 'closures'>;
 
 const withoutAvoided = oncePer(({ day, closures }: Running): Running => ({
   day,
-  closures: closures.filter(({ id }) => id !== AVOIDED_LAST_NIGHT),
+  closures: closures.filter(({ reason }) => reason !== 'avoided'),
 }));
 
 /**

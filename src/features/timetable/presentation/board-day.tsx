@@ -5,7 +5,7 @@ import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { Note } from '@/core/widgets/note';
 import { SegmentedControl } from '@/core/widgets/segmented-control';
-import { nextDateOfType } from '@/features/advice/domain/trip-time';
+import { settleTime } from '@/features/advice/domain/trip-time';
 import { ServiceNotices } from '@/features/closures/presentation/service-notices';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
 import type { DayType } from '@/features/network/domain/day-type';
@@ -38,7 +38,7 @@ export function BoardDay({ board, dayType, today }: Props): ReactNode {
   const isToday = dayType === today.dayType;
   const date = isToday
     ? today.date
-    : nextDateOfType(bundle, dayType, undefined, today);
+    : settleTime(bundle, { dayType }, today).date;
   const specials = specialServicesOn(bundle, line, date);
   const special = formats.list(specials.map((it) => labelIn(language, it)));
   const isRunning = isToday && (!special || service === 'special');

@@ -1,0 +1,87 @@
+import type { ServiceTime } from '@/core/domain/minutes';
+import type { Bundle, SpecialService } from '@/features/network/domain/bundle';
+import {
+  endOfServiceDay,
+  NIGHT_ENDS,
+  timeOnDate,
+} from '@/features/network/domain/night';
+import type { Closure } from '@/features/routing/domain/router';
+import type { ServiceNotice } from '@/features/updates/domain/manifest';
+
+import type { AvoidedStation } from './avoided';
+
+/** Whatever keeps a rider from trains that the timetable has, and why. */
+export type Stoppage = Closure &
+  (
+    | {
+        readonly reason: 'closed' | 'suspended';
+        readonly notice: ServiceNotice;
+      }
+    | { readonly reason: 'cancelled'; readonly service: SpecialService }
+    | { readonly reason: 'avoided' }
+  );
+
+/** The one reason for a missing train. Only `over` is "No more trains today". */
+export type NoTrain = Stoppage | { readonly reason: 'over' };
+
+/** A notice's period, in the city's minutes from the start of a date. */
+export function periodOn(
+  { city }: Bundle,
+  { validFrom, validUntil }: ServiceNotice,
+  date: string,
+): { from: ServiceTime; until: ServiceTime } {
+  const minuteOf = (instant: string): ServiceTime =>
+    Math.ceil((Date.parse(instant) - Date.parse(date)) / 60_000) +
+    city.utcOffsetMinutes;
+  return { from: minuteOf(validFrom), until: minuteOf(validUntil) };
+}
+
+/** None for a notice that is only text. */
+export function stoppagesByNotice(
+  bundle: Bundle,
+  notice: ServiceNotice,
+  date: string,
+): Stoppage[] {
+  const { id, effect, lineIds, stationIds } = notice;
+  if (!effect) return [];
+  const period = periodOn(bundle, notice, date);
+  return [
+    { id, reason: effect, notice, effect, lineIds, stationIds, ...period },
+  ];
+}
+
+/** A bundle says "cancels" as a replacement with no trains. */
+export function stoppagesByService(
+  service: SpecialService,
+  date: string,
+): Stoppage[] {
+  const { effect, lineIds, timetable, fromDate, untilDate } = service;
+  if (effect !== 'replaces' || timetable.length > 0) return [];
+  return [
+    {
+      id: `cancelled ${service.id}`,
+      reason: 'cancelled',
+      service,
+      effect: 'suspended',
+      lineIds,
+      stationIds: [],
+      from: timeOnDate(date, { date: fromDate, time: NIGHT_ENDS }),
+      until: timeOnDate(date, endOfServiceDay(untilDate)),
+    },
+  ];
+}
+
+export function stoppageByRider(
+  avoided: AvoidedStation,
+  date: string,
+): Stoppage {
+  return {
+    id: `avoided ${avoided.stationId}`,
+    reason: 'avoided',
+    effect: 'closed',
+    lineIds: [],
+    stationIds: [avoided.stationId],
+    from: timeOnDate(date, { date: avoided.date, time: 0 }),
+    until: timeOnDate(date, endOfServiceDay(avoided.date)),
+  };
+}
