@@ -4,6 +4,7 @@ import { nearestStation } from '@/features/network/domain/distance';
 import { stationOf } from '@/features/network/domain/lookup';
 
 import { findQuestion, searchQuestion } from './find-question';
+import { onwardQuestion } from './onward-question';
 import type { Question } from './question';
 import { positionSchema } from './request-schemas';
 import {
@@ -20,6 +21,7 @@ export const QUESTIONS: Readonly<Record<string, Question>> = {
   search: searchQuestion,
   find: findQuestion,
   trip: tripQuestion,
+  onward: onwardQuestion,
 
   nearest({ bundle }, body) {
     const position = positionSchema.parse(body);

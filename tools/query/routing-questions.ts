@@ -1,96 +1,81 @@
 import type { z } from 'zod';
 
-import { formatServiceTime } from '@/core/domain/minutes';
 import type { ServiceTime } from '@/core/domain/minutes';
-import { closuresOn } from '@/features/closures/domain/closures-on';
-import { stationOf } from '@/features/network/domain/lookup';
-import { END_OF_SERVICE, routerFor } from '@/features/routing/domain/router';
+import {
+  END_OF_SERVICE,
+  atStation,
+  routerFor,
+} from '@/features/routing/domain/router';
 import type {
-  Journey,
+  Conditions,
   TripRequest,
   When,
 } from '@/features/routing/domain/router';
 
+import { clock, describeJourney } from './describe-journey';
+import { conditionsIn, knownStations } from './query-conditions';
 import type { Question, Source } from './question';
 import { arrivingSchema, leavingSchema } from './request-schemas';
 
 type Trip = Omit<z.infer<typeof leavingSchema>, 'at'>;
 
-const clock = (time: ServiceTime | null | undefined): string | null =>
-  time == null ? null : formatServiceTime(time);
+/** Any date will do for a day type, since only the rider's own conditions are taken from it. */
+const ANY_DATE = '2000-01-01';
+
+function conditionsFor(source: Source, trip: Trip): Conditions {
+  const { day, date } = trip;
+  if (date && !day) return conditionsIn(source, trip, date);
+  if (!day || date) throw new Error('Give exactly one of day and date');
+  const { closures, extraMinutes } = conditionsIn(source, trip, ANY_DATE);
+  const avoided = closures.filter(({ reason }) => reason === 'avoided');
+  return { day: { dayType: day }, closures: avoided, extraMinutes };
+}
 
 function requestFor(
-  { bundle, notices }: Source,
+  source: Source,
   trip: Trip,
-  when: When,
+  kind: When['kind'],
+  time: ServiceTime,
 ): TripRequest {
-  const { from, to, day, date, avoid, extraMinutes } = trip;
-  for (const id of [from, to, ...avoid]) stationOf(bundle, id);
+  const { from, to } = trip;
+  knownStations(source, [from, to]);
   if (from === to) throw new Error('Start and destination are the same');
-  const request = {
-    fromStationId: from,
-    toStationId: to,
-    when,
-    avoid,
-    extraMinutes,
-  };
-  if (day && !date) return { ...request, day: { dayType: day } };
-  if (day || !date) throw new Error('Give exactly one of day and date');
   return {
-    ...request,
-    day: { date },
-    closures: closuresOn(bundle, notices, date),
-  };
-}
-
-function leavingRequest(source: Source, body: unknown): TripRequest {
-  const { at, ...trip } = leavingSchema.parse(body);
-  return requestFor(source, trip, { kind: 'leaveAt', time: at });
-}
-
-function describe(journey: Journey | null): object {
-  return {
-    arrive: clock(journey?.arrive),
-    rough: journey?.isRough ?? false,
-    legs: (journey?.legs ?? []).map((leg) => ({
-      line: leg.lineId,
-      from: leg.fromStationId,
-      to: leg.toStationId,
-      towards: leg.towardsStationId,
-      depart: clock(leg.depart),
-      arrive: clock(leg.arrive),
-      express: leg.express,
-    })),
+    ...conditionsFor(source, trip),
+    from: atStation(from),
+    to: atStation(to),
+    when: { kind, time },
   };
 }
 
 export const planQuestion: Question = (source, body) => {
   const router = routerFor(source.bundle);
-  const request = leavingRequest(source, body);
+  const trip = leavingSchema.parse(body);
+  const request = requestFor(source, trip, 'leaveAt', trip.at);
   const route = router.standardRoute(request);
-  if (!route) {
-    const { fromStationId, toStationId } = request;
-    throw new Error(`No lines join "${fromStationId}" to "${toStationId}"`);
-  }
+  if (!route) throw new Error(`No lines join "${trip.from}" to "${trip.to}"`);
   const journey =
     router.journey({ ...request, along: route.journey.legs }) ?? route.journey;
   const { transfers, stops } = journey;
-  return { minutes: route.minutes, transfers, stops, ...describe(journey) };
+  return {
+    minutes: route.minutes,
+    transfers,
+    stops,
+    ...describeJourney(journey),
+  };
 };
 
-export const earliestQuestion: Question = (source, body) =>
-  describe(routerFor(source.bundle).journey(leavingRequest(source, body)));
+export const earliestQuestion: Question = (source, body) => {
+  const trip = leavingSchema.parse(body);
+  const request = requestFor(source, trip, 'leaveAt', trip.at);
+  return describeJourney(routerFor(source.bundle).journey(request));
+};
 
 export const latestQuestion: Question = (source, body) => {
   const router = routerFor(source.bundle);
   const { by, ...trip } = arrivingSchema.parse(body);
-  const request = requestFor(source, trip, {
-    kind: 'arriveBy',
-    time: by ?? END_OF_SERVICE,
-  });
-  const leave =
-    by == null
-      ? router.lastDeparture(request)
-      : router.journey(request)?.depart;
-  return { leave: clock(leave) };
+  const request = requestFor(source, trip, 'arriveBy', by ?? END_OF_SERVICE);
+  const journey =
+    by == null ? router.lastJourney(request) : router.journey(request);
+  return { leave: clock(journey?.depart) };
 };

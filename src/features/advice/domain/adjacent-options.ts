@@ -1,62 +1,60 @@
 import type {
-  Router,
+  StandardRoute,
   TimedJourney,
-  TripRequest,
 } from '@/features/routing/domain/router';
 
-import {
-  arrivingBy,
-  chosen,
-  latestLike,
-  leavingAt,
-  optionsFor,
-  type Option,
-} from './options';
+import { latestLike } from './later-start';
+import { chosen, optionsFor, type Option } from './options';
+import { arrivingBy, leavingAt, type Search } from './search';
 
 const NEXT_COUNT = 3;
 
-/** The three arrivals after `shown`'s, which is the last train that makes its own. */
+/** Only a closure makes the standard route depend on the time. */
+function optionsAt(search: Search, route: StandardRoute): Option[] {
+  return optionsFor(
+    search,
+    search.request.closures.length > 0 ? undefined : route,
+  );
+}
+
+/** The three arrivals after `shown`'s, each as the result opens it. */
 export function laterOptions(
-  router: Router,
-  request: TripRequest,
+  search: Search,
+  route: StandardRoute,
   shown: TimedJourney,
 ): Option[] {
   let later: Option[] = [];
-  let { depart } = shown;
+  let { setOff } = latestLike(search, shown);
   while (later.length < NEXT_COUNT) {
-    const [next] = optionsFor(router, leavingAt(request, depart + 1));
+    const [next] = optionsAt(leavingAt(search, setOff + 1), route);
     if (!next) break;
-    // The search for other trains has already left as late as it can.
-    const journey =
-      next.kind === 'usual'
-        ? latestLike(router, request, next.journey)
-        : next.journey;
+    const { journey } = next;
     // Nobody wants one that leaves sooner and arrives no sooner.
-    later = later.filter((option) => option.journey.arrive < journey.arrive);
-    later.push({ ...next, journey });
-    depart = journey.depart;
+    later = later.filter((option) => option.journey.reach < journey.reach);
+    if (journey.reach !== shown.reach) later.push(next);
+    setOff = latestLike(search, journey).setOff;
   }
   return later;
 }
 
 /** The last journey that both leaves and arrives before the one shown. */
 export function earlierOption(
-  router: Router,
-  request: TripRequest,
+  search: Search,
+  route: StandardRoute,
   shown: TimedJourney,
 ): Option | null {
-  for (let by = shown.arrive - 1; ;) {
-    const options = optionsFor(router, arrivingBy(request, by));
+  for (let by = shown.reach - 1; ;) {
+    const options = optionsAt(arrivingBy(search, by), route);
     if (options.length === 0) return null;
     const earlier = options.find(
-      ({ journey }) => journey.depart < shown.depart,
+      ({ journey }) => journey.setOff < shown.setOff,
     );
     // As its link will open it, which asks by the time that it leaves.
     if (earlier)
       return chosen(
-        optionsFor(router, leavingAt(request, earlier.journey.depart)),
+        optionsAt(leavingAt(search, earlier.journey.setOff), route),
         earlier.kind,
       );
-    by = options[0].journey.arrive - 1;
+    by = options[0].journey.reach - 1;
   }
 }

@@ -1,143 +1,161 @@
 import { err, ok, type Result } from 'neverthrow';
 
-import type { Minutes, ServiceTime } from '@/core/domain/minutes';
-import {
-  conditionsOn,
-  type Disruptions,
-} from '@/features/closures/domain/conditions-on';
-import {
-  serviceDayOn,
-  type LocalTime,
-  type ServiceDay,
-} from '@/features/network/domain/calendar';
-import {
-  routerFor,
-  type Journey,
-  type TripRequest,
-} from '@/features/routing/domain/router';
+import { MINUTES_PER_DAY, type ServiceTime } from '@/core/domain/minutes';
+import type { Disruptions } from '@/features/closures/domain/conditions-on';
+import type { Fix } from '@/features/location/domain/fix';
+import { addDays, serviceDayOn } from '@/features/network/domain/calendar';
+import type { TimedJourney } from '@/features/routing/domain/router';
 
 import { earlierOption, laterOptions } from './adjacent-options';
-import { betterStation, type BetterStation } from './better-station';
-import { tightChanges, type TightChange } from './changes';
-import { hindranceTo, type Hindrance } from './hindrance';
-import {
-  alternativeTo,
-  chosen,
-  latestLike,
-  leavingAt,
-  NOTABLE_DELAY,
-  optionsFor,
-  type Option,
-} from './options';
-import {
-  explainShortfall,
-  nextJourney,
-  type DatedOption,
-  type Shortfall,
-} from './shortfall';
+import type { Advice, JourneyAdvice } from './advice';
+import { NOTABLE_DELAY, tightChanges } from './changes';
+import { doorsOf, type Doors } from './doors';
+import { isSameEnd } from './end';
+import { hindranceTo } from './hindrance';
+import { nextJourney } from './next-journey';
+import { alternativeTo, chosen, optionsFor } from './options';
+import { otherStation } from './other-station';
+import { quickerWalk, wholeWayOnFoot } from './quicker-walk';
+import { conditionsAt, withConditions } from './rider-conditions';
+import { leavingAt, searchFor, type Search } from './search';
+import { explainShortfall } from './shortfall';
+import { hasPassed, timingOf, type Now } from './timing';
 import type { TripLink } from './trip-link';
-import { timeOfLink, timeOnDate } from './trip-time';
-import { findEnds, quickerWalk, type Ends, type Walk } from './walks';
+import { settleTime, type TripTime } from './trip-time';
 
 export type TripFailure = 'sameStation' | 'unknownStation' | 'noRoute';
 
-export interface Now extends LocalTime {
-  /** False on a clock that is not the city's, which says nothing of its trains. */
-  readonly isCityTime: boolean;
+const NOON: ServiceTime = MINUTES_PER_DAY / 2;
+
+function trainsToLetGo(
+  { router, request }: Search,
+  { legs, setOff, depart }: TimedJourney,
+): JourneyAdvice['trainsToLetGo'] {
+  const { kind, time } = request.when;
+  // A rider may be on the first platform a little early, but not before they could be.
+  const spare = Math.min(
+    NOTABLE_DELAY,
+    kind === 'leaveAt' ? setOff - time : Infinity,
+  );
+  return legs.map((leg, at) =>
+    router.trainsToLetGo(
+      request,
+      leg,
+      at === 0 ? depart - spare : leg.depart - (leg.waitMinutes ?? 0),
+    ),
+  );
 }
 
-/** Everything that there is to say about one trip. Times count from the start of `day`. */
-export interface Advice {
-  readonly link: TripLink;
-  readonly ends: Ends;
-  readonly day: ServiceDay;
-  readonly request: TripRequest;
-  /** Null where the clock is not the city's. */
-  readonly now: ServiceTime | null;
-  /** Rides + walks + 3 a change on the standard route. */
-  readonly minutes: Minutes;
-  /** Null exactly when there is a `shortfall`. */
-  readonly shown: Option | null;
-  /** The one shown or, with none, the standard route without clock times. */
-  readonly journey: Journey;
-  readonly alternative: Option | null;
-  readonly shortfall: Shortfall | null;
-  /** For a rider who has missed the last train that arrives in time. */
-  readonly nextIfTooLate: DatedOption | null;
-  readonly earlier: Option | null;
-  readonly later: readonly Option[];
-  /** Set when leaving this late, 10 or more minutes on, arrives just as soon. */
-  readonly laterStart: Option | null;
-  /** The day's last start by any trains; null with none, or no timetable to tell. */
-  readonly lastDeparture: ServiceTime | null;
-  readonly tightChanges: readonly TightChange[];
-  readonly hindrance: Hindrance | null;
-  readonly quickerWalk: Walk | null;
-  readonly betterStation: BetterStation | null;
+function adviseAt(
+  own: Disruptions,
+  link: TripLink,
+  doors: Doors,
+  time: TripTime,
+  clock: Now,
+): Result<Advice, TripFailure> {
+  const { date, when } = time;
+  const disruptions = withConditions(own, link.conditions, date);
+  const timing = timingOf(date, clock);
+  const day = serviceDayOn(own.bundle, date);
+  const conditions = conditionsAt(disruptions, time);
+  const asked = { link, doors, day, when, timing, conditions };
+  if (doors.from.station === doors.to.station)
+    return ok({ kind: 'walk', ...asked, walk: wholeWayOnFoot(doors) });
+
+  const search = searchFor(disruptions, doors, time);
+  const route = search.router.standardRoute(search.request);
+  if (!route) return err('noRoute');
+  const options = optionsFor(search, route, timing);
+  const shown = chosen(options, link.option);
+  const journey = shown?.journey ?? null;
+  const hindrance = hindranceTo(search);
+  const loses = (unhindered: TimedJourney): boolean =>
+    !journey ||
+    Math.max(
+      journey.reach - unhindered.reach,
+      unhindered.setOff - journey.setOff,
+    ) >= NOTABLE_DELAY;
+  const byTrain = {
+    ...asked,
+    minutes: route.minutes,
+    stoppages: hindrance?.stoppages ?? [],
+    otherStation:
+      hindrance && loses(hindrance.unhindered)
+        ? otherStation(search, doors, journey)
+        : null,
+    last: search.router.lastJourney(
+      leavingAt(search, journey?.setOff ?? when.time).request,
+    ),
+    quickerWalk: quickerWalk(doors, when, journey),
+  };
+
+  if (!shown) {
+    const since = timing.kind === 'today' ? timing.now : 0;
+    return ok({
+      kind: 'shortfall',
+      ...byTrain,
+      shortfall: explainShortfall(search, route.journey, hindrance),
+      route: route.journey,
+      next: nextJourney(disruptions, doors, {
+        date,
+        time: when.kind === 'leaveAt' ? when.time : since,
+      }),
+    });
+  }
+  const isTooLate =
+    when.kind === 'arriveBy' &&
+    options.every((it) => hasPassed(timing, it.journey.setOff));
+  return ok({
+    kind: 'journey',
+    ...byTrain,
+    shown,
+    alternative: alternativeTo(shown, options, when),
+    earlier: earlierOption(search, route, shown.journey),
+    later: laterOptions(search, route, shown.journey),
+    missedDeadline: isTooLate
+      ? { kind: 'tooLate', next: nextJourney(disruptions, doors, clock) }
+      : null,
+    tightChanges: tightChanges(search, shown.journey),
+    trainsToLetGo: trainsToLetGo(search, shown.journey),
+  });
 }
 
 /**
  * Fails with `unknownStation`, `sameStation`, or `noRoute` when no lines join
- * the two stations. Running out of trains is advice, not a failure.
+ * the two ends. Running out of trains is advice, not a failure.
  */
 export function adviseTrip(
   disruptions: Disruptions,
   link: TripLink,
   clock: Now,
+  fix: Fix | null = null,
 ): Result<Advice, TripFailure> {
-  const { bundle } = disruptions;
-  const { fromStationId, toStationId } = link;
-  const ends = findEnds(bundle, link);
-  if (!ends) return err('unknownStation');
-  if (fromStationId === toStationId) return err('sameStation');
+  const doors = doorsOf(disruptions.bundle, link, fix);
+  if (!doors) return err('unknownStation');
+  const { from, to } = doors;
+  const isOneStation = from.station === to.station && !from.point && !to.point;
+  if (isOneStation || isSameEnd(from.end, to.end)) return err('sameStation');
 
-  const router = routerFor(bundle);
-  const { date, when } = timeOfLink(bundle, link, clock);
-  const request = {
-    ...conditionsOn(disruptions, date),
-    fromStationId,
-    toStationId,
-    when,
-  };
-  const route = router.standardRoute(request);
-  if (!route) return err('noRoute');
-
-  const now = clock.isCityTime ? timeOnDate(date, clock) : null;
-  const options = optionsFor(router, request, route, now);
-  const shown = chosen(options, link.option);
-  const journey = shown?.journey ?? null;
-  const latest = journey && latestLike(router, request, journey);
-  const isTooLate =
-    when.kind === 'arriveBy' &&
-    now !== null &&
-    options.every((it) => it.journey.depart < now);
-  return ok({
-    link,
-    ends,
-    day: serviceDayOn(bundle, date),
-    request,
-    now,
-    minutes: route.minutes,
-    shown,
-    journey: journey ?? route.journey,
-    alternative: alternativeTo(shown, options, when),
-    shortfall: shown
-      ? null
-      : explainShortfall(disruptions, request, date, route.journey, now),
-    nextIfTooLate:
-      shown && isTooLate ? nextJourney(disruptions, link, clock) : null,
-    earlier: journey && earlierOption(router, request, journey),
-    later: latest ? laterOptions(router, request, latest) : [],
-    laterStart:
-      shown && latest && latest.depart - shown.journey.depart >= NOTABLE_DELAY
-        ? { ...shown, journey: latest }
-        : null,
-    lastDeparture: router.lastDeparture(
-      leavingAt(request, journey?.depart ?? when.time),
-    ),
-    tightChanges: journey ? tightChanges(router, request, journey) : [],
-    hindrance: hindranceTo(bundle, router, request, ends),
-    quickerWalk: quickerWalk(ends, request, journey),
-    betterStation: betterStation(bundle, router, request, ends),
+  const time = settleTime(disruptions.bundle, link, clock);
+  const advise = (at: TripTime): Result<Advice, TripFailure> =>
+    adviseAt(disruptions, link, doors, at, clock);
+  return advise(time).map((advice) => {
+    const { date, when } = time;
+    const isBeforeTheTrains =
+      advice.kind === 'shortfall' &&
+      advice.shortfall.kind !== 'stopped' &&
+      when.kind === 'arriveBy' &&
+      when.time < NOON;
+    if (!isBeforeTheTrains) return advice;
+    const before = advise({
+      date: addDays(date, -1),
+      when: { ...when, time: when.time + MINUTES_PER_DAY },
+    }).unwrapOr(null);
+    return before?.kind === 'journey' && !before.missedDeadline
+      ? {
+          ...before,
+          missedDeadline: { kind: 'eveningBefore', next: advice.next },
+        }
+      : advice;
   });
 }

@@ -1,59 +1,39 @@
-import type { Minutes, ServiceTime } from '@/core/domain/minutes';
-import type {
-  Leg,
-  Router,
-  TimedJourney,
-  TripRequest,
-} from '@/features/routing/domain/router';
+import type { Minutes } from '@/core/domain/minutes';
+import type { TimedJourney, TimedLeg } from '@/features/routing/domain/router';
 
-import { leavingAt, NOTABLE_DELAY } from './options';
+import type { Search } from './search';
 
+/** A gain or a loss of this much changes what a rider would do. */
+export const NOTABLE_DELAY: Minutes = 10;
 const TIGHT_SPARE: Minutes = 1;
 
 /** A change with a minute or less to spare, where missing the train costs. */
 export interface TightChange {
   /** The leg that the change leads to. */
-  readonly legIndex: number;
-  /** From the change onwards; null when that was the last connection. */
+  readonly leg: TimedLeg;
+  /** From that platform onwards; null when it was the last connection. */
   readonly ifMissed: TimedJourney | null;
 }
 
-/**
- * The best way on for a rider left on the platform of `legs[0]` at a time: the
- * same lines later, or others if they are sooner even after walking back.
- */
-export function wayOnFromPlatform(
-  router: Router,
-  trip: Omit<TripRequest, 'fromStationId' | 'when'>,
-  legs: readonly Leg[],
-  time: ServiceTime,
-): TimedJourney | null {
-  const [{ fromStationId, walkMinutes }] = legs;
-  const request = {
-    ...trip,
-    fromStationId,
-    when: { kind: 'leaveAt', time },
-  } as const;
-  const same = router.journey({ ...request, along: legs });
-  const other = router.journey(leavingAt(request, time + walkMinutes));
-  return other && (!same || other.arrive < same.arrive) ? other : same;
-}
-
 export function tightChanges(
-  router: Router,
-  request: TripRequest,
-  { legs, arrive }: TimedJourney,
+  { router, request }: Search,
+  { legs, reach }: TimedJourney,
 ): TightChange[] {
-  return legs.flatMap(({ waitMinutes, depart, isRough }, legIndex) => {
-    if (legIndex === 0 || isRough || depart === null) return [];
-    if (waitMinutes === null || waitMinutes > TIGHT_SPARE) return [];
-    const ifMissed = wayOnFromPlatform(
-      router,
-      request,
-      legs.slice(legIndex),
-      depart + 1,
-    );
-    const costs = !ifMissed || ifMissed.arrive - arrive >= NOTABLE_DELAY;
-    return costs ? [{ legIndex, ifMissed }] : [];
+  return legs.slice(1).flatMap((leg, before) => {
+    const { fromStationId: stationId, lineId, waitMinutes, isRough } = leg;
+    if (isRough || waitMinutes === null || waitMinutes > TIGHT_SPARE) return [];
+    const missed = {
+      ...request,
+      foothold: { kind: 'platform', stationId, lineId },
+      time: leg.depart + 1,
+    } as const;
+    const isCheap = (it: TimedJourney | null): boolean =>
+      it !== null && it.reach - reach < NOTABLE_DELAY;
+    // The next train of the same line nearly always settles it, with no search.
+    const same = router.wayOn({ ...missed, along: legs.slice(before + 1) });
+    if (isCheap(same)) return [];
+    const soonest = router.wayOn(missed);
+    if (isCheap(soonest)) return [];
+    return { leg, ifMissed: same?.reach === soonest?.reach ? same : soonest };
   });
 }

@@ -1,104 +1,51 @@
-import type { ServiceTime } from '@/core/domain/minutes';
-import type { Bundle, Station } from '@/features/network/domain/bundle';
-import { nearestStation } from '@/features/network/domain/distance';
+import type { Stoppage } from '@/features/closures/domain/stoppage';
+import { serviceDayOn } from '@/features/network/domain/calendar';
 import {
-  closuresShutting,
   isInTheWay,
-  type Router,
-  type TripRequest,
+  type TimedJourney,
 } from '@/features/routing/domain/router';
 
 import { optionsFor } from './options';
-import type { Side } from './trip-link';
-import { walkBetween, type Ends, type Walk } from './walks';
+import { searchWith, type Search } from './search';
 
-/** An origin or destination with no trains when the rider would be there. */
-export interface ClosedEnd {
-  readonly side: Side;
-  /** Null when it is the rider who avoids it. */
-  readonly until: ServiceTime | null;
-  readonly nearestOpen: {
-    readonly station: Station;
-    readonly walk: Walk;
-  } | null;
-}
-
-/** What stands in the way of the journey that would otherwise be shown. */
+/** Why a search does not give what the timetable alone would. */
 export interface Hindrance {
-  readonly closureIds: readonly string[];
-  readonly avoidedIds: readonly string[];
-  readonly closedEnd: ClosedEnd | null;
+  /** The one that settled it comes first. */
+  readonly stoppages: readonly [Stoppage, ...Stoppage[]];
+  readonly unhindered: TimedJourney;
+  /** True if they leave no journey. */
+  readonly isBlocked: boolean;
 }
 
-/** The first minute, from a time on, at which a station has trains. */
-function opensAt(
-  bundle: Bundle,
-  request: TripRequest,
-  id: string,
-  time: ServiceTime,
-): ServiceTime {
-  const shutting = closuresShutting(bundle, request.closures ?? [], id, time);
-  if (shutting.length === 0) return time;
-  return opensAt(
-    bundle,
-    request,
-    id,
-    Math.min(...shutting.map(({ until }) => until)),
+/** Starts from the timetable alone, and adds the stoppages as its best journey meets them. */
+export function hindranceTo(search: Search): Hindrance | null {
+  const { bundle, request } = search;
+  if (request.closures.length === 0) return null;
+  // A date's timetable already lacks the trains that a special service cancels.
+  const isCancelling = request.closures.some(
+    ({ reason }) => reason === 'cancelled',
   );
-}
+  const day =
+    isCancelling && 'date' in request.day
+      ? { dayType: serviceDayOn(bundle, request.day.date).dayType }
+      : request.day;
+  const bestUnder = (closures: readonly Stoppage[]): TimedJourney | undefined =>
+    optionsFor(searchWith(search, { day, closures })).at(0)?.journey;
 
-function closedEndAt(
-  bundle: Bundle,
-  request: TripRequest,
-  ends: Ends,
-  side: Side,
-  time: ServiceTime,
-): ClosedEnd | null {
-  const { station, place } = ends[side];
-  const isAvoided = (id: string): boolean =>
-    request.avoid?.includes(id) ?? false;
-  const isOpen = ({ id }: Station): boolean =>
-    !isAvoided(id) && opensAt(bundle, request, id, time) === time;
-  if (isOpen(station)) return null;
-
-  const open = bundle.stations.filter(
-    (other) =>
-      other !== ends.from.station && other !== ends.to.station && isOpen(other),
-  );
-  const nearest =
-    open.length > 0 && nearestStation(open, place ?? station).station;
-  return {
-    side,
-    until: isAvoided(station.id)
-      ? null
-      : opensAt(bundle, request, station.id, time),
-    nearestOpen: nearest
-      ? { station: nearest, walk: walkBetween(place ?? station, nearest) }
-      : null,
-  };
-}
-
-export function hindranceTo(
-  bundle: Bundle,
-  router: Router,
-  request: TripRequest,
-  ends: Ends,
-): Hindrance | null {
-  const { closures = [], avoid = [], ...unhindered } = request;
-  if (closures.length + avoid.length === 0) return null;
-  const journey = optionsFor(router, unhindered).at(0)?.journey;
-  if (!journey) return null;
-
-  const { legs } = journey;
-  const closureIds = closures
-    .filter((closure) => isInTheWay(bundle, closure, legs))
-    .map(({ id }) => id);
-  const avoidedIds = avoid.filter((id) =>
-    legs.some((leg) => leg.fromStationId === id || leg.toStationId === id),
-  );
-  if (closureIds.length + avoidedIds.length === 0) return null;
-  const closedEnd =
-    closedEndAt(bundle, request, ends, 'from', journey.depart) ??
-    closedEndAt(bundle, request, ends, 'to', journey.arrive);
-  return { closureIds, avoidedIds, closedEnd };
+  const unhindered = bestUnder([]);
+  let met: Stoppage[] = [];
+  let journey = unhindered;
+  while (journey) {
+    const { legs } = journey;
+    const more = request.closures
+      .filter((it) => !met.includes(it) && isInTheWay(bundle, it, legs))
+      .sort((a, b) => b.until - a.until);
+    if (more.length === 0) break;
+    met = [...more, ...met];
+    journey = bestUnder(met);
+  }
+  const [first, ...others] = met;
+  return unhindered && first
+    ? { stoppages: [first, ...others], unhindered, isBlocked: !journey }
+    : null;
 }

@@ -1,17 +1,17 @@
-import type { Minutes, ServiceTime } from '@/core/domain/minutes';
+import type { Minutes } from '@/core/domain/minutes';
 import {
   NEGLIGIBLE_GAIN,
-  type Router,
   type StandardRoute,
   type TimedJourney,
-  type TripRequest,
   type When,
 } from '@/features/routing/domain/router';
 
-/** A gain or a loss of this much changes what a rider would do. */
-export const NOTABLE_DELAY: Minutes = 10;
+import { NOTABLE_DELAY } from './changes';
+import { isSafeLaterStart, withoutWaiting } from './later-start';
+import type { Search } from './search';
+import { hasPassed, type Timing } from './timing';
 
-/** The standard route, or whichever trains are best. */
+/** The standard route, or whichever stations and trains are best. */
 export type OptionKind = 'usual' | 'other';
 
 /** A journey on offer. */
@@ -20,43 +20,48 @@ export interface Option {
   readonly journey: TimedJourney;
 }
 
+/** What the better of two options gains. */
+export interface Gain {
+  readonly kind: 'arrivesSooner' | 'leavesLater';
+  readonly minutes: Minutes;
+}
+
+export function gainOver(base: Option, better: Option, { kind }: When): Gain {
+  const sooner = base.journey.reach - better.journey.reach;
+  return kind === 'leaveAt' && sooner !== 0
+    ? { kind: 'arrivesSooner', minutes: sooner }
+    : {
+        kind: 'leavesLater',
+        minutes: better.journey.setOff - base.journey.setOff,
+      };
+}
+
 /**
  * The journeys on offer, the one to open first. That is the standard route,
  * unless other trains gain 10 minutes, or are the only ones that the rider can
- * still catch at `now`.
+ * still catch.
  */
 export function optionsFor(
-  router: Router,
-  request: TripRequest,
-  route: StandardRoute | null = router.standardRoute(request),
-  now: ServiceTime | null = null,
+  search: Search,
+  route: StandardRoute | null = search.router.standardRoute(search.request),
+  timing: Timing = { kind: 'dayAhead' },
 ): Option[] {
+  const { router, request } = search;
   const best = route && router.journey(request);
   if (!route || !best) return [];
   const other: Option = { kind: 'other', journey: best };
-  const journey = router.journey({ ...request, along: route.journey.legs });
-  if (!journey) return [other];
+  const first = router.journey({ ...request, along: route.journey.legs });
+  if (!first) return [other];
 
+  const isLeaving = request.when.kind === 'leaveAt';
+  const journey = isLeaving ? withoutWaiting(search, first) : first;
   const usual: Option = { kind: 'usual', journey };
-  const isOnlyOneLeft =
-    request.when.kind === 'arriveBy' &&
-    now !== null &&
-    journey.depart < now &&
-    now <= best.depart;
-  return isOnlyOneLeft || gainOver(usual, other, request.when) >= NOTABLE_DELAY
-    ? [other, usual]
-    : [usual, other];
-}
-
-/** How much sooner one arrives or, for `arriveBy`, how much later it leaves. */
-export function gainOver(
-  base: Option,
-  better: Option,
-  { kind }: When,
-): Minutes {
-  return kind === 'leaveAt'
-    ? base.journey.arrive - better.journey.arrive
-    : better.journey.depart - base.journey.depart;
+  const opensFirst = isLeaving
+    ? journey.reach - best.reach >= NOTABLE_DELAY ||
+      isSafeLaterStart(search, journey, best)
+    : best.setOff - journey.setOff >= NOTABLE_DELAY ||
+      (hasPassed(timing, journey.setOff) && !hasPassed(timing, best.setOff));
+  return opensFirst ? [other, usual] : [usual, other];
 }
 
 /** The one of a kind, or else the first. */
@@ -71,40 +76,17 @@ export function chosen(
 
 /** The option that is not shown, unless the two come to much the same. */
 export function alternativeTo(
-  shown: Option | null,
+  shown: Option,
   options: readonly Option[],
   when: When,
 ): Option | null {
   if (options.length < 2) return null;
   const [first, second] = options;
+  const gain = gainOver(first, second, when);
+  // Leaving a little later to arrive as soon is no reason to take other trains.
+  const isAsked = (gain.kind === 'arrivesSooner') === (when.kind === 'leaveAt');
   const differ =
-    first.kind === 'other' || gainOver(first, second, when) > NEGLIGIBLE_GAIN;
+    first.kind === 'other' || (isAsked && gain.minutes > NEGLIGIBLE_GAIN);
   if (!differ) return null;
   return shown === first ? second : first;
-}
-
-export function leavingAt(
-  request: TripRequest,
-  time: ServiceTime,
-): TripRequest {
-  return { ...request, when: { kind: 'leaveAt', time } };
-}
-
-export function arrivingBy(
-  request: TripRequest,
-  time: ServiceTime,
-): TripRequest {
-  return { ...request, when: { kind: 'arriveBy', time } };
-}
-
-/** The last journey on the same lines that arrives no later. */
-export function latestLike(
-  router: Router,
-  request: TripRequest,
-  journey: TimedJourney,
-): TimedJourney {
-  const along = journey.legs;
-  return (
-    router.journey({ ...arrivingBy(request, journey.arrive), along }) ?? journey
-  );
 }

@@ -1,90 +1,69 @@
 import { err, ok, type Result } from 'neverthrow';
 
-import { toLatinDigits } from '@/core/domain/digits';
-import { formatServiceTime, parseServiceTime } from '@/core/domain/minutes';
+import {
+  formatServiceTime,
+  parseServiceTime,
+  type Minutes,
+} from '@/core/domain/minutes';
 import { addDays } from '@/features/network/domain/calendar';
-import { DAY_TYPES, type DayType } from '@/features/network/domain/day-type';
-import type { When } from '@/features/routing/domain/router';
+import { DAY_TYPES } from '@/features/network/domain/day-type';
 
+import type { TripEnds } from './end';
+import {
+  endParams,
+  readEnd,
+  readParam,
+  withQuery,
+  type Params,
+  type WrittenParams,
+} from './end-link';
 import type { OptionKind } from './options';
+import type { AskedTime } from './trip-time';
 
-export type Side = 'from' | 'to';
-
-/** Two stations, and the places beyond them where the rider named any. */
-export interface TripEnds {
-  readonly fromStationId: string;
-  readonly toStationId: string;
-  readonly fromPlaceId?: string;
-  readonly toPlaceId?: string;
+/** What a sender had set, which stands in for the reader's own on one result. */
+export interface RiderConditions {
+  readonly avoid: readonly string[];
+  readonly extraMinutes: Minutes;
 }
 
-/** What a Route Result's URL says. What it leaves out follows the clock. */
-export interface TripLink extends TripEnds {
-  /** The service day. With it, the time is taken exactly as written. */
-  readonly date?: string;
-  /** Without a date: the next day of this type. */
-  readonly dayType?: DayType;
-  readonly when?: When;
+/** What a Route Result's URL says. */
+export interface TripLink extends TripEnds, AskedTime {
   /** Left out, the best trains open. */
   readonly option?: OptionKind;
+  readonly conditions?: RiderConditions;
 }
 
-export type LinkFailure = 'badDate' | 'badDay' | 'badTime';
+export type LinkFailure =
+  'badDate' | 'badDay' | 'badTime' | 'badPin' | 'badConditions';
 
-type Param =
-  | 'from'
-  | 'to'
-  | 'fromPlace'
-  | 'toPlace'
-  | 'date'
-  | 'day'
-  | 'at'
-  | 'by'
-  | 'route';
-export type TripParams = Readonly<Record<Param, string | undefined>>;
-
-export function endsOf(link: TripEnds): TripEnds {
-  const { fromStationId, toStationId, fromPlaceId, toPlaceId } = link;
-  return { fromStationId, toStationId, fromPlaceId, toPlaceId };
-}
+export const MAX_EXTRA_MINUTES: Minutes = 60;
+const MAX_AVOIDED = 200;
 
 /** Whether a link follows the clock. */
 export function isForNow({ date, dayType, when }: TripLink): boolean {
   return !date && !dayType && !when;
 }
 
-export function wayBack(ends: TripEnds): TripEnds {
+/** Names every parameter, so that it also clears those of the link before. */
+export function writeTripLink(link: TripLink): WrittenParams {
+  const { from, to, when, conditions } = link;
+  const time = when && formatServiceTime(when.time);
   return {
-    fromStationId: ends.toStationId,
-    toStationId: ends.fromStationId,
-    fromPlaceId: ends.toPlaceId,
-    toPlaceId: ends.fromPlaceId,
-  };
-}
-
-export function writeTripLink(link: TripLink): TripParams {
-  const { when } = link;
-  // Yesterday's late trains are found from midnight on.
-  const time = when && formatServiceTime(Math.max(0, when.time));
-  return {
-    from: link.fromStationId,
-    to: link.toStationId,
-    fromPlace: link.fromPlaceId,
-    toPlace: link.toPlaceId,
+    here: undefined,
+    ...endParams('from', from),
+    ...endParams('to', to),
     date: link.date,
     day: link.dayType,
     at: when?.kind === 'leaveAt' ? time : undefined,
     by: when?.kind === 'arriveBy' ? time : undefined,
     route: link.option,
+    avoid: conditions?.avoid.join() || undefined,
+    extra: conditions && String(conditions.extraMinutes),
   };
 }
 
-/** Ids, dates and times hold nothing that a URL must escape. */
 export function tripAddress(link: TripLink): string {
-  const query = Object.entries(writeTripLink(link))
-    .filter(([, value]) => value !== undefined)
-    .map((pair) => pair.join('='));
-  return `/route?${query.join('&')}`;
+  return withQuery('/route', writeTripLink(link));
 }
 
 /** Gregorian only: a Solar Hijri year such as 1405 is refused, not misread. */
@@ -96,16 +75,23 @@ function isDate(text: string): boolean {
   );
 }
 
+function readConditions(
+  params: Params,
+): Result<RiderConditions | undefined, 'badConditions'> {
+  const [ids, extra] = [readParam(params, 'avoid'), readParam(params, 'extra')];
+  if (!ids && !extra) return ok(undefined);
+  const avoid = [...new Set(ids.match(/[^\s,]+/g))];
+  const extraMinutes = Number(extra);
+  return /^\d*$/.test(extra) &&
+    extraMinutes <= MAX_EXTRA_MINUTES &&
+    avoid.length <= MAX_AVOIDED
+    ? ok({ avoid, extraMinutes })
+    : err('badConditions');
+}
+
 /** Leaves the ids to be checked against the network. */
-export function readTripLink(
-  params: Partial<Record<Param, string | string[]>>,
-): Result<TripLink, LinkFailure> {
-  const read = (name: Param): string =>
-    toLatinDigits(
-      String(params[name] ?? '')
-        .trim()
-        .toLowerCase(),
-    );
+export function readTripLink(params: Params): Result<TripLink, LinkFailure> {
+  const read = (name: string): string => readParam(params, name);
   const [date, day, at, by] = [
     read('date'),
     read('day'),
@@ -118,12 +104,12 @@ export function readTripLink(
   if (day && !dayType) return err('badDay');
   const time = parseServiceTime(at || by);
   if ((at && by) || ((at || by) && time === null)) return err('badTime');
+  const [from, to] = [readEnd(params, 'from'), readEnd(params, 'to')];
+  if (!from || !to) return err('badPin');
 
-  return ok({
-    fromStationId: read('from'),
-    toStationId: read('to'),
-    fromPlaceId: read('fromPlace') || undefined,
-    toPlaceId: read('toPlace') || undefined,
+  return readConditions(params).map((conditions) => ({
+    from,
+    to,
     date: date || undefined,
     dayType,
     when:
@@ -131,5 +117,6 @@ export function readTripLink(
     option: (['usual', 'other'] as const).find(
       (kind) => kind === read('route'),
     ),
-  });
+    conditions,
+  }));
 }

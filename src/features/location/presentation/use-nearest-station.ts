@@ -8,6 +8,7 @@ import {
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { locate } from '../domain/locate';
+import { lastFixFrom } from './use-fix';
 import { useLocationSource } from './use-location-source';
 
 /** Past this, a rider must be told plainly that the station is not near. */
@@ -44,6 +45,7 @@ export function useNearestStation(): NearestStationSearch {
         setStatus(fix.isOk() ? 'idle' : 'failed');
         if (fix.isErr()) return;
         const position = fix.value;
+        lastFixFrom(location).keep({ accuracyMetres: 0, ...position });
         onFound({ ...nearestStation(stations, position), position });
       });
     },
