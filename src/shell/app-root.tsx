@@ -4,6 +4,7 @@ import { BackProvider } from '@/core/navigation/back';
 import { RecordsProvider } from '@/core/storage/use-records';
 import { BundleContext } from '@/features/network/presentation/use-bundle';
 import { PlannerProvider } from '@/features/planner/presentation/use-planner';
+import { UnderWayProvider } from '@/features/trip/presentation/under-way/use-under-way';
 import { QueryProvider } from '@/features/updates/presentation/query-provider';
 import { UpdatesProvider } from '@/features/updates/presentation/use-updates';
 
@@ -16,11 +17,13 @@ import { useWarmUp } from './use-warm-up';
 // One element, so that a change of settings does not render every screen again.
 const screens = (
   <UpdatesProvider>
-    <PlannerProvider>
-      <BackProvider>
-        <AppStack />
-      </BackProvider>
-    </PlannerProvider>
+    <UnderWayProvider>
+      <PlannerProvider>
+        <BackProvider>
+          <AppStack />
+        </BackProvider>
+      </PlannerProvider>
+    </UnderWayProvider>
   </UpdatesProvider>
 );
 

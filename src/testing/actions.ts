@@ -4,7 +4,9 @@ import { passTime, renderApp } from './render-app';
 
 /** Presses a control, and waits for storage and the screens to follow. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name })[0]);
+  // iOS has no role for a tab.
+  const roles = role === 'tab' ? /^(tab|button)$/ : role;
+  fireEvent.press(screen.getAllByRole(roles, { name })[0]);
   await passTime(50);
 }
 

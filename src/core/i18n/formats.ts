@@ -18,6 +18,7 @@ export interface Formats {
   distance(metres: number): string;
   /** Takes an ISO date, or a date and time, whose date it keeps as written. */
   date(iso: string): string;
+  year(iso: string): string;
   /** "9 January" */
   dayAndMonth(iso: string): string;
   /** "Saturday 9 January" */
@@ -55,6 +56,7 @@ function createFormats(language: Language): Formats {
         ? t('metres', { distance: Math.round(metres / 10) * 10 })
         : t('kilometres', { distance: Math.round(metres / 100) / 10 }),
     date: (iso) => t('date', partsOf(iso)),
+    year: (iso) => digitsIn(language, partsOf(iso).year),
     dayAndMonth,
     day: (iso) =>
       calendar('day', {

@@ -18,6 +18,8 @@ interface Props {
   readonly icon?: IconName;
   readonly isBusy?: boolean;
   readonly isDisabled?: boolean;
+  /** For one that shows and hides something. */
+  readonly isExpanded?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +37,7 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  isExpanded,
   style,
 }: Props): ReactNode {
   const colours = useColours();
@@ -46,6 +49,7 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
+      aria-expanded={isExpanded}
       style={[
         styles.button,
         kind === 'main' && styles.main,

@@ -61,10 +61,10 @@ export const CHECKS = {
   ) {
     await rider.launch();
     await plan(rider, 'Tajrish', 'Baharestan');
-    await rider.sees('Change at Imam Khomeini');
-    await rider.sees('15 stops · 36 min');
+    await rider.seesLabelled(/^Change at Imam Khomeini/);
+    await rider.sees(/^15 stops · 36 min/);
     await rider.sees(/^Walk 4 min/);
-    await rider.sees('2 stops · 5 min');
+    await rider.sees(/^2 stops · 5 min/);
     await rider.sees(`About ${36 + 4 + 5 + 3} min · 1 transfer · 17 stops`);
   },
 
@@ -156,7 +156,7 @@ export const CHECKS = {
     await rider.launch({ now: '2027-01-09T23:55:00+03:30' });
     await plan(rider, 'Tajrish', 'Baharestan');
     await rider.sees('No more trains today');
-    await rider.sees('Change at Imam Khomeini');
+    await rider.seesLabelled(/^Change at Imam Khomeini/);
     await rider.doesNotSee(/^Arrive \d/);
   },
 };

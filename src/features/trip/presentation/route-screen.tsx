@@ -15,41 +15,36 @@ import {
   type TripLink,
 } from '@/features/advice/domain/trip-link';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
+import { useFix } from '@/features/location/presentation/use-fix';
 import { useToday } from '@/features/network/presentation/use-today';
 
-import { isAbout } from '../domain/kept-trip';
-import { TripSheet } from './trip-sheet';
-import { useTripUnderWay } from './under-way/use-kept-trips';
+import { isAbout } from '../domain/trip';
+import { TripResult } from './plan/trip-result';
+import { TripUnderWay } from './under-way/trip-under-way';
+import { useUnderWay } from './under-way/use-under-way';
 
 export function RouteScreen(): ReactNode {
-  const { from, to, fromPlace, toPlace, date, day, at, by, route } =
-    useLocalSearchParams();
-  const link = useMemo(
-    () =>
-      readTripLink({ from, to, fromPlace, toPlace, date, day, at, by, route }),
-    [from, to, fromPlace, toPlace, date, day, at, by, route],
-  );
+  // The router hands over a new object at every render.
+  const address = JSON.stringify(useLocalSearchParams());
+  const link = useMemo(() => readTripLink(JSON.parse(address)), [address]);
+  const underWay = useUnderWay();
   if (link.isErr()) return <Unplanned cause={link.error} />;
-  return <LinkedTrip link={link.value} />;
+  if (underWay === 'loading') return null;
+  return underWay && isAbout(underWay.trip, link.value) ? (
+    <TripUnderWay {...underWay} />
+  ) : (
+    <PlannedTrip link={link.value} />
+  );
 }
 
 /** Plans a link's trip, and again each minute and when the data or notices change. */
-function LinkedTrip({ link }: { link: TripLink }): ReactNode {
-  const disruptions = useDisruptions();
-  const today = useToday();
-  const { trip, time, isLoading } = useTripUnderWay();
-  const advice = useMemo(
-    () => adviseTrip(disruptions, link, today),
-    [disruptions, link, today],
-  );
-  if (advice.isErr()) return <Unplanned cause={advice.error} />;
-  if (isLoading) return null;
-  return (
-    <TripSheet
-      advice={advice.value}
-      trip={trip && isAbout(trip, link) ? trip : null}
-      time={time}
-    />
+function PlannedTrip({ link }: { link: TripLink }): ReactNode {
+  const fix = useFix([link.from.kind, link.to.kind].includes('rider'));
+  const advice = adviseTrip(useDisruptions(), link, useToday(), fix);
+  return advice.isErr() ? (
+    <Unplanned cause={advice.error} />
+  ) : (
+    <TripResult advice={advice.value} />
   );
 }
 

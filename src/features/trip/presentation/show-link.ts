@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 
+import { endsOf } from '@/features/advice/domain/end';
 import type { Option } from '@/features/advice/domain/options';
 import {
-  endsOf,
   writeTripLink,
-  type TripEnds,
   type TripLink,
 } from '@/features/advice/domain/trip-link';
 
@@ -15,14 +14,15 @@ export function showLink(link: TripLink): void {
 
 /** The link that opens exactly one journey, whenever it is followed. */
 export function linkToOption(
-  ends: TripEnds,
+  link: TripLink,
   date: string,
   { kind, journey }: Option,
 ): TripLink {
   return {
-    ...endsOf(ends),
+    ...endsOf(link),
     date,
-    when: { kind: 'leaveAt', time: journey.depart },
+    when: { kind: 'leaveAt', time: journey.setOff },
     option: kind,
+    conditions: link.conditions,
   };
 }

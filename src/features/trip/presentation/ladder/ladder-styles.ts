@@ -1,21 +1,57 @@
-import { StyleSheet } from 'react-native';
+import { radius, space, themedStyles } from '@/core/theme';
 
-import { size, space } from '@/core/theme';
+const TRACK = 24;
+const RAIL = 6;
+const DOT = 16;
 
-export const RAIL_WIDTH = 6;
-
-export const ladderStyles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.inner },
-  track: { width: size.target, alignItems: 'center' },
-  rail: { flex: 1, width: RAIL_WIDTH },
-  text: { flex: 1, justifyContent: 'center' },
-  spread: {
+export const useLadderStyles = themedStyles((colours) => ({
+  /** Text keeps clear of the track, which its markers hang into. */
+  rung: { paddingStart: TRACK + space.inner },
+  change: { paddingBottom: space.tight },
+  centred: { justifyContent: 'center' },
+  line: {
     flexDirection: 'row',
-    alignItems: 'center',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.snug,
   },
   // Takes the room beside the time, or a line of its own when text is large.
-  name: { flexGrow: 1, flexBasis: '55%', maxWidth: '100%' },
-});
+  words: { flexGrow: 1, flexBasis: '55%', maxWidth: '100%' },
+  marker: {
+    position: 'absolute',
+    start: -TRACK - space.inner,
+    width: TRACK,
+    alignItems: 'center',
+  },
+  rail: {
+    position: 'absolute',
+    start: (TRACK - RAIL) / 2,
+    top: TRACK / 2,
+    bottom: -space.snug,
+    width: RAIL,
+  },
+  dot: {
+    position: 'absolute',
+    start: -space.inner - (TRACK + DOT) / 2,
+    width: DOT,
+    height: DOT,
+    borderWidth: 4,
+    borderRadius: radius.round,
+    backgroundColor: colours.paper,
+  },
+  here: {
+    borderWidth: 2,
+    borderColor: colours.ink,
+    backgroundColor: colours.brand,
+    transform: [{ scale: 1.3 }],
+  },
+  warning: {
+    overflow: 'hidden',
+    marginVertical: space.hair,
+    paddingVertical: space.tight,
+    paddingHorizontal: space.snug,
+    borderRadius: radius.small,
+    backgroundColor: colours.warningWash,
+  },
+}));

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { colours, radius, space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { ListRow } from '@/core/widgets/list-row';
 import { Tap } from '@/core/widgets/tap';
-import type { Advice } from '@/features/advice/domain/advise-trip';
+import type { JourneyAdvice } from '@/features/advice/domain/advice';
 import { gainOver } from '@/features/advice/domain/options';
 import { lineOf } from '@/features/network/domain/lookup';
 import { LineBadge } from '@/features/network/presentation/line-badge';
@@ -14,26 +14,38 @@ import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { showLink } from '../show-link';
 import { useJourneyWords } from '../use-journey-words';
+import { otherStationIds } from './use-trip-summary';
 
 /** The way that is not shown: the usual route, or other trains that beat it. */
-export function AlternativeRow({ advice }: { advice: Advice }): ReactNode {
+export function AlternativeRow({
+  advice,
+}: {
+  advice: JourneyAdvice;
+}): ReactNode {
   const t = useStrings('route');
+  const styles = useStyles();
   const formats = useFormats();
   const words = useJourneyWords();
   const bundle = useBundle();
-  const { link, request, shown, alternative } = advice;
-  if (!shown || !alternative) return null;
+  const { link, doors, when, shown, alternative } = advice;
+  if (!alternative) return null;
 
   const { kind, journey } = alternative;
-  const duration = formats.duration(gainOver(shown, alternative, request.when));
-  const gain = request.when.kind === 'leaveAt' ? 'soonerOption' : 'laterOption';
-  const title = t(kind === 'usual' ? 'usualOption' : gain, { duration });
+  const gain = gainOver(shown, alternative, when);
+  const title =
+    kind === 'usual'
+      ? t('usualOption')
+      : t(gain.kind, { duration: formats.duration(gain.minutes) });
+  const others = otherStationIds(doors, journey).map(words.station);
   const detail = [
     t('span', {
-      depart: formats.time(journey.depart),
-      arrive: formats.time(journey.arrive),
+      depart: formats.time(journey.setOff),
+      arrive: formats.time(journey.reach),
     }),
-    words.transfers(journey),
+    words.transfers(journey.transfers),
+    ...(others.length > 0
+      ? [t('via', { stations: formats.list(others) })]
+      : []),
   ].join(t('separator'));
 
   return (
@@ -62,7 +74,7 @@ export function AlternativeRow({ advice }: { advice: Advice }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   row: {
     paddingHorizontal: space.inner,
     borderWidth: 2,
@@ -77,4 +89,4 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.hair,
   },
-});
+}));

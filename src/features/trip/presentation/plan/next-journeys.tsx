@@ -1,51 +1,61 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { colours, radius, space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
-import { RoundButton } from '@/core/widgets/round-button';
+import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
-import type { Advice } from '@/features/advice/domain/advise-trip';
+import type { JourneyAdvice } from '@/features/advice/domain/advice';
 import type { Option } from '@/features/advice/domain/options';
 
 import { linkToOption, showLink } from '../show-link';
 
 /** The journey shown and the three after it, each a tap away. */
-export function NextJourneys({ advice }: { advice: Advice }): ReactNode {
+export function NextJourneys({ advice }: { advice: JourneyAdvice }): ReactNode {
   const t = useStrings('route');
+  const common = useStrings('common');
+  const styles = useStyles();
   const formats = useFormats();
   const { link, day, shown, earlier, later } = advice;
-  if (!shown) return null;
+  if (!earlier && later.length === 0) return null;
   const show = (option: Option): void =>
     showLink(linkToOption(link, day.date, option));
 
   return (
     <View style={styles.bar}>
       {earlier && (
-        <RoundButton
-          icon="chevron-left"
+        <Tap
           label={t('earlier')}
           onPress={() => show(earlier)}
-        />
+          style={styles.journey}
+        >
+          <AppText size="caption" tone="muted" isCentred>
+            {t('earlier')}
+          </AppText>
+        </Tap>
       )}
-      {[shown, ...later].map((option, at) => {
-        const depart = formats.time(option.journey.depart);
-        const arrive = formats.time(option.journey.arrive);
+      {(later.length > 0 ? [shown, ...later] : []).map((option, at) => {
+        const { setOff, reach, legs } = option.journey;
+        const [depart, arrive] = [formats.time(setOff), formats.time(reach)];
+        const span = t('span', { depart, arrive });
         return (
           <Tap
             key={at}
             role="radio"
-            label={t('span', { depart, arrive })}
+            label={
+              legs[0].express ? formats.list([span, common('express')]) : span
+            }
             aria-checked={at === 0}
             onPress={() => at > 0 && show(option)}
             style={[styles.journey, at === 0 && styles.shown]}
           >
-            <AppText size="detail" weight="bold" isCentred>
+            <AppText size="caption" weight="bold" isCentred>
               {depart}
+              {legs[0].express && <Icon name="bolt" size={13} />}
             </AppText>
             <AppText size="caption" tone="muted" isCentred>
-              {t('until', { time: arrive })}
+              {arrive}
             </AppText>
           </Tap>
         );
@@ -54,13 +64,8 @@ export function NextJourneys({ advice }: { advice: Advice }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.tight,
-  },
+const useStyles = themedStyles((colours) => ({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
   journey: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -70,4 +75,4 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   shown: { borderColor: colours.ink },
-});
+}));

@@ -1,112 +1,102 @@
-import { useEffect, useState, type ReactNode, type RefObject } from 'react';
-import { useWindowDimensions, type ScrollView } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 
-import { useStrings } from '@/core/i18n/use-language';
+import { useFormats, useStrings } from '@/core/i18n/use-language';
+import { BackButton } from '@/core/widgets/back-button';
 import { Button } from '@/core/widgets/button';
-import { Deliberate } from '@/core/widgets/tap';
-import type { Advice } from '@/features/advice/domain/advise-trip';
-import { useAvoided } from '@/features/closures/presentation/use-avoided';
-import { openStation } from '@/features/network/presentation/open-station';
-import { useToday } from '@/features/network/presentation/use-today';
+import { Note } from '@/core/widgets/note';
+import type { Advice } from '@/features/advice/domain/advice';
+import { tripAddress } from '@/features/advice/domain/trip-link';
+import { SaveTripButton } from '@/features/favourites/presentation/save-trip-button';
+import { NetworkBackdrop } from '@/features/map/presentation/network-backdrop';
+import { RouteMap } from '@/features/map/presentation/route-map';
+import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
 
-import { JourneyLadder } from '../ladder/journey-ladder';
-import { StopDialog } from '../ladder/stop-dialog';
-import { useRememberShown } from '../under-way/use-kept-trips';
-import { AlternativeRow } from './alternative-row';
-import { NextJourneys } from './next-journeys';
-import { useTripNotes } from './notes/use-trip-notes';
-import { ShareButton } from './share-button';
-import { TightChangeNote } from './tight-change-note';
-import { TripFoot } from './trip-foot';
+import { ShareButton } from '../share-button';
+import { useSlabStyles } from '../slab-styles';
+import { StartTripButton } from '../under-way/start-trip-button';
+import { ByTrain } from './by-train';
+import { OnFoot } from './on-foot';
+import { RouteGuide } from './route-guide';
 import { TripSlab } from './trip-slab';
-import { useTripSummary } from './use-trip-summary';
+import { legsOf } from './use-guide';
+import { useSharedText } from './use-shared-text';
 
-/** What a note and a starting place take together with the answer and the first train. */
-const CROWDED_HEIGHT = 780;
+export function TripResult({ advice }: { advice: Advice }): ReactNode {
+  const t = useStrings('route');
+  const styles = useSlabStyles();
+  const formats = useFormats();
+  const sharedText = useSharedText(advice);
+  const sheet = useRef<ScrollView>(null);
+  const [isGuideOpen, setIsGuideOpen] = useState(false);
+  const { from, to } = advice.doors;
+  const legs = legsOf(advice);
+  const walk = advice.kind === 'walk' ? null : advice.quickerWalk;
 
-interface Props {
-  readonly advice: Advice;
-  readonly sheet: RefObject<ScrollView | null>;
-}
-
-export function TripResult({ advice, sheet }: Props): ReactNode {
-  const { link, ends, day, journey, tightChanges } = advice;
-  const isToday = useToday().date === day.date;
-  const summary = useTripSummary(advice, isToday);
-  const notes = useTripNotes(advice);
-  const [changeId, setChangeId] = useState<string>();
-  useRememberShown(advice);
-
-  // The sheet rises over the map where the first train needs the room.
-  const { height } = useWindowDimensions();
-  const isCrowded = Boolean(ends.from.place && notes.above);
-  const raised = isCrowded ? Math.max(0, CROWDED_HEIGHT - height) : 0;
-  useEffect(() => {
-    if (raised > 0) sheet.current?.scrollTo({ y: raised, animated: false });
-  }, [sheet, link, raised]);
+  // Another journey, or the guide, opens at the top. Scrolling forces a layout, which the first can skip.
+  const showing = `${tripAddress(advice.link)} ${isGuideOpen}`;
+  const shown = useRef(showing);
+  useLayoutEffect(() => {
+    if (shown.current !== showing)
+      sheet.current?.scrollTo({ y: 0, animated: false });
+    shown.current = showing;
+  }, [showing]);
 
   return (
-    <>
-      <TripSlab
-        advice={advice}
-        summary={summary}
-        isToday={isToday}
-        shareButton={
-          <ShareButton
-            advice={advice}
-            summary={summary}
-            warnings={notes.warnings}
+    <SheetOverMap
+      ref={sheet}
+      map={
+        legs.length > 0 ? (
+          <RouteMap legs={legs} />
+        ) : (
+          <NetworkBackdrop fromId={from.station.id} toId={to.station.id} />
+        )
+      }
+      controls={
+        <>
+          <BackButton />
+          <ShareButton label={t('share')} text={sharedText} />
+        </>
+      }
+      foot={
+        <>
+          {legs.length > 0 && (
+            <Button
+              kind="small"
+              label={t('guide')}
+              isExpanded={isGuideOpen}
+              onPress={() => setIsGuideOpen(!isGuideOpen)}
+              style={styles.action}
+            />
+          )}
+          <SaveTripButton
+            ends={{ from: from.end, to: to.end }}
+            style={styles.action}
           />
-        }
-      />
-      <NextJourneys advice={advice} />
-      {notes.above}
-      <JourneyLadder
-        legs={journey.legs}
-        ends={ends}
-        onStop={isToday ? ({ stationId }) => setChangeId(stationId) : undefined}
-        atBoarding={(at) => {
-          const tight = tightChanges.find(({ legIndex }) => legIndex === at);
-          return tight && <TightChangeNote ifMissed={tight.ifMissed} />;
-        }}
-      />
-      <AlternativeRow advice={advice} />
-      {notes.below}
-      <TripFoot advice={advice} timetable={summary.timetable} />
-      {changeId && (
-        <ChangeDialog
-          stationId={changeId}
-          onDismiss={() => setChangeId(undefined)}
+          {advice.kind === 'journey' && <StartTripButton advice={advice} />}
+        </>
+      }
+    >
+      {walk && (
+        <Note
+          icon="directions-walk"
+          tone="good"
+          title={t('walkingIsQuicker')}
+          text={formats.list([
+            formats.distance(walk.metres),
+            t('walkAbout', { duration: formats.duration(walk.minutes) }),
+          ])}
         />
       )}
-    </>
-  );
-}
-
-function ChangeDialog({
-  stationId,
-  onDismiss,
-}: {
-  stationId: string;
-  onDismiss: () => void;
-}): ReactNode {
-  const t = useStrings('route');
-  const closures = useStrings('closures');
-  const { avoid } = useAvoided();
-  const closing = (act: (id: string) => void) => (): void => {
-    onDismiss();
-    act(stationId);
-  };
-  return (
-    <StopDialog stationId={stationId} onDismiss={onDismiss}>
-      <Deliberate>
-        <Button
-          icon="block"
-          label={closures('avoid')}
-          onPress={closing(avoid)}
-        />
-      </Deliberate>
-      <Button icon="info" label={t('details')} onPress={closing(openStation)} />
-    </StopDialog>
+      <View>
+        <TripSlab advice={advice} />
+        {legs.length > 0 && <RouteGuide advice={advice} isOpen={isGuideOpen} />}
+      </View>
+      {advice.kind === 'walk' ? (
+        <OnFoot advice={advice} />
+      ) : (
+        <ByTrain advice={advice} />
+      )}
+    </SheetOverMap>
   );
 }

@@ -1,87 +1,99 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
-import { TitleSlab } from '@/core/widgets/title-slab';
-import type { Advice } from '@/features/advice/domain/advise-trip';
+import type { Advice, JourneyAdvice } from '@/features/advice/domain/advice';
+import { hasDoorTime } from '@/features/advice/domain/doors';
+import { useToday } from '@/features/network/presentation/use-today';
 
 import { countdownTo } from '../../domain/countdown';
-import { StartTripButton } from '../under-way/start-trip-button';
-import type { TripSummary } from './use-trip-summary';
+import { useSlabStyles } from '../slab-styles';
+import { useTripSummary } from './use-trip-summary';
 
-interface Props {
-  readonly advice: Advice;
-  readonly summary: TripSummary;
-  readonly isToday: boolean;
-  readonly shareButton: ReactNode;
-}
+const TONES = {
+  soon: 'success',
+  none: 'ink',
+  gone: 'danger',
+  tooLate: 'danger',
+} as const;
+/** A longer headline takes the smaller size. */
+const LARGE_TITLE_LETTERS = 16;
 
-/** The answer at a glance. */
-export function TripSlab({
-  advice,
-  summary,
-  isToday,
-  shareButton,
-}: Props): ReactNode {
+/** When to set off. Green means that the rider can make it. */
+function Leaving({ advice }: { advice: JourneyAdvice }): ReactNode {
   const t = useStrings('route');
+  const styles = useSlabStyles();
   const formats = useFormats();
   const countdown = countdownTo(advice);
+  const { setOff, depart } = advice.shown.journey;
 
-  function departure(depart: number): string {
-    const time = formats.time(depart);
-    if (countdown.kind !== 'ahead') {
-      return t(countdown.kind === 'gone' ? 'leftAlready' : 'leave', { time });
-    }
-    const wait = formats.duration(countdown.wait);
-    return t(countdown.wait === 0 ? 'leaveNow' : 'leaveIn', { time, wait });
+  function text(): string {
+    if (countdown.kind === 'soon')
+      return countdown.wait === 0
+        ? t('leaveNow')
+        : t('leaveIn', { wait: formats.duration(countdown.wait) });
+    if (countdown.kind !== 'none')
+      return t(countdown.kind, { time: formats.time(depart) });
+    return t(hasDoorTime(advice.doors.from) ? 'leave' : 'trainAt', {
+      time: formats.time(setOff),
+    });
   }
-
-  const aheadTone =
-    countdown.kind === 'ahead' && countdown.canMakeIt ? 'success' : 'ink';
   return (
-    <TitleSlab
-      hasBackButton
-      title={summary.headline}
-      actions={shareButton}
-      footer={
-        <>
-          <AppText size="detail" weight="bold">
-            {summary.ends}
-          </AppText>
-          {summary.lastStretch && (
-            <AppText size="detail">{summary.lastStretch}</AppText>
-          )}
-          {(!isToday || advice.day.holiday) && (
-            <AppText size="detail">{summary.date}</AppText>
-          )}
-          {advice.shown && (
-            <View style={styles.leaving}>
-              <AppText
-                size="row"
-                weight="bold"
-                tone={countdown.kind === 'gone' ? 'danger' : aheadTone}
-                style={styles.departure}
-              >
-                {departure(advice.shown.journey.depart)}
-              </AppText>
-              <StartTripButton advice={advice} />
-            </View>
-          )}
-          <AppText size="caption">{summary.facts}</AppText>
-        </>
-      }
-    />
+    <AppText
+      size="detail"
+      weight="bold"
+      tone={TONES[countdown.kind]}
+      style={styles.fitting}
+    >
+      {text()}
+    </AppText>
   );
 }
 
-const styles = StyleSheet.create({
-  leaving: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.snug,
-  },
-  departure: { flexGrow: 1, flexBasis: '50%', maxWidth: '100%' },
-});
+/** The answer at a glance. */
+export function TripSlab({ advice }: { advice: Advice }): ReactNode {
+  const t = useStrings('route');
+  const styles = useSlabStyles();
+  const { headline, ends, gaps, facts, date, deadline } =
+    useTripSummary()(advice);
+  const { day, doors } = advice;
+  const isOrdinary = day.date === useToday().date && !day.holiday;
+  const when = [!isOrdinary && date, deadline]
+    .filter(Boolean)
+    .join(t('separator'));
+  const lines: [
+    string | false | null,
+    Omit<ComponentProps<typeof AppText>, 'children'>,
+  ][] = [
+    [gaps.join(' '), { size: 'detail', weight: 'bold' }],
+    [ends, { size: 'detail', weight: gaps.length > 0 ? 'regular' : 'bold' }],
+    [doors.from.isApproximate && t('approximate'), { size: 'caption' }],
+    [when, { size: 'caption' }],
+    [facts, { size: 'caption', tone: 'muted' }],
+  ];
+  return (
+    <View style={styles.slab}>
+      <View style={styles.spread}>
+        <AppText
+          role="heading"
+          size={headline.length > LARGE_TITLE_LETTERS ? 'heading' : 'title'}
+          weight="bold"
+          maxFontSizeMultiplier={1.5}
+          style={styles.fitting}
+        >
+          {headline}
+        </AppText>
+        {advice.kind === 'journey' && <Leaving advice={advice} />}
+      </View>
+      {lines.map(
+        ([text, look], at) =>
+          !!text && (
+            <AppText key={at} {...look}>
+              {text}
+            </AppText>
+          ),
+      )}
+    </View>
+  );
+}

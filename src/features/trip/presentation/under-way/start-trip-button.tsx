@@ -1,34 +1,36 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { colours } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
 import { Deliberate } from '@/core/widgets/tap';
-import type { Advice } from '@/features/advice/domain/advise-trip';
+import type { JourneyAdvice } from '@/features/advice/domain/advice';
+import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { arrivalOf, keptFrom } from '../../domain/kept-trip';
-import { useTripKeeping } from './use-kept-trips';
+import { tripFrom } from '../../domain/trip';
+import { useSlabStyles } from '../slab-styles';
+import { useChangeTrip } from './use-change-trip';
 
 /** Offered for today's journeys until they arrive, since the rider may be aboard. */
-export function StartTripButton({ advice }: { advice: Advice }): ReactNode {
+export function StartTripButton({
+  advice,
+}: {
+  advice: JourneyAdvice;
+}): ReactNode {
   const t = useStrings('underWay');
-  const { keep } = useTripKeeping();
-  const { now } = advice;
-  const trip = keptFrom(advice);
-  if (!trip || now === null || now < 0 || now >= arrivalOf(trip)) return null;
+  const styles = useSlabStyles();
+  const bundle = useBundle();
+  const changeTrip = useChangeTrip(advice.link);
+  const { timing, shown } = advice;
+  if (timing.kind !== 'today' || timing.now >= shown.journey.arrive)
+    return null;
   return (
     <Deliberate>
       <Button
-        kind="small"
+        kind="main"
         label={t('start')}
-        onPress={() => keep(trip)}
-        style={styles.button}
+        onPress={() => changeTrip(tripFrom(bundle, advice), 'replaced')}
+        style={styles.action}
       />
     </Deliberate>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { maxWidth: '100%', backgroundColor: colours.paper },
-});

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ServiceTime } from '@/core/domain/minutes';
 import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
@@ -13,52 +12,51 @@ import { lineOf } from '@/features/network/domain/lookup';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import type { KeptTrip } from '../../domain/kept-trip';
-import { AboardQuestion } from './use-aboard-question';
-import { useGuidance } from './use-guidance';
-import { useTripPerhapsBoarded, useTripUnderWay } from './use-kept-trips';
+import { linkOf } from '../../domain/trip';
+import { useInstructionWords } from './use-instruction-words';
+import type { UnderWay } from './use-under-way';
 
-function TripUnderWayRow({
-  trip,
-  time,
-}: {
-  trip: KeptTrip;
-  time: ServiceTime;
-}): ReactNode {
+/** The trip under way on Home, which opens it. */
+export function TripUnderWayCard(underWay: UnderWay): ReactNode {
   const t = useStrings('underWay');
   const formats = useFormats();
   const bundle = useBundle();
-  const { progress, instruction, arrival, closure } = useGuidance(trip, time);
-  const detail = closure ? t('closureAhead') : arrival;
+  const { trip, position } = underWay;
+  const { lead, name, time, then, lineId, arrival } =
+    useInstructionWords(underWay);
+  const instruction = trip.isStranded
+    ? lead
+    : formats.list([`${lead} ${name}`, ...(time ? [time] : [])]);
+  const isChanged = trip.changedBy !== undefined && position.kind !== 'arrived';
+  const details = trip.isStranded
+    ? [name, then]
+    : [then, isChanged && t('changed'), position.kind !== 'arrived' && arrival];
+  const detail = details.filter(Boolean).join('\n');
   return (
     <Tap
-      label={formats.list([instruction, detail])}
-      onPress={() => router.navigate(tripAddress(trip.link))}
+      label={formats.list([instruction, detail].filter(Boolean))}
+      onPress={() => router.navigate(tripAddress(linkOf(trip)))}
       style={styles.row}
     >
-      <LineBadge
-        line={lineOf(bundle, trip.legs[progress.legIndex].lineId)}
-        size="disc"
-      />
+      {lineId && <LineBadge line={lineOf(bundle, lineId)} size="disc" />}
       <View style={styles.text}>
-        <AppText size="row" weight="bold">
+        <AppText
+          aria-live="polite"
+          size="row"
+          weight="bold"
+          tone={trip.isStranded ? 'danger' : 'ink'}
+        >
           {instruction}
         </AppText>
-        <AppText size="detail" tone={closure ? 'danger' : 'muted'}>
-          {detail}
-        </AppText>
+        {detail !== '' && (
+          <AppText size="caption" tone="muted">
+            {detail}
+          </AppText>
+        )}
       </View>
       <Icon name="chevron-right" />
     </Tap>
   );
-}
-
-/** The trip under way, or the question whether there is one. Null with neither. */
-export function useTripUnderWayCard(): ReactNode {
-  const { trip, time } = useTripUnderWay();
-  const perhaps = useTripPerhapsBoarded();
-  if (trip) return <TripUnderWayRow trip={trip} time={time} />;
-  return perhaps && <AboardQuestion trip={perhaps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,160 +1,186 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import type { ServiceTime } from '@/core/domain/minutes';
-import { useStrings } from '@/core/i18n/use-language';
+import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
+import { BackButton } from '@/core/widgets/back-button';
 import { Button } from '@/core/widgets/button';
-import { Note } from '@/core/widgets/note';
 import { Deliberate } from '@/core/widgets/tap';
-import { TitleSlab } from '@/core/widgets/title-slab';
-import type { Ends } from '@/features/advice/domain/walks';
-import { ServiceNotices } from '@/features/closures/presentation/service-notices';
+import { noticesFor } from '@/features/closures/domain/notices-for';
+import { NoticeNote } from '@/features/closures/presentation/service-notices';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
+import { NetworkBackdrop } from '@/features/map/presentation/network-backdrop';
+import { RouteMap } from '@/features/map/presentation/route-map';
+import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
+import { useSetting } from '@/features/preferences/presentation/use-settings';
+import { routerFor } from '@/features/routing/domain/router';
 
 import {
-  afterCorrecting,
   afterMissing,
-  linkOnFrom,
-  readyAt,
-} from '../../domain/corrections';
-import { arrivalOf, type KeptTrip } from '../../domain/kept-trip';
-import type { LegStop } from '../../domain/progress';
+  corrected,
+  trainJustLeft,
+} from '../../domain/correction';
+import { onTheWayAt, readyFor } from '../../domain/position';
+import { doorAt, finishOf, linkOf } from '../../domain/trip';
+import { conditionsFor } from '../../domain/trip-conditions';
 import { JourneyLadder } from '../ladder/journey-ladder';
-import { StopDialog } from '../ladder/stop-dialog';
-import { showLink } from '../show-link';
-import { MissedIt } from './missed-it';
-import { useGuidance } from './use-guidance';
-import { useTripKeeping } from './use-kept-trips';
+import { ShareButton } from '../share-button';
+import { useSlabStyles } from '../slab-styles';
+import { useJourneyWords } from '../use-journey-words';
+import { Behind } from './behind';
+import { BuzzButton } from './buzz-button';
+import { InstructionSlab } from './instruction-slab';
+import { useChangeTrip } from './use-change-trip';
+import { useInstructionWords } from './use-instruction-words';
+import type { UnderWay } from './use-under-way';
+import { WayNote } from './way-note';
+import { WhereDialog } from './where-dialog';
 
-interface Props {
-  readonly trip: KeptTrip;
-  readonly ends: Ends;
-  readonly time: ServiceTime;
-}
-
-/** The Route Result of a trip that has been started. */
-export function TripUnderWay({ trip, ends, time }: Props): ReactNode {
+/** The Route Result of a trip that has been started. It opens on now. */
+export function TripUnderWay(underWay: UnderWay): ReactNode {
   const t = useStrings('underWay');
+  const styles = useSlabStyles();
+  const formats = useFormats();
+  const words = useJourneyWords();
   const disruptions = useDisruptions();
-  const { bundle } = disruptions;
-  const { progress, instruction, arrival, closure } = useGuidance(trip, time);
-  const { keep, end } = useTripKeeping();
-  const [tapped, setTapped] = useState<LegStop>();
+  const instruction = useInstructionWords(underWay);
+  const isBuzzing = useSetting('buzzesBeforeStop');
+  const { trip, time, position } = underWay;
+  const changeTrip = useChangeTrip(linkOf(trip));
+  const [isAsking, setIsAsking] = useState(false);
 
-  const { legs, link } = trip;
+  const { bundle, notices } = disruptions;
+  const { legs, done = [], date } = trip;
+  const onTheWay = onTheWayAt(trip, time);
+  const isAboard = onTheWay?.kind === 'aboard';
+  const ahead = legs.slice(position.legIndex);
+  const route = [...done, ...legs];
+  const missed = trainJustLeft(trip, time);
+  const conditions = conditionsFor(disruptions, trip, time);
+  const toLetGo = ahead.map((leg, at) => ({
+    toLetGo: routerFor(bundle).trainsToLetGo(
+      conditions,
+      leg,
+      Math.max(time, readyFor(trip, position.legIndex + at)),
+    ),
+  }));
+  const others = noticesFor(bundle, notices, {
+    date,
+    from: time,
+    until: Math.max(time, finishOf(bundle, trip).arrive),
+    lineIds: ahead.map(({ lineId }) => lineId),
+    stationIds: ahead.flatMap((leg) => leg.stationIds),
+  }).filter(({ id }) => !trip.changedBy?.includes(id));
 
-  function replanFrom(
-    stop: LegStop,
-    from = readyAt(bundle, trip, stop, time),
-  ): void {
-    setTapped(undefined);
-    showLink(linkOnFrom(trip, stop.stationId, from));
-  }
-
-  /** With no train left, the result from that stop says why, and what runs next. */
-  function follow(
-    corrected: KeptTrip | null,
-    stop: LegStop,
-    from: ServiceTime,
-  ): void {
-    if (!corrected) return replanFrom(stop, from);
-    setTapped(undefined);
-    keep(corrected);
-  }
-
-  function missedIt(legIndex: number): ReactNode {
-    const leg = legs[legIndex];
-    if (time >= leg.arrive && legIndex < legs.length - 1) return null;
-    const ifMissed = afterMissing(disruptions, trip, legIndex, time);
-    const stop = { legIndex, stationId: leg.fromStationId };
-    return (
-      <MissedIt
-        legIndex={legIndex}
-        ifMissed={ifMissed}
-        onPress={() => follow(ifMissed, stop, Math.max(time, leg.depart + 1))}
-      />
-    );
-  }
-
-  const canReplanFrom = (stop: LegStop): boolean =>
-    stop.stationId !== link.toStationId;
-  // On the last hop there is no stop left but the closed one, so the one before stands in.
-  const nextToLeaveAt = canReplanFrom(progress)
-    ? progress
-    : { ...progress, stationId: progress.leftStationId ?? link.fromStationId };
   return (
-    <>
-      <TitleSlab
-        hasBackButton
-        title={instruction}
-        footer={
-          <>
-            <AppText size="row" weight="bold">
-              {arrival}
-            </AppText>
-            <AppText size="caption">{t('byTheClock')}</AppText>
-          </>
-        }
-      />
-      {closure && (
-        <Note
-          icon="block"
-          tone="danger"
-          title={t('closureAhead')}
-          text={closure}
-          action={{
-            label: t('replan'),
-            onPress: () => replanFrom(nextToLeaveAt),
-          }}
-        />
-      )}
-      <JourneyLadder
-        legs={legs}
-        ends={ends}
-        progress={progress}
-        onStop={setTapped}
-        atBoarding={missedIt}
-      />
-      {!closure && (
-        <ServiceNotices
-          date={trip.date}
-          from={time}
-          until={arrivalOf(trip)}
-          lineIds={legs.map(({ lineId }) => lineId)}
-          stationIds={legs.flatMap((leg) => leg.stationIds)}
-        />
-      )}
-      <Deliberate>
-        <Button label={t('end')} onPress={end} />
-      </Deliberate>
-      {tapped && (
-        <StopDialog
-          stationId={tapped.stationId}
-          onDismiss={() => setTapped(undefined)}
-        >
+    <SheetOverMap
+      map={
+        legs.length > 0 ? (
+          <RouteMap legs={legs} position={onTheWay ?? position} />
+        ) : (
+          <NetworkBackdrop
+            fromId={position.stationId}
+            toId={trip.link.toStationId}
+          />
+        )
+      }
+      controls={
+        <>
+          <BackButton />
+          <ShareButton
+            label={t('tellSomeone')}
+            text={() => instruction.arrival}
+          />
+        </>
+      }
+      foot={
+        <>
+          <Button
+            kind="small"
+            label={t('notWhereIAm')}
+            onPress={() => setIsAsking(true)}
+            style={styles.action}
+          />
+          <BuzzButton />
           <Deliberate>
             <Button
-              kind="main"
-              icon="my-location"
-              label={t('iAmHere')}
+              kind="small"
+              label={t('end')}
+              onPress={() => changeTrip(undefined, 'ended')}
+              style={styles.action}
+            />
+          </Deliberate>
+        </>
+      }
+    >
+      <InstructionSlab {...instruction} />
+      <WayNote
+        {...underWay}
+        stoppages={instruction.stoppages}
+        onGo={(there) => changeTrip(there, 'replaced')}
+      />
+      {missed && (
+        <View style={styles.spread}>
+          <AppText size="detail" tone="muted" style={styles.fitting}>
+            {t('trainFrom', {
+              time: formats.time(missed.depart),
+              station: words.station(missed.fromStationId),
+            })}
+          </AppText>
+          <Deliberate>
+            <Button
+              kind="small"
+              label={t('missed')}
               onPress={() =>
-                follow(
-                  afterCorrecting(disruptions, trip, tapped, time),
-                  tapped,
-                  time,
+                changeTrip(
+                  afterMissing(disruptions, trip, missed, time),
+                  'corrected',
                 )
               }
             />
           </Deliberate>
-          {canReplanFrom(tapped) && (
-            <Button
-              icon="alt-route"
-              label={t('replan')}
-              onPress={() => replanFrom(tapped)}
-            />
-          )}
-        </StopDialog>
+        </View>
       )}
-    </>
+      <View>
+        <Behind
+          legs={route.slice(0, done.length + position.legIndex + 1)}
+          time={time}
+        />
+        {ahead.length > 0 && (
+          <JourneyLadder
+            legs={ahead}
+            from={
+              position.kind === 'walkingToStation'
+                ? doorAt(bundle, trip, 'from')
+                : undefined
+            }
+            to={trip.isStranded ? undefined : doorAt(bundle, trip, 'to')}
+            notes={toLetGo}
+            aboardAt={isAboard ? time : undefined}
+          />
+        )}
+      </View>
+      {others.map((notice) => (
+        <NoticeNote key={notice.id} notice={notice} />
+      ))}
+      {!trip.isStranded && (
+        <AppText size="detail" weight="bold">
+          {instruction.arrival}
+        </AppText>
+      )}
+      <AppText size="caption" tone="muted">
+        {t(isBuzzing ? 'buzzOn' : 'byTheClock')}
+      </AppText>
+      {isAsking && (
+        <WhereDialog
+          route={route}
+          nearId={position.stationId}
+          onAnswer={(where) =>
+            changeTrip(corrected(disruptions, trip, where, time), 'corrected')
+          }
+          onDismiss={() => setIsAsking(false)}
+        />
+      )}
+    </SheetOverMap>
   );
 }
