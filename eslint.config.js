@@ -35,6 +35,7 @@ const FEATURES = [
   'stations',
   'station-detail',
   'trip',
+  'riding',
   'home',
   'settings',
 ];

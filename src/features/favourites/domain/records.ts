@@ -5,7 +5,10 @@ import {
   optional,
   type RecordKind,
 } from '@/core/domain/record-kind';
-import type { TripEnds } from '@/features/advice/domain/trip-link';
+import {
+  STORED_ENDS_FIELDS,
+  type StoredEnds,
+} from '@/features/advice/domain/stored-ends';
 
 import { readLabel } from './trip-label';
 
@@ -18,7 +21,7 @@ export interface FavouriteStation extends Stamped {
   readonly stationId: string;
 }
 
-export interface SavedTrip extends Stamped, TripEnds {
+export interface SavedTrip extends Stamped, StoredEnds {
   readonly label: string;
   /** Whether the rider chose the label. Absent from the first release's records. */
   readonly isNamed?: boolean;
@@ -32,7 +35,7 @@ export const starKind: RecordKind<FavouriteStation> = {
 };
 
 /** A to B and B to A are different trips, whatever places lie beyond. */
-export function tripKey({ fromStationId, toStationId }: TripEnds): string {
+export function tripKey({ fromStationId, toStationId }: StoredEnds): string {
   return `${fromStationId}/${toStationId}`;
 }
 
@@ -42,10 +45,7 @@ export const savedTripKind: RecordKind<SavedTrip> = {
   fields: {
     id: isText,
     createdAt: isInstant,
-    fromStationId: isText,
-    toStationId: isText,
-    fromPlaceId: optional(isText),
-    toPlaceId: optional(isText),
+    ...STORED_ENDS_FIELDS,
     isNamed: optional(isFlag),
     label: (label) => isText(label) && readLabel(label).isOk(),
   },

@@ -1,29 +1,12 @@
 import { LANGUAGES, nameIn, type Language } from '@/core/domain/language';
-import type { Side, TripEnds } from '@/features/advice/domain/trip-link';
-import { findEnds } from '@/features/advice/domain/walks';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { stationOf } from '@/features/network/domain/lookup';
-import { placeNameIn } from '@/features/network/domain/place-name';
 
 import type { SavedTrip } from './records';
 import { defaultLabel } from './trip-label';
 
 /** Words "from one to the other" in a language. */
 export type JoinEnds = (language: Language, from: string, to: string) => string;
-
-export function endNames(
-  bundle: Bundle,
-  ends: TripEnds,
-  language: Language,
-): [from: string, to: string] {
-  const nameAt = (side: Side): string => {
-    const place = findEnds(bundle, ends)?.[side].place;
-    return place
-      ? placeNameIn(language, place)
-      : nameIn(language, stationOf(bundle, ends[`${side}StationId`]));
-  };
-  return [nameAt('from'), nameAt('to')];
-}
 
 /** A station may have been renamed since, and then has its old name as an alias. */
 function hasDefaultLabel(

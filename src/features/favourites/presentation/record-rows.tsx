@@ -9,7 +9,8 @@ import { Disc } from '@/core/widgets/disc';
 import { ListRow } from '@/core/widgets/list-row';
 import { RoundButton } from '@/core/widgets/round-button';
 import { Deliberate, Tap } from '@/core/widgets/tap';
-import { findEnds } from '@/features/advice/domain/walks';
+import { doorsOf } from '@/features/advice/domain/doors';
+import { restoreEnds } from '@/features/advice/domain/stored-ends';
 import { findStation } from '@/features/network/domain/lookup';
 import { lineNamesAt } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
@@ -108,13 +109,13 @@ export function TripRow({ trip, onRename, onDelete }: TripProps): ReactNode {
   const t = useStrings('favourites');
   const language = useLanguage();
   const bundle = useBundle();
-  if (!findEnds(bundle, trip))
+  if (!doorsOf(bundle, restoreEnds(trip)))
     return <RemovedRow label={trip.label} onDelete={onDelete} />;
   const name = tripLabelIn(language, bundle, trip);
   return (
     <SwipeRow onSwipe={onDelete}>
       <TripGlance
-        ends={trip}
+        ends={restoreEnds(trip)}
         name={ownNameOf(bundle, trip)}
         onLongPress={onRename}
         actions={

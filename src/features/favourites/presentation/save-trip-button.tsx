@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { wordsFor } from '@/core/i18n/words';
@@ -8,14 +9,20 @@ import { useShowBanner } from '@/core/widgets/banner';
 import { Button } from '@/core/widgets/button';
 import { Dialog } from '@/core/widgets/dialog';
 import { Deliberate } from '@/core/widgets/tap';
-import { endsOf, type TripEnds } from '@/features/advice/domain/trip-link';
+import type { TripEnds } from '@/features/advice/domain/end';
+import { storeEnds } from '@/features/advice/domain/stored-ends';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { savedTripKind, tripKey, type SavedTrip } from '../domain/records';
 import { defaultLabelIn, ownNameOf, tripLabelIn } from './trip-words';
 import { useStamp } from './use-stamp';
 
-export function SaveTripButton(ends: TripEnds): ReactNode {
+interface Props {
+  readonly ends: TripEnds;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function SaveTripButton({ ends, style }: Props): ReactNode {
   const t = useStrings('favourites');
   const common = useStrings('common');
   const language = useLanguage();
@@ -24,11 +31,14 @@ export function SaveTripButton(ends: TripEnds): ReactNode {
   const showBanner = useShowBanner();
   const stamp = useStamp();
   const [existing, setExisting] = useState<SavedTrip>();
-  const key = tripKey(ends);
+  const key = tripKey({
+    fromStationId: ends.from.stationId,
+    toStationId: ends.to.stationId,
+  });
 
   const newTrip = (): SavedTrip => ({
     ...stamp(),
-    ...endsOf(ends),
+    ...storeEnds(bundle, ends),
     label: defaultLabelIn(language, bundle, ends),
     isNamed: false,
   });
@@ -54,9 +64,9 @@ export function SaveTripButton(ends: TripEnds): ReactNode {
       <Deliberate>
         <Button
           kind="small"
-          icon="bookmark-border"
           label={t('saveTrip')}
           onPress={save}
+          style={style}
         />
       </Deliberate>
       {existing && (

@@ -2,8 +2,9 @@ import { Fragment, type ReactNode } from 'react';
 
 import { useRecords } from '@/core/storage/use-records';
 import { Divider } from '@/core/widgets/list-row';
-import { endsOf, type TripEnds } from '@/features/advice/domain/trip-link';
-import { findEnds } from '@/features/advice/domain/walks';
+import { doorsOf } from '@/features/advice/domain/doors';
+import type { TripEnds } from '@/features/advice/domain/end';
+import { restoreEnds } from '@/features/advice/domain/stored-ends';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { newestFirst, savedTripKind } from '../domain/records';
@@ -20,10 +21,10 @@ interface UsableTrip {
 export function useSavedTrips(): UsableTrip[] {
   const bundle = useBundle();
   return newestFirst(useRecords(savedTripKind).items)
-    .filter((trip) => findEnds(bundle, trip))
+    .filter((trip) => doorsOf(bundle, restoreEnds(trip)))
     .map((trip) => ({
       id: trip.id,
-      ends: endsOf(trip),
+      ends: restoreEnds(trip),
       name: ownNameOf(bundle, trip),
     }));
 }

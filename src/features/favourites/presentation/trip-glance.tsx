@@ -8,11 +8,8 @@ import { size, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { RoundButton } from '@/core/widgets/round-button';
 import { Tap } from '@/core/widgets/tap';
-import {
-  tripAddress,
-  wayBack,
-  type TripEnds,
-} from '@/features/advice/domain/trip-link';
+import { wayBack, type TripEnds } from '@/features/advice/domain/end';
+import { tripAddress } from '@/features/advice/domain/trip-link';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 

@@ -1,14 +1,30 @@
 import type { Language } from '@/core/domain/language';
 import { stringsIn } from '@/core/i18n/strings';
-import type { TripEnds } from '@/features/advice/domain/trip-link';
+import { doorsOf } from '@/features/advice/domain/doors';
+import type { TripEnds } from '@/features/advice/domain/end';
+import { restoreEnds } from '@/features/advice/domain/stored-ends';
+import { endWords } from '@/features/advice/presentation/end-words';
 import type { Bundle } from '@/features/network/domain/bundle';
 
 import type { SavedTrip } from '../domain/records';
 import { defaultLabel } from '../domain/trip-label';
-import { endNames, ownName, type JoinEnds } from '../domain/trip-title';
+import { ownName, type JoinEnds } from '../domain/trip-title';
 
 const join: JoinEnds = (language, from, to) =>
   stringsIn(language, 'favourites')('fromTo', { from, to });
+
+function endNames(
+  bundle: Bundle,
+  ends: TripEnds,
+  language: Language,
+): [from: string, to: string] {
+  const doors = doorsOf(bundle, ends);
+  if (!doors) throw new Error('The bundle lacks a station of this trip');
+  return [
+    endWords(bundle, doors.from, language),
+    endWords(bundle, doors.to, language),
+  ];
+}
 
 /** "Tajrish to Baharestan", in full. */
 export function endsIn(
@@ -40,5 +56,8 @@ export function tripLabelIn(
   bundle: Bundle,
   trip: SavedTrip,
 ): string {
-  return ownNameOf(bundle, trip) ?? defaultLabelIn(language, bundle, trip);
+  return (
+    ownNameOf(bundle, trip) ??
+    defaultLabelIn(language, bundle, restoreEnds(trip))
+  );
 }

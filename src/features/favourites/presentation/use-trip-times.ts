@@ -1,6 +1,7 @@
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { nextJourney } from '@/features/advice/domain/shortfall';
-import type { TripEnds } from '@/features/advice/domain/trip-link';
+import { doorsOf } from '@/features/advice/domain/doors';
+import type { TripEnds } from '@/features/advice/domain/end';
+import { nextJourney } from '@/features/advice/domain/next-journey';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
 import type { Line } from '@/features/network/domain/bundle';
 import { lineOf } from '@/features/network/domain/lookup';
@@ -25,12 +26,13 @@ export function useTripTimes(ends: TripEnds): TripTimes {
   const countdownTo = useCountdown();
   const disruptions = useDisruptions();
   const today = useToday();
-  const next = nextJourney(disruptions, ends, today);
+  const doors = doorsOf(disruptions.bundle, ends);
+  const next = doors && nextJourney(disruptions, doors, today);
   if (!next) {
     const times = t('noTrains');
     return { lines: [], times, spokenTimes: times, remark: '', isSoon: false };
   }
-  const { legs, depart, arrive, isRough } = next.journey;
+  const { legs, setOff: depart, reach: arrive, isRough } = next.journey;
   const isToday = next.date === today.date;
   const countdown = isToday && !isRough ? countdownTo(depart, today) : null;
   const times = { leave: formats.time(depart), arrive: formats.time(arrive) };

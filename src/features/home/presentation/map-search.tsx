@@ -69,6 +69,7 @@ export const MapSearch = memo(function MapSearch({
             label={t('search')}
             value={text}
             onChangeText={setText}
+            onDismiss={dismiss}
             onFocus={() => {
               nearest.cancel();
               onFocus();

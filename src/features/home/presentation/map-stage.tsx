@@ -8,6 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackLayer } from '@/core/navigation/back';
 import { space } from '@/core/theme';
 import type { Size } from '@/features/map/domain/geometry';
 import { floating } from '@/features/map/presentation/floating';
@@ -38,6 +39,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
   const isOpen = station !== undefined && selection?.phase !== 'closing';
   const [originId, setOriginId] = useState<string | null>(null);
   const reach = useReach(originId);
+  useBackLayer(reach !== undefined, () => setOriginId(null));
 
   const [cardHeight, setCardHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);

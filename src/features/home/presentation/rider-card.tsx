@@ -13,7 +13,8 @@ import {
 } from '@/features/favourites/presentation/saved-trips';
 import { floating } from '@/features/map/presentation/floating';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
-import { useTripUnderWayCard } from '@/features/trip/presentation/under-way/trip-under-way-card';
+import { TripUnderWayCard } from '@/features/trip/presentation/under-way/trip-under-way-card';
+import { useUnderWay } from '@/features/trip/presentation/under-way/use-under-way';
 
 /** The screen's height that earns each saved trip a row, above the map's own. */
 const ROOM = { map: 560, trip: 110 };
@@ -22,10 +23,10 @@ const MOST_OF_SCREEN = 0.36;
 
 /** The trip under way, or else the saved trips. Nothing for a new rider. */
 export function RiderCard(): ReactNode {
-  const underWay = useTripUnderWayCard();
+  const underWay = useUnderWay();
   const hasSavedTrips = useSavedTrips().length > 0;
   const { height, fontScale } = useWindowDimensions();
-  if (!underWay && !hasSavedTrips) return null;
+  if (underWay === 'loading' || (!underWay && !hasSavedTrips)) return null;
   const rows = Math.floor((height - ROOM.map) / (ROOM.trip * fontScale));
   return (
     <ScrollView
@@ -37,7 +38,7 @@ export function RiderCard(): ReactNode {
         { maxHeight: height * MOST_OF_SCREEN },
       ]}
     >
-      {underWay}
+      {underWay && <TripUnderWayCard {...underWay} />}
       <View style={styles.rows}>
         {!underWay && <SavedTrips limit={Math.max(1, rows)} />}
         <CityTimeNote />

@@ -1,42 +1,38 @@
-import { isText, ONLY_KEY, type RecordKind } from '@/core/domain/record-kind';
-import { tripAddress, type TripEnds } from '@/features/advice/domain/trip-link';
+import { ONLY_KEY, type RecordKind } from '@/core/domain/record-kind';
+import {
+  areStoredEnds,
+  restoreEnds,
+  type StoredEnds,
+} from '@/features/advice/domain/stored-ends';
+import { tripAddress } from '@/features/advice/domain/trip-link';
 import type { Bundle } from '@/features/network/domain/bundle';
 import type { Found } from '@/features/search/domain/found';
 
-import { endsOfTrip, foundAt } from './trip-end';
+import { foundAt } from './trip-end';
 
 const MAX_RECENT_TRIPS = 10;
 
 export interface RecentTrips {
   /** Newest first. */
-  readonly trips: readonly TripEnds[];
-}
-
-function isTrip(
-  trip: Partial<Record<keyof TripEnds, unknown>> | null,
-): boolean {
-  return (
-    isText(trip?.fromStationId) &&
-    isText(trip.toStationId) &&
-    [trip.fromPlaceId, trip.toPlaceId].every(
-      (id) => id === undefined || isText(id),
-    )
-  );
+  readonly trips: readonly StoredEnds[];
 }
 
 export const recentTripsKind: RecordKind<RecentTrips> = {
   name: 'recent-trips',
   format: 1,
-  fields: { trips: (trips) => Array.isArray(trips) && trips.every(isTrip) },
+  fields: {
+    trips: (trips) => Array.isArray(trips) && trips.every(areStoredEnds),
+  },
   keyOf: () => ONLY_KEY,
 };
 
 export function withRecent(
   stored: RecentTrips | undefined,
-  trip: TripEnds,
+  trip: StoredEnds,
 ): RecentTrips {
   const others = (stored?.trips ?? []).filter(
-    (other) => tripAddress(other) !== tripAddress(trip),
+    (other) =>
+      tripAddress(restoreEnds(other)) !== tripAddress(restoreEnds(trip)),
   );
   return { trips: [trip, ...others].slice(0, MAX_RECENT_TRIPS) };
 }
@@ -44,10 +40,12 @@ export function withRecent(
 /** The two ends of each trip that the data still has. */
 export function foundTrips(
   bundle: Bundle,
-  trips: readonly TripEnds[],
+  trips: readonly StoredEnds[],
 ): [from: Found, to: Found][] {
   return trips.flatMap((trip) => {
-    const [from, to] = endsOfTrip(trip).map((end) => foundAt(bundle, end));
+    const [from, to] = Object.values(restoreEnds(trip)).map((end) =>
+      foundAt(bundle, end),
+    );
     return from && to ? [[from, to]] : [];
   });
 }

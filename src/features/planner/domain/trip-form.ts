@@ -1,12 +1,12 @@
-import type { Side, TripEnds } from '@/features/advice/domain/trip-link';
+import type { End, Side, TripEnds } from '@/features/advice/domain/end';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { settle } from '@/features/search/domain/settle';
 
-import { endOf, foundAt, tripBetween, type TripEnd } from './trip-end';
+import { endOf, foundAt, tripBetween } from './trip-end';
 
 /** A picked end, or else the text typed so far. */
 export interface Field {
-  readonly end: TripEnd | null;
+  readonly end: End | null;
   readonly text: string;
   /** The rider tried to go on, and must choose here first. */
   readonly isAsking: boolean;
@@ -35,13 +35,13 @@ export function typed(form: TripForm, side: Side, text: string): TripForm {
 }
 
 /** Leaves the other field's suggestions be: the rider may be typing there. */
-export function filled(form: TripForm, side: Side, end: TripEnd): TripForm {
+export function filled(form: TripForm, side: Side, end: End): TripForm {
   const openSide = form.openSide === side ? null : form.openSide;
   return { ...form, [side]: { ...BLANK, end }, openSide };
 }
 
 /** Fills a field, and moves on to the other if that still has no end. */
-export function picked(form: TripForm, side: Side, end: TripEnd): TripForm {
+export function picked(form: TripForm, side: Side, end: End): TripForm {
   const next = otherSide(side);
   const movesOn = !form[next].end && (next === 'to' || form[next].isAsking);
   return opened(filled(form, side, end), movesOn ? next : null);
@@ -75,8 +75,8 @@ export function isReadyForText(form: TripForm): boolean {
 }
 
 export function tripIn(bundle: Bundle, form: TripForm): TripEnds | null {
-  return tripBetween(
-    foundAt(bundle, form.from.end),
-    foundAt(bundle, form.to.end),
+  const [from, to] = [form.from.end, form.to.end].map((end) =>
+    foundAt(bundle, end) ? end : null,
   );
+  return tripBetween(from, to);
 }

@@ -4,11 +4,7 @@ import {
   parseServiceTime,
   type ServiceTime,
 } from '@/core/domain/minutes';
-import {
-  nextDateOfType,
-  settleTime,
-  type TripTime,
-} from '@/features/advice/domain/trip-time';
+import { settleTime, type TripTime } from '@/features/advice/domain/trip-time';
 import type { Bundle } from '@/features/network/domain/bundle';
 import type { LocalTime } from '@/features/network/domain/calendar';
 import type { DayType } from '@/features/network/domain/day-type';
@@ -42,19 +38,24 @@ function whenOf(draft: WhenDraft, now: LocalTime): When | undefined {
 }
 
 /** The service day and time that a draft means. While its time is no time, the day alone holds. */
-export function timeOfDraft(draft: WhenDraft, now: LocalTime): TripTime {
+export function timeOfDraft(
+  bundle: Bundle,
+  draft: WhenDraft,
+  now: LocalTime,
+): TripTime {
   // The planner may have stood open since a day that was picked.
   const date = draft.date && draft.date >= now.date ? draft.date : undefined;
-  return settleTime({ date, when: whenOf(draft, now) }, now);
+  return settleTime(bundle, { date, when: whenOf(draft, now) }, now);
 }
 
 /** The draft's part of a link. Null when the typed time is no time of day. */
 export function linkTimeOf(
+  bundle: Bundle,
   draft: WhenDraft,
   now: LocalTime,
 ): Partial<TripTime> | null {
   if (draft.kind === 'now') return {};
-  return whenOf(draft, now) ? timeOfDraft(draft, now) : null;
+  return whenOf(draft, now) ? timeOfDraft(bundle, draft, now) : null;
 }
 
 export function withKind(draft: WhenDraft, kind: WhenDraft['kind']): WhenDraft {
@@ -87,7 +88,7 @@ export function withDayType(
 ): WhenDraft {
   return withDate(
     draft,
-    nextDateOfType(bundle, dayType, whenOf(draft, now), now),
+    settleTime(bundle, { dayType, when: whenOf(draft, now) }, now).date,
     now,
   );
 }

@@ -7,7 +7,7 @@ import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { FieldError } from '@/core/widgets/field-error';
 import { SearchCard } from '@/core/widgets/search-card';
-import type { Side } from '@/features/advice/domain/trip-link';
+import type { Side } from '@/features/advice/domain/end';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { find, type Found } from '@/features/search/domain/find';
 import { Suggestions } from '@/features/search/presentation/suggestions';
@@ -75,6 +75,14 @@ export const EndField = memo(function EndField({
         submitBehavior="submit"
         onFocus={() => edit((form) => opened(form, side))}
         onChangeText={(text) => edit((form) => typed(form, side, text))}
+        onDismiss={
+          isOpen
+            ? () => {
+                edit((form) => opened(form, null));
+                Keyboard.dismiss();
+              }
+            : undefined
+        }
         onSubmitEditing={() => onSubmit(side)}
       >
         {field.isAsking && (
@@ -90,7 +98,7 @@ export const EndField = memo(function EndField({
           ))}
       </SearchCard>
       {found && (
-        <EndOrigin found={found} metresFromRider={field.end?.metresFromRider} />
+        <EndOrigin found={found} isRider={field.end?.kind === 'rider'} />
       )}
     </View>
   );

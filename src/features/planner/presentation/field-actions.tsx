@@ -25,11 +25,11 @@ export const FieldActions = memo(function FieldActions(): ReactNode {
   }, [status, cancel, read, subscribe]);
 
   function fillFromLocation(): void {
-    start(({ station, metres }) =>
+    start(({ station }) =>
       edit((form) =>
         filled(form, 'from', {
+          kind: 'rider',
           stationId: station.id,
-          metresFromRider: metres,
         }),
       ),
     );

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { useStrings } from '@/core/i18n/use-language';
 import { Divider } from '@/core/widgets/list-row';
 import { SectionHeading } from '@/core/widgets/section-heading';
-import { tripAddress, type TripEnds } from '@/features/advice/domain/trip-link';
+import type { TripEnds } from '@/features/advice/domain/end';
+import { tripAddress } from '@/features/advice/domain/trip-link';
 import { useSavedTrips } from '@/features/favourites/presentation/saved-trips';
 import { TripGlance } from '@/features/favourites/presentation/trip-glance';
 
-import { tripBetween } from '../domain/trip-end';
+import { endOf, tripBetween } from '../domain/trip-end';
 import { useRecentTrips } from './use-recent-trips';
 
 interface ListProps {
@@ -25,7 +26,7 @@ export const KnownTrips = memo(function KnownTrips(): ReactNode {
   const shown = new Set(saved.map(({ ends }) => tripAddress(ends)));
   // A trip joins the list as its result opens, which must not wait for a hidden row.
   const recent = useDeferredValue(useRecentTrips()).flatMap(([from, to]) => {
-    const ends = tripBetween(from, to);
+    const ends = tripBetween(endOf(from), endOf(to));
     if (!ends || shown.has(tripAddress(ends))) return [];
     shown.add(tripAddress(ends));
     return [{ ends }];

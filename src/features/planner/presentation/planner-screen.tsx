@@ -11,6 +11,7 @@ import { NetworkBackdrop } from '@/features/map/presentation/network-backdrop';
 import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
 import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
+import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 
 import { tripBetween } from '../domain/trip-end';
@@ -20,7 +21,7 @@ import { FieldActions } from './field-actions';
 import { KnownTrips } from './known-trips';
 import { useDrawAhead } from './use-draw-ahead';
 import { usePlan } from './use-plan';
-import { useFound } from './use-trip-form';
+import { useForm, useFound } from './use-trip-form';
 import { WhenPicker } from './when-picker';
 
 export function PlannerScreen(): ReactNode {
@@ -29,10 +30,13 @@ export function PlannerScreen(): ReactNode {
   const isDocked = useIsDocked();
   const [from, to] = [useFound('from'), useFound('to')];
   const [draft, setDraft] = useState(LEAVE_NOW);
-  const time = linkTimeOf(draft, useToday());
+  const time = linkTimeOf(useBundle(), draft, useToday());
   const { plan, submit, showsBadTime } = usePlan(time);
 
-  const trip = tripBetween(from, to);
+  const trip = tripBetween(
+    useForm((it) => it.from.end),
+    useForm((it) => it.to.end),
+  );
   useDrawAhead(trip && time && tripAddress({ ...trip, ...time }));
 
   const form = (

@@ -28,7 +28,9 @@ export function RecentEnds({
   const ends = distinctEnds(
     [
       ...useRecentTrips().flatMap(([from, to]) => [to, from]),
-      ...stationIds.map((stationId) => foundAt(bundle, { stationId })),
+      ...stationIds.map((stationId) =>
+        foundAt(bundle, { kind: 'station', stationId }),
+      ),
     ],
     [useFound('from'), useFound('to')],
   );

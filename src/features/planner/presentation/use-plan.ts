@@ -4,7 +4,9 @@ import { Keyboard } from 'react-native';
 
 import { ONLY_KEY } from '@/core/domain/record-kind';
 import { useRecordStore } from '@/core/storage/use-records';
-import { tripAddress, type Side } from '@/features/advice/domain/trip-link';
+import type { Side } from '@/features/advice/domain/end';
+import { storeEnds } from '@/features/advice/domain/stored-ends';
+import { tripAddress } from '@/features/advice/domain/trip-link';
 import type { TripTime } from '@/features/advice/domain/trip-time';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
@@ -47,7 +49,9 @@ export function usePlan(time: Partial<TripTime> | null): Planning {
     if (!trip) return;
     router.navigate(tripAddress({ ...trip, ...latestTime.current }));
     // The rider did not ask for this write, so its failure is not put over a route.
-    void recents.change(ONLY_KEY, (stored) => withRecent(stored, trip));
+    void recents.change(ONLY_KEY, (stored) =>
+      withRecent(stored, storeEnds(bundle, trip)),
+    );
   }, [bundle, edit, read, recents]);
 
   const submit = useCallback(

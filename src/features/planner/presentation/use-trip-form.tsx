@@ -7,7 +7,7 @@ import {
 } from 'react';
 
 import { useProvided } from '@/core/use-provided';
-import type { Side } from '@/features/advice/domain/trip-link';
+import type { Side } from '@/features/advice/domain/end';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import type { Found } from '@/features/search/domain/found';
 

@@ -44,7 +44,7 @@ export function WhenPicker({
   const formats = useFormats();
   const bundle = useBundle();
   const now = useToday();
-  const { date, when } = timeOfDraft(draft, now);
+  const { date, when } = timeOfDraft(bundle, draft, now);
   const day = serviceDayOn(bundle, date);
   const isNight = when.time >= MINUTES_PER_DAY;
   const remark = [

@@ -6,6 +6,7 @@ import { useStrings } from '@/core/i18n/use-language';
 import { space, themedStyles } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
 import { ButtonRow } from '@/core/widgets/button-row';
+import { stationEnd } from '@/features/advice/domain/end';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
 
 /** Stays under the thumb, however long the page above it is. */
@@ -20,13 +21,13 @@ export function PlanBar({ stationId }: { stationId: string }): ReactNode {
         <Button
           icon="trip-origin"
           label={t('fromHere')}
-          onPress={() => planner.planFrom(stationId)}
+          onPress={() => planner.planFrom(stationEnd(stationId))}
         />
         <Button
           kind="main"
           icon="place"
           label={t('toHere')}
-          onPress={() => planner.planTo(stationId)}
+          onPress={() => planner.planTo(stationEnd(stationId))}
         />
       </ButtonRow>
     </View>

@@ -7,6 +7,7 @@ import { Button } from '@/core/widgets/button';
 import { ButtonRow } from '@/core/widgets/button-row';
 import { AvoidButton } from '@/features/closures/presentation/avoid-button';
 import { openStation } from '@/features/network/presentation/open-station';
+import { stationEnd } from '@/features/advice/domain/end';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
 
 interface Props {
@@ -33,13 +34,13 @@ export const StationActions = memo(function StationActions({
       <ButtonRow>
         <Button
           label={common('fromHere')}
-          onPress={leave(planFrom)}
+          onPress={leave((id) => planFrom(stationEnd(id)))}
           style={styles.action}
         />
         <Button
           kind="main"
           label={common('toHere')}
-          onPress={leave(planTo)}
+          onPress={leave((id) => planTo(stationEnd(id)))}
           style={styles.action}
         />
         <Button

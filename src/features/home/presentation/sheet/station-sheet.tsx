@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage } from '@/core/i18n/use-language';
+import { size, space } from '@/core/theme';
+import { Sheet } from '@/core/widgets/sheet';
 import { ServiceNotices } from '@/features/closures/presentation/service-notices';
 import type { Reach } from '@/features/map/domain/reach';
+import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 import type { Station } from '@/features/network/domain/bundle';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { NextTrains } from '@/features/timetable/presentation/next-trains';
 
 import type { Selection } from '../use-selection';
-import { SheetFrame } from './sheet-frame';
 import { StationActions } from './station-actions';
 import { StationHeader } from './station-header';
 import { NearnessLine, TravelTimeLine } from './station-remarks';
@@ -28,9 +31,11 @@ interface Props {
 export function StationSheet(props: Props): ReactNode {
   const { station, selection, reach, onClose, onGone } = props;
   return (
-    <SheetFrame
+    <Sheet
       label={nameIn(useLanguage(), station)}
-      phase={selection.phase}
+      isOpen={selection.phase !== 'closing'}
+      isUntouchable={selection.phase === 'tapped'}
+      style={useIsDocked() && styles.docked}
       onClose={onClose}
       onClosed={onGone}
       onHeight={props.onHeight}
@@ -46,6 +51,14 @@ export function StationSheet(props: Props): ReactNode {
         onLeave={onGone}
       />
       <CityTimeNote />
-    </SheetFrame>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  docked: {
+    width: size.floatingPanel,
+    alignSelf: 'flex-start',
+    marginStart: space.gutter,
+  },
+});
