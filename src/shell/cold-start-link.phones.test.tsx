@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
@@ -32,4 +33,10 @@ it('opens a shared trip at a cold start, with the map behind it', async () => {
 
 it('opens the map when no link launched the app', async () => {
   expect((await launchBy(null)).getPathname()).toBe('/');
+});
+
+it('opens a link to the site, without the site’s sub-folder', async () => {
+  Constants.expoConfig.extra = { siteUrl: 'https://example.org/metro/' };
+  const app = await launchBy('https://example.org/metro/station/tajrish');
+  expect(app.getPathname()).toBe('/station/tajrish');
 });
