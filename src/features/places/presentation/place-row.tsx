@@ -12,6 +12,7 @@ import { useMapsApp } from '@/features/geo/presentation/use-maps-app';
 import { lineNamesAt } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { endOf } from '@/features/planner/domain/trip-end';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
 import { scriptOf } from '@/features/search/domain/fold-text';
 import type { Found, Result } from '@/features/search/domain/found';
@@ -85,7 +86,7 @@ function useActions(found: Result): { label: string; onPress: () => void }[] {
   return [
     {
       label: t('routeToHere'),
-      onPress: () => planner.planTo(found.station.id, found.place?.id),
+      onPress: () => planner.planTo(endOf(found)),
     },
     { label: t('openStation'), onPress: () => openStation(found.station.id) },
   ];

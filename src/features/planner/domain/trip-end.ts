@@ -1,5 +1,6 @@
 import {
   isSameEnd,
+  pinEnd,
   stationEnd,
   type End,
   type TripEnds,
@@ -7,12 +8,14 @@ import {
 import type { Bundle } from '@/features/network/domain/bundle';
 import { findPlace, findStation } from '@/features/network/domain/lookup';
 import {
+  foundPin,
   foundPlace,
   foundStation,
   type Found,
 } from '@/features/search/domain/found';
 
-export function endOf({ station, place }: Found): End {
+export function endOf({ station, place, pin }: Found): End {
+  if (pin) return pinEnd(station.id, pin);
   return place
     ? { kind: 'place', stationId: station.id, placeId: place.id }
     : stationEnd(station.id);
@@ -20,6 +23,7 @@ export function endOf({ station, place }: Found): End {
 
 /** The end as the data has it now. Null if an update has removed its station. */
 export function foundAt(bundle: Bundle, end: End | null): Found | null {
+  if (end?.kind === 'pin') return foundPin(bundle, end.pin);
   const place = end?.kind === 'place' && findPlace(bundle, end.placeId);
   if (place) return foundPlace(bundle, place);
   const station = findStation(bundle, end?.stationId);

@@ -43,7 +43,11 @@ function Steps({
           <AppText size="detail" weight="bold">
             {start}
           </AppText>
-          {sentences.map((sentence) => (<AppText key={sentence} size="row">{sentence}</AppText>))}
+          {sentences.map((sentence) => (
+            <AppText key={sentence} size="row">
+              {sentence}
+            </AppText>
+          ))}
         </View>
       ))}
     </View>
