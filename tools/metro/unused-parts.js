@@ -3,19 +3,24 @@
 
 const EVERYWHERE = [
   /zod\/v4\/locales\/index\./,
-  /zod\/v4\/core\/(compile|serialize)\./,
+  /zod\/v4\/core\/(compile|serialize|to-json-schema|json-schema-generator)\./,
   /zod\/v4\/classic\/(deserialize|from-json-schema)\./,
 ];
 
 const ON_THE_WEB = [
-  // Entering, exiting and layout animations, and the phones' half of CSS ones.
-  /react-native-reanimated\/lib\/module\/layoutReanimation\/default/,
-  /react-native-reanimated\/lib\/module\/layoutReanimation\/web\/animation\//,
+  // Entering, exiting and screen transitions, and the phones' half of CSS animations.
+  /react-native-reanimated\/lib\/module\/layoutReanimation\/(default|animationBuilder|SharedTransition)/,
+  /react-native-reanimated\/lib\/module\/layoutReanimation\/web\/(animation\/|transition\/|animationParser|createAnimation)/,
+  /react-native-reanimated\/lib\/module\/(screenTransition|css\/native|css\/svg\/native)\//,
+  /react-native-reanimated\/lib\/module\/(component\/(FlatList|PerformanceMonitor)|hook\/useAnimated(Sensor|Keyboard)|interpolateColor|culori)/,
   // Gestures are declared with Gesture and GestureDetector alone.
-  /react-native-gesture-handler\/lib\/module\/components\/(touchables|Pressable|Swipeable|DrawerLayout)/,
-  // The shell draws its own tabs and headers.
-  /expo-router\/build\/(layouts\/Tabs\.|react-navigation\/bottom-tabs\/)/,
+  /react-native-gesture-handler\/lib\/module\/components\/(touchables|Pressable|Swipeable|DrawerLayout|GestureButtons)/,
+  // The shell draws its own stack, tabs, headers and "not found", and has no <Link>.
+  /expo-router\/build\/(layouts\/Tabs\.|react-navigation\/(bottom-tabs|native-stack|elements\/(Header|Button|Badge|Label|Screen)))/,
+  /expo-router\/build\/(link\/(Link|ExpoLink)\.|views\/Unmatched\.)/,
   /expo-router\/assets\/.*\.png$/,
+  /react-native-web\/dist\/exports\/(Button|CheckBox|Picker|ProgressBar|Touchable|TouchableHighlight)\//,
+  /react-native-svg\/lib\/module\/xml/,
 ];
 
 function isUnused(file, platform) {
