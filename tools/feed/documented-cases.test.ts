@@ -56,7 +56,7 @@ const workbooks = Object.fromEntries([
   ),
 ]);
 
-test('the manual’s six unusual days build together, and only the four months are doubted', () => {
+test('the manual’s unusual days build together, and only the four months are doubted', () => {
   const tablesFolder = smallTables(
     { ...workbooks, ...examples },
     tablesOf(frozenBundle),

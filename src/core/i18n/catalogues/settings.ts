@@ -28,8 +28,7 @@ export const settings = catalogue(
     badAddress: 'The update’s address is not one that the app may use.',
     noConnection:
       'The update source could not be reached. Check your connection.',
-    stalled:
-      'Nothing arrived for 10\u00A0seconds. Try again with a better signal.',
+    stalled: 'Nothing arrived for 10 seconds. Try again with a better signal.',
     redirected:
       'The request was sent elsewhere. If this Wi-Fi has a login page, sign in first.',
     badStatus: 'The update source answered with an error. Try again later.',
@@ -77,12 +76,12 @@ export const settings = catalogue(
     trips: 'سفرها',
     extraMinutes: 'زمان اضافه برای هر تعویض خط',
     noExtraMinutes: 'ندارد',
-    less: 'یک\u00A0دقیقه کمتر',
-    more: 'یک\u00A0دقیقه بیشتر',
+    less: 'یک دقیقه کمتر',
+    more: 'یک دقیقه بیشتر',
 
     data: 'اطلاعات مترو',
-    dataVersion: 'نسخهٔ اطلاعات:\u00A0{{version}}',
-    lastCheck: 'آخرین بررسی موفق: {{date}}، ساعت\u00A0{{time}}',
+    dataVersion: 'نسخهٔ اطلاعات: {{version}}',
+    lastCheck: 'آخرین بررسی موفق: {{date}}، ساعت {{time}}',
     neverChecked: 'هنوز بررسی نشده است',
     noSource: 'این نسخهٔ برنامه به‌روزرسانی دریافت نمی‌کند.',
     check: 'بررسی به‌روزرسانی',
@@ -93,8 +92,7 @@ export const settings = catalogue(
     updateFailed: 'به‌روزرسانی ناموفق بود؛ از اطلاعات {{date}} استفاده می‌شود',
     badAddress: 'نشانی به‌روزرسانی معتبر نیست.',
     noConnection: 'ارتباط با سرور برقرار نشد. اینترنت را بررسی کنید.',
-    stalled:
-      '۱۰\u00A0ثانیه پاسخی نرسید. جایی که آنتن بهتر است دوباره امتحان کنید.',
+    stalled: '۱۰ ثانیه پاسخی نرسید. جایی که آنتن بهتر است دوباره امتحان کنید.',
     redirected:
       'درخواست به سرور نرسید. اگر این وای‌فای صفحهٔ ورود دارد، اول وارد شوید.',
     badStatus: 'سرور خطا داد. بعداً دوباره امتحان کنید.',
@@ -113,7 +111,7 @@ export const settings = catalogue(
     notifyServiceNotices: 'اطلاعیه‌های مترو',
     serviceNotice: 'اطلاعیهٔ مترو',
     noticeFromDay: 'از {{day}}',
-    noticeFromTime: 'از {{day}}، ساعت\u00A0{{time}}',
+    noticeFromTime: 'از {{day}}، ساعت {{time}}',
     arriveOnOpening:
       'اطلاعات جدید و اطلاعیه‌ها وقتی می‌رسند که برنامه باز و اینترنت وصل باشد.',
     nothingArrives: 'این نسخه به‌روزرسانی ندارد، پس اعلانی هم نمی‌فرستد.',
@@ -129,6 +127,6 @@ export const settings = catalogue(
     installToKeep:
       'برنامه را نصب کنید تا مرورگر علاقه‌مندی‌ها و نقشهٔ آفلاین را پاک نکند.',
     installInSafari:
-      'اگر یک\u00A0هفته سر نزنید، سافاری علاقه‌مندی‌ها و نقشهٔ آفلاین را پاک می‌کند. از منوی اشتراک‌گذاری، برنامه را به صفحهٔ اصلی گوشی اضافه کنید و علاقه‌مندی‌ها را آنجا ذخیره کنید.',
+      'اگر یک هفته سر نزنید، سافاری علاقه‌مندی‌ها و نقشهٔ آفلاین را پاک می‌کند. از منوی اشتراک‌گذاری، برنامه را به صفحهٔ اصلی گوشی اضافه کنید و علاقه‌مندی‌ها را آنجا ذخیره کنید.',
   },
 );
