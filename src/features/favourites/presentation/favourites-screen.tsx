@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { useRecords, useRecordStore } from '@/core/storage/use-records';
@@ -10,6 +11,7 @@ import { Note } from '@/core/widgets/note';
 import { Screen } from '@/core/widgets/screen';
 import { TitleSlab } from '@/core/widgets/title-slab';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
+import { InstallOffer } from '@/features/updates/presentation/install-offer';
 
 import { savedTripKind, starKind, type SavedTrip } from '../domain/records';
 import { StarRow, TripRow } from './record-rows';
@@ -31,51 +33,54 @@ export function FavouritesScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      >
-        <TitleSlab title={common('favouritesTab')} />
-        {statuses.includes('failed') && (
-          <Note
-            icon="error"
-            tone="danger"
-            text={t('readFailed')}
-            action={{
-              label: common('tryAgain'),
-              onPress: () => [tripStore.load(), starStore.load()],
-            }}
-          />
-        )}
-        {!isEmpty && <CityTimeNote />}
-        {isEmpty && statuses.every((each) => each === 'ready') && (
-          <EmptyLine
-            text={t('empty')}
-            action={{
-              label: t('browseStations'),
-              onPress: () => router.navigate('/stations'),
-            }}
-          />
-        )}
-        <RecordSection
-          title={t('trips')}
-          items={trips.items}
-          rowOf={(trip) => (
-            <TripRow
-              trip={trip}
-              onRename={() => setRenaming(trip)}
-              onDelete={() => deleteTrip(trip)}
+      <GestureHandlerRootView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        >
+          <TitleSlab title={common('favouritesTab')} />
+          {statuses.includes('failed') && (
+            <Note
+              icon="error"
+              tone="danger"
+              text={t('readFailed')}
+              action={{
+                label: common('tryAgain'),
+                onPress: () => [tripStore.load(), starStore.load()],
+              }}
             />
           )}
-        />
-        <RecordSection
-          title={t('stations')}
-          items={stars.items}
-          rowOf={(star) => (
-            <StarRow star={star} onDelete={() => deleteStar(star)} />
+          {!isEmpty && <CityTimeNote />}
+          {isEmpty && statuses.every((each) => each === 'ready') && (
+            <EmptyLine
+              text={t('empty')}
+              action={{
+                label: t('browseStations'),
+                onPress: () => router.navigate('/stations'),
+              }}
+            />
           )}
-        />
-      </ScrollView>
+          <RecordSection
+            title={t('trips')}
+            items={trips.items}
+            rowOf={(trip) => (
+              <TripRow
+                trip={trip}
+                onRename={() => setRenaming(trip)}
+                onDelete={() => deleteTrip(trip)}
+              />
+            )}
+          />
+          <RecordSection
+            title={t('stations')}
+            items={stars.items}
+            rowOf={(star) => (
+              <StarRow star={star} onDelete={() => deleteStar(star)} />
+            )}
+          />
+          {!isEmpty && <InstallOffer />}
+        </ScrollView>
+      </GestureHandlerRootView>
       {deletedCount > 0 && (
         <View style={styles.undo}>
           <Note

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState, type RefObject } from 'react';
 
-import { DOUBLE_TAP } from '@/features/map/presentation/camera/touch-surface';
+import { DOUBLE_TAP } from '@/features/map/presentation/camera/double-tap';
 import type { MapHandle } from '@/features/map/presentation/network-map';
 import type { Place } from '@/features/network/domain/bundle';
 
