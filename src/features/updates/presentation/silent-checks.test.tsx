@@ -1,11 +1,12 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { press } from '@/testing/actions';
 import { frozenBundle } from '@/testing/frozen-bundle';
 import { passTime, renderApp } from '@/testing/render-app';
 
 import { leaveApp, returnToApp } from '../testing/app-state';
 import { fakeFeed } from '../testing/fake-feed';
-import { CHANGES, nextBundle, release } from '../testing/releases';
+import { CHANGES, nextBundle, notice, release } from '../testing/releases';
 
 async function open(published = release(frozenBundle), url = '/settings') {
   const { services } = await renderApp(url, { feed: fakeFeed(published) });
@@ -27,6 +28,37 @@ it('checks every 15 minutes while the app is in front', async () => {
   expect(checks()).toBe(2);
   await passMinutes(15);
   expect(checks()).toBe(3);
+});
+
+const TRIP = '/route?from=tajrish&to=baharestan';
+const closure = notice('shut', {
+  effect: 'closed',
+  stationIds: ['baharestan'],
+});
+
+it('brings a closure to a trip under way within 3 minutes, and slows when it ends', async () => {
+  const { checks, feed } = await open(release(frozenBundle), TRIP);
+  await press('Start trip');
+  feed.release = release(frozenBundle, { notices: [closure] });
+  await passMinutes(2);
+  expect(screen.queryByText(/Notice shut/)).toBeNull();
+  await passMinutes(1);
+  expect(screen.getAllByText(/Notice shut/)[0]).toBeVisible();
+  expect(checks()).toBe(2);
+
+  await press('End trip');
+  await passMinutes(14);
+  expect(checks()).toBe(2);
+});
+
+it('brings it at once to a rider who returns to the trip after 3 minutes', async () => {
+  const { feed } = await open(release(frozenBundle), TRIP);
+  await press('Start trip');
+  await leaveApp();
+  feed.release = release(frozenBundle, { notices: [closure] });
+  await passMinutes(4);
+  await returnToApp();
+  expect(screen.getAllByText(/Notice shut/)[0]).toBeVisible();
 });
 
 it('makes no check in the background, and one on return when that long has passed', async () => {
