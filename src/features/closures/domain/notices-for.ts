@@ -3,7 +3,8 @@ import type { Bundle } from '@/features/network/domain/bundle';
 import { oneLinePerNumber } from '@/features/network/domain/lookup';
 import type { ServiceNotice } from '@/features/updates/domain/manifest';
 
-import { periodOn } from './stoppage';
+import type { Period } from './period';
+import { periodOn, stoppagesByService, type Stoppage } from './stoppage';
 
 /** The times, lines and stations that a screen or a text shows. */
 export interface Shown {
@@ -15,6 +16,10 @@ export interface Shown {
   readonly stationIds: readonly string[];
 }
 
+interface Subject extends Pick<Shown, 'lineIds' | 'stationIds'> {
+  readonly effect?: Stoppage['effect'];
+}
+
 function withParentLines(bundle: Bundle, lineIds: readonly string[]): string[] {
   const shown = bundle.lines.filter(({ id }) => lineIds.includes(id));
   const parents = oneLinePerNumber(bundle.lines).filter((parent) =>
@@ -24,7 +29,7 @@ function withParentLines(bundle: Bundle, lineIds: readonly string[]): string[] {
 }
 
 function touches(
-  { effect, lineIds, stationIds }: ServiceNotice,
+  { effect, lineIds, stationIds }: Subject,
   shown: Pick<Shown, 'lineIds' | 'stationIds'>,
 ): boolean {
   const isOnLine = lineIds.some((id) => shown.lineIds.includes(id));
@@ -33,6 +38,12 @@ function touches(
   // A suspension's stations only mark its ends: the whole line's times may differ.
   if (stationIds.length === 0 || effect === 'suspended') return isOnLine;
   return effect ? isOnLine && isAtStation : isOnLine || isAtStation;
+}
+
+function belongs(bundle: Bundle, it: Subject & Period, shown: Shown): boolean {
+  if (it.from > shown.until || it.until <= shown.from) return false;
+  const lineIds = withParentLines(bundle, shown.lineIds);
+  return touches(it, { lineIds, stationIds: shown.stationIds });
 }
 
 /**
@@ -45,13 +56,18 @@ export function noticesFor(
   notices: readonly ServiceNotice[],
   shown: Shown,
 ): ServiceNotice[] {
-  const lineIds = withParentLines(bundle, shown.lineIds);
-  return notices.filter((notice) => {
-    const { from, until } = periodOn(bundle, notice, shown.date);
-    return (
-      from <= shown.until &&
-      shown.from < until &&
-      touches(notice, { lineIds, stationIds: shown.stationIds })
-    );
-  });
+  return notices.filter((notice) =>
+    belongs(
+      bundle,
+      { ...notice, ...periodOn(bundle, notice, shown.date) },
+      shown,
+    ),
+  );
+}
+
+/** A cancelled line belongs wherever a notice that suspended it would. */
+export function cancellationsFor(bundle: Bundle, shown: Shown): Stoppage[] {
+  return (bundle.specialServices ?? [])
+    .flatMap((service) => stoppagesByService(service, shown.date))
+    .filter((stoppage) => belongs(bundle, stoppage, shown));
 }

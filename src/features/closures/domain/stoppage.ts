@@ -9,6 +9,7 @@ import type { Closure } from '@/features/routing/domain/router';
 import type { ServiceNotice } from '@/features/updates/domain/manifest';
 
 import type { AvoidedStation } from './avoided';
+import type { Period } from './period';
 
 /** Whatever keeps a rider from trains that the timetable has, and why. */
 export type Stoppage = Closure &
@@ -29,7 +30,7 @@ export function periodOn(
   { city }: Bundle,
   { validFrom, validUntil }: ServiceNotice,
   date: string,
-): { from: ServiceTime; until: ServiceTime } {
+): Period {
   const minuteOf = (instant: string): ServiceTime =>
     Math.ceil((Date.parse(instant) - Date.parse(date)) / 60_000) +
     city.utcOffsetMinutes;
@@ -51,12 +52,16 @@ export function stoppagesByNotice(
 }
 
 /** A bundle says "cancels" as a replacement with no trains. */
+export function isCancellation({ effect, timetable }: SpecialService): boolean {
+  return effect === 'replaces' && timetable.length === 0;
+}
+
 export function stoppagesByService(
   service: SpecialService,
   date: string,
 ): Stoppage[] {
-  const { effect, lineIds, timetable, fromDate, untilDate } = service;
-  if (effect !== 'replaces' || timetable.length > 0) return [];
+  if (!isCancellation(service)) return [];
+  const { lineIds, fromDate, untilDate } = service;
   return [
     {
       id: `cancelled ${service.id}`,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { MINUTES_PER_DAY } from '@/core/domain/minutes';
-import { useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useLanguage } from '@/core/i18n/use-language';
 import { Note } from '@/core/widgets/note';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
@@ -9,52 +9,83 @@ import type { ServiceNotice } from '@/features/updates/domain/manifest';
 import { noticeText } from '@/features/updates/domain/service-notices';
 import { useKnownNotices } from '@/features/updates/presentation/manifest-query';
 
-import { periodOn } from '../domain/stoppage';
-import { noticesFor, type Shown } from '../domain/notices-for';
-import { useMomentWords } from './use-moment-words';
+import {
+  cancellationsFor,
+  noticesFor,
+  type Shown,
+} from '../domain/notices-for';
+import { periodOn, stoppagesByNotice, type Stoppage } from '../domain/stoppage';
+import { useReasonWords } from './use-reason-words';
+
+/** What is shut and when, over the operator's own words. */
+function StoppageNote({
+  stoppage,
+  date,
+}: {
+  stoppage: Stoppage;
+  date: string;
+}): ReactNode {
+  const words = useReasonWords();
+  return (
+    <Note
+      icon="block"
+      tone="warning"
+      title={words.sentence(stoppage, date)}
+      text={[words.detail(stoppage), words.caveat(stoppage)]
+        .filter(Boolean)
+        .join('\n')}
+    />
+  );
+}
 
 /** A notice under its period, since it may be shown before it starts. */
 export function NoticeNote({ notice }: { notice: ServiceNotice }): ReactNode {
-  const t = useStrings('closures');
+  const bundle = useBundle();
   const language = useLanguage();
-  const moment = useMomentWords();
-  const { date, time } = useToday();
-  const { from, until } = periodOn(useBundle(), notice, date);
-  const period = { from: moment(date, from), until: moment(date, until) };
-  const text = noticeText(language, notice);
+  const words = useReasonWords();
+  const { date } = useToday();
+  const stoppage = stoppagesByNotice(bundle, notice, date).at(0);
+  if (stoppage) return <StoppageNote stoppage={stoppage} date={date} />;
   return (
     <Note
       icon="campaign"
       tone="warning"
-      title={t(from > time ? 'noticeAhead' : 'noticeInForce', period)}
-      text={
-        notice.effect === 'suspended' ? `${text}\n${t('timesMayDiffer')}` : text
-      }
+      title={words.noticeTitle(periodOn(bundle, notice, date), date)}
+      text={noticeText(language, notice)}
     />
   );
 }
 
 type Props = Partial<Shown> & Pick<Shown, 'lineIds' | 'stationIds'>;
 
-/** The notices for some lines and stations: by default, for the rest of today. */
-export function ServiceNotices(shown: Props): ReactNode {
+/** The notices and cancellations for some lines and stations: by default, for the rest of today. */
+export function ServiceNotices(props: Props): ReactNode {
+  const bundle = useBundle();
+  const notices = useKnownNotices();
   const { date, time } = useToday();
-  return noticesFor(useBundle(), useKnownNotices(), {
-    date,
-    from: time,
-    until: MINUTES_PER_DAY - 1,
-    ...shown,
-  }).map((notice) => <NoticeNote key={notice.id} notice={notice} />);
+  const shown = { date, from: time, until: MINUTES_PER_DAY - 1, ...props };
+  return [
+    ...cancellationsFor(bundle, shown).map((it) => (
+      <StoppageNote key={it.id} stoppage={it} date={shown.date} />
+    )),
+    ...noticesFor(bundle, notices, shown).map((notice) => (
+      <NoticeNote key={notice.id} notice={notice} />
+    )),
+  ];
 }
 
-/** Every notice that is not over, those to come included. */
+/** Every notice and cancellation that is not over, those to come included. */
 export function AllServiceNotices(): ReactNode {
-  const { lines, stations } = useBundle();
+  const { lines } = useBundle();
+  const notices = useKnownNotices();
+  // A notice may name what only a later bundle has.
+  const named = (key: 'lineIds' | 'stationIds'): string[] =>
+    notices.flatMap((notice) => notice[key]);
   return (
     <ServiceNotices
       until={Infinity}
-      lineIds={lines.map(({ id }) => id)}
-      stationIds={stations.map(({ id }) => id)}
+      lineIds={[...lines.map(({ id }) => id), ...named('lineIds')]}
+      stationIds={named('stationIds')}
     />
   );
 }

@@ -10,3 +10,16 @@ export const notice = (from, until, fields = {}) =>
     stationIds: [],
     ...fields,
   });
+
+/** A special service that cancels some lines, by default on that Saturday. */
+export const cancellation = (lineIds, fields = {}) => ({
+  id: 'renewal',
+  labelEn: 'Track renewal',
+  labelFa: 'نوسازی ریل',
+  fromDate: '2027-01-09',
+  untilDate: '2027-01-09',
+  effect: 'replaces',
+  lineIds,
+  timetable: [],
+  ...fields,
+});

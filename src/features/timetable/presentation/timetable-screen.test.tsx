@@ -109,11 +109,11 @@ it('drops the trains of a closed station, and says until when', async () => {
   await openAt('2027-01-09T08:00', undefined, withNotices(closed));
   await passTime(50);
   expect(screen.getByText('Closed until 08:15')).toBeVisible();
-  expect(screen.getByText('Engineering works')).toBeVisible();
+  expect(screen.getByText('Engineering works.')).toBeVisible();
   expect(screen.queryByText('08:00')).toBeNull();
   expect(highlighted()).toHaveTextContent('08:20');
   await press('Thursday', 'radio');
-  expect(screen.queryByText('Engineering works')).toBeNull();
+  expect(screen.queryByText('Engineering works.')).toBeNull();
 });
 
 it('shows a line’s notice in its branch’s timetable', async () => {

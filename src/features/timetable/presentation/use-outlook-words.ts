@@ -1,6 +1,5 @@
 import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
-import { useMomentWords } from '@/features/closures/presentation/use-moment-words';
 import type { Today } from '@/features/network/presentation/use-today';
 
 import type { Board } from '../domain/boards';
@@ -24,7 +23,6 @@ export function useOutlookWords(now: Today): (board: Board) => OutlookWords {
   const formats = useFormats();
   const words = useDepartureWords();
   const countdownTo = useCountdown();
-  const moment = useMomentWords();
   const disruptions = useDisruptions();
 
   return (board) => {
@@ -43,7 +41,7 @@ export function useOutlookWords(now: Today): (board: Board) => OutlookWords {
       return {
         ...noTrain,
         kind: 'shut',
-        headline: t(shut.effect, { until: moment(now.date, shut.until) }),
+        headline: t(shut.effect, { until: formats.time(shut.until) }),
         detail: lack ? tomorrow : t('nextAt', { train: next }),
       };
     }
