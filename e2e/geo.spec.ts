@@ -1,3 +1,8 @@
+import shipped from '../assets/bundle.json';
+import { serveSite } from '../tools/web/serve-site';
+import { SHIPPED_FOLDER, SITES } from './support/build-and-serve';
+import { touch } from './support/fingers';
+import { restingCamera } from './support/map';
 import { expect, test } from './support/test';
 
 test('the city is drawn to scale, takes taps, and stays when offline', async ({
@@ -36,4 +41,65 @@ test('the scale bar follows the zoom', async ({ page }) => {
   await expect(map.getByText('5 km')).toBeVisible();
   await page.getByRole('button', { name: 'Zoom in' }).click();
   await expect(map.getByText('2 km')).toBeVisible();
+});
+
+test('the map fills a wide screen, beside its card', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await page.goto('/geo-map?station=tajrish');
+  expect(await page.getByTestId('drawn-map').boundingBox()).toMatchObject({
+    width: 1280,
+    height: 720,
+  });
+  const card = await page
+    .getByRole('button', { name: /^Tajrish, / })
+    .boundingBox();
+  await expect
+    .poll(async () => (await page.getByTestId('map-selection').boundingBox()).x)
+    .toBeGreaterThan(card.x + card.width + 300);
+});
+
+test('the map and a station’s page, over and over, keep a few screens', async ({
+  page,
+}) => {
+  await page.goto('/station/tajrish');
+  for (let turn = 0; turn < 12; turn++) {
+    for (const name of ['Show on the map', /^Tajrish, /]) {
+      await page.getByRole('button', { name }).press('Enter');
+    }
+  }
+  expect(await page.getByTestId('drawn-map').count()).toBeLessThanOrEqual(3);
+});
+
+test.describe('with the shipped streets', () => {
+  test.use({
+    serviceWorkers: 'allow',
+    expectedErrors: /ERR_INTERNET_DISCONNECTED/,
+  });
+  const hub = shipped.stations.find(({ lineIds }) => lineIds.length > 1);
+  let server;
+  test.beforeAll(async () => {
+    server = await serveSite(SITES.shipped);
+  });
+  test.afterAll(() => server.close());
+
+  test('after one visit, a point is chosen on them offline', async ({
+    page,
+    context,
+  }) => {
+    const site = `http://127.0.0.1:${server.address().port}${SHIPPED_FOLDER}`;
+    await page.goto(site);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await context.setOffline(true);
+    await page.goto(`${site}geo-map?station=${hub.id}`);
+    await expect(page.getByText(shipped.streetMap.labelEn)).toBeVisible();
+    await expect(page.getByTestId('map-street').first()).toBeAttached();
+
+    await restingCamera(page);
+    await touch(page.getByTestId('network-map'), { holdMs: 700 });
+    await expect(page.getByTestId('map-pin')).toBeInViewport();
+    await page.getByRole('button', { name: 'To here' }).click();
+    await expect(
+      page.getByRole('textbox', { name: 'To', exact: true }),
+    ).not.toHaveValue('');
+  });
 });

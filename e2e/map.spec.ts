@@ -80,6 +80,40 @@ test('a drag moves the map, and cannot lose it', async ({ page }) => {
   expect(onScreen).not.toEqual([]);
 });
 
+test('a finger that rests before it lifts leaves the map where it is', async ({
+  page,
+}) => {
+  const before = await restingCamera(page);
+  await moveFingers(page, [
+    { x: 100, y: 400 },
+    { x: 220, y: 400 },
+  ]);
+  const moved = (await restingCamera(page)).x - before.x;
+  // The first few pixels only tell a drag from a tap.
+  expect(moved).toBeGreaterThan(100);
+  expect(moved).toBeLessThanOrEqual(121);
+});
+
+test('showing the whole map draws it once', async ({ page }) => {
+  await restingCamera(page);
+  await page.mouse.move(195, 400);
+  for (let turn = 0; turn < 3; turn++) await page.mouse.wheel(0, -300);
+  await restingCamera(page);
+  const drawings = await page
+    .getByTestId('map-drawing')
+    .evaluateHandle((drawing) => {
+      const seen = [];
+      new MutationObserver((changes) => seen.push(...changes)).observe(
+        drawing.querySelector('svg'),
+        { attributeFilter: ['viewBox'] },
+      );
+      return seen;
+    });
+  await button(page, 'Show the whole map').click();
+  await restingCamera(page);
+  expect(await drawings.evaluate(({ length }) => length)).toBe(1);
+});
+
 test('a pinch zooms about the fingers, and names more stations', async ({
   page,
 }) => {

@@ -20,6 +20,7 @@ export interface NamedPoint extends Point {
 export interface City {
   readonly diagram: Diagram;
   readonly project: (position: Position) => Point;
+  readonly positionAt: (point: Point) => Position;
 }
 
 /** The network to scale, north up, about the mean of its stations. */
@@ -43,6 +44,10 @@ export const cityOf = oncePer((bundle: Bundle): City => {
   return {
     diagram: diagramWith(bundle, { stations: placed, bends: [] }),
     project,
+    positionAt: ({ x, y }) => ({
+      lat: origin.lat - y / north,
+      lng: origin.lng + x / east,
+    }),
   };
 });
 

@@ -6,8 +6,8 @@ it('centres on a lone station, at street scale', () => {
   expect(regionAround([middle])).toEqual({
     latitude: 35,
     longitude: 51.4,
-    latitudeDelta: 0.02,
-    longitudeDelta: 0.02,
+    latitudeDelta: 0.01,
+    longitudeDelta: 0.01,
   });
 });
 

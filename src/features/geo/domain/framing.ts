@@ -8,8 +8,8 @@ interface Region {
   readonly longitudeDelta: number;
 }
 
-/** About two kilometres: a station with its neighbours. */
-const LEAST_SPAN = 0.02;
+/** About a kilometre: a station with its streets. */
+const LEAST_SPAN = 0.01;
 const MARGIN = 1.2;
 
 function extent(values: number[]): [middle: number, span: number] {

@@ -1,93 +1,97 @@
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
-import { DirectionView } from '@/core/widgets/direction-view';
-import { aimed } from '@/features/map/domain/camera';
 import { isSignposted } from '@/features/map/domain/diagram';
-import { centreOf, type Size } from '@/features/map/domain/geometry';
-import type { Scene } from '@/features/map/domain/scene';
-import { floating } from '@/features/map/presentation/floating';
+import { scaled } from '@/features/map/domain/geometry';
 import {
   NetworkMap,
   type MapHandle,
 } from '@/features/map/presentation/network-map';
-import { useMeasuredSize } from '@/features/map/presentation/use-measured-size';
+import { useTextScale } from '@/features/map/presentation/use-scene';
 import { ZoomButtons } from '@/features/map/presentation/zoom-buttons';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { cityOf, neighbourhoodsOf } from '../domain/city-diagram';
-import { withPlaceNames } from '../domain/with-place-names';
+import { cityOf } from '../domain/city-diagram';
+import { cityTerrain } from '../domain/city-terrain';
+import { openingOn } from '../domain/opening';
+import { pinsOf, riderOf, stationsOf } from '../domain/subject';
+import { MapCredit } from './map-credit';
 import type { MapViewProps } from './map-view-props';
+import { PinMark } from './pin-mark';
+import { placedIn } from './placed-in';
 import { ScaleBar } from './scale-bar';
 
-/** The city without its suburbs, on a phone. */
-const CITY_SCALE = 2.6;
-/** A station with its neighbours, and room for the names between them. */
-const STATION_SCALE = 14;
-
-function CityMap(props: MapViewProps & { viewport: Size }): ReactNode {
-  const { centre, chosen, viewport, onChoose } = props;
+/** The streets, lines and stations to scale, drawn from the bundle. */
+export function DrawnMap(props: MapViewProps): ReactNode {
+  const { subject, chosen, pin, area, frame, onChoose, onTap, onLongPress } =
+    props;
   const t = useStrings('geo');
   const language = useLanguage();
+  const textScale = useTextScale();
   const bundle = useBundle();
   const map = useRef<MapHandle>(null);
-  const { diagram, project } = cityOf(bundle);
-  const { area, opening } = useMemo(() => {
-    const { width: right, height: bottom } = viewport;
-    const box = { left: 0, top: 0, right, bottom };
-    const camera = centre
-      ? aimed(project(centre), centreOf(box), STATION_SCALE)
-      : aimed({ x: 0, y: 0 }, centreOf(box), CITY_SCALE);
-    return { area: box, opening: camera };
-  }, [viewport, centre, project]);
-  const featuredIds = useMemo(() => {
-    const ends = diagram.stops.filter(isSignposted).map((end) => end.station);
-    return (centre ? [centre, ...ends] : ends).map(({ id }) => id);
-  }, [diagram, centre]);
-  const decorate = useMemo(() => {
-    const names = neighbourhoodsOf(bundle, language);
-    return (scene: Scene) => withPlaceNames(scene, names);
-  }, [bundle, language]);
+  const { diagram, project, positionAt } = cityOf(bundle);
+  const highlighted = subject.kind === 'street' ? subject.street : undefined;
+  const featuredIds = [
+    ...stationsOf(bundle, subject),
+    ...diagram.stops.filter(isSignposted).map((end) => end.station),
+  ].map(({ id }) => id);
+  const selected = chosen ?? riderOf(subject);
+  const pins = pin ? [...pinsOf(subject), pin] : pinsOf(subject);
+
+  // A taller card must not hide what was just picked.
+  const picked = pin ?? chosen;
+  useEffect(() => {
+    if (picked && area !== frame) map.current?.reveal(project(picked), area);
+  }, [picked, project, area, frame]);
+
   return (
-    <>
+    <View testID="drawn-map" style={StyleSheet.absoluteFill}>
       <NetworkMap
         ref={map}
         label={t('drawnMap')}
         diagram={diagram}
+        terrain={cityTerrain(bundle, { language, textScale, highlighted })}
         featuredIds={featuredIds}
-        decorate={decorate}
-        viewport={viewport}
+        viewport={props.viewport}
         area={area}
-        opening={opening}
-        selected={chosen && project(chosen)}
-        onTap={(stationId) => stationId && onChoose(stationId)}
-        overlay={(scale) => <ScaleBar scale={scale} />}
+        opening={openingOn(bundle, subject, frame)}
+        selected={selected && project(selected)}
+        onTap={(id, at) => (id ? onChoose(id) : onTap(positionAt(at)))}
+        onLongPress={(at) => onLongPress(positionAt(at))}
+        marks={(scale) =>
+          pins.map((position, at) => (
+            <PinMark key={at} at={scaled(project(position), scale)} />
+          ))
+        }
+        overlay={(scale) => (
+          <View style={[placedIn(area), styles.controls]}>
+            <View style={styles.row}>
+              <ScaleBar scale={scale} />
+              <ZoomButtons map={map} />
+            </View>
+            <MapCredit />
+          </View>
+        )}
       />
-      <DirectionView direction="ltr" style={[floating.frame, styles.corner]}>
-        <ZoomButtons map={map} />
-      </DirectionView>
-    </>
-  );
-}
-
-/** The lines, stations and neighbourhoods to scale, drawn from the bundle. */
-export function DrawnMap(props: MapViewProps): ReactNode {
-  const [viewport, measure] = useMeasuredSize();
-  return (
-    <View testID="drawn-map" style={styles.box} onLayout={measure}>
-      {viewport && <CityMap {...props} viewport={viewport} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1 },
-  corner: {
-    flex: 1,
-    alignItems: 'flex-end',
+  controls: {
     justifyContent: 'flex-end',
-    padding: space.gutter,
+    gap: space.tight,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.tight,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
   },
 });

@@ -5,14 +5,16 @@ import { stationOf } from '@/features/network/domain/lookup';
 import { press } from '@/testing/actions';
 import { fakeConnectivity } from '@/testing/fake-services';
 import { frozenBundle } from '@/testing/frozen-bundle';
-import { passTime, renderApp } from '@/testing/render-app';
+import { passTime } from '@/testing/render-app';
+
+import { openGeoMap } from '../testing/open-geo-map';
 
 jest.mock('./map-view', () => jest.requireActual('../testing/marker-list'));
 
 const URL = '/geo-map?station=tajrish';
 
 it("centres on the station, and leads from a marker to another's page", async () => {
-  const { app } = await renderApp(URL);
+  const { app } = await openGeoMap(URL);
   expect(screen.getByText('Centre: Tajrish')).toBeVisible();
   await press('Marker: Kahrizak');
   await press(/^Kahrizak, Line 1/);
@@ -20,7 +22,7 @@ it("centres on the station, and leads from a marker to another's page", async ()
 });
 
 it('opens the chosen station in the maps app, or says that there is none', async () => {
-  await renderApp(URL);
+  await openGeoMap(URL);
   const { lat, lng } = stationOf(frozenBundle, 'tajrish');
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
   await press('Open in maps app');
@@ -34,7 +36,7 @@ it('opens the chosen station in the maps app, or says that there is none', async
 
 it('offline, keeps a map under the message and its link', async () => {
   const connectivity = fakeConnectivity();
-  const { app } = await renderApp(URL, { connectivity });
+  const { app } = await openGeoMap(URL, { connectivity });
   act(() => connectivity.set(false));
   expect(screen.getByText('Map needs an internet connection')).toBeVisible();
   expect(screen.getByText('Centre: Tajrish')).toBeVisible();

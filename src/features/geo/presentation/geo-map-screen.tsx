@@ -1,35 +1,65 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { useIsOnline } from '@/core/platform/use-is-online';
-import { space } from '@/core/theme';
-import { Screen } from '@/core/widgets/screen';
-import { TitleSlab } from '@/core/widgets/title-slab';
-import type { Station } from '@/features/network/domain/bundle';
+import { Note } from '@/core/widgets/note';
+import type { Side } from '@/features/advice/domain/end';
+import { readParam } from '@/features/advice/domain/end-link';
+import { useFix } from '@/features/location/presentation/use-fix';
+import type { Box } from '@/features/map/domain/geometry';
+import type { Position } from '@/features/network/domain/distance';
 import { findStation } from '@/features/network/domain/lookup';
 import { UnknownStationScreen } from '@/features/network/presentation/unknown-station-screen';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
-import { MapNote } from './map-note';
+import { sideChosenIn, subjectIn } from '../domain/geo-link';
+import type { Subject } from '../domain/subject';
+import { PinCard } from './cards/pin-card';
+import { StationCard } from './cards/station-card';
+import { SubjectCard } from './cards/subject-card';
+import { MapFrame } from './map-frame';
+import { MapTitle } from './map-title';
 import { MapView } from './map-view';
-import { StationCard } from './station-card';
 
-function GeoMap({ centre }: { centre: Station | undefined }): ReactNode {
+interface Picked {
+  readonly stationId?: string;
+  readonly pin?: Position;
+  /** The clear area before the first pick, so that another card does not move the map. */
+  readonly frame: Box;
+}
+
+interface Props {
+  readonly subject: Subject;
+  readonly choosing: Side | undefined;
+  /** The address named what this data lacks. */
+  readonly isLost: boolean;
+}
+
+const CITY: Subject = { kind: 'city' };
+const TITLES = { from: 'chooseFrom', to: 'chooseTo' } as const;
+
+function GeoMap({ subject, choosing, isLost }: Props): ReactNode {
   const t = useStrings('geo');
   const common = useStrings('common');
   const bundle = useBundle();
   const isOnline = useIsOnline();
-  const [chosenId, setChosenId] = useState(centre?.id);
-  const chosen = findStation(bundle, chosenId);
-  return (
-    <Screen>
-      <View style={styles.title}>
-        <TitleSlab title={t('title')} hasBackButton />
-      </View>
+  const [picked, setPicked] = useState<Picked>();
+  const pin = picked?.pin;
+  const own = subject.kind === 'station' && !pin ? subject.station : undefined;
+  const chosen = findStation(bundle, picked?.stationId) ?? own;
+
+  const plainTitle = subject.kind === 'walk' ? 'walkTitle' : 'title';
+  const head = (
+    <>
+      <MapTitle title={t(choosing ? TITLES[choosing] : plainTitle)} />
+      {isLost && (
+        <Note icon="wrong-location" tone="warning" text={t('notOnMap')} />
+      )}
       {isOnline === false && (
-        <MapNote
+        <Note
+          icon="cloud-off"
+          tone="warning"
           text={t('offline')}
           action={{
             label: common('openMap'),
@@ -37,24 +67,54 @@ function GeoMap({ centre }: { centre: Station | undefined }): ReactNode {
           }}
         />
       )}
-      <MapView
-        stations={bundle.stations}
-        centre={centre}
-        chosen={chosen}
-        onChoose={setChosenId}
-      />
-      {chosen && <StationCard station={chosen} />}
-    </Screen>
+    </>
+  );
+  const card = pin ? (
+    <PinCard pin={pin} choosing={choosing} />
+  ) : chosen ? (
+    <StationCard station={chosen} choosing={choosing} />
+  ) : (
+    <SubjectCard subject={subject} choosing={choosing} />
+  );
+  return (
+    <MapFrame
+      head={head}
+      card={card}
+      map={(viewport, area) => {
+        const frame = picked?.frame ?? area;
+        return (
+          <MapView
+            stations={bundle.stations}
+            subject={subject}
+            chosen={chosen}
+            pin={pin}
+            viewport={viewport}
+            area={area}
+            frame={frame}
+            onChoose={(stationId) => setPicked({ frame, stationId })}
+            onTap={(at) => setPicked({ frame, pin: choosing && at })}
+            onLongPress={(at) => setPicked({ frame, pin: at })}
+          />
+        );
+      }}
+    />
   );
 }
 
 export function GeoMapScreen(): ReactNode {
-  const { station: id } = useLocalSearchParams<{ station?: string }>();
-  const centre = findStation(useBundle(), id);
-  if (id && !centre) return <UnknownStationScreen />;
-  return <GeoMap key={id} centre={centre} />;
+  const bundle = useBundle();
+  const params = useLocalSearchParams();
+  const fix = useFix(params.here !== undefined);
+  const subject = subjectIn(bundle, params, fix);
+  const isStationGone =
+    params.station && !findStation(bundle, readParam(params, 'station'));
+  if (isStationGone) return <UnknownStationScreen />;
+  return (
+    <GeoMap
+      key={JSON.stringify(params)}
+      subject={subject ?? CITY}
+      choosing={sideChosenIn(params)}
+      isLost={!subject}
+    />
+  );
 }
-
-const styles = StyleSheet.create({
-  title: { padding: space.gutter, paddingBottom: space.snug },
-});

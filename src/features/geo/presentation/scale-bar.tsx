@@ -1,29 +1,31 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormats } from '@/core/i18n/use-language';
-import { colours, space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 
 import { scaleBarAt } from '../domain/scale-bar';
 
 export function ScaleBar({ scale }: { scale: number }): ReactNode {
+  const styles = useStyles();
   const { metres, width } = scaleBarAt(scale);
   return (
-    <View aria-hidden style={styles.corner}>
-      <AppText size="caption">{useFormats().distance(metres)}</AppText>
+    <View aria-hidden style={styles.plate}>
+      <AppText size="caption" maxFontSizeMultiplier={1.5}>
+        {useFormats().distance(metres)}
+      </AppText>
       <View testID="scale-bar" style={[styles.bar, { width }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  corner: {
-    position: 'absolute',
-    left: space.gutter,
-    bottom: space.snug,
+const useStyles = themedStyles((colours) => ({
+  plate: {
     alignItems: 'flex-start',
     padding: space.tight,
+    paddingTop: 0,
+    borderRadius: radius.small / 2,
     backgroundColor: colours.frost,
     pointerEvents: 'none',
   },
@@ -33,4 +35,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 0,
     borderColor: colours.ink,
   },
-});
+}));

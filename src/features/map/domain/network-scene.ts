@@ -11,12 +11,14 @@ import {
   scaled,
   sizeOf,
   type Box,
+  type Point,
 } from './geometry';
 import { labelRequestFor } from './label-request';
 import { placeLabels, type LabelRequest } from './place-labels';
-import { occupancyOf } from './room';
+import { occupancyOf, occupyDisc } from './room';
 import {
   BADGE_RADIUS,
+  ENTRANCE_SIDE,
   letteringFor,
   scaledTrack,
   type Badge,
@@ -34,6 +36,7 @@ export interface SceneOptions {
   readonly featuredIds?: readonly string[];
   /** Stations far from it are left out. For a map that is too large to name whole. */
   readonly window?: Box;
+  readonly entrances?: readonly Point[];
 }
 
 /** The scales, in pixels per grid unit, at which the map gains detail. */
@@ -52,6 +55,7 @@ const SMALL_TEXT = { en: 10.5, fa: 11 };
 const SCREEN_MARGIN = 3;
 /** In pixels: a station this far outside a window may have its name inside. */
 const NAME_REACH = 160;
+const FURTHER_OUT = [18, 30, 45, 60];
 
 function dotOf(stop: Stop, trackWidth: number, scale: number): Dot {
   return {
@@ -81,7 +85,7 @@ function frameOf(bounds: Box, { scale, viewportWidth }: SceneOptions): Box {
 
 /** The whole network at one scale, so that panning never moves a name. */
 export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
-  const { scale, language, textScale, featuredIds = [] } = options;
+  const { scale, language, textScale, featuredIds = [], entrances } = options;
   const width = clamp(Math.min(scale * 1.3, 3 + scale * 0.35), 1.5, 7);
   const fontSize =
     scale < DETAIL_FROM.largerText * textScale ? SMALL_TEXT[language] : 13;
@@ -105,6 +109,9 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
   const dots = stops.map(discOf);
 
   const drawn = occupancyOf(strokes, dots, grown(near, NAME_REACH));
+  for (const entrance of entrances ?? []) {
+    occupyDisc(drawn, { ...entrance, radius: ENTRANCE_SIDE / 2 });
+  }
   const frame = frameOf(diagram.bounds, options);
   const isOverview = scale < DETAIL_FROM.allNames;
   // From afar, an interchange needs its room for its name.
@@ -128,14 +135,23 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
     // From afar, ends are named inwards, away from the screen's edge and buttons.
     leansLeft: isOverview && stop.endOf.length > 0 && stop.x > middle,
   });
-  const featured = featuredIds
-    .map(diagram.stopOf)
-    .filter(isNear)
-    .map((stop) => request(stop, { ...discOf(stop), radius: BADGE_RADIUS }));
+  const atRadius = (some: readonly Stop[], radius: number): LabelRequest[] =>
+    some.map((stop) => request(stop, { ...discOf(stop), radius }));
+  // Among streets, a station that is ringed by lines or entrances is named beyond them.
+  const furtherOut = (some: readonly Stop[]): LabelRequest[] =>
+    options.window && !isOverview
+      ? FURTHER_OUT.flatMap((radius) => atRadius(some, radius))
+      : [];
+  const featuredStops = featuredIds.map(diagram.stopOf).filter(isNear);
+  const featured = [
+    ...atRadius(featuredStops, BADGE_RADIUS),
+    ...furtherOut(featuredStops.slice(0, 1)),
+  ];
   const others = (): LabelRequest[] => [
     ...stops
       .filter((stop) => !isOverview || isLandmark(stop))
       .map((stop) => request(stop, discOf(stop))),
+    ...(entrances?.length ? furtherOut(stops) : []),
     // An end with no room beside its dot is named beside its line's number.
     ...ends.flatMap((stop, at) =>
       endBadges[at].map((badge) => request(stop, badge)),
@@ -143,5 +159,6 @@ export function networkScene(diagram: Diagram, options: SceneOptions): Scene {
   ];
   const requests = isDetailed ? [...featured, ...others()] : featured;
   const labels = placeLabels(requests, drawn, frame);
-  return { scale, strokes, dots, badges: endBadges.flat(), labels, lettering };
+  const badges = endBadges.flat();
+  return { scale, strokes, dots, badges, labels, lettering, entrances };
 }

@@ -47,6 +47,7 @@ export interface GroundLayer {
   readonly colour:
     'park' | 'water' | 'road' | 'roadEdge' | 'expressway' | 'brand';
   readonly width?: number;
+  readonly opacity?: number;
 }
 
 /** What lies under the lines, from the lowest layer up. */
@@ -82,6 +83,7 @@ export interface Picture {
 }
 
 export const BADGE_RADIUS = 9;
+export const ENTRANCE_SIDE = 15;
 
 export function scaledTrack(
   points: readonly TrackPoint[],

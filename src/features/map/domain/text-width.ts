@@ -44,6 +44,10 @@ const JOINING = widthsOf({
 const UNKNOWN_WIDTH = 1.3;
 const PERSIAN_LETTER = /[آ-یۀ]/;
 
+export function isPersian(text: string): boolean {
+  return PERSIAN_LETTER.test(text);
+}
+
 /** In ems: at least as wide as the text is drawn. */
 export function textWidth(text: string): number {
   return [...text].reduce((width, letter, index, letters) => {

@@ -76,3 +76,24 @@ export function stillCovers(
   if (stretch > 3.5 || stretch < 0.48) return false;
   return covers(drawn, live, viewport, bounds, overscan);
 }
+
+export interface Windows {
+  readonly drawn: Box;
+  /** Where streets are named. Each turned name slows a pan, so they reach less far. */
+  readonly named: Box;
+}
+
+/** In pixels. A map at rest is drawn again before the screen leaves this margin. */
+const NAMED_MARGIN = 300;
+
+export function windowsOf(
+  camera: Camera,
+  viewport: Size,
+  bounds: Box,
+  margin: number,
+): Windows {
+  return {
+    drawn: windowOf(camera, viewport, bounds, margin),
+    named: windowOf(camera, viewport, bounds, Math.min(margin, NAMED_MARGIN)),
+  };
+}

@@ -12,7 +12,7 @@ import { DirectionView } from '@/core/widgets/direction-view';
 import { isSame, onWholePixels, type Camera } from '../domain/camera';
 import { limitsOf } from '../domain/framing';
 import { scaled, type Box, type Point, type Size } from '../domain/geometry';
-import { windowOf } from '../domain/window';
+import { windowsOf } from '../domain/window';
 import { LiveMap, type MapHandle, type MapTouches } from './camera/live-map';
 import { layerStyle } from './drawing/layer-style';
 import { OVERSCAN } from './drawing/moving-layer';
@@ -58,8 +58,13 @@ export function NetworkMap({ ref, ...props }: Props): ReactNode {
   const limits = limitsOf(diagram, area, useTextScale(), terrain);
   // What is off screen is for panning, so the map opens without it.
   const margin = useDeferredValue(OVERSCAN, 0);
-  const window = windowOf(drawn, viewport, (terrain ?? diagram).bounds, margin);
-  const scene = useScene(props, drawn.scale, viewport.width, window);
+  const windows = windowsOf(
+    drawn,
+    viewport,
+    (terrain ?? diagram).bounds,
+    margin,
+  );
+  const scene = useScene(props, drawn.scale, viewport.width, windows);
 
   const mark = selected && scaled(selected, scene.scale);
   const isWrittenOn =
@@ -67,7 +72,7 @@ export function NetworkMap({ ref, ...props }: Props): ReactNode {
     scene.crosses?.some(({ x, y }) => x === mark?.x && y === mark.y);
   const drawing = (
     <>
-      <SceneDrawing scene={scene} window={window} />
+      <SceneDrawing scene={scene} window={windows.drawn} />
       {mark && <SelectionMark at={mark} isHollow={isWrittenOn} />}
       {props.marks?.(scene.scale)}
     </>

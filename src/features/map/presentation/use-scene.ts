@@ -5,10 +5,10 @@ import { useLanguage } from '@/core/i18n/use-language';
 
 import { clamp } from '../domain/camera';
 import type { Diagram } from '../domain/diagram';
-import type { Box } from '../domain/geometry';
 import { networkScene } from '../domain/network-scene';
 import type { Scene } from '../domain/scene';
 import type { Terrain } from '../domain/terrain';
+import type { Windows } from '../domain/window';
 
 export interface SceneLook {
   readonly diagram: Diagram;
@@ -27,16 +27,18 @@ export function useScene(
   { diagram, featuredIds, terrain, decorate }: SceneLook,
   scale: number,
   viewportWidth: number,
-  window: Box,
+  windows: Windows,
 ): Scene {
   const language = useLanguage();
   const textScale = useTextScale();
   // With no terrain the scene is whole, so that a pan places no name again.
-  const part = terrain && window;
+  const part = terrain && windows;
   const plain = useMemo(() => {
     const options = { scale, language, textScale, viewportWidth, featuredIds };
-    const network = networkScene(diagram, { ...options, window: part });
-    return terrain && part ? terrain.under(network, part) : network;
+    if (!terrain || !part) return networkScene(diagram, options);
+    const entrances = terrain.entrancesIn(scale, part.drawn);
+    const near = { ...options, window: part.drawn, entrances };
+    return terrain.under(networkScene(diagram, near), part.drawn, part.named);
   }, [
     diagram,
     scale,

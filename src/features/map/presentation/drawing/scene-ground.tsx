@@ -4,17 +4,15 @@ import { G, Path } from 'react-native-svg';
 import { useColours } from '@/core/theme';
 
 import type { Point } from '../../domain/geometry';
-import type { Ground } from '../../domain/scene';
+import { ENTRANCE_SIDE, type Ground } from '../../domain/scene';
 import { squarePath, stairsPath } from '../../domain/svg-paths';
-
-const ENTRANCE_SIDE = 15;
 
 export function SceneGround({ ground }: { ground: Ground }): ReactNode {
   const colours = useColours();
   const { scale, layers } = ground;
   return (
     <G transform={`scale(${scale})`}>
-      {layers.map(({ id, d, colour, width }) =>
+      {layers.map(({ id, d, colour, width, opacity }) =>
         width === undefined ? (
           <Path key={id} d={d} fill={colours[colour]} fillRule="evenodd" />
         ) : (
@@ -25,6 +23,7 @@ export function SceneGround({ ground }: { ground: Ground }): ReactNode {
             fill="none"
             stroke={colours[colour]}
             strokeWidth={width / scale}
+            strokeOpacity={opacity}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

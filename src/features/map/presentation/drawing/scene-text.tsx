@@ -9,6 +9,7 @@ import { AppText } from '@/core/widgets/app-text';
 import type { Caption } from '../../domain/place-labels';
 import { BADGE_RADIUS, type Badge } from '../../domain/scene';
 import type { Lettering } from '../../domain/text-blocks';
+import { isPersian } from '../../domain/text-width';
 
 // Text, not SVG text, which Android draws letter by letter in Persian.
 
@@ -31,6 +32,8 @@ export function MapName({
   return (
     <AppText
       testID={isStation ? 'map-label' : kind}
+      // A street may have no name in the rider's language.
+      script={isPersian(text) ? 'fa' : undefined}
       tone={isStation || isBold ? 'ink' : 'muted'}
       weight={isBold ? 'bold' : 'regular'}
       // The scene has applied the rider's text size, and made room for it.
