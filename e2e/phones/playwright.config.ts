@@ -1,7 +1,5 @@
 import { defineConfig } from '@playwright/test';
 
-import { PLATFORMS } from '../../tools/phone-host/build';
-
 // The phones' own zone.
 process.env.TZ = 'Asia/Tehran';
 
@@ -14,5 +12,5 @@ export default defineConfig({
   timeout: 120_000,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
-  projects: PLATFORMS.map((name) => ({ name })),
+  projects: [{ name: 'android' }, { name: 'ios', grepInvert: /@android/ }],
 });

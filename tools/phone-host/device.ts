@@ -53,6 +53,7 @@ export class Effects {
   readonly openedLinks: string[] = [];
   readonly shares: string[] = [];
   readonly wakeLocks = new Set<string>();
+  statusBarStyle?: string;
   vibrations = 0;
   hasLeftApp = false;
   isSplashShown = true;

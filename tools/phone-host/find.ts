@@ -1,18 +1,6 @@
+import type { Query, Words } from './query';
 import { shownViews } from './views/showing';
 import { isField, isText, textOf, type View } from './views/view';
-
-/** A string must be the whole of the words. */
-export type Words = string | RegExp;
-
-/** A view that has all of these. */
-export interface Query {
-  readonly role?: string;
-  /** What a screen reader says for it. */
-  readonly label?: Words;
-  /** The words of a text or field; or, beside another key, all the words inside. */
-  readonly text?: Words;
-  readonly testId?: string;
-}
 
 const ownRole = ({ props }: View): unknown =>
   props.role ?? props.accessibilityRole;

@@ -3,9 +3,10 @@ import { inspect } from 'node:util';
 import { audit } from './audit';
 import { boot, type NativeSide } from './boot';
 import { deviceWith, type DeviceOptions } from './device';
-import { findAll, labelOf, plain, type Query } from './find';
+import { findAll, labelOf, plain } from './find';
 import { Fingers } from './fingers';
 import { machineFor, type Machine } from './machine';
+import type { Query } from './query';
 import { frontWindow, shownViews } from './views/showing';
 import {
   isControl,

@@ -1,6 +1,6 @@
 import { exportBuild, PLATFORMS } from '../../../tools/phone-host/build';
 
-export const FEED = 'https://metro.example/feed/';
+export const SITE = 'https://metro.example/guide/';
 
 export const BUILDS = {
   app: 'dist-e2e-phones/app',
@@ -12,7 +12,8 @@ export default function exportBuilds() {
   if (process.env.E2E_SKIP_BUILD) return;
   const settings = {
     DATA_BUNDLE: 'src/testing/fixtures/frozen-bundle.json',
-    EXPO_PUBLIC_FEED_URL: `${FEED}manifest.json`,
+    EXPO_PUBLIC_FEED_URL: '',
+    SITE_URL: SITE,
   };
   exportBuild(BUILDS.app, PLATFORMS, settings);
   exportBuild(BUILDS.faulty, PLATFORMS, {

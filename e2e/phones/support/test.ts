@@ -4,7 +4,7 @@ import { release } from '@/features/updates/testing/releases';
 import { frozenBundle, SATURDAY_MORNING } from '@/testing/frozen-bundle';
 
 import { Phone } from '../../../tools/phone-host/phone';
-import { BUILDS, FEED } from './builds';
+import { BUILDS, SITE } from './builds';
 
 export { expect } from '@playwright/test';
 
@@ -16,8 +16,8 @@ export const test = base.extend({
   feed: async ({}, provide) => {
     const files = new Map();
     function publish({ manifest, body }) {
-      files.set(`${FEED}manifest.json`, JSON.stringify(manifest));
-      files.set(`${FEED}bundle.json`, body);
+      files.set(`${SITE}feed/manifest.json`, JSON.stringify(manifest));
+      files.set(`${SITE}feed/bundle.json`, body);
     }
     publish(release(frozenBundle));
     await provide({ files, publish });

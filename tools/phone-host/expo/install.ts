@@ -64,6 +64,7 @@ function expoModules(
         ]),
     },
     ExpoLocation: location(machine),
+    ...(!isIos && { ExpoNavigationBar: { setStyle: done, setHidden: done } }),
     ExpoSplashScreen: {
       hide: hideSplash,
       internalMaybeHideAsync: js.later(hideSplash),

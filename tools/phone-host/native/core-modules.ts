@@ -66,12 +66,12 @@ function sharedModules(machine: Machine): TurboModules {
     SourceCode: withConstants(machine, { scriptURL: 'file:///app/main.js' }),
     StatusBarManager: {
       ...EMITTER,
+      setStyle: (style: string) => (effects.statusBarStyle = style),
       ...withConstants(machine, {
         HEIGHT: INSETS.top,
         DEFAULT_BACKGROUND_COLOR: 0,
       }),
       ...ignoring(
-        'setStyle',
         'setHidden',
         'setColor',
         'setTranslucent',

@@ -68,9 +68,11 @@ export class View {
     return this.node.children.map(({ view }) => view);
   }
 
-  /** Itself, and each view around it up to the root. */
+  /** Itself, and each view around it in its window. */
   get lineage(): View[] {
-    return [this, ...(this.parent?.lineage ?? [])];
+    return this.parent && !isModal(this)
+      ? [this, ...this.parent.lineage]
+      : [this];
   }
 }
 

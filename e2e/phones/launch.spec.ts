@@ -1,0 +1,44 @@
+import {
+  CHANGES,
+  nextBundle,
+  release,
+} from '@/features/updates/testing/releases';
+import { frozenBundle } from '@/testing/frozen-bundle';
+
+import { button } from '../../tools/phone-host/query';
+import { SITE } from './support/builds';
+import { expect, linkTo, test } from './support/test';
+import { words } from './support/words';
+
+const ROUTE = 'route?from=tajrish&to=karaj';
+
+for (const link of [linkTo(`/${ROUTE}`), SITE + ROUTE]) {
+  test(`${link} opens at a cold start, with the map behind it`, async ({
+    launch,
+  }) => {
+    const phone = await launch({ link });
+    phone.find({ testId: 'ladder' });
+    expect(phone.machine.effects.isSplashShown).toBe(false);
+    await phone.back();
+    phone.find({ label: words.map('networkMap') });
+
+    await phone.openLink(link.replace(ROUTE, 'nowhere'));
+    phone.find({ text: words.common('pageNotFound') });
+  });
+}
+
+test('new data is installed, announced, and kept for a relaunch offline', async ({
+  launch,
+  feed,
+}) => {
+  let phone = await launch({ link: linkTo('/settings') });
+  await phone.press({ label: words.settings('notifyDataUpdates') });
+  feed.publish(release(nextBundle(frozenBundle)));
+  await phone.press(button(words.settings('check')));
+  phone.find({ text: words.settings('updated') });
+  expect(phone.machine.effects.notifications.join()).toContain(CHANGES.date);
+
+  const { id, nameEn } = CHANGES.renamed;
+  phone = await launch({ isOffline: true, link: linkTo(`/station/${id}`) });
+  phone.find({ text: nameEn });
+});
