@@ -2,12 +2,24 @@ import { oncePer } from '@/core/domain/once-per';
 import type { Bundle, Place, Station } from '@/features/network/domain/bundle';
 import { streetsOf, type Street } from '@/features/network/domain/streets';
 
-import { foundPlace, foundStation, foundStreet, type Result } from './found';
+import {
+  foundPlace,
+  foundStation,
+  foundStreet,
+  type Found,
+  type Result,
+} from './found';
 import { groupsOf, type Group } from './groups';
-import { buildSearchIndex, type Entry } from './search-engine';
+import {
+  buildSearchIndex,
+  type Entry,
+  type SearchIndex,
+} from './search-engine';
 import type { TextKind } from './text-index';
 
 export type Item = Result | Group;
+
+export const isGroup = (item: Item): item is Group => 'members' in item;
 
 type Texts = Partial<Record<TextKind, readonly (string | undefined)[]>>;
 
@@ -46,31 +58,50 @@ function streetsToFind(bundle: Bundle): Street[] {
   );
 }
 
-/** Between equal matches, the likelier comes first: interchanges, then known places. */
-export const indexOf = oncePer((bundle: Bundle) => {
-  const entries: Entry<Item>[] = [];
-  function add(item: Item, texts: Texts): void {
+const TEXT_KINDS = ['name', 'alias', 'address'] as const;
+
+function indexOf<Indexed extends Item>(
+  { city }: Bundle,
+  items: readonly (readonly [Indexed, Texts])[],
+): SearchIndex<Indexed> {
+  const entries: Entry<Indexed>[] = [];
+  for (const [item, texts] of items) {
     const isStop = ['station', 'line', 'facility'].includes(item.kind);
     const isStreet = item.kind === 'street' && !SPOT.test(item.street.name);
-    for (const kind of ['name', 'alias', 'address'] as const) {
+    for (const kind of TEXT_KINDS) {
       for (const text of texts[kind] ?? []) {
         if (text) entries.push({ item, kind, text, isStop, isStreet });
       }
     }
   }
-
-  const { stations, places, city } = bundle;
-  for (const station of [...stations].sort(
-    (a, b) => b.lineIds.length - a.lineIds.length,
-  ))
-    add(foundStation(station), textsOfStation(station));
-  for (const place of [
-    ...places.filter(({ kind }) => kind),
-    ...places.filter(({ kind }) => !kind),
-  ])
-    add(foundPlace(bundle, place), textsOf(place));
-  for (const street of streetsToFind(bundle))
-    add(foundStreet(street), textsOf(street));
-  for (const group of groupsOf(bundle)) add(group, { name: group.names });
   return buildSearchIndex(entries, [city.nameFa, city.nameEn]);
+}
+
+/** Between equal matches, the likelier comes first: interchanges, then known places. */
+export const pointIndexOf = oncePer((bundle: Bundle) => {
+  const { stations, places } = bundle;
+  return indexOf<Found | Group>(bundle, [
+    ...[...stations]
+      .sort((a, b) => b.lineIds.length - a.lineIds.length)
+      .map((each) => [foundStation(each), textsOfStation(each)] as const),
+    ...[
+      ...places.filter(({ kind }) => kind),
+      ...places.filter(({ kind }) => !kind),
+    ].map((place) => [foundPlace(bundle, place), textsOf(place)] as const),
+    ...groupsOf(bundle).map((group) => [group, { name: group.names }] as const),
+  ]);
 });
+
+/** Apart, since among so many names a mistyped station is often some street. */
+export const streetIndexOf = oncePer((bundle: Bundle) =>
+  indexOf(
+    bundle,
+    streetsToFind(bundle).map((street) => [
+      foundStreet(street),
+      textsOf(street),
+    ]),
+  ),
+);
+
+/** What the first search would build, for the app to do ahead, one at a time. */
+export const SEARCH_WARM_UP = [pointIndexOf, streetsOf, streetIndexOf];

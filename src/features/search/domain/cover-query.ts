@@ -1,6 +1,6 @@
 import { COST } from './costs';
-import { asExtraWord, UNMET, type ExtraWord } from './extra-words';
-import { lookUp } from './find-hits';
+import { UNMET, type ExtraWord } from './extra-words';
+import { hitsNeeded, stepsOf, type StepOptions } from './steps';
 import type { Hit, TextIndex } from './text-index';
 
 /** One way to account for the query's words so far. */
@@ -20,17 +20,11 @@ export interface Cover {
 export const isLoose = ({ isGuess, cost }: Cover): boolean =>
   isGuess && cost > COST.sound;
 
-export interface CoverOptions {
-  readonly forgivesSlips: boolean;
-  readonly ignoresAnyWord: boolean;
-  /** Words that the query may add to any name, such as the city's. */
-  readonly impliedWords: readonly string[];
+export interface CoverOptions extends StepOptions {
   /** For each phrase, its group. A cover stays within one group. */
   readonly groupOf?: readonly number[];
 }
 
-/** How many typed words may be one written word. */
-const LONGEST_RUN = 3;
 const NO_PHRASE = -1;
 
 const NOTHING: Cover = {
@@ -65,8 +59,16 @@ function keepCheaper(
 export function coverQuery(
   index: TextIndex,
   words: string[],
-  { forgivesSlips, ignoresAnyWord, impliedWords, groupOf }: CoverOptions,
+  options: CoverOptions,
 ): Cover[] {
+  const { groupOf } = options;
+  const groupAt = ({ first }: Hit): number =>
+    groupOf ? groupOf[index.phraseOf[first]] : index.phraseOf[first];
+  const stepsFrom = stepsOf(index, words, options);
+  const needed = hitsNeeded(words, stepsFrom);
+  if (needed?.length === 0) return [];
+  const possible = needed && new Set(needed.map(groupAt));
+
   // reached[n] holds the covers of the first n words, by group.
   const reached = [
     new Map([[NO_PHRASE, NOTHING]]),
@@ -75,7 +77,7 @@ export function coverQuery(
 
   const extend = (from: number, to: number, hit: Hit): void => {
     const phrase = index.phraseOf[hit.first];
-    const group = groupOf ? groupOf[phrase] : phrase;
+    const group = groupAt(hit);
     const before = reached[from].get(group) ?? reached[from].get(NO_PHRASE);
     if (!before) return;
     const start = index.firstWordOf[phrase];
@@ -104,16 +106,10 @@ export function coverQuery(
 
   for (let from = 0; from < words.length; from++) {
     if (reached[from].size === 0) continue;
-    const furthest = Math.min(words.length, from + LONGEST_RUN);
-    for (let to = from + 1; to <= furthest; to++) {
-      const typed = {
-        words: words.slice(from, to),
-        isFirst: from === 0,
-        isLast: to === words.length,
-      };
-      const { run, hits } = lookUp(index, typed, forgivesSlips);
-      for (const hit of hits) extend(from, to, hit);
-      const extra = asExtraWord(run, impliedWords, ignoresAnyWord);
+    for (const { to, hits, extra } of stepsFrom(from)) {
+      for (const hit of hits) {
+        if (!possible || possible.has(groupAt(hit))) extend(from, to, hit);
+      }
       if (extra) passOver(from, to, extra);
     }
   }

@@ -73,15 +73,17 @@ function hitsFor(
   );
   // "Karadj" is Karaj, so it only resembles the start of کره جنوبی.
   const isKnownBySound = sounded.some((hit) => !hit.isGuess);
+  // So does a word that only runs on into the next: "Golhak" in Golha (Karaj).
+  const doubtingRunOn = (hit: Hit, isDoubted: boolean): Hit =>
+    hit.isUnfinished && (isDoubted || hit.last - hit.first >= words.length)
+      ? { ...hit, isDoubtful: true }
+      : hit;
 
   const hits = [
-    ...spelt.filter((hit) => isLast || isLong || !hit.isUnfinished),
-    ...sounded.map((hit) =>
-      hit.isUnfinished &&
-      (isKnownBySound || hit.last - hit.first >= words.length)
-        ? { ...hit, isDoubtful: true }
-        : hit,
-    ),
+    ...spelt
+      .filter((hit) => isLast || isLong || !hit.isUnfinished)
+      .map((hit) => doubtingRunOn(hit, false)),
+    ...sounded.map((hit) => doubtingRunOn(hit, isKnownBySound)),
     ...(forgivesSlips ? findMistyped(index, run) : []),
   ];
   const doubted = (hit: Hit, doubtsSlip: boolean): Hit => {

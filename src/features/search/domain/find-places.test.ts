@@ -1,3 +1,4 @@
+import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import firstRelease from '@/testing/fixtures/first-release-bundle.json';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
@@ -74,6 +75,18 @@ test('a name in another spelling only resembles the start of a longer one', () =
     'station',
   ]);
 });
+
+test.each([
+  ['Golhak', 'qolhak'],
+  ['miramad', 'mirdamad'],
+  ['khajeh andollah ansari', 'khajeh-abdollah-e-ansari'],
+])(
+  'no street or suburb hides the station that "%s" nearly spells',
+  (text, id) => {
+    const ids = find(shippedBundle, text).map(({ station }) => station?.id);
+    expect(ids.slice(0, 2)).toContain(id);
+  },
+);
 
 test('a respelt word finds every name that holds it', () => {
   const all = frozenBundle.places.filter(({ name }) =>

@@ -2,12 +2,13 @@ import type { Bundle } from '@/features/network/domain/bundle';
 
 import { FIT } from './fit';
 import type { Found, FoundStreet, Result } from './found';
+import type { Scope } from './matches';
 import type { Ranked } from './order';
-import { rank, type RankOptions } from './rank';
+import { rank } from './rank';
 
 export type { Found, FoundStreet, Result };
 
-export interface FindOptions extends RankOptions {
+export interface FindOptions extends Scope {
   /** Puts this kind first among those that fit about as well. */
   readonly first?: 'station' | 'place';
 }
@@ -22,9 +23,9 @@ function closenessOf({ fit, found }: Ranked): number {
 export function find(
   bundle: Bundle,
   text: string,
-  { first, ...options }: FindOptions = {},
+  { first, ...scope }: FindOptions = {},
 ): Result[] {
-  const ranked = rank(bundle, text, options);
+  const ranked = rank(bundle, text, scope);
   if (first) {
     const placeOf = (row: Ranked): number =>
       closenessOf(row) * 2 + (row.found.kind === first ? 0 : 1);

@@ -2,12 +2,13 @@ import type { Bundle } from '@/features/network/domain/bundle';
 import { positionIn } from '@/features/network/domain/coordinates';
 import { metresToStreet } from '@/features/network/domain/streets';
 
-import { indexOf, type Item } from './bundle-index';
+import { isGroup } from './bundle-index';
 import { wordRoles } from './common-words';
 import { FIT } from './fit';
 import { wordsOf } from './fold-text';
 import { foundPin, subjectOf } from './found';
 import { membersOf, type Group } from './groups';
+import { matchesOf, type Scope } from './matches';
 import {
   asSimilar,
   byRank,
@@ -17,15 +18,7 @@ import {
   type Ranked,
   type ResultMatch,
 } from './order';
-import { search, type Match } from './search-engine';
 import { weighStreets } from './weigh-streets';
-
-export interface RankOptions {
-  /** Searches as if the other kinds were not there, so it hides no near miss. */
-  readonly only?: 'station' | 'place';
-  /** Lets a facility's name find the stations that have it. */
-  readonly findsFacilities?: boolean;
-}
 
 /** Longer than any name or address that a rider would type or paste. */
 export const MAX_QUERY_LENGTH = 200;
@@ -34,18 +27,7 @@ const FURTHEST_PIN_METRES = 100_000;
 /** About as far as a town reaches from the station of its name. */
 const TOWN_METRES = 10_000;
 
-const isGroup = (item: Item): item is Group => 'members' in item;
 const isSure = ({ found }: Ranked): boolean => !found.isSimilar;
-
-function isWanted(
-  { entry: { item }, fit }: Match<Item>,
-  { only, findsFacilities }: RankOptions,
-): boolean {
-  if (!isGroup(item)) return item.kind === (only ?? item.kind);
-  if (item.kind === 'facility' && !findsFacilities) return false;
-  const kind = item.kind === 'category' ? 'place' : 'station';
-  return fit <= FIT.guessed && kind === (only ?? kind);
-}
 
 /** A group's members follow the whole names. What only holds its name is then similar. */
 function withMembers(bundle: Bundle, ranked: Ranked[], group: Group): Ranked[] {
@@ -61,12 +43,10 @@ function withMembers(bundle: Bundle, ranked: Ranked[], group: Group): Ranked[] {
 function rankNames(
   bundle: Bundle,
   text: string,
-  options: RankOptions,
+  scope: Scope,
   asksForStreet: boolean,
 ): Ranked[] {
-  const matches = search(indexOf(bundle), text, (match) =>
-    isWanted(match, options),
-  );
+  const matches = matchesOf(bundle, text, scope, asksForStreet);
   const rows = matches
     .filter((match): match is ResultMatch => !isGroup(match.entry.item))
     .map((match) => rankedOf(match, asksForStreet))
@@ -99,20 +79,20 @@ function streetsInTown(bundle: Bundle, words: string[]): Ranked[] {
 export function rank(
   bundle: Bundle,
   text: string,
-  options: RankOptions = {},
+  scope: Scope = {},
 ): Ranked[] {
   const position = positionIn(bundle, text);
   if (position) {
     const pin = foundPin(bundle, position);
     const isInReach = Number(pin.metres) <= FURTHEST_PIN_METRES;
-    return isInReach && !options.only ? [unmatched(pin, FIT.spelt)] : [];
+    return isInReach && !scope.only ? [unmatched(pin, FIT.spelt)] : [];
   }
   if (text.trim().length > MAX_QUERY_LENGTH) return [];
 
   const words = wordsOf(text);
   const asksForStreet = words.some((word) => wordRoles().get(word) === 'way');
-  const ranked = rankNames(bundle, text, options, asksForStreet);
-  if (!asksForStreet || options.only || words.length < 3 || ranked.some(isSure))
+  const ranked = rankNames(bundle, text, scope, asksForStreet);
+  if (!asksForStreet || scope.only || words.length < 3 || ranked.some(isSure))
     return ranked;
   const inTown = streetsInTown(bundle, words);
   const streets = new Set(inTown.map(({ found }) => subjectOf(found)));

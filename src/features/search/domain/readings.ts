@@ -24,6 +24,9 @@ const LINE_NUMBER = /(?:^|\s)(?:line|خط)\s*[\d۰-۹٠-٩](?=\s|$)/gi;
 const OPEN_EZAFE = /(\S)[\s-]+(?:ye?|e|i)\s*$/i;
 const MIN_LETTERS_FOR_A_RETYPED_SLIP = 7;
 
+/** As typed, with no slip, other keyboard or word thrown away. */
+export const isPlain = ({ floor }: Reading): boolean => floor === 0;
+
 /** The plainest reading first. */
 export function readingsOf(query: string): Reading[] {
   const closed = query.replace(OPEN_EZAFE, '$1');

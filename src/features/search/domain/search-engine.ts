@@ -6,7 +6,6 @@ import { FIT, fitOf, type Fit } from './fit';
 import { wordsOf } from './fold-text';
 import { pricerFor } from './price-cover';
 import type { Reading } from './readings';
-import { readingsOf } from './readings';
 import type { TextIndex, TextKind } from './text-index';
 import { buildTextIndex } from './text-index';
 
@@ -94,13 +93,13 @@ function matchesFor<Item>(
 /** For each wanted item that fits, its best match. They come in no order. */
 export function search<Item>(
   index: SearchIndex<Item>,
-  query: string,
-  isWanted: (match: Match<Item>) => boolean,
+  readings: readonly Reading[],
+  isWanted: (match: Match<Item>) => boolean = () => true,
 ): Match<Item>[] {
   const matches: Match<Item>[] = [];
   let best = { cost: Infinity, liberty: 0 };
   let bestSure = best;
-  for (const reading of readingsOf(query.trim())) {
+  for (const reading of readings) {
     if (bestSure.cost < reading.floor) continue;
     for (const match of matchesFor(index, reading)) {
       if (!isWanted(match)) continue;

@@ -16,8 +16,7 @@ import {
   type Street,
 } from '@/features/network/domain/streets';
 
-import { wordRoles } from './common-words';
-import { wordsOf } from './fold-text';
+import { addressesNaming } from './street-in-address';
 
 /** A station's point is the middle of a long platform, with ways out around it. */
 const NEAR_METRES = 250;
@@ -25,56 +24,20 @@ const NEAR_METRES = 250;
 const FAIRLY_NEAR_METRES = 400;
 /** An address that names a street further off than this means a namesake. */
 const NAMED_METRES = { street: 2000, expressway: 10_000 };
+/** The halves of one street may have a square between them. */
 const JOINED_METRES = 700;
 
-/** A text's words without their titles, which come and go. */
-function plainWordsOf(text: string): string[] {
-  const roles = wordRoles();
-  return wordsOf(text).filter((word) => roles.get(word) !== 'title');
-}
-
-const addressWords = oncePer(({ address, addressEn }: Station) =>
-  [address, addressEn ?? ''].map(plainWordsOf),
-);
-
-/** Each of a street's names as its letters alone, without "Street". */
-function namesOf({ name, nameEn, aliases = [] }: Street): string[] {
-  const roles = wordRoles();
-  return [name, nameEn ?? '', ...aliases]
-    .map((text) =>
-      plainWordsOf(text)
-        .filter((word) => roles.get(word) !== 'way')
-        .join(''),
-    )
-    .filter(Boolean);
-}
-
-/** With its "Street" beside it, since Azadi Square and Azadi Stadium are elsewhere. */
-function holdsName(words: readonly string[], name: string): boolean {
-  const roles = wordRoles();
-  return words.some((first, start) => {
-    let [rest, end] = [name, start];
-    while (end < words.length && rest.startsWith(words[end]))
-      rest = rest.slice(words[end++].length);
-    if (rest !== '') return false;
-    return roles.get(words[/[a-z]/.test(first) ? end : start - 1]) === 'way';
-  });
-}
-
-/** The stations that could be within reach, by the box around the paths. */
-function stationsAround(
-  bundle: Bundle,
-  points: Path,
-  reach: number,
-): Station[] {
+/** Gives a test of whether a point is within some metres of the box around the paths. */
+function boxAround(points: Path): (point: Position, metres: number) => boolean {
   const [lats, lngs] = [points.map((p) => p.lat), points.map((p) => p.lng)];
-  const tall = reach / METRES_PER_DEGREE;
-  const wide = tall / longitudeShrink(points[0]);
-  const [south, north] = [Math.min(...lats) - tall, Math.max(...lats) + tall];
-  const [west, east] = [Math.min(...lngs) - wide, Math.max(...lngs) + wide];
-  return bundle.stations.filter(
-    ({ lat, lng }) => lat > south && lat < north && lng > west && lng < east,
-  );
+  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
+  const shrink = longitudeShrink(points[0]);
+  return ({ lat, lng }, metres) => {
+    const tall = metres / METRES_PER_DEGREE;
+    if (lat < south - tall || lat > north + tall) return false;
+    return lng > west - tall / shrink && lng < east + tall / shrink;
+  };
 }
 
 /**
@@ -124,12 +87,14 @@ function findStations(bundle: Bundle, street: Street): Station[] {
   const points = paths.flat();
   const reach =
     NAMED_METRES[street.roadClass === 'expressway' ? 'expressway' : 'street'];
-  let names: string[] | undefined;
-  const isNamedBy = (station: Station): boolean =>
-    (names ??= namesOf(street)).some((name) =>
-      addressWords(station).some((words) => holdsName(words, name)),
-    );
-  const around = stationsAround(bundle, points, reach)
+  const isInBox = boxAround(points);
+  const isNamedBy = addressesNaming(street);
+  const around = bundle.stations
+    .filter(
+      (station) =>
+        isInBox(station, reach) &&
+        (isInBox(station, FAIRLY_NEAR_METRES) || isNamedBy(station)),
+    )
     .map((station) => ({ station, metres: metresToPaths(station, paths) }))
     .filter(({ metres }) => metres <= reach);
   const near = around.some(({ metres }) => metres <= NEAR_METRES)

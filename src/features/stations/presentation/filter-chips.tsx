@@ -36,7 +36,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
   return (
     <View style={styles.strips}>
       <ChipStrip label={t('lineFilter')} inView={8}>
-        {oneLinePerNumber(bundle.lines).map((line) => {
+        {oneLinePerNumber(bundle.lines).map((line, at) => {
           const isChosen = lineNumbers.includes(line.number);
           return (
             <Tap
@@ -45,7 +45,11 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
               label={nameIn(language, line)}
               aria-checked={isChosen}
               onPress={() => toggleLine(line.number)}
-              style={[styles.line, isChosen && styles.chosenLine]}
+              style={[
+                styles.line,
+                at > 0 && styles.closer,
+                isChosen && styles.chosenLine,
+              ]}
             >
               <LineBadge line={line} />
             </Tap>
@@ -79,6 +83,8 @@ const useStyles = themedStyles((colours) => ({
     borderCurve: 'continuous',
     backgroundColor: colours.tint,
   },
+  // Seven then fit a 360-wide phone without scrolling.
+  closer: { marginStart: -space.tight },
   // A green fill would swallow a green line's badge, so it takes an outline.
   chosenLine: { borderColor: colours.ink, backgroundColor: colours.brandWash },
 }));

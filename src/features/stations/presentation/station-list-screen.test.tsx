@@ -100,16 +100,22 @@ it('takes the query along to Places Search', async () => {
 });
 
 it.each([
-  ['Resalat Expressway', 'Resalat Expressway', ['Mosalla', 'Sarsabz']],
-  ['Valiasr street', 'Valiasr Street', ['Meydan-e Jahad', 'Meydan-e Valiasr']],
-])('leads with the stations on %s', async (text, street, first) => {
+  ['Resalat Expressway', ['Mosalla', 'Sarsabz']],
+  ['Valiasr street', ['Meydan-e Jahad', 'Meydan-e Valiasr']],
+])('leads with the stations on %s', async (text, first) => {
   const { app } = await renderApp('/stations', { shippedBundle });
   type(text);
   expect(names().slice(0, 2)).toEqual(first);
-  expect(screen.getAllByText(`On ${street}`)[0]).toBeVisible();
   expect(screen.queryByText(/^No exact match/)).toBeNull();
   await press('Show the street on the map');
   expect(app.getPathname()).toBe('/geo-map');
+});
+
+it('says that a station is on the street, unless its address does', async () => {
+  await renderApp('/stations', { shippedBundle });
+  type('Valiasr street');
+  expect(screen.getByLabelText(/^Teatr-e Shahr, On Valiasr St/)).toBeVisible();
+  expect(screen.getByLabelText(/^Meydan-e Jahad, Line 3/)).toBeVisible();
 });
 
 it('lists a line that is typed', async () => {

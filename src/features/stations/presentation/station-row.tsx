@@ -9,6 +9,7 @@ import { space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Tap } from '@/core/widgets/tap';
 import type { Bundle } from '@/features/network/domain/bundle';
+import { addressIn } from '@/features/network/presentation/address-in';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { openStation } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
@@ -24,7 +25,7 @@ export const STATION_ROW_HEIGHT = 105;
 function whyListed(
   bundle: Bundle,
   language: Language,
-  { found, metres }: ListedStation,
+  { station, found, metres }: ListedStation,
 ): string[] {
   const t = stringsIn(language, 'stations');
   const search = stringsIn(language, 'search');
@@ -34,7 +35,10 @@ function whyListed(
   // The rider knows a street by the name that they typed.
   const place =
     (found.kind === 'street' && alias) || foundNameIn(bundle, language, found);
-  if (metres === null) return [t('onStreet', { street: place })];
+  if (metres === null) {
+    const isInAddress = addressIn(language, station).includes(place);
+    return isInAddress ? [] : [t('onStreet', { street: place })];
+  }
   const distance = formatsIn[language].distance(metres);
   return [t('nearestTo', { place, distance })];
 }
@@ -58,7 +62,7 @@ export function StationRow({ listed }: { listed: ListedStation }): ReactNode {
       <View style={styles.text}>
         <BothNames face={face} />
         {why.length > 0 && (
-          <AppText size="detail" tone="success">
+          <AppText size="detail" weight="bold">
             {why}
           </AppText>
         )}
