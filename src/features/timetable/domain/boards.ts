@@ -32,3 +32,11 @@ export function findBoard(
       towards.id === (towardsId ?? towards.id),
   );
 }
+
+/** The rest of the line in a board's direction, the nearest first. */
+export function stationsAhead({ station, line, towards }: Board): string[] {
+  const here = line.stationIds.indexOf(station.id);
+  return towards.id === line.stationIds[0]
+    ? line.stationIds.slice(0, here).reverse()
+    : line.stationIds.slice(here + 1);
+}

@@ -14,7 +14,7 @@ import {
 
 import type { Board } from './boards';
 
-type Running = Pick<DayConditions, 'day' | 'closures'>;
+export type Running = Pick<DayConditions, 'day' | 'closures'>;
 
 const withoutAvoided = oncePer(({ day, closures }: Running): Running => ({
   day,
@@ -56,10 +56,10 @@ export function hourOf(time: ServiceTime): number {
 }
 
 /** Hours count from the service day's start, so 24 is not 0. */
-export function groupByHour(
-  departures: readonly Departure[],
-): [hour: number, departures: Departure[]][] {
-  const hours = new Map<number, Departure[]>();
+export function groupByHour<Train extends Departure>(
+  departures: readonly Train[],
+): [hour: number, departures: Train[]][] {
+  const hours = new Map<number, Train[]>();
   for (const departure of departures) {
     const hour = hourOf(departure.time);
     hours.set(hour, [...(hours.get(hour) ?? []), departure]);

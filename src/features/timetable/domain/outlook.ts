@@ -1,52 +1,71 @@
 import type { ServiceTime } from '@/core/domain/minutes';
 import type { Disruptions } from '@/features/closures/domain/conditions-on';
+import type { NoTrain, Stoppage } from '@/features/closures/domain/stoppage';
 import { addDays, type LocalTime } from '@/features/network/domain/calendar';
 import { hasTimetable } from '@/features/network/domain/has-timetable';
-import {
-  closedStations,
-  holdsAt,
-  suspendedStretch,
-  type Closure,
-  type Departure,
-} from '@/features/routing/domain/router';
+import { holdsAt, type Departure } from '@/features/routing/domain/router';
 
-import type { Board } from './boards';
-import { departuresOn, runningOn } from './departures';
+import { stationsAhead, type Board } from './boards';
+import { runningOn, shortEndOf } from './departures';
+import { listedOn, stopsBoarding, type ListedTrain } from './listed-trains';
+
+/** A board may also lack trains because the timetable never gave it any. */
+export type Lack = NoTrain | { readonly reason: 'notPublished' | 'noneToday' };
 
 /** What a rider on a platform can expect. */
-export interface Outlook {
-  /** The next few of today's. One that leaves this very minute counts. */
-  readonly coming: readonly Departure[];
-  /** Set while a closure keeps trains from this board. */
-  readonly shut: Pick<Closure, 'effect' | 'until'> | null;
-  /** Why nothing is coming. */
-  readonly lack: 'notPublished' | 'noTrainsToday' | 'noMoreTrains' | null;
-  /** Looked up only when nothing is coming. */
-  readonly firstTomorrow: ServiceTime | null;
+export type Outlook =
+  | {
+      readonly lack: null;
+      /** One that leaves this very minute counts. */
+      readonly next: Departure;
+      /** The train after it, or why that one is missing. */
+      readonly then: Departure | NoTrain;
+    }
+  | {
+      readonly lack: Lack;
+      /** Today's first after a stoppage. */
+      readonly next: Departure | null;
+      /** Looked up only when no train is left today. */
+      readonly tomorrow: ServiceTime | Stoppage | null;
+    };
+
+/** Takes in the notices that prolong a stoppage. */
+function prolonged(stoppage: Stoppage, all: readonly Stoppage[]): Stoppage {
+  const placeOf = (it: Stoppage): string =>
+    [it.reason, it.lineIds, it.stationIds].join(' ');
+  const sequel = all.find(
+    (it) => placeOf(it) === placeOf(stoppage) && holdsAt(it, stoppage.until),
+  );
+  return sequel
+    ? prolonged({ ...stoppage, until: sequel.until }, all)
+    : stoppage;
 }
 
-const TRAINS_AHEAD = 2;
-
-function stopsBoarding(
-  { station, line, towards }: Board,
-  closure: Closure,
-): boolean {
-  const stretch = suspendedStretch(closure, line);
-  if (!stretch) return closedStations(closure, line).includes(station.id);
-  const here = line.stationIds.indexOf(station.id);
-  const next = towards.id === line.stationIds[0] ? here - 1 : here + 1;
-  return [here, next].every((it) => stretch.first <= it && it <= stretch.last);
+/** The first of these trains that runs, and what takes away those before it. */
+function firstOf(
+  trains: readonly ListedTrain[],
+  stoppages: readonly Stoppage[],
+): { train?: Departure; stoppage?: Stoppage } {
+  const train = trains.find(({ lostTo }) => !lostTo);
+  const lost = train ? trains.slice(0, trains.indexOf(train)) : trains;
+  // An express or a short train can be lost while the ordinary ones keep coming.
+  const stoppage = lost.find(
+    (it) => !train || (!it.express && shortEndOf(it) === null),
+  )?.lostTo;
+  return { train, stoppage: stoppage && prolonged(stoppage, stoppages) };
 }
 
-/** Follows one closure into the next, to the minute when none holds. */
-function shutFrom(
-  closures: readonly Closure[],
-  time: ServiceTime,
-): Outlook['shut'] {
-  const holding = closures.find((closure) => holdsAt(closure, time));
-  if (!holding) return null;
-  const { until } = shutFrom(closures, holding.until) ?? holding;
-  return { effect: holding.effect, until };
+function firstTomorrow(
+  disruptions: Disruptions,
+  board: Board,
+  today: string,
+): ServiceTime | Stoppage | null {
+  const date = addDays(today, 1);
+  const { train, stoppage } = firstOf(
+    listedOn(disruptions, board, date),
+    runningOn(disruptions, date).closures,
+  );
+  return train?.time ?? stoppage ?? null;
 }
 
 export function outlookAt(
@@ -54,26 +73,30 @@ export function outlookAt(
   board: Board,
   now: LocalTime,
 ): Outlook {
-  const { bundle } = disruptions;
-  const running = runningOn(disruptions, now.date);
-  const today = departuresOn(bundle, board, running);
-  const coming = today
-    .filter(({ time }) => time >= now.time)
-    .slice(0, TRAINS_AHEAD);
-  const shut = shutFrom(
-    running.closures.filter((closure) => stopsBoarding(board, closure)),
-    now.time,
-  );
-  if (coming.length > 0)
-    return { coming, shut, lack: null, firstTomorrow: null };
-  if (!hasTimetable(bundle, board.line.id)) {
-    return { coming, shut, lack: 'notPublished', firstTomorrow: null };
+  const { closures } = runningOn(disruptions, now.date);
+  const today = listedOn(disruptions, board, now.date);
+  const left = today.filter(({ time }) => time >= now.time);
+  const { train: next, stoppage } = firstOf(left, closures);
+  if (next && stoppage) return { lack: stoppage, next, tomorrow: null };
+  if (next) {
+    const after = firstOf(left.slice(left.indexOf(next) + 1), closures);
+    const then = after.stoppage ?? after.train ?? { reason: 'over' };
+    return { lack: null, next, then };
   }
-  const tomorrow = runningOn(disruptions, addDays(now.date, 1));
+  if (today.length === 0 && !hasTimetable(disruptions.bundle, board.line.id)) {
+    const [nextId] = stationsAhead(board);
+    const holding = closures.find(
+      (it) => holdsAt(it, now.time) && stopsBoarding(board, it, nextId),
+    );
+    return {
+      lack: holding ? prolonged(holding, closures) : { reason: 'notPublished' },
+      next: null,
+      tomorrow: null,
+    };
+  }
   return {
-    coming,
-    shut,
-    lack: today.length > 0 ? 'noMoreTrains' : 'noTrainsToday',
-    firstTomorrow: departuresOn(bundle, board, tomorrow).at(0)?.time ?? null,
+    lack: stoppage ?? { reason: today.length > 0 ? 'over' : 'noneToday' },
+    next: null,
+    tomorrow: firstTomorrow(disruptions, board, now.date),
   };
 }

@@ -1,3 +1,4 @@
+import { isCancellation } from '@/features/closures/domain/stoppage';
 import type {
   Bundle,
   Line,
@@ -5,12 +6,13 @@ import type {
 } from '@/features/network/domain/bundle';
 import { specialServicesOnDate } from '@/features/network/domain/calendar';
 
+/** Those that run trains. One that cancels them is a stoppage. */
 export function specialServicesOn(
   bundle: Bundle,
   line: Line,
   date: string,
 ): SpecialService[] {
-  return specialServicesOnDate(bundle, date).filter(({ lineIds }) =>
-    lineIds.includes(line.id),
+  return specialServicesOnDate(bundle, date).filter(
+    (it) => it.lineIds.includes(line.id) && !isCancellation(it),
   );
 }

@@ -1,15 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
-import type { Departure } from '@/features/routing/domain/router';
 
 import { expressStopIds, shortEndIds } from '../domain/departures';
+import type { ListedTrain } from '../domain/listed-trains';
 import { useDepartureWords } from './use-departure-words';
 
 export const EXPRESS_ICON = 'bolt';
+
+const styles = StyleSheet.create({
+  express: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  text: { flex: 1 },
+  struckOut: { textDecorationLine: 'line-through' },
+});
+
+export const STRUCK_OUT = styles.struckOut;
 
 /** Footnote stars: one for the first short end, two for the second. */
 export function shortMark(
@@ -19,16 +28,21 @@ export function shortMark(
   return id === null ? '' : '*'.repeat(endIds.indexOf(id) + 1);
 }
 
-/** Explains the marks that these departures carry, and no others. */
+/** Explains the marks that these trains carry, and no others. */
 export function MarksKey({
-  departures,
+  trains,
 }: {
-  departures: readonly Departure[];
+  trains: readonly ListedTrain[];
 }): ReactNode {
+  const t = useStrings('timetable');
   const words = useDepartureWords();
-  const endIds = shortEndIds(departures);
-  const stopIds = expressStopIds(departures);
-  if (endIds.length + stopIds.length === 0) return null;
+  const endIds = shortEndIds(trains);
+  const stopIds = expressStopIds(trains);
+  const notes = [
+    ...endIds.map((id) => `${shortMark(endIds, id)} ${words.endsAt(id)}`),
+    ...(trains.some(({ lostTo }) => lostTo) ? [t('struckOut')] : []),
+  ];
+  if (notes.length + stopIds.length === 0) return null;
   return (
     <View>
       {stopIds.length > 0 && (
@@ -39,16 +53,11 @@ export function MarksKey({
           </AppText>
         </View>
       )}
-      {endIds.map((id) => (
-        <AppText key={id} size="caption">
-          {`${shortMark(endIds, id)} ${words.endsAt(id)}`}
+      {notes.map((note) => (
+        <AppText key={note} size="caption">
+          {note}
         </AppText>
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  express: { flexDirection: 'row', gap: space.hair },
-  text: { flex: 1 },
-});

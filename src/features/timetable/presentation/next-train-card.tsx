@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
-import { colours, radius, space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
+import { Icon } from '@/core/widgets/icon';
 import type { Today } from '@/features/network/presentation/use-today';
 
 import type { Board } from '../domain/boards';
+import { EXPRESS_ICON } from './marks-key';
 import { useOutlookWords } from './use-outlook-words';
 
 interface Props {
@@ -18,8 +20,10 @@ interface Props {
 /** The answer that most riders open the Timetable for, whichever day is below. */
 export function NextTrainCard({ board, now }: Props): ReactNode {
   const t = useStrings('timetable');
+  const styles = useStyles();
   const language = useLanguage();
-  const { kind, towards, headline, detail } = useOutlookWords(now)(board);
+  const { kind, towards, headline, detail, isExpress } =
+    useOutlookWords(now)(board);
   const hasTrain = kind === 'countdown' || kind === 'clockTime';
   return (
     <View
@@ -35,15 +39,19 @@ export function NextTrainCard({ board, now }: Props): ReactNode {
           ? t('nextTowards', { station: nameIn(language, board.towards) })
           : towards}
       </AppText>
-      <AppText size={hasTrain ? 'title' : 'heading'} weight="bold">
+      <AppText
+        size={hasTrain ? 'title' : kind === 'shut' ? 'row' : 'heading'}
+        weight="bold"
+      >
         {headline}
+        {isExpress && <Icon name={EXPRESS_ICON} />}
       </AppText>
       {detail !== '' && <AppText size="detail">{detail}</AppText>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   card: {
     paddingVertical: space.snug,
     paddingHorizontal: space.gutter,
@@ -53,4 +61,4 @@ const styles = StyleSheet.create({
   },
   soon: { backgroundColor: colours.brandWash },
   shut: { backgroundColor: colours.dangerWash },
-});
+}));

@@ -3,16 +3,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
-import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useFormats, useLanguage } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
-import { useAvoided } from '@/features/closures/presentation/use-avoided';
+import { useConditions } from '@/features/closures/presentation/use-disruptions';
+import { useReasonWords } from '@/features/closures/presentation/use-reason-words';
 import type { Station } from '@/features/network/domain/bundle';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
+import { holdsAt } from '@/features/routing/domain/router';
 
 import { boardsAt, type Board } from '../domain/boards';
 import { EXPRESS_ICON } from './marks-key';
@@ -72,14 +74,20 @@ function BoardRow({ board, words }: RowProps): ReactNode {
 
 /** A row for each direction, which leads to its full timetable. */
 export function NextTrains({ station }: { station: Station }): ReactNode {
-  const t = useStrings('timetable');
   const bundle = useBundle();
-  const wordsOf = useOutlookWords(useToday());
-  const isAvoided = useAvoided().stationIds.includes(station.id);
-  if (isAvoided) {
+  const today = useToday();
+  const reasons = useReasonWords();
+  const wordsOf = useOutlookWords(today);
+  const avoided = useConditions(today.date).closures.find(
+    (it) =>
+      it.reason === 'avoided' &&
+      it.stationIds.includes(station.id) &&
+      holdsAt(it, today.time),
+  );
+  if (avoided) {
     return (
       <AppText size="detail" weight="bold" tone="danger" style={styles.avoided}>
-        {t('avoided')}
+        {reasons.sentence(avoided, today.date)}
       </AppText>
     );
   }

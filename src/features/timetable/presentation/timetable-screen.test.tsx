@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { notice } from '@/features/closures/testing/notices';
+import { cancellation, notice } from '@/features/closures/testing/notices';
 import { fakeFeed } from '@/features/updates/testing/fake-feed';
 import { release } from '@/features/updates/testing/releases';
 import { press } from '@/testing/actions';
 import { clockAt } from '@/testing/fake-services';
+import { frozenBundle } from '@/testing/frozen-bundle';
 import { passTime, renderApp } from '@/testing/render-app';
 
 import { fewTrains, train } from '../testing/few-trains';
@@ -47,7 +48,7 @@ it('marks and explains short and express trains', async () => {
 it('highlights nothing on another day type', async () => {
   await openAt('2027-01-09T08:00');
   await press('Friday and holidays', 'radio');
-  expect(screen.getByText('10:00')).toBeVisible();
+  expect(screen.getByLabelText('10:00, Express')).toBeVisible();
   expect(highlighted()).toBeNull();
   expect(screen.queryByText('No more trains today')).toBeNull();
 });
@@ -101,7 +102,7 @@ it('says that the next train is an express', async () => {
   expect(screen.getByText('08:30 (Express), the last today')).toBeVisible();
 });
 
-it('drops the trains of a closed station, and says until when', async () => {
+it('strikes out the trains of a closed station, and says until when', async () => {
   const closed = notice('07:00', '08:15', {
     effect: 'closed',
     stationIds: ['tajrish'],
@@ -110,7 +111,9 @@ it('drops the trains of a closed station, and says until when', async () => {
   await passTime(50);
   expect(screen.getByText('Closed until 08:15')).toBeVisible();
   expect(screen.getByText('Engineering works.')).toBeVisible();
-  expect(screen.queryByText('08:00')).toBeNull();
+  expect(
+    screen.getByLabelText('08:00, not running from here today'),
+  ).toHaveStyle({ textDecorationLine: 'line-through' });
   expect(highlighted()).toHaveTextContent('08:20');
   await press('Thursday', 'radio');
   expect(screen.queryByText('Engineering works.')).toBeNull();
@@ -127,6 +130,51 @@ it('shows a line’s notice in its branch’s timetable', async () => {
   expect(
     screen.getByText('Service notice, from 17:00 until 23:00'),
   ).toBeVisible();
+});
+
+describe('on the real timetable', () => {
+  const sees = (text) => expect(screen.getAllByText(text)[0]).toBeVisible();
+  async function openUnder(time, url, notices, specialServices) {
+    const shippedBundle = { ...frozenBundle, specialServices };
+    const feed = fakeFeed(release(shippedBundle, { notices }));
+    await openAt(`2027-01-09T${time}`, url, { shippedBundle, feed });
+    await passTime(50);
+  }
+
+  it('keeps Golshahr’s morning trains, marked, after their suspension', async () => {
+    await openUnder('15:00', '/timetable/golshahr?line=5', [
+      notice('06:00', '09:00', { effect: 'suspended', lineIds: ['5'] }),
+    ]);
+    sees('Line 5 was suspended from 06:00 until 09:00.');
+    sees('Engineering works.');
+    await press('Show earlier trains');
+    expect(screen.getByText(/^05:50/)).toBeVisible();
+    expect(screen.queryByLabelText(/^05:.*not running/)).toBeNull();
+    expect(screen.getByLabelText(/^06:00.*not running/)).toBeVisible();
+    expect(screen.queryByText(/still run/)).toBeNull();
+  });
+
+  it.each(['/station/gheytariyeh', '/timetable/gheytariyeh?towards=tajrish'])(
+    'names closed Tajrish at %s',
+    async (url) => {
+      await openUnder('12:00', url, [
+        notice('10:00', '23:59', { effect: 'closed', stationIds: ['tajrish'] }),
+      ]);
+      sees('Tajrish is closed for the rest of today.');
+      expect(screen.queryByText(/^(Closed|No more trains)/)).toBeNull();
+    },
+  );
+
+  it.each([
+    '/station/meydan-e-ketab',
+    '/timetable/meydan-e-ketab',
+    '/settings',
+  ])('gives the reason for a cancelled line 7 at %s', async (url) => {
+    await openUnder('12:00', url, [], [cancellation(['7'])]);
+    sees('Line 7 trains are cancelled today.');
+    sees('Track renewal.');
+    expect(screen.queryByText(/No trains this way|No more|03:00/)).toBeNull();
+  });
 });
 
 describe('a special service', () => {

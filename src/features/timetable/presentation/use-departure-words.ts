@@ -1,5 +1,4 @@
 import { nameIn, type Language } from '@/core/domain/language';
-import { oncePer } from '@/core/domain/once-per';
 import { formatsIn } from '@/core/i18n/formats';
 import { stringsIn } from '@/core/i18n/strings';
 import { useLanguage } from '@/core/i18n/use-language';
@@ -30,19 +29,12 @@ function createWords(bundle: Bundle, language: Language): DepartureWords {
     nameIn(language, stationOf(bundle, id));
   const endsAt = (id: string): string => t('endsAt', { station: nameOf(id) });
 
-  // A day has hundreds of trains, but only a few kinds.
-  const marksByKind = new Map<string, string>();
   function marksOf(train: Departure): string {
     const endId = shortEndOf(train);
-    const kind = `${train.express} ${endId}`;
-    const marks =
-      marksByKind.get(kind) ??
-      formats.list([
-        ...(train.express ? [common('express')] : []),
-        ...(endId === null ? [] : [endsAt(endId)]),
-      ]);
-    marksByKind.set(kind, marks);
-    return marks;
+    return formats.list([
+      ...(train.express ? [common('express')] : []),
+      ...(endId === null ? [] : [endsAt(endId)]),
+    ]);
   }
 
   return {
@@ -61,12 +53,7 @@ function createWords(bundle: Bundle, language: Language): DepartureWords {
   };
 }
 
-const wordsOf = oncePer((bundle: Bundle) => ({
-  en: createWords(bundle, 'en'),
-  fa: createWords(bundle, 'fa'),
-}));
-
 /** The phrases that a station's next trains and its full timetable share. */
 export function useDepartureWords(): DepartureWords {
-  return wordsOf(useBundle())[useLanguage()];
+  return createWords(useBundle(), useLanguage());
 }
