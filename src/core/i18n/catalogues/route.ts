@@ -19,7 +19,7 @@ export const route = catalogue(
     deadline: 'To be there by {{time}}',
     deadlineOn: 'To be there by {{time}} on {{date}}',
     fromGap: '{{station}} is {{distance}} from your start.',
-    toGap: '{{distance}} still to go from {{station}}.',
+    toGap: '{{distance}} still to go.',
     approximate:
       'Your position is approximate, so the walk to the station is left out.',
     about: 'About {{duration}}',
@@ -149,7 +149,7 @@ export const route = catalogue(
     deadline: 'برای رسیدن تا {{time}}',
     deadlineOn: 'برای رسیدن تا {{time}} {{date}}',
     fromGap: '{{station}} {{distance}} با مبدأ فاصله دارد.',
-    toGap: 'از {{station}} تا مقصد {{distance}} مانده است.',
+    toGap: '{{distance}} دیگر تا مقصد مانده است.',
     approximate: 'جای شما تقریبی است و پیاده‌روی تا ایستگاه حساب نشده است.',
     about: 'حدود {{duration}}',
     direct: 'بدون تعویض خط',

@@ -10,7 +10,7 @@ import { earlierOption, laterOptions } from './adjacent-options';
 import type { Advice, JourneyAdvice } from './advice';
 import { NOTABLE_DELAY, tightChanges } from './changes';
 import { doorsOf, type Doors } from './doors';
-import { isSameEnd } from './end';
+import { isSameEnd, type End, type Side } from './end';
 import { hindranceTo } from './hindrance';
 import { nextJourney } from './next-journey';
 import { alternativeTo, chosen, optionsFor } from './options';
@@ -136,9 +136,13 @@ export function adviseTrip(
   const isOneStation = from.station === to.station && !from.point && !to.point;
   if (isOneStation || isSameEnd(from.end, to.end)) return err('sameStation');
 
+  // A rider's end waits for its fix. Any other becomes what the data makes of it.
+  const settled = (side: Side): End =>
+    link[side].kind === 'rider' && !fix ? link[side] : doors[side].end;
+  const understood = { ...link, from: settled('from'), to: settled('to') };
   const time = settleTime(disruptions.bundle, link, clock);
   const advise = (at: TripTime): Result<Advice, TripFailure> =>
-    adviseAt(disruptions, link, doors, at, clock);
+    adviseAt(disruptions, understood, doors, at, clock);
   return advise(time).map((advice) => {
     const { date, when } = time;
     const isBeforeTheTrains =

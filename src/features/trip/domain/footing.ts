@@ -5,6 +5,7 @@ import {
   isInTheWay,
   rideUpTo,
   routerFor,
+  SAME_LINE_CHANGE,
   type Foothold,
   type Leg,
   type TimedLeg,
@@ -83,15 +84,25 @@ export function footingAt(
   };
 
   const leg = legs.at(legIndex);
-  const hasNotLeft =
-    start.kind === 'door' && legIndex === 0 && (!leg || time < start.readyAt);
-  if (hasNotLeft) return { ...before, foothold: start, time };
+  if (start.kind === 'door' && !leg && legIndex === 0) {
+    // They were given no train to set off for, so they have not.
+    const readyAt = time + start.readyAt - start.setOff;
+    return { ...before, foothold: { ...start, setOff: time, readyAt }, time };
+  }
+  if (start.kind === 'door' && legIndex === 0 && time < start.readyAt)
+    return { ...before, foothold: start, time };
+  if (start.kind === 'carried')
+    return { ...before, foothold: { kind: 'train', ride: start.ride }, time };
   if (!leg) {
     const { stationId, lineId, arrive } = finishOf(bundle, trip);
     return {
       ...before,
       foothold: { kind: 'platform', stationId, lineId },
-      time: Math.max(time, arrive),
+      time: Math.max(
+        time,
+        arrive +
+          (legIndex > 0 || start.kind === 'offTrain' ? SAME_LINE_CHANGE : 0),
+      ),
     };
   }
   const isAboard =

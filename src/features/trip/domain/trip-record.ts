@@ -42,13 +42,18 @@ function isLeg(value: unknown): boolean {
 }
 
 function isStart(value: unknown): boolean {
-  const { kind, stationId, lineId, readyAt, setOff } = Object(value);
+  const { kind, stationId, lineId, readyAt, setOff, ride } = Object(value);
+  const kinds = {
+    door: Number.isInteger(setOff),
+    platform: true,
+    offTrain: true,
+    aboard: true,
+    carried: isLeg(ride),
+  };
   return (
     [stationId, lineId].every(isText) &&
     Number.isInteger(readyAt) &&
-    (kind === 'door'
-      ? Number.isInteger(setOff)
-      : ['platform', 'offTrain', 'aboard'].includes(kind))
+    kinds[kind as keyof typeof kinds] === true
   );
 }
 
@@ -82,7 +87,11 @@ export function fitsNetwork(
       findStation(bundle, id),
     ) &&
     (!start || isOnLine(start.lineId, [start.stationId])) &&
-    [...done, ...legs].every((leg) =>
+    [
+      ...done,
+      ...legs,
+      ...(start?.kind === 'carried' ? [start.ride] : []),
+    ].every((leg) =>
       isOnLine(leg.lineId, [
         ...leg.stationIds,
         leg.towardsStationId,

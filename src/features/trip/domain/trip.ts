@@ -27,6 +27,8 @@ export type Start = {
   | { readonly kind: 'door'; readonly setOff: ServiceTime }
   /** `offTrain` is a platform that they must first leave a train for. */
   | { readonly kind: 'platform' | 'offTrain' | 'aboard' }
+  /** On a train that stops nowhere more. Only the rider can say where that leaves them. */
+  | { readonly kind: 'carried'; readonly ride: TimedLeg }
 );
 
 /** A trip under way. Its trains stay as they are until the rider or a disruption changes them. */

@@ -33,12 +33,16 @@ export function searchOn(
   if (foothold.kind !== 'door')
     return router.wayOn({ ...conditions, foothold, time, to, along });
   const { stationId, setOff, readyAt } = foothold;
-  // Nobody knows how far a rider has walked who was given no train to walk to.
-  const isWalking = setOff < time && time < readyAt;
-  const { point, access } = doorAt(bundle, trip, 'from');
+  // At worst, a rider who has set off must go back by their door to reach another station.
+  const walked = Math.max(0, time - setOff);
+  const others = doorAt(bundle, trip, 'from').access.filter(
+    (way) => way.stationId !== stationId,
+  );
   const from = [
-    { stationId, minutes: readyAt - (isWalking ? time : setOff) },
-    ...(point && !isWalking ? access : []),
+    { stationId, minutes: readyAt - setOff - walked },
+    ...others
+      .filter(({ minutes }) => minutes > 0)
+      .map((way) => ({ ...way, minutes: way.minutes + walked })),
   ];
   return router.journey({
     ...conditions,
@@ -83,8 +87,8 @@ function startFor(
   if (foothold.kind === 'platform')
     return { kind: 'platform', stationId, lineId, readyAt };
   if (foothold.kind === 'door')
-    return foothold.setOff < time && time < foothold.readyAt
-      ? { ...foothold, lineId }
+    return foothold.setOff < time
+      ? { ...foothold, stationId, lineId, readyAt }
       : startFromDoor(journey);
   const { ride } = foothold;
   return ride.lineId === lineId && ride.depart === depart
@@ -101,7 +105,16 @@ function stranded(
 ): Trip {
   const { foothold, time, done } = footing;
   const trip = { ...goal, done, isStranded: true, legs: [] };
-  if (foothold.kind === 'door') return { ...trip, start: foothold };
+  if (foothold.kind === 'door') {
+    const { stationId, lineId, setOff, readyAt } = foothold;
+    return {
+      ...trip,
+      start:
+        setOff < time
+          ? { kind: 'platform', stationId, lineId, readyAt }
+          : foothold,
+    };
+  }
   if (foothold.kind === 'platform')
     return { ...trip, start: { ...foothold, readyAt: time } };
   const nearest = searchOn(
@@ -118,19 +131,19 @@ function stranded(
       start,
       legs: start.kind === 'aboard' ? nearest.legs.slice(0, 1) : [],
     };
-  // It stops nowhere more, so they are carried to where it ends.
-  const {
-    toStationId: stationId,
-    lineId,
-    arrive,
-  } = asFarAsItGets(bundle, conditions.closures, foothold.ride);
+  const { ride } = foothold;
+  const { toStationId: stationId, lineId } = asFarAsItGets(
+    bundle,
+    conditions.closures,
+    ride,
+  );
+  const here = { stationId, lineId, readyAt: time };
   return {
     ...trip,
-    start: {
-      kind: 'platform',
-      stationId,
-      lineId,
-      readyAt: Math.max(time, arrive),
+    start: standingAt(bundle, conditions, footing) ?? {
+      kind: 'carried',
+      ...here,
+      ride,
     },
   };
 }

@@ -51,7 +51,7 @@ export function Alighting({ leg, next, colour, isMarked }: Props): ReactNode {
     <Tap
       label={label}
       onPress={() => openStation(toStationId)}
-      style={[styles.rung, styles.change]}
+      style={[styles.rung, styles.spaced]}
     >
       {name}
       <LadderLine marker={<TrackIcon name="directions-walk" />} look="muted">

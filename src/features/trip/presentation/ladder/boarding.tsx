@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
@@ -13,7 +14,6 @@ import {
   type Leg,
   type TrainToLetGo,
 } from '@/features/routing/domain/router';
-import { View } from 'react-native';
 
 import { useJourneyWords } from '../use-journey-words';
 import { LadderLine, Signs, useHasLift } from './ladder-line';
@@ -65,44 +65,59 @@ export function Boarding({ leg, isFirst, toLetGo, warning }: Props): ReactNode {
   const calls = isTimed(leg)
     ? callsOf(leg)
     : leg.stationIds.map((stationId) => ({ stationId }));
+  const label = formats.list(spoken.filter((it) => typeof it === 'string'));
+  const hasStops = leg.stops > 1;
+  const lines = (
+    <>
+      {isFirst && (
+        <LadderLine marker={badge} look="station" time={time}>
+          {words.station(fromStationId)}
+          <Signs stationId={fromStationId} showsLift />
+        </LadderLine>
+      )}
+      <LadderLine marker={!isFirst && badge} time={isFirst ? undefined : time}>
+        {express && <Icon name="bolt" size={15} />}
+        {t(express ? 'expressTo' : 'towards', {
+          station: words.station(towardsStationId),
+        })}
+        <Signs stationId={towardsStationId} />
+      </LadderLine>
+      {remarks.length > 0 && (
+        <AppText size="caption">{remarks.join(' ')}</AppText>
+      )}
+      {warning && (
+        <AppText size="caption" style={styles.warning}>
+          {warning}
+        </AppText>
+      )}
+      {hasStops && (
+        <AppText size="caption" tone="muted">
+          {summary}{' '}
+          <Icon name={isOpen ? 'expand-less' : 'expand-more'} size={14} />
+        </AppText>
+      )}
+    </>
+  );
+  if (!hasStops)
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={label}
+        style={[styles.rung, styles.spaced]}
+      >
+        {lines}
+      </View>
+    );
   return (
     <>
       <Tap
-        label={formats.list(spoken.filter((it) => typeof it === 'string'))}
+        label={label}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         style={styles.rung}
       >
-        {isFirst && (
-          <LadderLine marker={badge} look="station" time={time}>
-            {words.station(fromStationId)}
-            <Signs stationId={fromStationId} showsLift />
-          </LadderLine>
-        )}
-        <LadderLine
-          marker={!isFirst && badge}
-          time={isFirst ? undefined : time}
-        >
-          {express && <Icon name="bolt" size={15} />}
-          {t(express ? 'expressTo' : 'towards', {
-            station: words.station(towardsStationId),
-          })}
-          <Signs stationId={towardsStationId} />
-        </LadderLine>
-        <AppText size="caption" tone="muted">
-          {summary}
-          {leg.stops > 1 && (
-            <Icon name={isOpen ? 'expand-less' : 'expand-more'} size={14} />
-          )}
-        </AppText>
-        {remarks.length > 0 && (
-          <AppText size="caption">{remarks.join(' ')}</AppText>
-        )}
-        {warning && (
-          <AppText size="caption" style={styles.warning}>
-            {warning}
-          </AppText>
-        )}
+        {lines}
       </Tap>
       {isOpen && <Stops stops={calls.slice(1, -1)} />}
     </>

@@ -78,7 +78,9 @@ export function Signs({
       {sign && ' '}
       {sign && (
         <AppText size="caption" tone="muted" script="fa" style={INLINE}>
-          {sign}
+          {sign.length <= UNBROKEN_LETTERS
+            ? sign.replaceAll(' ', '\u00A0')
+            : sign}
         </AppText>
       )}
       {showsLift && hasLift && ' '}
@@ -91,5 +93,7 @@ export function useHasLift(stationId: string): boolean {
   return stationOf(useBundle(), stationId).facilityCodes.includes('lift');
 }
 
+/** A name this short moves to the next line whole, even in large text. */
+const UNBROKEN_LETTERS = 18;
 /** Persian's taller line would otherwise push the Latin one that it sits in apart. */
 const INLINE = { lineHeight: 18 };

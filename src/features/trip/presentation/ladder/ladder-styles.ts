@@ -7,12 +7,12 @@ const DOT = 16;
 export const useLadderStyles = themedStyles((colours) => ({
   /** Text keeps clear of the track, which its markers hang into. */
   rung: { paddingStart: TRACK + space.inner },
-  change: { paddingBottom: space.tight },
+  spaced: { paddingBottom: space.tight },
   centred: { justifyContent: 'center' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: space.snug,
   },
@@ -20,6 +20,7 @@ export const useLadderStyles = themedStyles((colours) => ({
   words: { flexGrow: 1, flexBasis: '55%', maxWidth: '100%' },
   marker: {
     position: 'absolute',
+    top: 0,
     start: -TRACK - space.inner,
     width: TRACK,
     alignItems: 'center',
@@ -33,6 +34,7 @@ export const useLadderStyles = themedStyles((colours) => ({
   },
   dot: {
     position: 'absolute',
+    top: space.tight,
     start: -space.inner - (TRACK + DOT) / 2,
     width: DOT,
     height: DOT,

@@ -10,8 +10,8 @@ import { useLadderStyles } from './ladder-styles';
 import { Stops } from './stops';
 
 /** More than this would push the stop to get off at out of view on a small phone. */
-const MOST_STOPS = 7;
-const KEPT_AT_EACH_END = 3;
+const MOST_STOPS = 6;
+const KEPT_AT_EACH_END = 2;
 
 /** The stops that are left of the ride that the rider is on. */
 export function Riding({

@@ -22,7 +22,7 @@ export function Stops({ stops, mark }: Props): ReactNode {
   return stops.map(({ stationId, time }, at) => {
     const isMarked = mark && at === 0;
     return (
-      <View key={stationId} accessible style={styles.rung}>
+      <View key={stationId} accessible style={[styles.rung, styles.spaced]}>
         <LadderLine
           marker={isMarked && <View style={[styles.dot, styles.here]} />}
           time={time}

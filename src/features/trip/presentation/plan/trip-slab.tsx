@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
@@ -62,16 +62,9 @@ export function TripSlab({ advice }: { advice: Advice }): ReactNode {
   const when = [!isOrdinary && date, deadline]
     .filter(Boolean)
     .join(t('separator'));
-  const lines: [
-    string | false | null,
-    Omit<ComponentProps<typeof AppText>, 'children'>,
-  ][] = [
-    [gaps.join(' '), { size: 'detail', weight: 'bold' }],
-    [ends, { size: 'detail', weight: gaps.length > 0 ? 'regular' : 'bold' }],
-    [doors.from.isApproximate && t('approximate'), { size: 'caption' }],
-    [when, { size: 'caption' }],
-    [facts, { size: 'caption', tone: 'muted' }],
-  ];
+  const remarks = [doors.from.isApproximate && t('approximate'), when].filter(
+    Boolean,
+  );
   return (
     <View style={styles.slab}>
       <View style={styles.spread}>
@@ -86,13 +79,17 @@ export function TripSlab({ advice }: { advice: Advice }): ReactNode {
         </AppText>
         {advice.kind === 'journey' && <Leaving advice={advice} />}
       </View>
-      {lines.map(
-        ([text, look], at) =>
-          !!text && (
-            <AppText key={at} {...look}>
-              {text}
-            </AppText>
-          ),
+      <AppText size="detail" weight="bold">
+        {ends}
+      </AppText>
+      {gaps.length > 0 && <AppText size="detail">{gaps.join(' ')}</AppText>}
+      {remarks.length > 0 && (
+        <AppText size="caption">{remarks.join('\n')}</AppText>
+      )}
+      {facts && (
+        <AppText size="caption" tone="muted">
+          {facts}
+        </AppText>
       )}
     </View>
   );

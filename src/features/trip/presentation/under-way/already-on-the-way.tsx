@@ -24,7 +24,7 @@ interface Props {
 export function AlreadyOnTheWay({ advice, now }: Props): ReactNode {
   const t = useStrings('underWay');
   const disruptions = useDisruptions();
-  const changeTrip = useChangeTrip(advice.link);
+  const changeTrip = useChangeTrip();
   const [isAsking, setIsAsking] = useState(false);
   const { legs } =
     advice.kind === 'journey' ? advice.shown.journey : advice.route;

@@ -23,7 +23,9 @@ export function InstructionSlab({
   time,
   then,
   lineId,
-}: InstructionWords): ReactNode {
+  arrival,
+  showsArrival,
+}: InstructionWords & { showsArrival: boolean }): ReactNode {
   const slab = useSlabStyles();
   const separator = useStrings('route')('separator');
   const bundle = useBundle();
@@ -54,6 +56,11 @@ export function InstructionSlab({
           {[signName && `\u2068${signName}\u2069`, then]
             .filter(Boolean)
             .join(separator)}
+        </AppText>
+      )}
+      {showsArrival && (
+        <AppText size="caption" weight="bold">
+          {arrival}
         </AppText>
       )}
     </View>

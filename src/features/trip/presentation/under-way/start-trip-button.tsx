@@ -19,7 +19,7 @@ export function StartTripButton({
   const t = useStrings('underWay');
   const styles = useSlabStyles();
   const bundle = useBundle();
-  const changeTrip = useChangeTrip(advice.link);
+  const changeTrip = useChangeTrip();
   const { timing, shown } = advice;
   if (timing.kind !== 'today' || timing.now >= shown.journey.arrive)
     return null;

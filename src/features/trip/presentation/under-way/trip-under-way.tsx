@@ -21,7 +21,7 @@ import {
   trainJustLeft,
 } from '../../domain/correction';
 import { onTheWayAt, readyFor } from '../../domain/position';
-import { doorAt, finishOf, linkOf } from '../../domain/trip';
+import { doorAt, finishOf } from '../../domain/trip';
 import { conditionsFor } from '../../domain/trip-conditions';
 import { JourneyLadder } from '../ladder/journey-ladder';
 import { ShareButton } from '../share-button';
@@ -46,7 +46,7 @@ export function TripUnderWay(underWay: UnderWay): ReactNode {
   const instruction = useInstructionWords(underWay);
   const isBuzzing = useSetting('buzzesBeforeStop');
   const { trip, time, position } = underWay;
-  const changeTrip = useChangeTrip(linkOf(trip));
+  const changeTrip = useChangeTrip();
   const [isAsking, setIsAsking] = useState(false);
 
   const { bundle, notices } = disruptions;
@@ -113,7 +113,10 @@ export function TripUnderWay(underWay: UnderWay): ReactNode {
         </>
       }
     >
-      <InstructionSlab {...instruction} />
+      <InstructionSlab
+        {...instruction}
+        showsArrival={!trip.isStranded && ahead.length > 0}
+      />
       <WayNote
         {...underWay}
         stoppages={instruction.stoppages}
@@ -163,11 +166,6 @@ export function TripUnderWay(underWay: UnderWay): ReactNode {
       {others.map((notice) => (
         <NoticeNote key={notice.id} notice={notice} />
       ))}
-      {!trip.isStranded && (
-        <AppText size="detail" weight="bold">
-          {instruction.arrival}
-        </AppText>
-      )}
       <AppText size="caption" tone="muted">
         {t(isBuzzing ? 'buzzOn' : 'byTheClock')}
       </AppText>
