@@ -16,7 +16,7 @@ import { classesShownAt, roadWidthAt } from './road-looks';
 /** In pixels, for both sides together. */
 const ROAD_EDGES = 1.4;
 /** Wider than a metro line, which often runs over the street. */
-const HIGHLIGHT_MARGIN = 11;
+const HIGHLIGHT_MARGIN = 13;
 
 const pathDataOf = (outlines: readonly Outline[]): string =>
   outlines.map(({ d }) => d).join('');
@@ -61,7 +61,7 @@ export function groundOf(bundle: Bundle, view: View): Ground {
       d: pathDataOf(stretchesOf(highlighted).flatMap(outlinesIn(bundle))),
       colour: 'brand',
       width: roadWidthAt(scale, highlighted.roadClass) + HIGHLIGHT_MARGIN,
-      opacity: 0.4,
+      opacity: 0.55,
     });
   }
   return {

@@ -12,8 +12,8 @@ import { positionsOf, type Subject } from './subject';
 
 /** The closest that each opens, in pixels per grid unit. A station has about a kilometre around it. */
 const OPENING_SCALE = { city: 2.6, station: 46, street: 46, walk: 100 };
-/** In pixels: room for a pin, and for the map's buttons at its side. */
-const MARGIN = { top: 44, side: 64, bottom: 36 };
+/** In pixels: room for a pin above, the zoom buttons beside, and the scale and the credit below. */
+const MARGIN = { top: 44, side: 64, bottom: 72 };
 
 /** The view of a subject in the part of the screen that is clear. */
 export function openingOn(bundle: Bundle, subject: Subject, area: Box): Camera {

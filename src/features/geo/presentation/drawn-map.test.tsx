@@ -23,7 +23,7 @@ const open = (query, overrides) =>
   openGeoMap(`/geo-map?${query}`, { shippedBundle: withStreets, ...overrides });
 
 /** Where Tajrish opens, and 330 m south of it. */
-const STATION = { x: 195, y: AREA.y + AREA.height / 2 + 4 };
+const STATION = { x: 195, y: AREA.y + AREA.height / 2 - 14 };
 const SOUTH = { x: 195, y: STATION.y + 102 };
 
 async function touch(gesture, at) {

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@/core/domain/language';
+import { stoppagesByService } from '@/features/closures/domain/stoppage';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { diagramOf } from './diagram';
@@ -94,6 +95,23 @@ describe('what is shut', () => {
     expect(crosses).toHaveLength(1);
     expect(crosses[0].y).toBe(dotOf('teatr-e-shahr').y);
     expect(distanceBetween(crosses[0], dotOf('teatr-e-shahr'))).toBeCloseTo(11);
+  });
+
+  test('a line that a special service cancels is broken from end to end', () => {
+    const service = {
+      id: 'day',
+      effect: 'replaces',
+      lineIds: ['7'],
+      timetable: [],
+      fromDate: '2027-01-09',
+      untilDate: '2027-01-09',
+    };
+    const closures = stoppagesByService(service, '2027-01-09');
+    const { gaps, crosses } = withShut(scene, diagram, { closures }, 600);
+    expect(
+      gaps.map(({ points }) => points.flatMap((p) => p.stationId ?? [])),
+    ).toEqual([diagram.trackOf('7').line.stationIds]);
+    expect(crosses).toHaveLength(1);
   });
 
   test('a suspension breaks its stretch, and leaves its two stations open', () => {
