@@ -16,7 +16,7 @@ it('offers another try when a screen throws, and keeps the tabs', async () => {
   expect(
     screen.getByText('Something went wrong on this screen.'),
   ).toBeVisible();
-  expect(screen.getByRole('tab', { name: 'Plan' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Plan' })).toBeVisible();
 
   bundle.facilities = frozenBundle.facilities;
   await press('Try again');

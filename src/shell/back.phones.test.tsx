@@ -46,6 +46,13 @@ it('goes back through the tabs in the order they were opened', async () => {
   expect(await wayOut(app)).toEqual(['/stations', '/plan', '/']);
 });
 
+it('gives a tab a role that the screen reader knows', async () => {
+  await renderApp('/');
+  expect(screen.getByLabelText('Stations').props.role).toBe(
+    process.env.EXPO_OS === 'ios' ? 'button' : 'tab',
+  );
+});
+
 it('returns from the planner to the station that opened it', async () => {
   const { app } = await renderApp('/');
   await go('/station/tajrish');

@@ -70,7 +70,8 @@ export function Tap({
   return (
     <Pressable
       aria-label={label}
-      role={role}
+      // VoiceOver knows no tabs, and would give this one no role at all.
+      role={role === 'tab' && process.env.EXPO_OS === 'ios' ? 'button' : role}
       {...spaceKeyProps(role)}
       {...pressable}
       onPress={(event) => {
