@@ -20,7 +20,8 @@ interface Props extends Omit<TextBoxProps, 'children' | 'style'> {
   readonly onDismiss?: () => void;
 }
 
-const MAX_QUERY_LENGTH = 200;
+/** Room for a pasted link to a map. */
+const MAX_QUERY_LENGTH = 2000;
 
 export function SearchCard({
   leading,
