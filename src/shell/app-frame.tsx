@@ -7,7 +7,6 @@ import {
 } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { directionOf, type Language } from '@/core/domain/language';
 import { LanguageContext } from '@/core/i18n/use-language';
@@ -46,13 +45,11 @@ export function AppFrame({ language, theme, children }: Props): ReactNode {
         <SystemChrome isChosen={theme !== 'system'} />
         <ThemeProvider value={ROUTER_THEMES[scheme]}>
           <LocaleProvider direction={directionOf(language)}>
-            <GestureHandlerRootView>
-              <DirectionView
-                style={{ flex: 1, backgroundColor: palettes[scheme].paper }}
-              >
-                <BannerHost>{children}</BannerHost>
-              </DirectionView>
-            </GestureHandlerRootView>
+            <DirectionView
+              style={{ flex: 1, backgroundColor: palettes[scheme].paper }}
+            >
+              <BannerHost>{children}</BannerHost>
+            </DirectionView>
           </LocaleProvider>
         </ThemeProvider>
       </SchemeContext>

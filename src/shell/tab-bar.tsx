@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,11 +26,7 @@ interface TabProps extends Pick<Props, 'onOpen'> {
   readonly isOpen: boolean;
 }
 
-const TabButton = memo(function TabButton({
-  tab,
-  isOpen,
-  onOpen,
-}: TabProps): ReactNode {
+function TabButton({ tab, isOpen, onOpen }: TabProps): ReactNode {
   const colours = useColours();
   const styles = useStyles();
   const label = useStrings('common')(tab.label);
@@ -43,9 +39,11 @@ const TabButton = memo(function TabButton({
       onPress={() => onOpen(tab.route)}
       style={styles.tab}
     >
-      <View style={[styles.pill, isOpen && styles.openPill]}>
-        <Icon name={tab.icon} colour={colours[tone]} />
-      </View>
+      <Icon
+        name={tab.icon}
+        colour={colours[tone]}
+        style={[styles.pill, isOpen && styles.openPill]}
+      />
       <AppText
         size="caption"
         tone={tone}
@@ -57,7 +55,7 @@ const TabButton = memo(function TabButton({
       </AppText>
     </Tap>
   );
-});
+}
 
 /** Our own, because the stock bar's labels clip Persian letters. */
 export function TabBar({ openRoute, onOpen }: Props): ReactNode {
@@ -94,6 +92,7 @@ const useStyles = themedStyles((colours) => ({
     paddingBottom: space.tight,
   },
   pill: {
+    overflow: 'hidden',
     paddingHorizontal: space.gutter,
     paddingVertical: space.hair,
     borderRadius: radius.card,

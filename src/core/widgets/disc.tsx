@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { readableOn } from '../domain/contrast';
 import { radius, size, useColours } from '../theme';
@@ -15,22 +15,27 @@ interface Props {
 export function Disc({ icon, colour, diameter = size.disc }: Props): ReactNode {
   const colours = useColours();
   const { fill, tone } = readableOn(colour ?? colours.tint);
+  const ground = {
+    width: diameter,
+    height: diameter,
+    lineHeight: diameter,
+    backgroundColor: fill,
+  };
   return (
-    <View
-      style={[
-        styles.disc,
-        { width: diameter, height: diameter, backgroundColor: fill },
-      ]}
-    >
-      <Icon name={icon} size={diameter / 2} colour={colours[tone]} />
-    </View>
+    <Icon
+      name={icon}
+      size={diameter / 2}
+      colour={colours[tone]}
+      style={[styles.disc, ground]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    flexShrink: 0,
+    overflow: 'hidden',
+    textAlign: 'center',
     borderRadius: radius.round,
   },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 
 import glyphs from '@assets/fonts/icons.json';
 
@@ -29,10 +29,12 @@ interface Props {
   readonly name: IconName | readonly IconName[];
   readonly size?: number;
   readonly colour?: string;
+  /** Can give it a ground of its own, which saves a view around it. */
+  readonly style?: StyleProp<TextStyle>;
 }
 
 /** Decoration: whatever holds it says what it means. */
-export function Icon({ name, size = 24, colour }: Props): ReactNode {
+export function Icon({ name, size = 24, colour, style }: Props): ReactNode {
   const colours = useColours();
   const isRtl = useLanguage() === 'fa';
   const isSingle = typeof name === 'string';
@@ -46,6 +48,7 @@ export function Icon({ name, size = 24, colour }: Props): ReactNode {
         isSingle
           ? isRtl && POINTS_ALONG_THE_TEXT.has(name) && styles.mirrored
           : styles.run,
+        style,
       ]}
     >
       {isSingle ? glyphOf(name) : name.map(glyphOf).join('')}
