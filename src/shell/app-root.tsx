@@ -13,6 +13,7 @@ import { AppStack } from './app-stack';
 import { ServicesProvider, type AppServices } from './services-provider';
 import { useLaunch } from './use-launch';
 import { useWarmUp } from './use-warm-up';
+import { WarmScreens } from './warm-screens';
 
 // One element, so that a change of settings does not render every screen again.
 const screens = (
@@ -21,6 +22,7 @@ const screens = (
       <PlannerProvider>
         <BackProvider>
           <AppStack />
+          <WarmScreens />
         </BackProvider>
       </PlannerProvider>
     </UnderWayProvider>

@@ -1,0 +1,69 @@
+import { LocalRouteParamsContext } from 'expo-router/build/Route';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { Sheet } from '@/core/widgets/sheet';
+import { FavouritesScreen } from '@/features/favourites/presentation/favourites-screen';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+import { PlacesScreen } from '@/features/places/presentation/places-screen';
+import { PlannerScreen } from '@/features/planner/presentation/planner-screen';
+import { Suggestions } from '@/features/search/presentation/suggestions';
+import { SettingsScreen } from '@/features/settings/presentation/settings-screen';
+import { StationDetailScreen } from '@/features/station-detail/presentation/station-detail-screen';
+import { StationListScreen } from '@/features/stations/presentation/station-list-screen';
+import { TimetableScreen } from '@/features/timetable/presentation/timetable-screen';
+import { RouteScreen } from '@/features/trip/presentation/route-screen';
+
+import { Rehearsal } from './rehearsal';
+
+/** After the indexes of search and routing, which the screens ask for. */
+const START_MS = 900;
+
+const ignore = (): void => {};
+
+/** The likeliest first. Each is a function, so that its code loads only in its turn. */
+const PARTS: readonly (() => ReactNode)[] = [
+  () => (
+    <Sheet
+      label=""
+      isOpen
+      header={null}
+      onClose={ignore}
+      onClosed={ignore}
+      onHeight={ignore}
+    >
+      <Suggestions text="a" onPick={ignore} />
+    </Sheet>
+  ),
+  () => <StationDetailScreen />,
+  () => <PlannerScreen />,
+  () => <RouteScreen />,
+  () => <StationListScreen />,
+  () => <TimetableScreen />,
+  () => <FavouritesScreen />,
+  () => <SettingsScreen />,
+  () => <PlacesScreen />,
+];
+
+/** Rehearses the screens one by one, once the first is up. */
+export function WarmScreens(): ReactNode {
+  const [turn, setTurn] = useState(-1);
+  useEffect(() => {
+    const timer = setTimeout(() => setTurn(0), START_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const { lines, stations } = useBundle();
+  const Part = PARTS[turn];
+  if (!Part) return null;
+  const [id] = lines[0].stationIds;
+  const sample = { id, from: id, to: stations[0].id };
+  return (
+    <LocalRouteParamsContext value={sample}>
+      <Rehearsal
+        key={turn}
+        onDone={() => setTurn((now) => Math.max(now, turn + 1))}
+      >
+        <Part />
+      </Rehearsal>
+    </LocalRouteParamsContext>
+  );
+}
