@@ -44,7 +44,9 @@ export function RefusalDialog({ refusal, onClose }: Props): ReactNode {
   }
   return (
     <Dialog title={t('notificationsOff')} onDismiss={onClose} buttons={buttons}>
-      <AppText>{t(isRefused ? reason : 'noNotifications')}</AppText>
+      <AppText size="detail">
+        {t(isRefused ? reason : 'noNotifications')}
+      </AppText>
     </Dialog>
   );
 }
