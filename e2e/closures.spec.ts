@@ -27,7 +27,7 @@ feedTest(
       .poll(() => page.evaluate(() => localStorage['settings/current']))
       .toContain('2027');
 
-    // The rider comes back to the app once the last check is an hour old.
+    // The rider comes back to the app when a check is due.
     feed.publish(release(frozenBundle, { notices: [lineThreeShut] }));
     await page.clock.setSystemTime('2027-01-09T13:05:00+03:30');
     await page.evaluate(() =>
@@ -47,7 +47,7 @@ feedTest(
     await page.goto('/timetable/azadegan');
     await expect(reason).toBeVisible();
     await expect(
-      page.getByText(/^First train .*, last train 16:/),
+      page.getByText('Line 3 is suspended from 17:00 until 23:00.'),
     ).toBeVisible();
   },
 );

@@ -7,7 +7,7 @@ export const timetable = catalogue(
     direction: 'Direction',
     towards: 'Towards {{station}}',
     unknownBoard:
-      'That line or direction does not serve this station. Choose one below.',
+      'The link’s line or direction does not serve this station. Here is one that does.',
     notPublished: 'No timetable published',
     noTrains: 'No trains this way on these days.',
     noneToday: 'No trains this way today',
@@ -42,7 +42,7 @@ export const timetable = catalogue(
     direction: 'جهت',
     towards: 'به سمت {{station}}',
     unknownBoard:
-      'این خط یا جهت از این ایستگاه نمی‌گذرد. یکی را از پایین انتخاب کنید.',
+      'خط یا جهتِ این لینک از این ایستگاه نمی‌گذرد. زمان‌بندی خود ایستگاه را می‌بینید.',
     notPublished: 'زمان‌بندی منتشر نشده است',
     noTrains: 'در این روزها قطاری در این جهت حرکت نمی‌کند.',
     noneToday: 'امروز قطاری در این جهت حرکت نمی‌کند',

@@ -15,16 +15,18 @@ interface Props {
   readonly chosen: Board;
 }
 
-/** Line and direction. The choice lives in the URL, so that it can be linked. */
+/** Line and direction, where there is more than one. The choice lives in the URL, so that it can be linked. */
 export function BoardPicker({ boards, chosen }: Props): ReactNode {
   const t = useStrings('timetable');
   const language = useLanguage();
   const words = useDepartureWords();
   const lines = [...new Set(boards.map(({ line }) => line))];
+  const directions = boards.filter(({ line }) => line === chosen.line);
   const choose = (lineId: string, towardsId?: string): void => {
     const { line, towards } = findBoard(boards, lineId, towardsId) ?? chosen;
     router.setParams({ line: line.id, towards: towards.id });
   };
+  if (boards.length === 1) return null;
   return (
     <View style={styles.pickers}>
       {lines.length > 1 && (
@@ -40,17 +42,17 @@ export function BoardPicker({ boards, chosen }: Props): ReactNode {
           }
         />
       )}
-      <SegmentedControl
-        label={t('direction')}
-        options={boards
-          .filter(({ line }) => line === chosen.line)
-          .map((board) => ({
+      {directions.length > 1 && (
+        <SegmentedControl
+          label={t('direction')}
+          options={directions.map((board) => ({
             value: board.towards.id,
             label: words.towards(board),
           }))}
-        value={chosen.towards.id}
-        onChange={(id) => choose(chosen.line.id, id)}
-      />
+          value={chosen.towards.id}
+          onChange={(id) => choose(chosen.line.id, id)}
+        />
+      )}
     </View>
   );
 }

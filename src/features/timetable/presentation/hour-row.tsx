@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
-import { palettes, radius, space, themedStyles } from '@/core/theme';
+import { radius, space, themedStyles, useColours } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 
 import { shortEndOf } from '../domain/departures';
 import type { ListedTrain } from '../domain/listed-trains';
-import { EXPRESS_ICON, shortMark, STRUCK_OUT } from './marks-key';
+import { EXPRESS_ICON, shortMark } from './marks-key';
 import { useDepartureWords } from './use-departure-words';
 
 interface Props {
@@ -19,10 +19,11 @@ interface Props {
   readonly shortEndIds: readonly string[];
 }
 
-/** An hour's trains. Each is one view, its marks included. */
+/** An hour's trains. Each is one view, unless it carries the express sign. */
 export function HourRow({ hour, trains, next, shortEndIds }: Props): ReactNode {
   const t = useStrings('timetable');
   const styles = useStyles();
+  const colours = useColours();
   const formats = useFormats();
   const words = useDepartureWords();
 
@@ -38,24 +39,29 @@ export function HourRow({ hour, trains, next, shortEndIds }: Props): ReactNode {
         ...(lostTo ? [t('notRunning')] : []),
       ]),
     };
-    return (
+    const box = [styles.cell, isNext && styles.next];
+    const time = (
       <AppText
         key={index}
         size="row"
         weight={isNext ? 'bold' : 'regular'}
         tone={isNext ? 'black' : lostTo ? 'muted' : 'ink'}
-        {...spoken}
-        style={[styles.cell, isNext && styles.next, lostTo && STRUCK_OUT]}
+        {...(!express && spoken)}
+        style={[!express && box, lostTo && styles.lost]}
       >
         {formats.time(train.time) + mark}
-        {express && (
-          <Icon
-            name={EXPRESS_ICON}
-            size={16}
-            colour={isNext ? palettes.light.ink : undefined}
-          />
-        )}
       </AppText>
+    );
+    if (!express) return time;
+    return (
+      <View key={index} accessible {...spoken} style={[box, styles.signed]}>
+        {time}
+        <Icon
+          name={EXPRESS_ICON}
+          size={16}
+          colour={isNext ? colours.black : lostTo && colours.muted}
+        />
+      </View>
     );
   }
 
@@ -87,6 +93,8 @@ const useStyles = themedStyles((colours) => ({
   hour: { minWidth: 32, paddingVertical: space.tight },
   times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   cell: { minWidth: 72, padding: space.tight },
+  signed: { flexDirection: 'row', alignItems: 'center' },
+  lost: { textDecorationLine: 'line-through' },
   next: {
     borderRadius: radius.small,
     overflow: 'hidden',

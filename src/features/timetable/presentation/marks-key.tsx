@@ -12,14 +12,6 @@ import { useDepartureWords } from './use-departure-words';
 
 export const EXPRESS_ICON = 'bolt';
 
-const styles = StyleSheet.create({
-  express: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
-  text: { flex: 1 },
-  struckOut: { textDecorationLine: 'line-through' },
-});
-
-export const STRUCK_OUT = styles.struckOut;
-
 /** Footnote stars: one for the first short end, two for the second. */
 export function shortMark(
   endIds: readonly string[],
@@ -61,3 +53,8 @@ export function MarksKey({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  express: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  text: { flex: 1 },
+});

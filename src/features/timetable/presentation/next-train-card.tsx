@@ -39,13 +39,16 @@ export function NextTrainCard({ board, now }: Props): ReactNode {
           ? t('nextTowards', { station: nameIn(language, board.towards) })
           : towards}
       </AppText>
-      <AppText
-        size={hasTrain ? 'title' : kind === 'shut' ? 'row' : 'heading'}
-        weight="bold"
-      >
-        {headline}
+      <View style={styles.headline}>
+        <AppText
+          size={hasTrain ? 'title' : 'row'}
+          weight="bold"
+          style={styles.text}
+        >
+          {headline}
+        </AppText>
         {isExpress && <Icon name={EXPRESS_ICON} />}
-      </AppText>
+      </View>
       {detail !== '' && <AppText size="detail">{detail}</AppText>}
     </View>
   );
@@ -59,6 +62,8 @@ const useStyles = themedStyles((colours) => ({
     borderCurve: 'continuous',
     backgroundColor: colours.faintTint,
   },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  text: { flexShrink: 1 },
   soon: { backgroundColor: colours.brandWash },
   shut: { backgroundColor: colours.dangerWash },
 }));

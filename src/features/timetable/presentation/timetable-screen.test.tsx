@@ -78,7 +78,7 @@ it('keeps the line and direction in the URL', async () => {
 });
 
 it('says so when a link names a line that is not there', async () => {
-  await openAt('2027-01-09T08:00', '/timetable/tajrish?line=9');
+  await openAt('2027-01-09T08:00', '/timetable/shoush?line=9');
   expect(screen.getByText(/does not serve this station/)).toBeVisible();
   await press('Towards Kahrizak', 'radio');
   expect(screen.queryByText(/does not serve this station/)).toBeNull();
