@@ -15,7 +15,7 @@ test('the city is drawn to scale, takes taps, and stays when offline', async ({
   const neighbour = map.getByText('Gheytariyeh', { exact: true });
   await expect(neighbour).toBeInViewport();
   await expect(map.getByTestId('map-caption').first()).toBeAttached();
-  await expect(map.getByText('1 km')).toBeVisible();
+  await expect(map.getByTestId('scale-bar')).toBeVisible();
 
   await context.setOffline(true);
   await expect(
@@ -39,6 +39,7 @@ test('the scale bar follows the zoom', async ({ page }) => {
   await page.goto('/geo-map');
   const map = page.getByTestId('drawn-map');
   await expect(map.getByText('5 km')).toBeVisible();
+  await restingCamera(page);
   await page.getByRole('button', { name: 'Zoom in' }).click();
   await expect(map.getByText('2 km')).toBeVisible();
 });

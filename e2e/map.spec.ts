@@ -220,6 +220,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
       const texts = bundle.stations.map((station) =>
         language === 'fa' ? station.nameFa : station.nameEn,
       );
+      await restingCamera(page);
       const widths = await names(page)
         .first()
         .evaluate(async (bold, texts) => {

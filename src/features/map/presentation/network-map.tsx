@@ -1,6 +1,7 @@
 import {
   useDeferredValue,
   useEffect,
+  useMemo,
   useState,
   type ReactNode,
   type Ref,
@@ -51,18 +52,22 @@ function useIsLive(): boolean {
 export function NetworkMap({ ref, ...props }: Props): ReactNode {
   const { diagram, terrain, viewport, area, selected } = props;
   const isLive = useIsLive();
-  const opening = onWholePixels(props.opening);
-  const [drawn, setDrawn] = useState(opening);
-  if (!isLive && !isSame(drawn, opening)) setDrawn(opening);
-
-  const limits = limitsOf(diagram, area, useTextScale(), terrain);
+  const textScale = useTextScale();
   // What is off screen is for panning, so the map opens without it.
   const margin = useDeferredValue(OVERSCAN, 0);
-  const windows = windowsOf(
-    drawn,
-    viewport,
-    (terrain ?? diagram).bounds,
-    margin,
+  const [drawn, setDrawn] = useState(() => onWholePixels(props.opening));
+  const opening = onWholePixels(props.opening);
+  if (!isLive && !isSame(drawn, opening)) setDrawn(opening);
+
+  // The compiler keeps neither, and a new one sets up the gestures or draws the map again.
+  const limits = useMemo(
+    () => limitsOf(diagram, area, textScale, terrain),
+    [diagram, area, textScale, terrain],
+  );
+  const { bounds } = limits;
+  const windows = useMemo(
+    () => windowsOf(drawn, viewport, bounds, margin),
+    [drawn, viewport, bounds, margin],
   );
   const scene = useScene(props, drawn.scale, viewport.width, windows);
 

@@ -1,6 +1,7 @@
-import { useEffect, type RefObject } from 'react';
+import { useEffect, useEffectEvent, type RefObject } from 'react';
 
 import { clamp, zoomed, type CameraLimits } from '../../domain/camera';
+import type { Point } from '../../domain/geometry';
 import type { CameraMoves } from './use-camera';
 
 const REST_MS = 120;
@@ -10,6 +11,12 @@ export function useWheelZoom(
   { live, grab, coastTo }: CameraMoves,
   limits: CameraLimits,
 ): void {
+  const zoom = useEffectEvent((factor: number, about: Point) => {
+    grab();
+    live.set(zoomed(live.get(), factor, about, limits));
+  });
+  const comeToRest = useEffectEvent(() => coastTo(live.get(), 0));
+
   useEffect(() => {
     const element = surface.current;
     if (!element) return;
@@ -20,15 +27,14 @@ export function useWheelZoom(
       const about = { x: event.clientX - left, y: event.clientY - top };
       // A pinch on a trackpad arrives as small wheel steps with Ctrl held.
       const steps = -event.deltaY / (event.ctrlKey ? 70 : 300);
-      grab();
-      live.set(zoomed(live.get(), 2 ** clamp(steps, -1, 1), about, limits));
+      zoom(2 ** clamp(steps, -1, 1), about);
       clearTimeout(rest);
-      rest = setTimeout(() => coastTo(live.get(), 0), REST_MS);
+      rest = setTimeout(() => comeToRest(), REST_MS);
     };
     element.addEventListener('wheel', onWheel, { passive: false });
     return () => {
       clearTimeout(rest);
       element.removeEventListener('wheel', onWheel);
     };
-  }, [surface, live, grab, coastTo, limits]);
+  }, [surface]);
 }
