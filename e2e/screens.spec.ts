@@ -1,7 +1,9 @@
 import {
+  brokenWords,
   clippedText,
   doubleText,
   latinText,
+  lightPatchesAtNight,
   seriousViolations,
   smallTargets,
 } from './support/audits';
@@ -36,7 +38,14 @@ for (const [language, locale] of Object.entries(LOCALES)) {
           expect.soft(strays).toEqual([]);
         }
         expect.soft(await clippedText(page)).toEqual([]);
+
+        expect.soft(await lightPatchesAtNight(page), 'at night').toEqual([]);
+        expect
+          .soft(await seriousViolations(page, 'color-contrast'), 'at night')
+          .toEqual([]);
+
         await doubleText(page);
+        expect.soft(await brokenWords(page), 'with text doubled').toEqual([]);
         expect.soft(await clippedText(page), 'with text doubled').toEqual([]);
         expect([...hosts]).toEqual(['127.0.0.1']);
       });

@@ -1,10 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 /** What axe rates serious or critical, contrast included. */
-export async function seriousViolations(page) {
+export async function seriousViolations(page, onlyRule) {
   // A dialog gets its role only once it has faded in.
   await page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The legacy mode saves opening a second page, which only frames need.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await (
+    onlyRule ? axe.withRules(onlyRule) : axe
+  ).analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
@@ -44,27 +48,63 @@ export const latinText = (page) =>
       .filter((text) => /[A-Za-z0-9]/.test(text ?? '')),
   );
 
-/** Scales text as a phone's setting does: not icons, badges, tabs or the map. */
+/** Doubles text as a phone's setting does, up to the limit that each text states. */
 export const doubleText = (page) =>
-  page
-    .locator('body [dir]:not(:has(*), :empty), input')
-    .evaluateAll((elements) =>
-      elements
-        .filter(
-          (element) =>
-            !element.closest(
-              '[role=img], [aria-hidden=true], [data-testid=tab-bar]',
-            ),
-        )
-        .map((element) => {
-          const { fontSize, lineHeight } = getComputedStyle(element);
-          return { element, fontSize, lineHeight };
-        })
-        .forEach(({ element, fontSize, lineHeight }) => {
-          element.style.fontSize = `${parseFloat(fontSize) * 2}px`;
-          element.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
-        }),
+  page.locator('body [dir], input').evaluateAll((elements) => {
+    // The browser drops these two props, so they are read from React.
+    function scaleOf(element) {
+      const key = Object.keys(element).find((name) =>
+        name.startsWith('__reactFiber'),
+      );
+      for (let fiber = element[key]; fiber; fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } =
+          fiber.memoizedProps ?? {};
+        if (allowFontScaling === false) return 1;
+        if (maxFontSizeMultiplier) return Math.min(2, maxFontSizeMultiplier);
+      }
+      return 2;
+    }
+    elements
+      .filter(
+        (element) =>
+          element.matches('input') ||
+          [...element.childNodes].some((node) => node instanceof Text),
+      )
+      .map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight, scale: scaleOf(element) };
+      })
+      .forEach(({ element, fontSize, lineHeight, scale }) => {
+        element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      });
+  });
+
+/** Words that stand on two lines. A number and its unit are one word. */
+export const brokenWords = (page) =>
+  page.evaluate(() => {
+    const broken = [];
+    const texts = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
     );
+    const range = document.createRange();
+    while (texts.nextNode()) {
+      const text = texts.currentNode;
+      if (!text.parentElement.checkVisibility({ visibilityProperty: true }))
+        continue;
+      for (const { 0: word, index } of text.data.matchAll(/[^ \n/–—-]+/g)) {
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const boxes = [...range.getClientRects()].filter(
+          ({ width }) => width > 0,
+        );
+        if (boxes.some(({ top, height }) => top - boxes[0].top > height / 2))
+          broken.push(word);
+      }
+    }
+    return broken;
+  });
 
 /** Text that is cut off by the screen's edge or by a box that does not scroll. */
 export const clippedText = (page) =>
@@ -96,3 +136,25 @@ export const clippedText = (page) =>
       .filter(isClipped)
       .map((element) => element.textContent);
   });
+
+/** Turns the system dark, and gives whatever large is still painted light. */
+export async function lightPatchesAtNight(page) {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.locator('html[data-scheme=dark]').waitFor();
+  return page.locator('#root div, [aria-modal] div').evaluateAll((elements) =>
+    elements
+      .filter((element) => {
+        const { width, height } = element.getBoundingClientRect();
+        const [red, green, blue, alpha = 1] = getComputedStyle(element)
+          .backgroundColor.match(/[\d.]+/g)
+          .map(Number);
+        return (
+          element.checkVisibility({ visibilityProperty: true }) &&
+          Math.min(width, height) > 30 &&
+          alpha > 0.5 &&
+          Math.min(red, green, blue) > 200
+        );
+      })
+      .map((element) => element.textContent.slice(0, 60)),
+  );
+}

@@ -21,14 +21,20 @@ const BUTTON_ROOM = size.target + space.inner;
 /** A bold letter's usual width, as a share of the font size. */
 const LETTER_WIDTH = 0.6;
 
+const MAX_SCALE = 1.5;
+
 /** Large on one line where that fits, and never so large that a word splits. */
-function sizeToFit(title: string, room: number): keyof typeof typeScale {
-  const fits = (text: string, tried: 'title' | 'heading'): boolean =>
-    text.length * LETTER_WIDTH * typeScale[tried].fontSize <= room;
-  if (fits(title, 'title')) return 'title';
-  return title.split(' ').every((word) => fits(word, 'heading'))
-    ? 'heading'
-    : 'row';
+function fitted(
+  title: string,
+  room: number,
+): { size: keyof typeof typeScale; maxFontSizeMultiplier: number } {
+  const spare = (letters: number, tried: keyof typeof typeScale): number =>
+    room / (letters * LETTER_WIDTH * typeScale[tried].fontSize);
+  const longest = Math.max(...title.split(' ').map((word) => word.length));
+  const smaller = spare(longest, 'heading') >= 1 ? 'heading' : 'row';
+  const chosen = spare(title.length, 'title') >= 1 ? 'title' : smaller;
+  const scale = Math.min(MAX_SCALE, spare(longest, chosen));
+  return { size: chosen, maxFontSizeMultiplier: Math.max(1, scale) };
 }
 
 export function TitleSlab({
@@ -47,12 +53,7 @@ export function TitleSlab({
       <View style={styles.head}>
         {hasBackButton && <BackButton />}
         <View style={styles.text}>
-          <AppText
-            role="heading"
-            size={sizeToFit(title, room)}
-            weight="bold"
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText role="heading" {...fitted(title, room)} weight="bold">
             {title}
           </AppText>
           {children}
