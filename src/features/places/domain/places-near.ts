@@ -1,3 +1,4 @@
+import { LONGEST_WALK_METRES } from '@/features/advice/domain/walk';
 import type { Bundle, Place, Station } from '@/features/network/domain/bundle';
 import { stationNearPlace } from '@/features/network/domain/distance';
 
@@ -6,16 +7,13 @@ export interface NearPlace {
   readonly metres: number;
 }
 
-/** The last station of a line is the nearest to whole towns that are not near it. */
-const NEARBY_METRES = 2000;
-
 /** The places within a walk whose nearest station this is, by category. Both go closest first. */
 export function placesNear(bundle: Bundle, station: Station): NearPlace[] {
   const near = bundle.places
     .flatMap((place) => {
       const nearest = stationNearPlace(bundle, place);
       return nearest.station.id === station.id &&
-        nearest.metres <= NEARBY_METRES
+        nearest.metres <= LONGEST_WALK_METRES
         ? { place, metres: nearest.metres }
         : [];
     })

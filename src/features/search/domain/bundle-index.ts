@@ -2,6 +2,7 @@ import { oncePer } from '@/core/domain/once-per';
 import type { Bundle, Place, Station } from '@/features/network/domain/bundle';
 import { streetsOf, type Street } from '@/features/network/domain/streets';
 
+import { UNMET } from './extra-words';
 import {
   foundPlace,
   foundStation,
@@ -58,6 +59,13 @@ function streetsToFind(bundle: Bundle): Street[] {
   );
 }
 
+function wordsSuiting(item: Item): number {
+  if (item.kind === 'street')
+    return SPOT.test(item.street.name) ? 0 : UNMET.streetWord;
+  const isArea = item.kind === 'place' && item.place?.kind === 'neighbourhood';
+  return isArea ? UNMET.area : 0;
+}
+
 const TEXT_KINDS = ['name', 'alias', 'address'] as const;
 
 function indexOf<Indexed extends Item>(
@@ -67,10 +75,10 @@ function indexOf<Indexed extends Item>(
   const entries: Entry<Indexed>[] = [];
   for (const [item, texts] of items) {
     const isStop = ['station', 'line', 'facility'].includes(item.kind);
-    const isStreet = item.kind === 'street' && !SPOT.test(item.street.name);
+    const suits = wordsSuiting(item);
     for (const kind of TEXT_KINDS) {
       for (const text of texts[kind] ?? []) {
-        if (text) entries.push({ item, kind, text, isStop, isStreet });
+        if (text) entries.push({ item, kind, text, isStop, suits });
       }
     }
   }

@@ -1,5 +1,5 @@
 import { COST } from './costs';
-import { UNMET, type ExtraWord } from './extra-words';
+import { OF_ONE_KIND, UNMET, type ExtraWord } from './extra-words';
 import { hitsNeeded, stepsOf, type StepOptions } from './steps';
 import type { Hit, TextIndex } from './text-index';
 
@@ -41,7 +41,7 @@ const burdenOf = (cover: Cover): number =>
   cover.cost +
   (cover.isUnfinished || cover.isGuess ? COST.prefix : 0) +
   (cover.unmet & UNMET.word ? COST.slip : 0) +
-  (cover.unmet & UNMET.streetWord ? COST.prefix : 0);
+  (cover.unmet & OF_ONE_KIND ? COST.prefix : 0);
 
 function keepCheaper(
   covers: Map<number, Cover>,

@@ -3,7 +3,16 @@ import type { TypedRun } from './find-variants';
 import type { WordRole } from './vocabulary';
 
 /** A bit for each kind of typed word that a name may fail to account for. */
-export const UNMET = { stop: 1, city: 2, word: 4, streetWord: 8 } as const;
+export const UNMET = {
+  stop: 1,
+  city: 2,
+  word: 4,
+  streetWord: 8,
+  area: 16,
+} as const;
+
+/** Words that suit one kind of thing, and that any other's name lacks. */
+export const OF_ONE_KIND = UNMET.streetWord | UNMET.area;
 
 /** The price of passing over a typed word that the name lacks. */
 export interface ExtraWord {
@@ -22,6 +31,7 @@ const BY_ROLE: Partial<Record<WordRole, ExtraWord>> = {
   title: STREET_WORD,
   way: STREET_WORD,
   spot: TITLE,
+  area: { ...STREET_WORD, unmet: UNMET.area },
 };
 
 /** The cheapest way to pass over a run of the query, if it may be. */

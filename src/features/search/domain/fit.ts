@@ -31,6 +31,7 @@ const FIT_WITHOUT: Partial<Record<WordRole, Fit>> = {
   title: FIT.short,
   way: FIT.short,
   spot: FIT.short,
+  area: FIT.short,
 };
 
 /**

@@ -8,7 +8,7 @@ import {
 } from './bundle-index';
 import { COST } from './costs';
 import { FIT } from './fit';
-import { isPlain, readingsOf, type Reading } from './readings';
+import { isForAStreet, isPlain, type Reading } from './readings';
 import { search, type Match } from './search-engine';
 
 export interface Scope {
@@ -53,15 +53,13 @@ function unaskedStreets(
 /** What is likelier meant is sought first. Once that is found, the rest get no guesses. */
 export function matchesOf(
   bundle: Bundle,
-  text: string,
+  readings: Reading[],
   scope: Scope,
-  asksForStreet: boolean,
 ): Match<Item>[] {
-  const readings = readingsOf(text.trim());
   const pointsBy = (tried: Reading[]): Match<Item>[] =>
     search(pointIndexOf(bundle), tried, (match) => isWanted(match, scope));
   if (scope.only) return pointsBy(readings);
-  if (!asksForStreet) {
+  if (!isForAStreet(readings)) {
     const points = pointsBy(readings);
     return points.concat(
       unaskedStreets(bundle, readings, points.some(isSureMatch)),

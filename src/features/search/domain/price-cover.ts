@@ -13,6 +13,7 @@ const MINOR_WORD_COST: Partial<Record<WordRole, number>> = {
   title: 1,
   way: 2,
   spot: 2,
+  area: 2,
   kind: 3,
   side: 3,
 };

@@ -3,7 +3,6 @@ import { positionIn } from '@/features/network/domain/coordinates';
 import { metresToStreet } from '@/features/network/domain/streets';
 
 import { isGroup } from './bundle-index';
-import { wordRoles } from './common-words';
 import { FIT } from './fit';
 import { wordsOf } from './fold-text';
 import { foundPin, subjectOf } from './found';
@@ -18,6 +17,7 @@ import {
   type Ranked,
   type ResultMatch,
 } from './order';
+import { isForAStreet, readingsOf } from './readings';
 import { weighStreets } from './weigh-streets';
 
 /** Longer than any name or address that a rider would type or paste. */
@@ -40,13 +40,10 @@ function withMembers(bundle: Bundle, ranked: Ranked[], group: Group): Ranked[] {
   ];
 }
 
-function rankNames(
-  bundle: Bundle,
-  text: string,
-  scope: Scope,
-  asksForStreet: boolean,
-): Ranked[] {
-  const matches = matchesOf(bundle, text, scope, asksForStreet);
+function rankNames(bundle: Bundle, text: string, scope: Scope = {}): Ranked[] {
+  const readings = readingsOf(text.trim());
+  const asksForStreet = isForAStreet(readings);
+  const matches = matchesOf(bundle, readings, scope);
   const rows = matches
     .filter((match): match is ResultMatch => !isGroup(match.entry.item))
     .map((match) => rankedOf(match, asksForStreet))
@@ -58,15 +55,16 @@ function rankNames(
 
 /** Every town has its Taleghani, so a first or last word may say which: "Karaj". */
 function streetsInTown(bundle: Bundle, words: string[]): Ranked[] {
+  if (words.length < 3 || !isForAStreet([{ words, floor: 0 }])) return [];
   return [
     { town: words.slice(-1), street: words.slice(0, -1) },
     { town: words.slice(0, 1), street: words.slice(1) },
   ].flatMap(({ town, street }) => {
-    const [named] = rankNames(bundle, town.join(), {}, false);
+    const [named] = rankNames(bundle, town.join());
     if (!named || named.claim === NO_CLAIM || named.found.kind === 'street')
       return [];
     const centre = named.found.place ?? named.found.station;
-    return rankNames(bundle, street.join(' '), {}, true).filter(
+    return rankNames(bundle, street.join(' ')).filter(
       ({ found, fit }) =>
         found.kind === 'street' &&
         fit <= FIT.most &&
@@ -89,12 +87,11 @@ export function rank(
   }
   if (text.trim().length > MAX_QUERY_LENGTH) return [];
 
-  const words = wordsOf(text);
-  const asksForStreet = words.some((word) => wordRoles().get(word) === 'way');
-  const ranked = rankNames(bundle, text, scope, asksForStreet);
-  if (!asksForStreet || scope.only || words.length < 3 || ranked.some(isSure))
-    return ranked;
-  const inTown = streetsInTown(bundle, words);
+  const ranked = rankNames(bundle, text, scope);
+  const isStreetInDoubt =
+    !ranked.some(isSure) && ranked.some(({ found }) => found.kind === 'street');
+  if (!isStreetInDoubt) return ranked;
+  const inTown = streetsInTown(bundle, wordsOf(text));
   const streets = new Set(inTown.map(({ found }) => subjectOf(found)));
   return [
     ...inTown,

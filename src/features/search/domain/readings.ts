@@ -1,4 +1,4 @@
-import { partGeneralWords } from './common-words';
+import { partGeneralWords, wordRoles } from './common-words';
 import { COST, GUESS_MARGIN } from './costs';
 import { wordsOf } from './fold-text';
 import { onOtherKeyboards } from './keyboard';
@@ -22,6 +22,7 @@ export interface Reading {
 const LINE_NUMBER = /(?:^|\s)(?:line|خط)\s*[\d۰-۹٠-٩](?=\s|$)/gi;
 /** The "-e" or "-ye" that joins a word to the next, which is yet to be typed. */
 const OPEN_EZAFE = /(\S)[\s-]+(?:ye?|e|i)\s*$/i;
+const MIN_LETTERS_FOR_A_FOUND_WORD = 5;
 const MIN_LETTERS_FOR_A_RETYPED_SLIP = 7;
 
 /** As typed, with no slip, other keyboard or word thrown away. */
@@ -63,4 +64,17 @@ export function readingsOf(query: string): Reading[] {
       ? [{ words, ignoresAnyWord: true, floor: Infinity }]
       : []),
   ];
+}
+
+/** Whether a word says "street". A stray letter of another keyboard does not. */
+export function isForAStreet(readings: readonly Reading[]): boolean {
+  const roles = wordRoles();
+  return readings.some(({ words, isRetyped, isParted }) =>
+    words.some(
+      (word) =>
+        roles.get(word) === 'way' &&
+        (word.length >= MIN_LETTERS_FOR_A_FOUND_WORD ||
+          !(isRetyped || isParted)),
+    ),
+  );
 }

@@ -1,7 +1,7 @@
 import { wordRoles } from './common-words';
 import { COST, GUESS_MARGIN } from './costs';
 import { coverQuery, isLoose, type Cover } from './cover-query';
-import { UNMET } from './extra-words';
+import { OF_ONE_KIND, UNMET } from './extra-words';
 import { FIT, fitOf, type Fit } from './fit';
 import { wordsOf } from './fold-text';
 import { pricerFor } from './price-cover';
@@ -16,8 +16,8 @@ export interface Entry<Item> {
   readonly text: string;
   /** The word "station" may be added to it. */
   readonly isStop: boolean;
-  /** So may "street" and a title. */
-  readonly isStreet: boolean;
+  /** The bits of `OF_ONE_KIND` for other words that may be added to it. */
+  readonly suits: number;
 }
 
 export interface SearchIndex<Item> {
@@ -60,9 +60,9 @@ export function buildSearchIndex<Item>(
   };
 }
 
-/** To anything but a street, an added "street" or title is a word that it lacks. */
+/** An added word that does not suit the entry is one that it lacks. */
 function heldTo(entry: Entry<unknown>, cover: Cover): Cover {
-  if (entry.isStreet || !(cover.unmet & UNMET.streetWord)) return cover;
+  if (!(cover.unmet & OF_ONE_KIND & ~entry.suits)) return cover;
   return { ...cover, isGuess: true, unmet: cover.unmet | UNMET.word };
 }
 

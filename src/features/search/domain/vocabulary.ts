@@ -77,16 +77,17 @@ export const ENTRIES = {
   ],
   /** Says that a street is meant, though often by the wrong one of these. */
   way: [
-    'خیابان خیابون خ street st avenue ave road rd جاده',
-    'بلوار بولوار boulevard blvd',
-    'بزرگراه اتوبان ازادراه expressway highway freeway expy hwy',
+    'خیابان خیابون خ khiaban khiabane street st avenue ave av road rd جاده',
+    'بلوار بولوار bolvar bolvare boulevard blvd',
+    'بزرگراه اتوبان ازادراه bozorgrah bozorgrahe otoban otobane expressway highway freeway expy hwy',
   ],
   /** A name is often said with the wrong one of these, or with none. */
   spot: [
     'میدان میدون فلکه م meydan square sq roundabout',
     'چهارراه چهاراه چارراه 4راه 4rah تقاطع crossroads crossroad junction intersection',
-    'محله neighbourhood neighborhood',
   ],
+  /** Says that a neighbourhood is meant. */
+  area: ['محله neighbourhood neighborhood'],
   /** Often left out, but when given it tells two places apart. */
   kind: [
     'دانشگاه daneshgah university uni',

@@ -31,10 +31,10 @@ export function foundNameIn(
   if (found.kind === 'street') return placeNameIn(language, found.street);
   if (found.place) return placeNameIn(language, found.place);
   if (!found.pin) return nameIn(language, found.station);
-  const t = stringsIn(language, 'search');
+  const t = stringsIn(language, 'route');
   const near = nearestStreet(bundle, found.pin);
   return near
-    ? t('pinNear', { street: placeNameIn(language, near.street) })
+    ? t('pinOn', { street: placeNameIn(language, near.street) })
     : t('pin');
 }
 
