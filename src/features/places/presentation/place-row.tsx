@@ -45,19 +45,22 @@ export function PlaceRow({ found }: { found: Result }): ReactNode {
         <AppText size="row" weight="bold" script={scriptOf(name)}>
           {name}
         </AppText>
-        {persianName !== null && (
-          <AppText size="detail" tone="muted" script="fa">
-            {persianName}
-          </AppText>
-        )}
-        {reason !== null && (
-          <AppText size="detail" tone="muted">
-            {reason}
-          </AppText>
-        )}
+        {/* One view for all. The mark keeps a Persian first line from turning it round. */}
         <AppText size="detail">
-          {whereabouts ??
-            (point && lineNamesAt(bundle, point.station, language))}
+          {persianName !== null && (
+            <>
+              {'\u200e'}
+              <AppText size="detail" tone="muted" script="fa">
+                {persianName}
+              </AppText>
+              {'\n'}
+            </>
+          )}
+          {reason !== null && `${reason}\n`}
+          <AppText size="detail">
+            {whereabouts ??
+              (point && lineNamesAt(bundle, point.station, language))}
+          </AppText>
         </AppText>
       </ListRow>
       <View style={styles.actions}>

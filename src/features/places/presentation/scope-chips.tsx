@@ -3,18 +3,14 @@ import type { ReactNode } from 'react';
 import { useStrings } from '@/core/i18n/use-language';
 import { Chip } from '@/core/widgets/chip';
 import { ChipStrip } from '@/core/widgets/chip-strip';
-import { Icon } from '@/core/widgets/icon';
 
 import type { Scope } from '../domain/list-places';
-import { CATEGORY_ICONS } from './category-icons';
 
 interface Props {
   readonly scopes: readonly Scope[];
   readonly chosen: Scope;
   readonly onChange: (scope: Scope) => void;
 }
-
-const ICONS = { ...CATEGORY_ICONS, sights: 'photo-camera' } as const;
 
 export function ScopeChips({ scopes, chosen, onChange }: Props): ReactNode {
   const t = useStrings('places');
@@ -25,7 +21,6 @@ export function ScopeChips({ scopes, chosen, onChange }: Props): ReactNode {
           key={scope}
           role="radio"
           label={t(scope)}
-          leading={scope !== 'all' && <Icon name={ICONS[scope]} size={18} />}
           isChosen={scope === chosen}
           onPress={() => onChange(scope)}
         />

@@ -66,6 +66,7 @@ function wordsSuiting(item: Item): number {
   return isArea ? UNMET.area : 0;
 }
 
+const STOPS: Item['kind'][] = ['station', 'line', 'facility'];
 const TEXT_KINDS = ['name', 'alias', 'address'] as const;
 
 function indexOf<Indexed extends Item>(
@@ -74,11 +75,13 @@ function indexOf<Indexed extends Item>(
 ): SearchIndex<Indexed> {
   const entries: Entry<Indexed>[] = [];
   for (const [item, texts] of items) {
-    const isStop = ['station', 'line', 'facility'].includes(item.kind);
+    const isStop = STOPS.includes(item.kind);
     const suits = wordsSuiting(item);
+    const isWholeOnly = isGroup(item);
     for (const kind of TEXT_KINDS) {
       for (const text of texts[kind] ?? []) {
-        if (text) entries.push({ item, kind, text, isStop, suits });
+        if (text)
+          entries.push({ item, kind, text, isStop, suits, isWholeOnly });
       }
     }
   }

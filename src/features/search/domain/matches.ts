@@ -21,14 +21,11 @@ export interface Scope {
 /** Fewer letters start hundreds of streets, none of which would show. */
 const MIN_STREET_LETTERS = 3;
 
-function isWanted(
-  { entry: { item }, fit }: Match<Item>,
-  { only, findsFacilities }: Scope,
-): boolean {
+function isWanted(item: Item, { only, findsFacilities }: Scope): boolean {
   if (!isGroup(item)) return item.kind === (only ?? item.kind);
   if (item.kind === 'facility' && !findsFacilities) return false;
   const kind = item.kind === 'category' ? 'place' : 'station';
-  return fit <= FIT.guessed && kind === (only ?? kind);
+  return kind === (only ?? kind);
 }
 
 const isSureMatch = ({ fit }: Match<Item>): boolean => fit !== FIT.similar;
@@ -57,7 +54,7 @@ export function matchesOf(
   scope: Scope,
 ): Match<Item>[] {
   const pointsBy = (tried: Reading[]): Match<Item>[] =>
-    search(pointIndexOf(bundle), tried, (match) => isWanted(match, scope));
+    search(pointIndexOf(bundle), tried, (item) => isWanted(item, scope));
   if (scope.only) return pointsBy(readings);
   if (!isForAStreet(readings)) {
     const points = pointsBy(readings);

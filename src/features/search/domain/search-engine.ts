@@ -18,6 +18,8 @@ export interface Entry<Item> {
   readonly isStop: boolean;
   /** The bits of `OF_ONE_KIND` for other words that may be added to it. */
   readonly suits: number;
+  /** A part of it finds nothing. */
+  readonly isWholeOnly: boolean;
 }
 
 export interface SearchIndex<Item> {
@@ -69,6 +71,7 @@ function heldTo(entry: Entry<unknown>, cover: Cover): Cover {
 function matchesFor<Item>(
   { texts, entries, itemOf, impliedWords }: SearchIndex<Item>,
   reading: Reading,
+  isWanted: (item: Item) => boolean,
 ): Match<Item>[] {
   const { words, forgivesSlips = false, ignoresAnyWord = false } = reading;
   if (words.join('') === '' || words.length > MAX_QUERY_WORDS) return [];
@@ -80,11 +83,13 @@ function matchesFor<Item>(
   for (const covered of coverQuery(texts, words, options)) {
     const at = covered.phrase;
     const entry = entries[at];
+    if (!isWanted(entry.item)) continue;
     const cover = heldTo(entry, covered);
     const cost = priceOf(cover, entry.kind);
     if (cost === Infinity) continue;
     const liberty = cover.cost + (reading.isRetyped ? COST.otherKeyboard : 0);
     const fit = fitOf(texts, reading, cover, entry);
+    if (entry.isWholeOnly && fit > FIT.guessed) continue;
     matches.push({ entry, at, cost, liberty, isGuess: isLoose(cover), fit });
   }
   return matches;
@@ -94,15 +99,14 @@ function matchesFor<Item>(
 export function search<Item>(
   index: SearchIndex<Item>,
   readings: readonly Reading[],
-  isWanted: (match: Match<Item>) => boolean = () => true,
+  isWanted: (item: Item) => boolean = () => true,
 ): Match<Item>[] {
   const matches: Match<Item>[] = [];
   let best = { cost: Infinity, liberty: 0 };
   let bestSure = best;
   for (const reading of readings) {
     if (bestSure.cost < reading.floor) continue;
-    for (const match of matchesFor(index, reading)) {
-      if (!isWanted(match)) continue;
+    for (const match of matchesFor(index, reading, isWanted)) {
       matches.push(match);
       if (match.cost < best.cost) best = match;
       if (match.fit !== FIT.similar && match.cost < bestSure.cost)

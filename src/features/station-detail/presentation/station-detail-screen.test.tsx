@@ -43,7 +43,7 @@ it('names nearby places in both scripts, and leads to each', async () => {
 });
 
 const scrollDown = (y) =>
-  fireEvent.scroll(screen.getByRole('tab', { name: 'Taxi' }), {
+  fireEvent.scroll(screen.getByLabelText('Taxi'), {
     nativeEvent: { contentOffset: { y } },
   });
 

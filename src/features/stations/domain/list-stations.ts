@@ -20,6 +20,8 @@ export interface ListedStation {
 
 /** Beyond these, a street only shares a word with the one that was meant. */
 const MOST_STREETS = 3;
+/** Fewer letters start some place near every station. */
+const MIN_PLACE_LETTERS = 2;
 
 function stationsOf(bundle: Bundle, found: Result): ListedStation[] {
   const { isSimilar } = found;
@@ -62,7 +64,10 @@ export function listStations(
   query: string,
 ): readonly ListedStation[] {
   if (query.trim() === '') return alphabetical[language](bundle);
-  const results = find(bundle, query, { findsFacilities: true });
+  const results = find(bundle, query, {
+    findsFacilities: true,
+    only: query.trim().length < MIN_PLACE_LETTERS ? 'station' : undefined,
+  });
   const best = new Map<Station, ListedStation>();
   for (const found of withFewStreets(bundle, results)) {
     for (const listed of stationsOf(bundle, found)) {
