@@ -2,14 +2,14 @@ import { useEffect } from 'react';
 
 import type { Bundle } from '@/features/network/domain/bundle';
 import { routerFor } from '@/features/routing/domain/router';
-import { find } from '@/features/search/domain/find';
+import { SEARCH_WARM_UP } from '@/features/search/domain/bundle-index';
 
 /** Leaves the first screen, and any tap, room between the steps. */
 const START_MS = 700;
 const GAP_MS = 100;
 
 const STEPS: readonly ((bundle: Bundle) => unknown)[] = [
-  (bundle) => find(bundle, 'a'),
+  ...SEARCH_WARM_UP,
   (bundle) => routerFor(bundle).warm(),
 ];
 

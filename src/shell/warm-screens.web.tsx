@@ -16,7 +16,7 @@ import { RouteScreen } from '@/features/trip/presentation/route-screen';
 import { Rehearsal } from './rehearsal';
 
 /** After the indexes of search and routing, which the screens ask for. */
-const START_MS = 900;
+const START_MS = 1100;
 
 const ignore = (): void => {};
 

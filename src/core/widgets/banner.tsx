@@ -86,25 +86,28 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
             size={26}
             colour={colours[message.tone]}
           />
-          <AppText
-            size="row"
-            weight="bold"
-            tone={message.tone}
-            style={styles.text}
-          >
-            {text}
-          </AppText>
           <Deliberate>
-            {message.action && (
-              <Button
-                kind="small"
-                label={message.action.label(language)}
-                onPress={() => {
-                  setMessage(null);
-                  message.action?.onPress();
-                }}
-              />
-            )}
+            <View style={styles.text}>
+              <AppText
+                size="row"
+                weight="bold"
+                tone={message.tone}
+                maxFontSizeMultiplier={1.4}
+                style={styles.words}
+              >
+                {text}
+              </AppText>
+              {message.action && (
+                <Button
+                  kind="small"
+                  label={message.action.label(language)}
+                  onPress={() => {
+                    setMessage(null);
+                    message.action?.onPress();
+                  }}
+                />
+              )}
+            </View>
             <RoundButton
               icon="close"
               fill="none"
@@ -136,5 +139,12 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.slab,
     backgroundColor: colours.paper,
   },
-  text: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.snug,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 }));
