@@ -109,5 +109,8 @@ export function importWorkbooks(
     outputs.push([file, tableText([['line', 'date'], ...rows])]);
   }
   writeFiles(outputs);
-  return { imported, notes: [...books.flatMap(({ notes }) => notes), ...passed] };
+  return {
+    imported,
+    notes: [...books.flatMap(({ notes }) => notes), ...passed],
+  };
 }

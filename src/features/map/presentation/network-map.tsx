@@ -11,15 +11,14 @@ import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '@/core/widgets/direction-view';
 
 import { isSame, onWholePixels, type Camera } from '../domain/camera';
-import { limitsOf } from '../domain/framing';
 import { scaled, type Box, type Point, type Size } from '../domain/geometry';
 import { windowsOf } from '../domain/window';
 import { LiveMap, type MapHandle, type MapTouches } from './camera/live-map';
 import { layerStyle } from './drawing/layer-style';
-import { OVERSCAN } from './drawing/moving-layer';
+import { IS_STILL_FIRST, OVERSCAN } from './drawing/moving-layer';
 import { SceneDrawing } from './drawing/scene-drawing';
 import { SelectionMark } from './drawing/selection-mark';
-import { useScene, useTextScale, type SceneLook } from './use-scene';
+import { useScene, type SceneLook } from './use-scene';
 
 export type { MapHandle };
 
@@ -38,38 +37,53 @@ interface Props extends SceneLook, MapTouches {
   readonly overlay?: (scale: number) => ReactNode;
 }
 
-let hasShownAMap = false;
+let isLiveAtOnce = !IS_STILL_FIRST;
 
-/** Reanimated and the gestures are slow to load, so the app's first map is shown before them. */
+/** Reanimated and the gestures are slow to load, so a browser is shown its first map before them. */
 function useIsLive(): boolean {
   useEffect(() => {
-    hasShownAMap = true;
+    isLiveAtOnce = true;
   }, []);
-  return useDeferredValue(true, hasShownAMap);
+  return useDeferredValue(true, isLiveAtOnce);
 }
 
 /** A diagram that pans, zooms and takes taps. */
-export function NetworkMap({ ref, ...props }: Props): ReactNode {
-  const { diagram, terrain, viewport, area, selected } = props;
+export function NetworkMap({
+  ref,
+  label,
+  diagram,
+  featuredIds,
+  terrain,
+  decorate,
+  viewport,
+  area,
+  opening: wanted,
+  selected,
+  marks,
+  overlay,
+  onTap,
+  onDoubleTap,
+  onLongPress,
+}: Props): ReactNode {
   const isLive = useIsLive();
-  const textScale = useTextScale();
   // What is off screen is for panning, so the map opens without it.
   const margin = useDeferredValue(OVERSCAN, 0);
-  const [drawn, setDrawn] = useState(() => onWholePixels(props.opening));
-  const opening = onWholePixels(props.opening);
+  const [drawn, setDrawn] = useState(() => onWholePixels(wanted));
+  const opening = onWholePixels(wanted);
   if (!isLive && !isSame(drawn, opening)) setDrawn(opening);
 
-  // The compiler keeps neither, and a new one sets up the gestures or draws the map again.
-  const limits = useMemo(
-    () => limitsOf(diagram, area, textScale, terrain),
-    [diagram, area, textScale, terrain],
-  );
-  const { bounds } = limits;
+  const { bounds } = terrain ?? diagram;
+  // The compiler keeps no value across the hook below, and a new one would draw the map again.
   const windows = useMemo(
     () => windowsOf(drawn, viewport, bounds, margin),
     [drawn, viewport, bounds, margin],
   );
-  const scene = useScene(props, drawn.scale, viewport.width, windows);
+  const scene = useScene(
+    { diagram, featuredIds, terrain, decorate },
+    drawn.scale,
+    viewport.width,
+    windows,
+  );
 
   const mark = selected && scaled(selected, scene.scale);
   const isWrittenOn =
@@ -79,7 +93,7 @@ export function NetworkMap({ ref, ...props }: Props): ReactNode {
     <>
       <SceneDrawing scene={scene} window={windows.drawn} />
       {mark && <SelectionMark at={mark} isHollow={isWrittenOn} />}
-      {props.marks?.(scene.scale)}
+      {marks?.(scene.scale)}
     </>
   );
   const placed = [{ translateX: drawn.x }, { translateY: drawn.y }];
@@ -90,10 +104,17 @@ export function NetworkMap({ ref, ...props }: Props): ReactNode {
     >
       {isLive ? (
         <LiveMap
-          {...props}
+          label={label}
+          diagram={diagram}
+          terrain={terrain}
+          viewport={viewport}
+          area={area}
+          opening={wanted}
+          onTap={onTap}
+          onDoubleTap={onDoubleTap}
+          onLongPress={onLongPress}
           ref={ref}
           scene={scene}
-          limits={limits}
           drawn={drawn}
           onRedraw={setDrawn}
         >
@@ -104,7 +125,7 @@ export function NetworkMap({ ref, ...props }: Props): ReactNode {
           {drawing}
         </View>
       )}
-      {props.overlay?.(scene.scale)}
+      {overlay?.(scene.scale)}
     </DirectionView>
   );
 }

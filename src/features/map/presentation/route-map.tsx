@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
@@ -8,7 +8,6 @@ import { diagramOf } from '../domain/diagram';
 import type { Size } from '../domain/geometry';
 import { gridPointOfRider, type RiderPosition } from '../domain/rider-position';
 import { routeScene, type RouteLeg } from '../domain/route-scene';
-import type { Picture } from '../domain/scene';
 import { StillMap } from './still-map';
 
 interface Props {
@@ -29,14 +28,17 @@ function useRides(legs: readonly RouteLeg[]): readonly RouteLeg[] {
 }
 
 /** A journey on the schematic, fitted to the box that it is given. */
-export function RouteMap(props: Props): ReactNode {
+export function RouteMap({ legs: given, position }: Props): ReactNode {
   const t = useStrings('map');
   const language = useLanguage();
-  const diagram = diagramOf(useBundle());
-  const legs = useRides(props.legs);
-  const { position } = props;
-  const pictureFor = (size: Size): Picture =>
-    routeScene(diagram, legs, size, language);
+  const bundle = useBundle();
+  const legs = useRides(given);
+  // The rider's mark moves each minute, and the picture stays.
+  const pictureFor = useCallback(
+    (size: Size) => routeScene(diagramOf(bundle), legs, size, language),
+    [bundle, legs, language],
+  );
+  const diagram = diagramOf(bundle);
   const nameOf = (id: string): string =>
     nameIn(language, diagram.stopOf(id).station);
   return (

@@ -6,6 +6,7 @@ import { extentAround, extentsMeet } from './extent';
 import { metresToPaths } from './path-distance';
 import { type Path, type Shape, unpackShape } from './paths';
 import { ROAD_CLASSES, type RoadClass } from './road-class';
+import type { Steps } from './steps';
 
 /** A road with a name. Namesakes that do not meet are different streets. */
 export interface Street extends Road {
@@ -63,6 +64,16 @@ const stretchesIn = oncePer((packed: Road['paths']) => {
 
 export function stretchesOf(road: Road): readonly Stretch[] {
   return stretchesIn(road.paths);
+}
+
+const ROADS_IN_A_STEP = 150;
+
+/** Decodes every road ahead of need, a few at a time. */
+export function* decodeStreets(bundle: Bundle): Steps<void> {
+  for (const [at, road] of (bundle.streetMap?.roads ?? []).entries()) {
+    if (at % ROADS_IN_A_STEP === 0) yield;
+    stretchesOf(road);
+  }
 }
 
 /** In no order, and with both carriageways of a divided road. */

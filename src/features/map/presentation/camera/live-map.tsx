@@ -1,11 +1,11 @@
-import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
 
 import { motion } from '@/core/theme';
 
 import { gridPointAt, zoomed } from '../../domain/camera';
-import type { Diagram } from '../../domain/diagram';
 import {
   closeUpOf,
+  limitsOf,
   revealing,
   stationTapped,
   wholeMap,
@@ -13,6 +13,7 @@ import {
 import { centreOf, type Box, type Point } from '../../domain/geometry';
 import type { Scene } from '../../domain/scene';
 import { MovingMap } from '../drawing/moving-map';
+import { useTextScale } from '../use-scene';
 import { TouchSurface } from './touch-surface';
 import { useCamera, type CameraSetting } from './use-camera';
 
@@ -37,17 +38,25 @@ export interface MapTouches {
 interface Props extends CameraSetting, MapTouches {
   readonly ref: Ref<MapHandle>;
   readonly label: string;
-  readonly diagram: Diagram;
   readonly scene: Scene;
   /** The scene, drawn. */
   readonly children: ReactNode;
 }
 
 /** Puts a drawing under the rider's fingers. */
-export function LiveMap({ ref, ...props }: Props): ReactNode {
-  const { diagram, area, limits, onTap, onLongPress } = props;
+export function LiveMap(props: Props): ReactNode {
+  const { ref, diagram, terrain, area, onTap, onLongPress } = props;
+  const textScale = useTextScale();
+  // New limits would set the gestures up again.
+  const limits = useMemo(
+    () => limitsOf(diagram, area, textScale, terrain),
+    [diagram, area, textScale, terrain],
+  );
   const { labels, scale } = props.scene;
-  const { live, glideTo, coastTo, cutTo, settle, grab } = useCamera(props);
+  const { live, glideTo, coastTo, cutTo, settle, grab } = useCamera(
+    props,
+    limits,
+  );
 
   useImperativeHandle(ref, () => ({
     zoomBy: (by) => glideTo(zoomed(live.get(), by, centreOf(area), limits)),

@@ -32,7 +32,6 @@ export interface CameraSetting {
   readonly terrain?: Terrain;
   readonly viewport: Size;
   readonly area: Box;
-  readonly limits: CameraLimits;
   readonly opening: Camera;
   /** What the map was last drawn for. */
   readonly drawn: Camera;
@@ -82,9 +81,11 @@ function animate(
  * One transform moves a drawing that is larger than the screen. React draws
  * again only when a zoom ends or the drawing no longer covers the screen.
  */
-export function useCamera(setting: CameraSetting): CameraRig {
+export function useCamera(
+  setting: CameraSetting,
+  { bounds }: CameraLimits,
+): CameraRig {
   const { diagram, viewport, area, opening, drawn, onRedraw } = setting;
-  const { bounds } = setting.limits;
   const isRoaming = setting.terrain !== undefined;
   const live = useSharedValue<Camera>(drawn);
   const requested = useSharedValue<Camera>(drawn);

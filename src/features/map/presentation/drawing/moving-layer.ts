@@ -4,3 +4,6 @@ import type { ViewStyle } from 'react-native';
 export const OVERSCAN = 210;
 
 export const movingLayer: ViewStyle = {};
+
+/** Going live would make each of the map's native views a second time. */
+export const IS_STILL_FIRST: boolean = false;

@@ -3,3 +3,5 @@ export const OVERSCAN = 600;
 
 /** Has the compositor move the map, with no repaint. */
 export const movingLayer = { willChange: 'transform' };
+
+export const IS_STILL_FIRST = true;
