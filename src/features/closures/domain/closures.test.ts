@@ -1,7 +1,7 @@
 import { atStation, routerFor } from '@/features/routing/domain/router';
 import { frozenBundle as bundle } from '@/testing/frozen-bundle';
 
-import { notice } from '../testing/notices';
+import { cancellation, notice } from '../testing/notices';
 import { avoidedAt, avoidingFrom } from './avoided';
 import { conditionsOn } from './conditions-on';
 import { noticesFor } from './notices-for';
@@ -40,6 +40,25 @@ describe('a notice’s stoppage', () => {
   it('leaves out a notice that is only text', () => {
     expect(closuresOn(bundle, [notice('17:00', '23:00')], SATURDAY)).toEqual(
       [],
+    );
+  });
+});
+
+describe('a cancelled line', () => {
+  const cancelled = { ...bundle, specialServices: [cancellation(['7'])] };
+
+  it('is shut from midnight to midnight', () => {
+    expect(closuresOn(cancelled, [], SATURDAY)).toMatchObject([
+      { reason: 'cancelled', lineIds: ['7'], from: 0, until: 1440 },
+    ]);
+  });
+
+  it('keeps the late trains of the night before, and loses its own', () => {
+    const pattern = bundle.timetable.find(({ lineId }) => lineId === '7');
+    const starts = { SAT_WED: [1450], THU: [], FRI_HOL: [1450] };
+    const timetable = [...bundle.timetable, { ...pattern, starts }];
+    expect(closuresOn({ ...cancelled, timetable }, [], SATURDAY)).toMatchObject(
+      [{ from: 180, until: 1620 }],
     );
   });
 });

@@ -11,9 +11,9 @@ import type { ServiceNotice } from '@/features/updates/domain/manifest';
 
 import type { AvoidedStation } from './avoided';
 import {
+  cancellationsOn,
   stoppageByRider,
   stoppagesByNotice,
-  stoppagesByService,
   type Stoppage,
 } from './stoppage';
 
@@ -42,9 +42,7 @@ function buildConditions(
 ): DayConditions {
   const closures = [
     ...notices.flatMap((notice) => stoppagesByNotice(bundle, notice, date)),
-    ...(bundle.specialServices ?? []).flatMap((service) =>
-      stoppagesByService(service, date),
-    ),
+    ...cancellationsOn(bundle, date),
     ...avoided
       .filter(({ stationId }) => findStation(bundle, stationId))
       .map((station) => stoppageByRider(station, date)),

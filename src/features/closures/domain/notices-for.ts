@@ -4,7 +4,7 @@ import { oneLinePerNumber } from '@/features/network/domain/lookup';
 import type { ServiceNotice } from '@/features/updates/domain/manifest';
 
 import type { Period } from './period';
-import { periodOn, stoppagesByService, type Stoppage } from './stoppage';
+import { cancellationsOn, periodOn, type Stoppage } from './stoppage';
 
 /** The times, lines and stations that a screen or a text shows. */
 export interface Shown {
@@ -67,7 +67,7 @@ export function noticesFor(
 
 /** A cancelled line belongs wherever a notice that suspended it would. */
 export function cancellationsFor(bundle: Bundle, shown: Shown): Stoppage[] {
-  return (bundle.specialServices ?? [])
-    .flatMap((service) => stoppagesByService(service, shown.date))
-    .filter((stoppage) => belongs(bundle, stoppage, shown));
+  return cancellationsOn(bundle, shown.date).filter((stoppage) =>
+    belongs(bundle, stoppage, shown),
+  );
 }

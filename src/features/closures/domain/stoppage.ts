@@ -1,5 +1,6 @@
-import type { ServiceTime } from '@/core/domain/minutes';
+import { MINUTES_PER_DAY, type ServiceTime } from '@/core/domain/minutes';
 import type { Bundle, SpecialService } from '@/features/network/domain/bundle';
+import { hasTimetable } from '@/features/network/domain/has-timetable';
 import {
   endOfServiceDay,
   NIGHT_ENDS,
@@ -56,9 +57,24 @@ export function isCancellation({ effect, timetable }: SpecialService): boolean {
   return effect === 'replaces' && timetable.length === 0;
 }
 
+/** A line with no timetable may. */
+function runsPastMidnight(bundle: Bundle, lineId: string): boolean {
+  if (!hasTimetable(bundle, lineId)) return true;
+  return [bundle, ...(bundle.specialServices ?? [])]
+    .flatMap(({ timetable }) => timetable)
+    .filter((pattern) => pattern.lineId === lineId)
+    .some(
+      ({ starts, offsets }) =>
+        Math.max(...Object.values(starts).flat()) + Math.max(...offsets) >=
+        MINUTES_PER_DAY,
+    );
+}
+
+/** None for a service that runs trains. Its days begin and end at `time`. */
 export function stoppagesByService(
   service: SpecialService,
   date: string,
+  time: ServiceTime = NIGHT_ENDS,
 ): Stoppage[] {
   if (!isCancellation(service)) return [];
   const { lineIds, fromDate, untilDate } = service;
@@ -70,10 +86,18 @@ export function stoppagesByService(
       effect: 'suspended',
       lineIds,
       stationIds: [],
-      from: timeOnDate(date, { date: fromDate, time: NIGHT_ENDS }),
-      until: timeOnDate(date, endOfServiceDay(untilDate)),
+      from: timeOnDate(date, { date: fromDate, time }),
+      until: timeOnDate(date, { date: untilDate, time }) + MINUTES_PER_DAY,
     },
   ];
+}
+
+/** A cancelled day turns at midnight, unless trains run then, which belong to the day before. */
+export function cancellationsOn(bundle: Bundle, date: string): Stoppage[] {
+  return (bundle.specialServices ?? []).filter(isCancellation).flatMap((it) => {
+    const isLate = it.lineIds.some((id) => runsPastMidnight(bundle, id));
+    return stoppagesByService(it, date, isLate ? NIGHT_ENDS : 0);
+  });
 }
 
 export function stoppageByRider(

@@ -121,7 +121,6 @@ it.each([
   ['7 12:00', 'on Saturday 9 January'],
   ['9 00:10', 'today'],
   ['9 12:00', 'today'],
-  ['10 00:10', 'tonight'],
 ])('at %s, a cancelled Saturday is "%s"', (now, period) => {
   const { date } = at(now);
   const [cancelled] = stoppagesByService(cancellation(['7']), date);
@@ -139,6 +138,9 @@ it('does not call a station closed that the rider avoids', () => {
   const words = wordsAt();
   expect(words.headline(avoided, SATURDAY)).toBe('No way there without Mellat');
   expect(words.sentence(avoided, SATURDAY)).toBe('Avoiding Mellat today.');
+  expect(wordsAt('10 00:10').sentence(avoided, SATURDAY)).toBe(
+    'Avoiding Mellat tonight.',
+  );
   expect(words.detail(avoided)).toBeUndefined();
 });
 
