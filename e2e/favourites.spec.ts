@@ -1,4 +1,5 @@
 import { storedFavourites } from '../src/features/favourites/testing/stored-favourites';
+import { frozenBundle } from '../src/testing/frozen-bundle';
 import {
   clippedText,
   doubleText,
@@ -14,7 +15,9 @@ const WORK = ['tajrish', 'baharestan', 'Work'];
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const trip = (page, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}, .*Leave`) });
-const bins = (page) => page.getByRole('button', { name: /^Delete: / });
+/** Each row's one control. */
+const controls = (page) =>
+  page.getByRole('button', { name: /^(Delete|Edit): / });
 
 async function star(page) {
   await button(page, 'Add to favourites').click();
@@ -66,24 +69,19 @@ test('a trip is saved, renamed by a long press, re-planned and replaced', async 
   await expect(page.getByText('saved as “<b>Work</b>”')).toBeVisible();
   await button(page, 'Replace').click();
   await page.goBack();
-  await expect(button(page, 'Delete: <b>Work</b>')).toBeVisible();
+  await expect(button(page, 'Edit: <b>Work</b>')).toBeVisible();
 });
 
-test('a double tap on a bin deletes one trip, not the one that moves up', async ({
+test('a double tap on a bin deletes one station, not the one that moves up', async ({
   page,
 }) => {
-  const trips = ['qolhak', 'mosalla', 'taleghani'].map((id) => [
-    'tajrish',
-    id,
-    id,
-  ]);
-  await seedStorage(page, storedFavourites([], trips));
+  await seedStorage(page, storedFavourites(['qolhak', 'mosalla', 'taleghani']));
   await page.goto('/favourites');
-  await bins(page).first().dblclick({ delay: 60 });
+  await controls(page).first().dblclick({ delay: 60 });
   await expect(page.getByText('Deleted from your favourites.')).toBeVisible();
-  await expect(bins(page)).toHaveCount(2);
+  await expect(controls(page)).toHaveCount(2);
   await button(page, 'Undo').click();
-  await expect(bins(page)).toHaveCount(3);
+  await expect(controls(page)).toHaveCount(3);
 });
 
 test('a double tap saves once, and stars once', async ({ page }) => {
@@ -94,7 +92,7 @@ test('a double tap saves once, and stars once', async ({ page }) => {
   await page.goto('/station/tajrish');
   await button(page, 'Add to favourites').dblclick({ delay: 60 });
   await page.goto('/favourites');
-  await expect(bins(page)).toHaveCount(2);
+  await expect(controls(page)).toHaveCount(2);
 });
 
 test('a hold that goes on to slide only opens Rename', async ({ page }) => {
@@ -109,7 +107,26 @@ test('a hold that goes on to slide only opens Rename', async ({ page }) => {
   }
   await send('touchEnd');
   await button(page, 'Cancel').click();
-  await expect(bins(page)).toHaveCount(1);
+  await expect(controls(page)).toHaveCount(1);
+});
+
+test('of 500 trips only those near the view exist, and the last can be reached', async ({
+  page,
+}) => {
+  const ids = frozenBundle.stations.map(({ id }) => id);
+  const trips = ids
+    .slice(0, 20)
+    .flatMap((from) => ids.slice(20, 45).map((to) => [from, to, 'Trip']));
+  await seedStorage(page, storedFavourites(['tajrish'], trips));
+  await page.goto('/favourites');
+  await controls(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(button(page, 'Delete: Tajrish')).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass({ intervals: [0] });
+  await expect.poll(() => controls(page).count()).toBeLessThan(60);
 });
 
 test("two tabs keep each other's stars", async ({ page, context }) => {
@@ -120,7 +137,7 @@ test("two tabs keep each other's stars", async ({ page, context }) => {
   await star(page);
   await star(other);
   await page.goto('/favourites');
-  await expect(bins(page)).toHaveCount(2);
+  await expect(controls(page)).toHaveCount(2);
 });
 
 test('a star that does not fit in storage is reported, and not shown', async ({

@@ -8,7 +8,7 @@ import {
   smallTargets,
 } from './support/audits';
 import { feedTest } from './support/feed';
-import { stationPoints, tapStation } from './support/map';
+import { sheetAtRest, stationPoints, tapStation } from './support/map';
 import { seedStorage } from './support/records';
 import { expect, LOCALES, test } from './support/test';
 
@@ -30,14 +30,16 @@ test('a saved trip shows its next train with no tap, and hides no station', asyn
 }) => {
   await saveTrip(page);
   await page.goto('/');
-  await expect(card(page)).toContainText('08:09 – 09:15');
+  await expect(card(page)).toContainText(
+    /To Meydan-e Valiasr08:09.*arrive\s09:15To Karaj/,
+  );
   const { y: cardTop } = await card(page).boundingBox();
   const stations = [...(await stationPoints(page)).values()];
   expect(Math.max(...stations.map(({ y }) => y))).toBeLessThan(cardTop);
   await card(page)
     .getByRole('button', { name: /way back/i })
     .click();
-  await expect(card(page)).toContainText('Meydan-e Valiasr to Karaj');
+  await expect(page).toHaveURL('/route?from=meydan-e-valiasr&to=karaj');
 });
 
 test('a trip under way takes the place of the saved ones', async ({ page }) => {
@@ -73,6 +75,21 @@ feedTest(
 for (const [language, locale] of Object.entries(LOCALES)) {
   test.describe(`on a small phone in ${language}`, () => {
     test.use({ locale, viewport: { width: 360, height: 640 } });
+
+    test('a tall sheet hides neither its station nor its actions', async ({
+      page,
+    }) => {
+      await page.goto('/');
+      await tapStation(page, 'eram-e-sabz');
+      await sheetAtRest(page);
+      const sheet = page.getByRole('dialog');
+      const { y } = (await stationPoints(page)).get('eram-e-sabz');
+      const search = await page.getByRole('textbox').boundingBox();
+      expect(y).toBeGreaterThan(search.y + search.height);
+      expect(y).toBeLessThan((await sheet.boundingBox()).y);
+      for (const action of (await sheet.getByRole('button').all()).slice(-4))
+        await expect(action).toBeInViewport({ ratio: 1 });
+    });
 
     test('the card and the sheet pass the access checks', async ({ page }) => {
       async function audit() {

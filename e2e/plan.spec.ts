@@ -1,4 +1,5 @@
 import { storedFavourites } from '../src/features/favourites/testing/stored-favourites';
+import { sheetAtRest } from './support/map';
 import { seedStorage } from './support/records';
 import { expect, LOCALES, test } from './support/test';
 
@@ -65,6 +66,7 @@ test('a result drawn ahead leaves nothing behind in another trip', async ({
   await page.getByRole('button', { name: /^Sadeghiyeh, Line/ }).click();
   await page.getByRole('textbox', { name: 'To' }).fill('Chitgar');
   await page.getByRole('button', { name: /^Chitgar, Line/ }).click();
+  await page.getByRole('button', { name: 'Leave now' }).click();
   await page.getByRole('radio', { name: 'Arrive by' }).click();
   await expect(page.getByText(/^Arrive \d/)).toBeAttached();
 
@@ -99,10 +101,69 @@ test('a time that has passed is planned for tomorrow', async ({ page }) => {
   await page.goto('/plan');
   await page.getByRole('textbox', { name: 'From' }).fill('Tajrish');
   await page.getByRole('textbox', { name: 'To' }).fill('Baharestan');
+  await page.getByRole('button', { name: 'Leave now' }).click();
   await page.getByRole('textbox', { name: 'Time' }).fill('630');
-  await expect(page.getByRole('radio', { name: 'Tomorrow' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Tomorrow' })).toBeVisible();
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL(/date=2027-01-10&at=06(:|%3A)30$/);
+});
+
+test('an end in the address fills its field, and leaves the address', async ({
+  page,
+}) => {
+  await page.goto('/plan?to=hasan-abad&toPin=35.693,51.412');
+  await expect(page.getByText('Pin on the map, 750 m away')).toBeVisible();
+  await expect(page).toHaveURL('/plan');
+});
+
+test('a field’s choices take the arrow keys and Escape', async ({ page }) => {
+  await page.goto('/plan');
+  await page.getByRole('textbox', { name: 'From' }).fill('tajrish');
+  const first = page.getByRole('button', { name: /^Tajrish, Line/ });
+  await expect(first).toBeVisible();
+  await page.keyboard.press('ArrowDown');
+  await expect(first).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('suggestions')).toBeHidden();
+});
+
+test.describe('with location allowed', () => {
+  const geolocation = { latitude: 35.693, longitude: 51.412, accuracy: 20 };
+  test.use({ permissions: ['geolocation'], geolocation });
+
+  test('four taps lead from Home to a trip from here, which outlasts a reload', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await page.getByRole('textbox').tap();
+    await page.keyboard.type('karaj');
+    await page.getByRole('button', { name: /^Karaj, Line/ }).tap();
+    await sheetAtRest(page);
+    await page.getByRole('button', { name: 'To here' }).tap();
+    await expect(page.getByText('750 m away, about 15 min walk')).toBeVisible();
+    await page.getByRole('button', { name: 'Plan', exact: true }).tap();
+    await expect(page).toHaveURL('/route?from=hasan-abad&to=karaj&here=from');
+    const arrival = await page.getByRole('heading').first().textContent();
+    await page.reload();
+    await expect(page.getByRole('heading').first()).toHaveText(arrival);
+  });
+
+  test('a rough fix is waited past', async ({ page, context }) => {
+    await context.setGeolocation({
+      ...geolocation,
+      latitude: 35.8,
+      accuracy: 3000,
+    });
+    await page.goto('/plan');
+    const nearest = page.getByRole('button', { name: 'Nearest station' });
+    await nearest.click();
+    await page.waitForTimeout(1000);
+    await expect(nearest).toHaveAttribute('aria-busy', 'true');
+    await context.setGeolocation(geolocation);
+    await expect(page.getByRole('textbox', { name: 'From' })).toHaveValue(
+      'Hasanabad',
+    );
+  });
 });
 
 test('a wide screen docks the planner beside the map', async ({ page }) => {
@@ -126,11 +187,11 @@ test.describe('in Persian', () => {
     await page.getByRole('button', { name: /^تجریش، خط/ }).click();
     await page.getByRole('textbox', { name: 'مقصد' }).fill('کرج');
     await page.getByRole('button', { name: /^کرج، خط/ }).click();
-    await page.getByRole('radio', { name: 'رسیدن تا ساعت' }).click();
+    await page.getByRole('button', { name: 'همین حالا' }).click();
+    await page.getByRole('radio', { name: 'ساعت رسیدن' }).click();
     await page.getByRole('textbox', { name: 'ساعت' }).fill('۲۳:۵۹');
     await page.getByRole('button', { name: 'یافتن مسیر' }).click();
-    await expect(page.getByText(/^حرکت ۲۰:۴۸/)).toBeVisible();
-    await page.getByRole('button', { name: 'زودتر', exact: true }).click();
-    await expect(page.getByText(/^حرکت ۲۰:۴۸/)).toBeHidden();
+    await expect(page).toHaveURL(/by=23(:|%3A)59$/);
+    await expect(page.getByText(/^حرکت\s۲۰:۴۸/)).toBeVisible();
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { errAsync, okAsync } from 'neverthrow';
+import { errAsync, ok, okAsync } from 'neverthrow';
 
 import { memoryStorage } from '@/core/storage/testing/memory-storage';
 import { fakeNotifier } from '@/features/updates/testing/fake-notifier';
@@ -19,14 +19,30 @@ export function clockAt(iso) {
   };
 }
 
-export const fixedLocation = (position) => ({
-  askPermission: () => okAsync(),
-  readPosition: () => okAsync(position),
-});
+/**
+ * A device at a position, good to 20 m unless that says otherwise. A test moves
+ * it by setting `position`, to null for no signal.
+ */
+export function fixedLocation(position, { isAllowed = true } = {}) {
+  const source = {
+    position,
+    askPermission: jest.fn(() => {
+      isAllowed = true;
+      return okAsync();
+    }),
+    hasPermission: async () => isAllowed,
+    watch: jest.fn((report) => {
+      if (source.position)
+        report(ok({ accuracyMetres: 20, ...source.position }));
+      return () => {};
+    }),
+  };
+  return source;
+}
 
 const deniedLocation = {
   askPermission: () => errAsync('denied'),
-  readPosition: () => errAsync('denied'),
+  hasPermission: async () => false,
 };
 
 /** `set(false)` takes the connection away, and tells whatever listens. */

@@ -1,85 +1,85 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { useRecords, useRecordStore } from '@/core/storage/use-records';
+import { useRecords } from '@/core/storage/use-records';
 import { space } from '@/core/theme';
-import { EmptyLine } from '@/core/widgets/empty-line';
 import { Note } from '@/core/widgets/note';
 import { Screen } from '@/core/widgets/screen';
-import { TitleSlab } from '@/core/widgets/title-slab';
-import { CityTimeNote } from '@/features/network/presentation/city-time-note';
+import { SectionHeading } from '@/core/widgets/section-heading';
 import { InstallOffer } from '@/features/updates/presentation/install-offer';
 
-import { savedTripKind, starKind, type SavedTrip } from '../domain/records';
+import {
+  newestFirst,
+  savedTripKind,
+  starKind,
+  type FavouriteStation,
+  type SavedTrip,
+} from '../domain/records';
+import { EditTripDialog } from './edit-trip-dialog';
+import { FavouritesHead } from './favourites-head';
 import { StarRow, TripRow } from './record-rows';
-import { RecordSection } from './record-section';
-import { RenameDialog } from './rename-dialog';
 import { useDeleteWithUndo } from './use-delete-with-undo';
+
+type Entry = SavedTrip | FavouriteStation | 'trips' | 'stations';
+
+/** The lowest row, from which follows how many fill a screen. */
+const ROW_HEIGHT = 64;
+
+const keyOf = (entry: Entry): string =>
+  typeof entry === 'string' ? entry : entry.id;
+
+const section = (
+  heading: Entry,
+  items: readonly (SavedTrip | FavouriteStation)[],
+): Entry[] => (items.length > 0 ? [heading, ...newestFirst(items)] : []);
 
 export function FavouritesScreen(): ReactNode {
   const t = useStrings('favourites');
-  const common = useStrings('common');
-  const tripStore = useRecordStore(savedTripKind);
-  const starStore = useRecordStore(starKind);
-  const trips = useRecords(savedTripKind);
-  const stars = useRecords(starKind);
+  const trips = useRecords(savedTripKind).items;
+  const stars = useRecords(starKind).items;
   const { deleteStar, deleteTrip, deletedCount, undo } = useDeleteWithUndo();
-  const [renaming, setRenaming] = useState<SavedTrip>();
-  const statuses = [trips.status, stars.status];
-  const isEmpty = trips.items.length + stars.items.length === 0;
+  const [edited, setEdited] = useState<SavedTrip>();
+  const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const entries = [...section('trips', trips), ...section('stations', stars)];
+
+  function rowOf({ item }: { item: Entry }): ReactElement {
+    if (typeof item === 'string')
+      return (
+        <View style={styles.heading}>
+          <SectionHeading text={t(item)} />
+        </View>
+      );
+    return 'stationId' in item ? (
+      <StarRow star={item} onDelete={() => deleteStar(item)} />
+    ) : (
+      <TripRow
+        trip={item}
+        onEdit={() => setEdited(item)}
+        onDelete={() => deleteTrip(item)}
+      />
+    );
+  }
 
   return (
     <Screen>
       <GestureHandlerRootView>
-        <ScrollView
+        {/* Each row looks up its next trains every minute, so only those near the view exist. */}
+        <FlatList
+          data={entries}
+          keyExtractor={keyOf}
+          renderItem={rowOf}
+          initialNumToRender={screenful}
+          maxToRenderPerBatch={screenful}
+          windowSize={3}
+          ListHeaderComponent={<FavouritesHead />}
+          ListHeaderComponentStyle={styles.head}
+          ListFooterComponent={entries.length > 0 ? <InstallOffer /> : null}
+          ListFooterComponentStyle={styles.heading}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
-        >
-          <TitleSlab title={common('favouritesTab')} />
-          {statuses.includes('failed') && (
-            <Note
-              icon="error"
-              tone="danger"
-              text={t('readFailed')}
-              action={{
-                label: common('tryAgain'),
-                onPress: () => [tripStore.load(), starStore.load()],
-              }}
-            />
-          )}
-          {!isEmpty && <CityTimeNote />}
-          {isEmpty && statuses.every((each) => each === 'ready') && (
-            <EmptyLine
-              text={t('empty')}
-              action={{
-                label: t('browseStations'),
-                onPress: () => router.navigate('/stations'),
-              }}
-            />
-          )}
-          <RecordSection
-            title={t('trips')}
-            items={trips.items}
-            rowOf={(trip) => (
-              <TripRow
-                trip={trip}
-                onRename={() => setRenaming(trip)}
-                onDelete={() => deleteTrip(trip)}
-              />
-            )}
-          />
-          <RecordSection
-            title={t('stations')}
-            items={stars.items}
-            rowOf={(star) => (
-              <StarRow star={star} onDelete={() => deleteStar(star)} />
-            )}
-          />
-          {!isEmpty && <InstallOffer />}
-        </ScrollView>
+        />
       </GestureHandlerRootView>
       {deletedCount > 0 && (
         <View style={styles.undo}>
@@ -93,14 +93,20 @@ export function FavouritesScreen(): ReactNode {
           />
         </View>
       )}
-      {renaming && (
-        <RenameDialog trip={renaming} onClose={() => setRenaming(undefined)} />
+      {edited && (
+        <EditTripDialog
+          trip={edited}
+          onDelete={() => deleteTrip(edited)}
+          onClose={() => setEdited(undefined)}
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.gutter, gap: space.gutter },
+  list: { padding: space.gutter },
+  head: { gap: space.gutter },
+  heading: { paddingTop: space.gutter },
   undo: { padding: space.gutter },
 });

@@ -20,7 +20,7 @@ import { NextTrains } from '@/features/timetable/presentation/next-trains';
 import type { FavouriteStation, SavedTrip } from '../domain/records';
 import { SwipeRow } from './swipe-row';
 import { TripGlance } from './trip-glance';
-import { ownNameOf, tripLabelIn } from './trip-words';
+import { tripLabelIn } from './trip-words';
 
 interface Deletable {
   readonly onDelete: () => void;
@@ -102,34 +102,28 @@ export function StarRow({
 
 interface TripProps extends Deletable {
   readonly trip: SavedTrip;
-  readonly onRename: () => void;
+  readonly onEdit: () => void;
 }
 
-export function TripRow({ trip, onRename, onDelete }: TripProps): ReactNode {
+export function TripRow({ trip, onEdit, onDelete }: TripProps): ReactNode {
   const t = useStrings('favourites');
   const language = useLanguage();
   const bundle = useBundle();
-  if (!doorsOf(bundle, restoreEnds(trip)))
+  const ends = restoreEnds(trip);
+  if (!doorsOf(bundle, ends))
     return <RemovedRow label={trip.label} onDelete={onDelete} />;
   const name = tripLabelIn(language, bundle, trip);
   return (
     <SwipeRow onSwipe={onDelete}>
-      <TripGlance
-        ends={restoreEnds(trip)}
-        name={ownNameOf(bundle, trip)}
-        onLongPress={onRename}
-        actions={
-          <>
-            <RoundButton
-              icon="edit"
-              fill="none"
-              label={t('renameNamed', { name })}
-              onPress={onRename}
-            />
-            <DeleteButton name={name} onDelete={onDelete} />
-          </>
-        }
-      />
+      <View style={styles.head}>
+        <TripGlance ends={ends} record={trip} onLongPress={onEdit} />
+        <RoundButton
+          icon="edit"
+          fill="none"
+          label={t('editNamed', { name })}
+          onPress={onEdit}
+        />
+      </View>
     </SwipeRow>
   );
 }

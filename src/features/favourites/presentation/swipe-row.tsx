@@ -2,7 +2,7 @@
 'use no memo';
 
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colours, motion, space } from '@/core/theme';
+import { motion, space, themedStyles, useColours } from '@/core/theme';
 import { Icon } from '@/core/widgets/icon';
 import { PressGate } from '@/core/widgets/tap';
 
@@ -28,6 +28,8 @@ const DELETES_AFTER = 96;
  * it lets go, and a long press does not go on to become a swipe.
  */
 export function SwipeRow({ onSwipe, children }: Props): ReactNode {
+  const colours = useColours();
+  const styles = useStyles();
   const shift = useSharedValue(0);
   const touchDid = useSharedValue<'nothing' | 'press' | 'drag'>('nothing');
   const shifted = useAnimatedStyle(() => ({
@@ -74,8 +76,12 @@ export function SwipeRow({ onSwipe, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+const useStyles = themedStyles((colours) => ({
+  frame: {
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colours.tint,
+  },
   behind: {
     position: 'absolute',
     top: 1,
@@ -89,4 +95,4 @@ const styles = StyleSheet.create({
     backgroundColor: colours.dangerWash,
   },
   front: { backgroundColor: colours.paper },
-});
+}));

@@ -26,16 +26,7 @@ function endNames(
   ];
 }
 
-/** "Tajrish to Baharestan", in full. */
-export function endsIn(
-  language: Language,
-  bundle: Bundle,
-  ends: TripEnds,
-): string {
-  return join(language, ...endNames(bundle, ends, language));
-}
-
-/** The same, short enough to store. */
+/** "Tajrish to Baharestan", short enough to store. */
 export function defaultLabelIn(
   language: Language,
   bundle: Bundle,

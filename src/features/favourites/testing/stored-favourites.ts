@@ -6,17 +6,18 @@ const entry = (key, record) => [
   }),
 ];
 
-/** Storage entries for starred ids, and for trips given as [from, to, label]. */
+/** Storage entries for starred ids, and for trips given as [from, to, label, other fields]. */
 export const storedFavourites = (stationIds, trips = []) =>
   Object.fromEntries([
     ...stationIds.map((stationId) =>
       entry(`favourite-stations/${stationId}`, { stationId }),
     ),
-    ...trips.map(([fromStationId, toStationId, label]) =>
+    ...trips.map(([fromStationId, toStationId, label, more]) =>
       entry(`saved-trips/${fromStationId}/${toStationId}`, {
         fromStationId,
         toStationId,
         label,
+        ...more,
       }),
     ),
   ]);

@@ -6,7 +6,9 @@ import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { Dialog } from '@/core/widgets/dialog';
 import { RoundButton } from '@/core/widgets/round-button';
+import { SectionHeading } from '@/core/widgets/section-heading';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { RidingLink } from '@/features/riding/presentation/riding-link';
 
 export function CreditsButton(): ReactNode {
   const t = useStrings('map');
@@ -25,12 +27,14 @@ export function CreditsButton(): ReactNode {
       />
       {isOpen && (
         <Dialog
-          title={t('credits')}
+          title={t('about')}
           onDismiss={close}
           buttons={[
             <Button key="close" label={common('close')} onPress={close} />,
           ]}
         >
+          <RidingLink />
+          <SectionHeading text={t('sources')} />
           {credits.map((credit) => (
             <AppText key={credit.labelEn} size="detail" tone="muted">
               {labelIn(language, credit)}

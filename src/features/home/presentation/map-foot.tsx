@@ -1,10 +1,10 @@
-import { memo, type ReactNode, type RefObject } from 'react';
+import { type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/core/theme';
 import { DirectionView } from '@/core/widgets/direction-view';
 import type { Reach } from '@/features/map/domain/reach';
-import { floating } from '@/features/map/presentation/floating';
+import { useFloating } from '@/features/map/presentation/floating';
 import type { MapHandle } from '@/features/map/presentation/network-map';
 import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 import { ZoomButtons } from '@/features/map/presentation/zoom-buttons';
@@ -23,8 +23,9 @@ interface Props {
 }
 
 /** The cards at the bottom. What the sheet covers keeps its room, unseen. */
-export const MapFoot = memo(function MapFoot(props: Props): ReactNode {
+export function MapFoot(props: Props): ReactNode {
   const { map, isUnderSheet, reach, onHideTimes, onCardHeight } = props;
+  const floating = useFloating();
   const isDocked = useIsDocked();
   const isCardShown = !isUnderSheet && (isDocked || !reach);
   return (
@@ -65,7 +66,7 @@ export const MapFoot = memo(function MapFoot(props: Props): ReactNode {
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   foot: { flex: 1, justifyContent: 'flex-end', paddingBottom: space.snug },

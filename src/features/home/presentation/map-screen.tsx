@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { colours } from '@/core/theme';
+import { themedStyles } from '@/core/theme';
 import { useMeasuredSize } from '@/features/map/presentation/use-measured-size';
 
 import { MapStage } from './map-stage';
 
 export function MapScreen(): ReactNode {
   const [viewport, measure] = useMeasuredSize();
+  const styles = useStyles();
   const window = useWindowDimensions();
   return (
     <View testID="map-screen" style={styles.screen} onLayout={measure}>
@@ -16,6 +17,6 @@ export function MapScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colours.paper },
-});
+}));

@@ -32,12 +32,13 @@ test.each([
   await find(place, new RegExp(`^${place},`));
   expect(sheetTitle()).toBe(station);
   expect(
-    screen.getByText(new RegExp(`^Nearest station to ${place}, .+m away`)),
+    screen.getByText(new RegExp(`^Nearest to ${place}, .+m$`)),
   ).toBeTruthy();
 });
 
 test.each([
-  [35.802, /^Your nearest station, \d+ m away/],
+  [35.802, '430 m away, about 10 min walk'],
+  [35.83, '2.8 km from you'],
   [35.9, /^You are far from the metro/],
 ])('"near me" at latitude %d opens the nearest station', async (lat, words) => {
   await openMap({ location: fixedLocation({ lat, lng: 51.43 }) });
@@ -67,4 +68,55 @@ test('a search that finds nothing says so', async () => {
   await openMap();
   fireEvent.changeText(screen.getByLabelText('Station or place'), 'qqqqqq');
   expect(screen.getByText(/Check the spelling/)).toBeTruthy();
+});
+
+test('a rough fix is called approximate, and gives no distance or walk', async () => {
+  await openMap({
+    location: fixedLocation({ lat: 35.693, lng: 51.412, accuracyMetres: 3000 }),
+  });
+  await press('Nearest station to me');
+  await passTime(10_000);
+  expect(sheetTitle()).toBe('Hasanabad');
+  expect(screen.getByText('Approximate, to within 3 km')).toBeTruthy();
+  expect(screen.queryByText(/away|walk/)).toBeNull();
+});
+
+test('"From here" keeps where the rider stands, and "To here" takes the station', async () => {
+  await openMap({ location: fixedLocation({ lat: 35.693, lng: 51.412 }) });
+  for (const action of ['From here', 'To here']) {
+    await press('Map', 'tab');
+    await press('Nearest station to me');
+    await passTime(500);
+    await press(action);
+  }
+  expect(screen.getAllByText('750 m away, about 15 min walk')).toHaveLength(1);
+  await press('Plan');
+  expect(screen).toHaveSearchParams({
+    from: 'hasan-abad',
+    here: 'from',
+    to: 'hasan-abad',
+  });
+});
+
+test('four taps lead from Home to a trip from where the rider stands to a place', async () => {
+  await openMap({ location: fixedLocation({ lat: 35.693, lng: 51.412 }) });
+  await find('Vanak Square', /^Vanak Square,/);
+  await press('To here');
+  await press('Plan');
+  const { id } = frozenBundle.places.find(
+    ({ nameEn }) => nameEn === 'Vanak Square',
+  );
+  expect(screen).toHaveSearchParams({
+    from: 'hasan-abad',
+    here: 'from',
+    to: 'shahid-haghani',
+    toPlace: id,
+  });
+});
+
+test('pasted coordinates stay a pin', async () => {
+  await openMap();
+  await find('35.693, 51.412', /750 m from Hasanabad/);
+  await press('From here');
+  expect(screen.getByText('Pin on the map, 750 m away')).toBeTruthy();
 });

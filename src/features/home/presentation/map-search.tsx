@@ -1,26 +1,21 @@
-import {
-  memo,
-  useImperativeHandle,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { size, space } from '@/core/theme';
 import { Note } from '@/core/widgets/note';
 import { SearchCard } from '@/core/widgets/search-card';
+import type { End } from '@/features/advice/domain/end';
 import { useNearestStation } from '@/features/location/presentation/use-nearest-station';
-import { floating } from '@/features/map/presentation/floating';
+import { useFloating } from '@/features/map/presentation/floating';
 import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 import { useBundle } from '@/features/network/presentation/use-bundle';
+import { endOf } from '@/features/planner/domain/trip-end';
 import type { Found } from '@/features/search/domain/found';
 import { settle } from '@/features/search/domain/settle';
 import { Suggestions } from '@/features/search/presentation/suggestions';
 
 import { NearMeButton } from './near-me-button';
-import type { Nearness } from './use-selection';
 
 export interface SearchHandle {
   /** The rider has chosen on the map instead. */
@@ -30,17 +25,14 @@ export interface SearchHandle {
 interface Props {
   readonly ref: Ref<SearchHandle>;
   readonly onFocus: () => void;
-  readonly onFound: (stationId: string, nearness?: Nearness) => void;
+  readonly onFound: (end: End) => void;
 }
 
 /** The two ways to a station without the map: its name, or the rider's place. */
-export const MapSearch = memo(function MapSearch({
-  ref,
-  onFocus,
-  onFound,
-}: Props): ReactNode {
+export function MapSearch({ ref, onFocus, onFound }: Props): ReactNode {
   const t = useStrings('map');
   const bundle = useBundle();
+  const floating = useFloating();
   const isDocked = useIsDocked();
   const nearest = useNearestStation();
   const [text, setText] = useState('');
@@ -52,14 +44,11 @@ export const MapSearch = memo(function MapSearch({
   }
   useImperativeHandle(ref, () => ({ dismiss }));
 
-  function pick({
-    station,
-    place,
-    metres,
-  }: Pick<Found, 'station' | 'place' | 'metres'>): void {
+  function show(end: End): void {
     dismiss();
-    onFound(station.id, metres === null ? undefined : { place, metres });
+    onFound(end);
   }
+  const pick = (found: Found): void => show(endOf(found));
 
   return (
     <View style={[floating.frame, styles.column, isDocked && styles.docked]}>
@@ -67,6 +56,7 @@ export const MapSearch = memo(function MapSearch({
         <View style={styles.card}>
           <SearchCard
             label={t('search')}
+            placeholder={t('whereTo')}
             value={text}
             onChangeText={setText}
             onDismiss={dismiss}
@@ -88,7 +78,7 @@ export const MapSearch = memo(function MapSearch({
           <NearMeButton
             isBusy={nearest.status === 'searching'}
             onPress={() =>
-              nearest.start((near) => pick({ ...near, place: null }))
+              nearest.start((stationId) => show({ kind: 'rider', stationId }))
             }
           />
         )}
@@ -98,7 +88,7 @@ export const MapSearch = memo(function MapSearch({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   column: { zIndex: 1, gap: space.snug },

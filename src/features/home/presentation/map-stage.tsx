@@ -1,17 +1,12 @@
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackLayer } from '@/core/navigation/back';
 import { space } from '@/core/theme';
+import type { End } from '@/features/advice/domain/end';
 import type { Size } from '@/features/map/domain/geometry';
-import { floating } from '@/features/map/presentation/floating';
+import { useFloating } from '@/features/map/presentation/floating';
 import type { MapHandle } from '@/features/map/presentation/network-map';
 import { findStation } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
@@ -31,15 +26,16 @@ interface Props {
 
 /** The map, and everything that floats on it. */
 export function MapStage({ viewport, isMeasured }: Props): ReactNode {
+  const floating = useFloating();
   const insets = useSafeAreaInsets();
   const map = useRef<MapHandle>(null);
   const search = useRef<SearchHandle>(null);
   const { selection, onTap, onFound, close, clear } = useSelection(map);
-  const station = findStation(useBundle(), selection?.stationId);
+  const station = findStation(useBundle(), selection?.end.stationId);
   const isOpen = station !== undefined && selection?.phase !== 'closing';
-  const [originId, setOriginId] = useState<string | null>(null);
-  const reach = useReach(originId);
-  useBackLayer(reach !== undefined, () => setOriginId(null));
+  const [origin, setOrigin] = useState<End | null>(null);
+  const reach = useReach(origin);
+  useBackLayer(reach !== undefined, () => setOrigin(null));
 
   const [cardHeight, setCardHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -49,17 +45,14 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
     if (settledId) map.current?.reveal(settledId, areas.besideSheet);
   }, [settledId, areas.besideSheet]);
 
-  const chooseOnMap = useCallback(
-    (stationId: string | undefined) => {
-      search.current?.dismiss();
-      onTap(stationId);
-    },
-    [onTap],
-  );
+  function chooseOnMap(stationId: string | undefined): void {
+    search.current?.dismiss();
+    onTap(stationId);
+  }
 
-  function showTimesFrom(stationId: string): void {
+  function showTimesFrom(end: End): void {
     clear();
-    setOriginId(stationId);
+    setOrigin(end);
     map.current?.cutToWhole();
   }
 
@@ -74,7 +67,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
           ref={map}
           viewport={viewport}
           area={areas.area}
-          selectedId={isOpen ? station.id : reach?.originId}
+          selectedId={isOpen ? station.id : reach?.origin.station.id}
           minutes={reach?.minutes}
           onTap={chooseOnMap}
           onDoubleTap={clear}
@@ -86,7 +79,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
           map={map}
           isUnderSheet={isOpen}
           reach={reach}
-          onHideTimes={() => setOriginId(null)}
+          onHideTimes={() => setOrigin(null)}
           onCardHeight={setCardHeight}
         />
       </View>
@@ -95,6 +88,7 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
           station={station}
           selection={selection}
           reach={reach}
+          maxHeight={areas.tallestSheet}
           onClose={close}
           onGone={clear}
           onHeight={setSheetHeight}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { colours, radius } from '@/core/theme';
+import { radius, useColours } from '@/core/theme';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
-import { floating } from '@/features/map/presentation/floating';
+import { useFloating } from '@/features/map/presentation/floating';
 
 interface Props {
   readonly isBusy: boolean;
@@ -14,6 +14,8 @@ interface Props {
 
 export function NearMeButton({ isBusy, onPress }: Props): ReactNode {
   const t = useStrings('map');
+  const colours = useColours();
+  const floating = useFloating();
   return (
     <Tap
       label={t('nearMe')}

@@ -7,40 +7,36 @@ import {
 } from 'react-native';
 
 import { space } from '@/core/theme';
-import {
-  SavedTrips,
-  useSavedTrips,
-} from '@/features/favourites/presentation/saved-trips';
-import { floating } from '@/features/map/presentation/floating';
+import { useSavedTrips } from '@/features/favourites/presentation/use-saved-trips';
+import { useFloating } from '@/features/map/presentation/floating';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { TripUnderWayCard } from '@/features/trip/presentation/under-way/trip-under-way-card';
 import { useUnderWay } from '@/features/trip/presentation/under-way/use-under-way';
 
-/** The screen's height that earns each saved trip a row, above the map's own. */
-const ROOM = { map: 560, trip: 110 };
+import { SavedTripRows } from './saved-trip-rows';
+
 /** Past this, as with large text, the card scrolls and the controls keep their room. */
 const MOST_OF_SCREEN = 0.36;
 
 /** The trip under way, or else the saved trips. Nothing for a new rider. */
 export function RiderCard(): ReactNode {
+  const floating = useFloating();
   const underWay = useUnderWay();
-  const hasSavedTrips = useSavedTrips().length > 0;
-  const { height, fontScale } = useWindowDimensions();
-  if (underWay === 'loading' || (!underWay && !hasSavedTrips)) return null;
-  const rows = Math.floor((height - ROOM.map) / (ROOM.trip * fontScale));
+  const saved = useSavedTrips();
+  const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN;
+  if (underWay === 'loading' || (!underWay && saved.length === 0)) return null;
   return (
     <ScrollView
       testID="rider-card"
       bounces={false}
-      style={[
-        floating.card,
-        styles.card,
-        { maxHeight: height * MOST_OF_SCREEN },
-      ]}
+      style={[floating.card, styles.card, { maxHeight }]}
     >
-      {underWay && <TripUnderWayCard {...underWay} />}
-      <View style={styles.rows}>
-        {!underWay && <SavedTrips limit={Math.max(1, rows)} />}
+      {underWay ? (
+        <TripUnderWayCard {...underWay} />
+      ) : (
+        <SavedTripRows saved={saved} />
+      )}
+      <View style={styles.note}>
         <CityTimeNote />
       </View>
     </ScrollView>
@@ -49,9 +45,5 @@ export function RiderCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 0, marginTop: space.snug },
-  rows: {
-    paddingStart: space.inner,
-    paddingEnd: space.tight,
-    paddingBottom: space.tight,
-  },
+  note: { paddingHorizontal: space.snug, paddingBottom: space.hair },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { useConditions } from '@/features/closures/presentation/use-disruptions';
@@ -32,21 +32,16 @@ export function Schematic({ selectedId, minutes, ...map }: Props): ReactNode {
   const diagram = diagramOf(useBundle());
   const { date, time } = useToday();
   const conditions = useConditions(date);
-  const decorate = useCallback(
-    (plain: Scene) => {
-      const scene = minutes ? withMinutes(plain, minutes) : plain;
-      return withShut(scene, diagram, conditions, time);
-    },
-    [minutes, diagram, conditions, time],
-  );
-  const { area } = map;
-  const opening = useMemo(() => openingView(diagram, area), [diagram, area]);
+  function decorate(plain: Scene): Scene {
+    const scene = minutes ? withMinutes(plain, minutes) : plain;
+    return withShut(scene, diagram, conditions, time);
+  }
   return (
     <NetworkMap
       {...map}
       label={t('networkMap')}
       diagram={diagram}
-      opening={opening}
+      opening={openingView(diagram, map.area)}
       decorate={decorate}
       selected={selectedId ? diagram.stopOf(selectedId) : undefined}
     />

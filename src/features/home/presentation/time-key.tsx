@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readableOn } from '@/core/domain/contrast';
-import { nameIn } from '@/core/domain/language';
-import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { radius, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { RoundButton } from '@/core/widgets/round-button';
-import type { Reach } from '@/features/map/domain/reach';
+import { useReasonWords } from '@/features/closures/presentation/use-reason-words';
+import { stoppageAtOrigin, type Reach } from '@/features/map/domain/reach';
 import { TIME_BANDS } from '@/features/map/domain/time-bands';
-import { floating } from '@/features/map/presentation/floating';
-import { stationOf } from '@/features/network/domain/lookup';
+import { useFloating } from '@/features/map/presentation/floating';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
-import { useBundle } from '@/features/network/presentation/use-bundle';
+
+import { useOriginName } from './use-origin-name';
 
 interface Props {
   readonly reach: Reach;
@@ -20,14 +20,14 @@ interface Props {
 }
 
 /** Why the times are so long, or why some are missing. */
-function useRemark({ minutes, distantTrain }: Reach): string {
+function useRemark(reach: Reach): string {
   const t = useStrings('map');
   const formats = useFormats();
-  const { stations } = useBundle();
+  const { minutes, distantTrain, disruptions } = reach;
   return [
     distantTrain !== undefined &&
       t('waitFor', { time: formats.time(distantTrain) }),
-    minutes.size < stations.length && t('unreached'),
+    minutes.size < disruptions.bundle.stations.length && t('unreached'),
   ]
     .filter(Boolean)
     .join('\n');
@@ -60,10 +60,20 @@ function Ramp(): ReactNode {
 
 export function TimeKey({ reach, onClose }: Props): ReactNode {
   const t = useStrings('map');
-  const origin = stationOf(useBundle(), reach.originId);
-  const station = nameIn(useLanguage(), origin);
+  const floating = useFloating();
+  const reasons = useReasonWords();
+  const origin = useOriginName(reach);
   const remark = useRemark(reach);
-  const hasTrains = reach.minutes.size > 1;
+  const { hasTrains, leavesAt } = reach;
+  const stoppage = stoppageAtOrigin(reach);
+  const reason = stoppage && reasons.sentence(stoppage, leavesAt.date);
+  const title = hasTrains
+    ? [t('leavingNow', { origin }), reason].filter(Boolean).join('\n')
+    : (reason ??
+      t('overFrom', {
+        origin,
+        over: reasons.headline({ reason: 'over' }, leavesAt.date),
+      }));
   return (
     <View style={[floating.card, styles.card]}>
       <View style={styles.key}>
@@ -73,7 +83,7 @@ export function TimeKey({ reach, onClose }: Props): ReactNode {
           aria-live="polite"
           maxFontSizeMultiplier={1.5}
         >
-          {t(hasTrains ? 'leavingNow' : 'noTrainFrom', { station })}
+          {title}
         </AppText>
         {hasTrains && <Ramp />}
         {hasTrains && remark !== '' && (

@@ -1,18 +1,15 @@
-import { useMemo } from 'react';
-
-import { useConditions } from '@/features/closures/presentation/use-disruptions';
+import { doorOf } from '@/features/advice/domain/doors';
+import type { End } from '@/features/advice/domain/end';
+import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
+import { useFix } from '@/features/location/presentation/use-fix';
 import { reachFrom, type Reach } from '@/features/map/domain/reach';
-import { findStation } from '@/features/network/domain/lookup';
-import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 
 /** Refreshes each minute. Nothing, if an update has removed the station. */
-export function useReach(originId: string | null): Reach | undefined {
-  const bundle = useBundle();
-  const { date, time } = useToday();
-  const conditions = useConditions(date);
-  return useMemo(() => {
-    const origin = findStation(bundle, originId);
-    return origin && reachFrom(bundle, origin.id, conditions, time);
-  }, [bundle, originId, conditions, time]);
+export function useReach(origin: End | null): Reach | undefined {
+  const disruptions = useDisruptions();
+  const today = useToday();
+  const fix = useFix(origin?.kind === 'rider');
+  const door = origin && doorOf(disruptions.bundle, origin, fix);
+  return door ? reachFrom(disruptions, door, today) : undefined;
 }

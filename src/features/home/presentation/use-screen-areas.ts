@@ -11,11 +11,13 @@ interface ScreenAreas {
   readonly area: Box;
   /** What an open sheet leaves of that. */
   readonly besideSheet: Box;
+  /** A taller sheet would hide its station, or the search card beside a map. */
+  readonly tallestSheet: number;
 }
 
 const SEARCH_CARD = space.gutter + 54;
 const BANNER = space.snug + 48;
-const LEAST_CLEAR = 40;
+const LEAST_CLEAR = 72;
 const DOCK = space.gutter + size.floatingPanel;
 
 export function useScreenAreas(
@@ -43,5 +45,6 @@ export function useScreenAreas(
     const bottom = Math.max(area.top + LEAST_CLEAR, height - sheetHeight);
     return { ...area, bottom };
   }, [area, sheetHeight, isDocked, height]);
-  return { area, besideSheet };
+  const clear = top + SEARCH_CARD + (isDocked ? space.gutter : LEAST_CLEAR);
+  return { area, besideSheet, tallestSheet: height - clear };
 }

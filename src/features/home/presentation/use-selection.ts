@@ -1,19 +1,14 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState, type RefObject } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type RefObject } from 'react';
 
+import { useIsShown } from '@/core/navigation/use-is-shown';
+import { stationEnd, type End } from '@/features/advice/domain/end';
 import { DOUBLE_TAP } from '@/features/map/presentation/camera/double-tap';
 import type { MapHandle } from '@/features/map/presentation/network-map';
-import type { Place } from '@/features/network/domain/bundle';
-
-/** What a station was chosen for being nearest to: a place, or else the rider. */
-export interface Nearness {
-  readonly place: Place | null;
-  readonly metres: number;
-}
 
 export interface Selection {
-  readonly stationId: string;
-  readonly nearness?: Nearness;
+  /** A station, or the point that it was found for. */
+  readonly end: End;
   /**
    * `tapped` while a second tap may yet make it a double tap, `found` while the
    * map flies to a search result, and `closing` while the sheet slides away.
@@ -24,7 +19,7 @@ export interface Selection {
 interface Selecting {
   readonly selection: Selection | null;
   readonly onTap: (stationId: string | undefined) => void;
-  readonly onFound: (stationId: string, nearness?: Nearness) => void;
+  readonly onFound: (end: End) => void;
   /** Slides the sheet away. */
   readonly close: () => void;
   /** Removes the sheet at once. */
@@ -46,25 +41,23 @@ export function useSelection(map: RefObject<MapHandle | null>): Selecting {
     return () => clearTimeout(timer);
   }, [selection]);
 
-  const close = useCallback(() => setSelection(closing), []);
-  const clear = useCallback(() => setSelection(null), []);
-  // An open sheet on a hidden tab would take Android's back button.
-  useFocusEffect(useCallback(() => clear, [clear]));
+  // Under a screen that covers it, a sheet has no time to slide away.
+  if (!useIsShown() && selection) setSelection(null);
 
-  const onTap = useCallback(
-    (stationId: string | undefined) =>
-      setSelection(stationId ? { stationId, phase: 'tapped' } : closing),
-    [],
-  );
   const navigation = useNavigation();
-  const onFound = useCallback(
-    (stationId: string, nearness?: Nearness) => {
+  return {
+    selection,
+    close: () => setSelection(closing),
+    clear: () => setSelection(null),
+    onTap: (stationId) =>
+      setSelection(
+        stationId ? { end: stationEnd(stationId), phase: 'tapped' } : closing,
+      ),
+    onFound(end) {
       // A slow location may answer after the rider has left the map.
       if (!navigation.isFocused()) return;
-      setSelection({ stationId, nearness, phase: 'found' });
-      map.current?.showCloseUp(stationId);
+      setSelection({ end, phase: 'found' });
+      map.current?.showCloseUp(end.stationId);
     },
-    [map, navigation],
-  );
-  return { selection, onTap, onFound, close, clear };
+  };
 }

@@ -4,6 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { memoryStorage } from '@/core/storage/testing/memory-storage';
 import { screenPointOf } from '@/features/map/domain/camera';
 import { diagramOf } from '@/features/map/domain/diagram';
 import { openingView } from '@/features/map/domain/framing';
@@ -39,3 +40,12 @@ export function tapStation(id) {
   const area = { left: 0, top: 68, right: 390, bottom: 724 };
   return tap(screenPointOf(openingView(diagram, area), diagram.stopOf(id)));
 }
+
+/** A device on which the rider avoids a station on the tests' Saturday. */
+export const avoiding = (stationId) =>
+  memoryStorage({
+    [`avoided-stations/${stationId}`]: JSON.stringify({
+      format: 1,
+      record: { stationId, date: '2027-01-09' },
+    }),
+  });

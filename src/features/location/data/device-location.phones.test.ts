@@ -1,15 +1,17 @@
 import { err, ok } from 'neverthrow';
 
-import { locate } from '../domain/locate';
+import { locate, locateUnasked } from '../domain/locate';
 import { deviceLocation } from './device-location';
 
-const HERE = { lat: 35.7, lng: 51.4 };
-const EARLIER = { lat: 35.8, lng: 51.43 };
-const NEVER = Infinity;
+const HERE = { lat: 35.7, lng: 51.4, accuracyMetres: 30 };
+const ROUGH = { lat: 35.71, lng: 51.41, accuracyMetres: 3000 };
+const EARLIER = { lat: 35.8, lng: 51.43, accuracyMetres: 50 };
 
-const after = (ms) =>
-  new Promise((resolve) => ms === NEVER || setTimeout(resolve, ms));
-const fixAt = ({ lat, lng }) => ({ coords: { latitude: lat, longitude: lng } });
+const after = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+const locationOf = ({ lat, lng, accuracyMetres, ageMs = 0 }) => ({
+  coords: { latitude: lat, longitude: lng, accuracy: accuracyMetres },
+  timestamp: Date.now() - ageMs,
+});
 
 let mockNative;
 jest.mock('expo-location/build/ExpoLocation', () => ({
@@ -17,71 +19,89 @@ jest.mock('expo-location/build/ExpoLocation', () => ({
   default: new Proxy({}, { get: (_, name) => mockNative?.[name] }),
 }));
 
-/** The native module as LocationModule.kt and LocationModule.swift behave. */
+/** The native module as LocationModule.kt and LocationModule.swift behave. `fixes` are by second. */
 function phone({
   granted = true,
   promptMs = 0,
   lastKnown,
-  // Android's network provider, and the dialog that turns it on.
-  hasMasts = true,
   dialog = { ms: 0, accepts: true },
-  mastsMs = 1000,
-  satellitesMs = NEVER,
+  fixes = { 1: HERE },
 }) {
+  const watches = new Set();
+  const listeners = {};
   async function showDialog() {
-    if (hasMasts) return;
     await after(dialog.ms);
     if (!dialog.accepts) throw new Error('Unsatisfied device settings');
-    hasMasts = true;
   }
   mockNative = {
-    requestForegroundPermissionsAsync: () =>
+    watches,
+    requestForegroundPermissionsAsync: jest.fn(() =>
       after(promptMs).then(() => ({ granted })),
-    enableNetworkProviderAsync: showDialog,
+    ),
+    getForegroundPermissionsAsync: async () => ({ granted }),
+    enableNetworkProviderAsync: jest.fn(showDialog),
     getLastKnownPositionAsync: async ({ maxAge, requiredAccuracy }) =>
-      lastKnown?.ageMs <= maxAge && lastKnown.metres <= requiredAccuracy
-        ? fixAt(EARLIER)
+      lastKnown?.ageMs <= maxAge && lastKnown.accuracyMetres <= requiredAccuracy
+        ? locationOf(lastKnown)
         : null,
-    async getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog }) {
-      if (mayShowUserSettingsDialog !== false) await showDialog();
-      const isHigh = accuracy >= 4;
-      if (!isHigh && !hasMasts) throw new Error('Location is unavailable');
-      await after(isHigh ? satellitesMs : mastsMs);
-      return fixAt(HERE);
+    addListener(name, listener) {
+      listeners[name] = listener;
+      return { remove: () => delete listeners[name] };
     },
+    async watchPositionImplAsync(watchId, { mayShowUserSettingsDialog }) {
+      if (mayShowUserSettingsDialog !== false)
+        await mockNative.enableNetworkProviderAsync();
+      watches.add(watchId);
+      for (const [second, fix] of Object.entries(fixes))
+        void after(second * 1000).then(() =>
+          listeners['Expo.locationChanged']?.({
+            watchId,
+            location: locationOf(fix),
+          }),
+        );
+    },
+    removeWatchAsync: async (watchId) => watches.delete(watchId),
   };
 }
 
 /** What the rider has been told after some seconds; undefined while waiting. */
-async function answerAfter(seconds) {
+async function answerAfter(seconds, ask = locate) {
   let answer;
-  void locate(deviceLocation).then((result) => (answer = result));
+  void ask(deviceLocation).then((result) => (answer = result));
   await jest.advanceTimersByTimeAsync(seconds * 1000);
   return answer;
 }
 
 beforeEach(() => jest.useFakeTimers());
 
-it('answers indoors, where only masts and Wi-Fi give a fix', async () => {
-  phone({});
-  expect(await answerAfter(2)).toEqual(ok(HERE));
+// The library keeps its listener while any watch is open.
+afterEach(() => jest.advanceTimersByTimeAsync(60_000));
+
+it('answers with the first accurate fix, and stops the receiver', async () => {
+  phone({ fixes: { 1: ROUGH, 6: HERE } });
+  expect(await answerAfter(6.1)).toEqual(ok(HERE));
+  expect(mockNative.watches.size).toBe(0);
 });
 
-it('answers offline, where only satellites give one', async () => {
-  phone({ mastsMs: NEVER, satellitesMs: 6000 });
-  expect(await answerAfter(7)).toEqual(ok(HERE));
+it('gives the best rough fix once the 10 seconds are over', async () => {
+  phone({
+    fixes: { 1: ROUGH, 5: { ...HERE, accuracyMetres: 5000 }, 11: HERE },
+  });
+  expect(await answerAfter(12)).toEqual(ok(ROUGH));
+  expect(mockNative.watches.size).toBe(0);
 });
 
 it('answers at once from a recent, accurate position', async () => {
-  phone({ lastKnown: { ageMs: 20_000, metres: 50 } });
+  phone({ lastKnown: { ...EARLIER, ageMs: 20_000 } });
   expect(await answerAfter(0.1)).toEqual(ok(EARLIER));
 });
 
 it.each([
-  ['old', { ageMs: 600_000, metres: 50 }],
-  ['vague', { ageMs: 20_000, metres: 2000 }],
-])('passes over a position that is too %s', async (_, lastKnown) => {
-  phone({ lastKnown });
+  ['old', { ageMs: 600_000 }],
+  ['vague', { ageMs: 20_000, accuracyMetres: 2000 }],
+  ['invalid', { ageMs: 20_000, accuracyMetres: -1 }],
+])('passes over a known position that is %s', async (_, fault) => {
+  phone({ lastKnown: { ...EARLIER, ...fault } });
   expect(await answerAfter(2)).toEqual(ok(HERE));
 });
 
@@ -91,20 +111,35 @@ it('fails when permission is refused', async () => {
 });
 
 it('gives up 10 seconds after the permission prompt is answered', async () => {
-  phone({ promptMs: 30_000, mastsMs: 11_000 });
+  phone({ promptMs: 30_000, fixes: { 11: HERE } });
   expect(await answerAfter(39.9)).toBeUndefined();
   expect(await answerAfter(40.1)).toEqual(err('noFix'));
 });
 
-if (process.env.EXPO_OS === 'android') {
-  it('does not count the "turn on location" dialog', async () => {
-    phone({ hasMasts: false, dialog: { ms: 15_000, accepts: true } });
-    expect(await answerAfter(17)).toEqual(ok(HERE));
-  });
+it.each([
+  [true, ok(HERE)],
+  [false, err('denied')],
+])(
+  'shows no prompt or dialog unasked, with permission %s',
+  async (granted, answer) => {
+    phone({ granted });
+    expect(await answerAfter(2, locateUnasked)).toEqual(answer);
+    expect(mockNative.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    expect(mockNative.enableNetworkProviderAsync).not.toHaveBeenCalled();
+  },
+);
 
-  it('uses satellites when that dialog is declined', async () => {
-    const dialog = { ms: 2000, accepts: false };
-    phone({ hasMasts: false, dialog, satellitesMs: 5000 });
-    expect(await answerAfter(8)).toEqual(ok(HERE));
+if (process.env.EXPO_OS === 'android') {
+  it.each([true, false])(
+    'does not count the "turn on location" dialog, accepted %s',
+    async (accepts) => {
+      phone({ dialog: { ms: 15_000, accepts } });
+      expect(await answerAfter(17)).toEqual(ok(HERE));
+    },
+  );
+} else {
+  it('passes over the old position with which a watch opens', async () => {
+    phone({ fixes: { 0: { ...EARLIER, ageMs: 600_000 }, 2: HERE } });
+    expect(await answerAfter(3)).toEqual(ok(HERE));
   });
 }

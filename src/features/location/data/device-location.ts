@@ -1,17 +1,29 @@
 import {
   Accuracy,
   enableNetworkProviderAsync,
-  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
+  watchPositionAsync,
   type LocationObject,
+  type LocationSubscription,
 } from 'expo-location';
 import { err, ok, ResultAsync } from 'neverthrow';
 
-import { RECENT_FIX_MS, type LocationSource } from '../domain/locate';
+import { ACCURATE_ENOUGH_METRES, type Fix } from '../domain/fix';
+import {
+  RECENT_FIX_MS,
+  type Located,
+  type LocationSource,
+} from '../domain/locate';
 
-/** Well under half the way between two stations. */
-const ACCURATE_ENOUGH_METRES = 200;
+/** High accuracy takes masts and Wi-Fi as well as satellites, whichever answer. */
+const EVERY_FIX = {
+  accuracy: Accuracy.High,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  mayShowUserSettingsDialog: false,
+};
 
 async function isAllowed(): Promise<boolean> {
   const { granted } = await requestForegroundPermissionsAsync();
@@ -20,16 +32,34 @@ async function isAllowed(): Promise<boolean> {
   return granted;
 }
 
-const freshFix = (accuracy: Accuracy): Promise<LocationObject> =>
-  getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false });
+/** iOS gives a negative accuracy to a position that is none. */
+function fixOf({ coords }: LocationObject): Fix | null {
+  const { latitude: lat, longitude: lng, accuracy } = coords;
+  return accuracy !== null && accuracy >= 0
+    ? { lat, lng, accuracyMetres: accuracy }
+    : null;
+}
 
-async function quickestFix(): Promise<LocationObject> {
+/** iOS opens a watch with whatever it last had. Android's times may be the satellites'. */
+function isFromCache({ timestamp }: LocationObject): boolean {
+  return (
+    process.env.EXPO_OS === 'ios' && Date.now() - timestamp > RECENT_FIX_MS
+  );
+}
+
+async function startWatch(
+  report: (located: Located) => void,
+): Promise<LocationSubscription | void> {
   const known = await getLastKnownPositionAsync({
     maxAge: RECENT_FIX_MS,
     requiredAccuracy: ACCURATE_ENOUGH_METRES,
   });
-  // Indoors only masts and Wi-Fi answer in time; offline only satellites do.
-  return known ?? Promise.any([Accuracy.Balanced, Accuracy.High].map(freshFix));
+  const knownFix = known && fixOf(known);
+  if (knownFix) return report(ok(knownFix));
+  return watchPositionAsync(EVERY_FIX, (location) => {
+    const fix = fixOf(location);
+    if (fix && !isFromCache(location)) report(ok(fix));
+  });
 }
 
 export const deviceLocation: LocationSource = {
@@ -38,8 +68,14 @@ export const deviceLocation: LocationSource = {
       (granted) => (granted ? ok() : err('denied' as const)),
     ),
 
-  readPosition: () =>
-    ResultAsync.fromPromise(quickestFix(), () => 'noFix' as const).map(
-      ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude }),
+  hasPermission: () =>
+    getForegroundPermissionsAsync().then(
+      ({ granted }) => granted,
+      () => false,
     ),
+
+  watch(report) {
+    const started = startWatch(report).catch(() => report(err('noFix')));
+    return () => void started.then((watch) => watch?.remove());
+  },
 };

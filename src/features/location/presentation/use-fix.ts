@@ -1,30 +1,22 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
-import { oncePer } from '@/core/domain/once-per';
+import { useIsShown } from '@/core/navigation/use-is-shown';
+import { onEachOpening } from '@/core/platform/on-each-opening';
+import { useNow } from '@/core/time/use-now';
 
 import type { Fix } from '../domain/fix';
-import type { LocationSource } from '../domain/locate';
-import { useLocationSource } from './use-location-source';
+import { useTracker } from './use-tracker';
 
-/** The last fix from a source, in memory alone. */
-export const lastFixFrom = oncePer((_: LocationSource) => {
-  let fix: Fix | null = null;
-  const listeners = new Set<() => void>();
-  return {
-    read: (): Fix | null => fix,
-    keep(next: Fix): void {
-      fix = next;
-      listeners.forEach((listener) => listener());
-    },
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-});
-
-/** Where the rider stands, for a screen that has them as an end. Null if that is not known. */
+/**
+ * Where the rider stands, or null if that is not known now. While a shown screen
+ * wants it, it is read each minute and on return to the app, without a prompt.
+ */
 export function useFix(isWanted: boolean): Fix | null {
-  const { subscribe, read } = lastFixFrom(useLocationSource());
+  const { subscribe, read, refresh } = useTracker();
+  const isFollowed = useIsShown() && isWanted;
+  const minute = useNow();
+  useEffect(() => {
+    if (isFollowed) return onEachOpening(refresh);
+  }, [isFollowed, refresh, minute]);
   return useSyncExternalStore(subscribe, () => (isWanted ? read() : null));
 }

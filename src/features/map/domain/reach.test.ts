@@ -1,17 +1,24 @@
-import { stoppageByRider } from '@/features/closures/domain/stoppage';
+import { doorOf } from '@/features/advice/domain/doors';
+import { pinEnd, stationEnd } from '@/features/advice/domain/end';
+import { notice } from '@/features/closures/testing/notices';
 import { atStation, routerFor } from '@/features/routing/domain/router';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
-import { reachFrom } from './reach';
+import { reachFrom, stoppageAtOrigin } from './reach';
 import { colourOfMinutes, TIME_BANDS } from './time-bands';
 
 const SATURDAY = { day: { date: '2027-01-09' } };
-const reachAt = (originId, hour, minute, conditions) =>
+const reachAt = (origin, hour, minute, more) =>
   reachFrom(
-    frozenBundle,
-    originId,
-    { ...SATURDAY, ...conditions },
-    hour * 60 + minute,
+    {
+      bundle: frozenBundle,
+      notices: [],
+      avoided: [],
+      extraMinutes: 0,
+      ...more,
+    },
+    doorOf(frozenBundle, origin.kind ? origin : stationEnd(origin)),
+    { ...SATURDAY.day, time: hour * 60 + minute },
   );
 
 test('in the morning every station is reached, later the further it is', () => {
@@ -36,10 +43,10 @@ test('a long wait is counted and named, as a planned trip has it', () => {
     ...SATURDAY,
     from: atStation('parand'),
     to: atStation('imam-khomeini'),
-    when: { kind: 'leaveAt', time: leavesAt },
+    when: { kind: 'leaveAt', time: leavesAt.time },
   });
   expect(minutes.get('imam-khomeini')).toBe(3 * 60 + 23);
-  expect(legs.at(-1).arrive).toBe(leavesAt + 3 * 60 + 23);
+  expect(legs.at(-1).arrive).toBe(leavesAt.time + 3 * 60 + 23);
   expect(distantTrain).toBe(legs[0].depart);
 });
 
@@ -54,14 +61,35 @@ test('from the airport at 19:10 no train is left for the city', () => {
 
 test('an avoided station is passed, and has no time', () => {
   const { minutes } = reachAt('tajrish', 8, 0, {
-    closures: [
-      stoppageByRider(
-        { stationId: 'qolhak', date: '2027-01-09' },
-        '2027-01-09',
-      ),
-    ],
+    avoided: [{ stationId: 'qolhak', date: '2027-01-09' }],
   });
   expect([minutes.has('qolhak'), minutes.has('saadi')]).toEqual([false, true]);
+});
+
+test('from a point, each time counts the walk, and the walk alone is no train', () => {
+  const pin = pinEnd('', { lat: 35.693, lng: 51.412 });
+  const { minutes } = reachAt(pin, 8, 0);
+  const fromPlatform = reachAt('hasan-abad', 8, 15).minutes;
+  expect(minutes.get('hasan-abad')).toBe(15);
+  expect(minutes.get('sadeghiyeh')).toBe(15 + fromPlatform.get('sadeghiyeh'));
+  expect(reachAt(pin, 23, 55).hasTrains).toBe(false);
+});
+
+test('an open station from which no train gets anywhere gives what is in the way', () => {
+  const cut = notice('05:00', '23:59', {
+    effect: 'suspended',
+    lineIds: ['1'],
+    stationIds: ['gheytariyeh', 'qolhak'],
+  });
+  const closed = notice('05:00', '23:59', {
+    id: 'other',
+    effect: 'closed',
+    stationIds: ['gheytariyeh'],
+  });
+  const reach = reachAt('tajrish', 8, 0, { notices: [cut, closed] });
+  expect(reach.hasTrains).toBe(false);
+  expect(stoppageAtOrigin(reach).reason).toBe('closed');
+  expect(stoppageAtOrigin(reachAt('tajrish', 23, 55))).toBeUndefined();
 });
 
 test('a band starts at its first minute, and the last has no end', () => {

@@ -1,6 +1,11 @@
 import { frozenBundle } from '@/testing/frozen-bundle';
 
-import { foundTrips, recentTripsKind, withRecent } from './recent-trips';
+import {
+  distinctEnds,
+  recentTripsKind,
+  usableTrips,
+  withRecent,
+} from './recent-trips';
 
 const tripTo = (toStationId, toPlaceId?) => ({
   fromStationId: 'tajrish',
@@ -16,13 +21,23 @@ it('keeps the ten newest trips, each once', () => {
   );
 });
 
-it('hides a trip whose station is gone, and keeps the station of a place that is', () => {
-  const found = foundTrips(frozenBundle, [
-    tripTo('gone'),
-    tripTo('karaj', 'gone'),
+it('hides a trip whose station is gone, but not one whose place is', () => {
+  const trips = [tripTo('gone'), tripTo('karaj', 'gone')];
+  expect(usableTrips(frozenBundle, trips)).toMatchObject([
+    { to: { stationId: 'karaj' } },
   ]);
-  expect(found).toMatchObject([
-    [{ station: { id: 'tajrish' } }, { station: { id: 'karaj' }, place: null }],
+});
+
+it('tells two pins at one station apart', () => {
+  const [north, south] = [35.81, 35.8].map((lat) => ({
+    ...tripTo('tajrish'),
+    toPin: { lat, lng: 51.43 },
+  }));
+  const { trips } = withRecent({ trips: [north, south] }, south);
+  expect(trips).toEqual([south, north]);
+  const ends = usableTrips(frozenBundle, trips).flatMap(Object.values);
+  expect(distinctEnds(ends, [ends[0]]).map(({ pin }) => pin.lat)).toEqual([
+    35.8, 35.81,
   ]);
 });
 

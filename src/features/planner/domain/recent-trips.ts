@@ -1,14 +1,13 @@
 import { ONLY_KEY, type RecordKind } from '@/core/domain/record-kind';
+import { doorsOf } from '@/features/advice/domain/doors';
+import { endKey, type End, type TripEnds } from '@/features/advice/domain/end';
 import {
   areStoredEnds,
   restoreEnds,
   type StoredEnds,
 } from '@/features/advice/domain/stored-ends';
-import { tripAddress } from '@/features/advice/domain/trip-link';
+import { endsKey } from '@/features/favourites/domain/usable-trips';
 import type { Bundle } from '@/features/network/domain/bundle';
-import type { Found } from '@/features/search/domain/found';
-
-import { foundAt } from './trip-end';
 
 const MAX_RECENT_TRIPS = 10;
 
@@ -31,34 +30,24 @@ export function withRecent(
   trip: StoredEnds,
 ): RecentTrips {
   const others = (stored?.trips ?? []).filter(
-    (other) =>
-      tripAddress(restoreEnds(other)) !== tripAddress(restoreEnds(trip)),
+    (other) => endsKey(restoreEnds(other)) !== endsKey(restoreEnds(trip)),
   );
   return { trips: [trip, ...others].slice(0, MAX_RECENT_TRIPS) };
 }
 
-/** The two ends of each trip that the data still has. */
-export function foundTrips(
+/** Those whose ends the data still has. */
+export function usableTrips(
   bundle: Bundle,
   trips: readonly StoredEnds[],
-): [from: Found, to: Found][] {
-  return trips.flatMap((trip) => {
-    const [from, to] = Object.values(restoreEnds(trip)).map((end) =>
-      foundAt(bundle, end),
-    );
-    return from && to ? [[from, to]] : [];
-  });
+): TripEnds[] {
+  return trips.map(restoreEnds).filter((ends) => doorsOf(bundle, ends));
 }
 
-/** Each station or place once, the newest first, leaving out those taken. */
+/** Each station or point once, in order, leaving out those taken. */
 export function distinctEnds(
-  ends: readonly (Found | null)[],
-  taken: readonly (Found | null)[],
-): Found[] {
-  const seen = new Set(taken.map((found) => found?.place ?? found?.station));
-  return ends.flatMap((found) => {
-    if (!found || seen.has(found.place ?? found.station)) return [];
-    seen.add(found.place ?? found.station);
-    return [found];
-  });
+  ends: readonly End[],
+  taken: readonly (End | null)[],
+): End[] {
+  const seen = new Set(taken.map((end) => end && endKey(end)));
+  return ends.filter((end) => !seen.has(endKey(end)) && seen.add(endKey(end)));
 }

@@ -1,10 +1,4 @@
-import {
-  isSameEnd,
-  pinEnd,
-  stationEnd,
-  type End,
-  type TripEnds,
-} from '@/features/advice/domain/end';
+import { pinEnd, stationEnd, type End } from '@/features/advice/domain/end';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { findPlace, findStation } from '@/features/network/domain/lookup';
 import {
@@ -22,15 +16,10 @@ export function endOf({ station, place, pin }: Found): End {
 }
 
 /** The end as the data has it now. Null if an update has removed its station. */
-export function foundAt(bundle: Bundle, end: End | null): Found | null {
-  if (end?.kind === 'pin') return foundPin(bundle, end.pin);
-  const place = end?.kind === 'place' && findPlace(bundle, end.placeId);
+export function foundAt(bundle: Bundle, end: End): Found | null {
+  if (end.kind === 'pin') return foundPin(bundle, end.pin);
+  const place = end.kind === 'place' && findPlace(bundle, end.placeId);
   if (place) return foundPlace(bundle, place);
-  const station = findStation(bundle, end?.stationId);
+  const station = findStation(bundle, end.stationId);
   return station ? foundStation(station) : null;
-}
-
-/** Null while an end is missing, or both are the same. */
-export function tripBetween(from: End | null, to: End | null): TripEnds | null {
-  return from && to && !isSameEnd(from, to) ? { from, to } : null;
 }

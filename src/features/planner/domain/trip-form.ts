@@ -1,8 +1,18 @@
-import type { End, Side, TripEnds } from '@/features/advice/domain/end';
+import { doorOf, doorsOf } from '@/features/advice/domain/doors';
+import {
+  isSameEnd,
+  type End,
+  type Side,
+  type TripEnds,
+} from '@/features/advice/domain/end';
+import { readEnd, type Params } from '@/features/advice/domain/end-link';
+import type { Fix } from '@/features/location/domain/fix';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { settle } from '@/features/search/domain/settle';
 
-import { endOf, foundAt, tripBetween } from './trip-end';
+import { endOf } from './trip-end';
+
+export const SIDES = ['from', 'to'] as const;
 
 /** A picked end, or else the text typed so far. */
 export interface Field {
@@ -60,7 +70,7 @@ export function settled(
   const next = { ...form };
   for (const side of sides) {
     const { end, text } = form[side];
-    if (foundAt(bundle, end)) continue;
+    if (end && doorOf(bundle, end)) continue;
     const found = settle(bundle, text);
     next[side] = found
       ? { ...BLANK, end: endOf(found) }
@@ -74,9 +84,52 @@ export function isReadyForText(form: TripForm): boolean {
   return form.openSide !== null && isBlank(form[form.openSide]);
 }
 
-export function tripIn(bundle: Bundle, form: TripForm): TripEnds | null {
-  const [from, to] = [form.from.end, form.to.end].map((end) =>
-    foundAt(bundle, end) ? end : null,
+/** An empty From may take where the rider stands, unless they have opened it to type. */
+export function awaitsRider({ from, to, openSide }: TripForm): boolean {
+  const isTyping = openSide === 'from' && !from.isAsking;
+  return isBlank(from) && !isTyping && to.end?.kind !== 'rider';
+}
+
+/** Moves an end that is the rider to the station that is nearest now. */
+export function withRiderAt(form: TripForm, stationId: string): TripForm {
+  const side = SIDES.find((it) => form[it].end?.kind === 'rider');
+  if (!side || form[side].end?.stationId === stationId) return form;
+  return { ...form, [side]: { ...BLANK, end: { kind: 'rider', stationId } } };
+}
+
+/** Takes the ends that an address names. One that cannot be read is asked for. */
+export function withLinkedEnds(
+  bundle: Bundle,
+  form: TripForm,
+  params: Params,
+): TripForm {
+  const sides = SIDES.filter((side) =>
+    [side, `${side}Place`, `${side}Pin`].some((name) => params[name]),
   );
-  return tripBetween(from, to);
+  const next = { ...form };
+  for (const side of sides)
+    next[side] = { ...BLANK, end: readEnd(params, side) };
+  return settled(bundle, next, sides);
+}
+
+/** `same` if both ends are one. Null while one is missing, or has left the data. */
+export function tripBetween(
+  bundle: Bundle,
+  from: End | null,
+  to: End | null,
+  fix: Fix | null,
+): TripEnds | 'same' | null {
+  if (!from || !to) return null;
+  const doors = doorsOf(bundle, { from, to }, fix);
+  if (!doors) return null;
+  const isOneStation =
+    doors.from.station === doors.to.station &&
+    !doors.from.point &&
+    !doors.to.point;
+  if (isOneStation || isSameEnd(from, to)) return 'same';
+  // A linked point may name no station, and a rider without a fix is still the rider.
+  return {
+    from: { ...from, stationId: doors.from.station.id },
+    to: { ...to, stationId: doors.to.station.id },
+  };
 }

@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
-import { colours, radius, space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import { Dialog } from '@/core/widgets/dialog';
@@ -11,6 +11,7 @@ import { addDays, serviceDayOn } from '@/features/network/domain/calendar';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { holidayRemarkIn } from './holiday-remark';
+import { useNearDayName } from './use-near-day-name';
 
 interface Props {
   readonly date: string;
@@ -34,6 +35,8 @@ export function DateDialog({
   const common = useStrings('common');
   const language = useLanguage();
   const formats = useFormats();
+  const styles = useStyles();
+  const nearDay = useNearDayName(today);
   const bundle = useBundle();
   const length = useDeferredValue(DAYS_OFFERED, DAYS_IN_VIEW);
   const days = Array.from({ length }, (_, ahead) =>
@@ -49,7 +52,7 @@ export function DateDialog({
     >
       <View role="radiogroup" aria-label={t('pickDay')}>
         {days.map((day) => {
-          const name = formats.day(day.date);
+          const name = nearDay(day.date) ?? formats.day(day.date);
           const remark = holidayRemarkIn(language, day);
           const isChosen = day.date === date;
           return (
@@ -82,7 +85,7 @@ export function DateDialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   day: {
     justifyContent: 'center',
     paddingHorizontal: space.inner,
@@ -90,4 +93,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
   },
   chosen: { backgroundColor: colours.tint },
-});
+}));

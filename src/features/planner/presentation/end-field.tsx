@@ -1,111 +1,118 @@
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
-import { space } from '@/core/theme';
+import { arrowKeyProps } from '@/core/platform/arrow-keys';
+import { size, space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
-import { FieldError } from '@/core/widgets/field-error';
-import { SearchCard } from '@/core/widgets/search-card';
+import { RoundButton } from '@/core/widgets/round-button';
+import { TextBox } from '@/core/widgets/text-box';
 import type { Side } from '@/features/advice/domain/end';
-import { useBundle } from '@/features/network/presentation/use-bundle';
-import { find, type Found } from '@/features/search/domain/find';
-import { Suggestions } from '@/features/search/presentation/suggestions';
 
-import { endOf } from '../domain/trip-end';
-import {
-  isBlank,
-  isReadyForText,
-  opened,
-  picked,
-  typed,
-} from '../domain/trip-form';
-import { EndOrigin } from './end-origin';
-import { RecentEnds } from './recent-ends';
-import { useForm, useFormStore, useFound } from './use-trip-form';
+import { isBlank, opened, typed } from '../domain/trip-form';
+import { DoorLine } from './door-line';
+import { EndChoices } from './end-choices';
+import { useDoor, useForm, useFormStore } from './use-trip-form';
 
 interface Props {
   readonly side: Side;
   readonly onSubmit: (side: Side) => void;
 }
 
-const CHOOSE = { from: 'chooseFrom', to: 'chooseTo' } as const;
+export const FIELD_HEIGHT = 56;
+/** Room for a pasted link to a map. */
+const MAX_TEXT_LENGTH = 2000;
+const LABEL_WIDTH = 40;
 
-export const EndField = memo(function EndField({
-  side,
-  onSubmit,
-}: Props): ReactNode {
+/** Shows an end's station, and under it the point that led there. */
+export function EndField({ side, onSubmit }: Props): ReactNode {
   const t = useStrings('planner');
+  const common = useStrings('common');
   const language = useLanguage();
-  const bundle = useBundle();
-  const { edit, read } = useFormStore();
+  const { edit } = useFormStore();
   const field = useForm((form) => form[side]);
   const isOpen = useForm(({ openSide }) => openSide === side);
-  const found = useFound(side);
-  const hasText = field.text.trim() !== '';
-  const hasChoices = field.isAsking && find(bundle, field.text).length > 0;
+  const door = useDoor(side);
+  const value = door ? nameIn(language, door.station) : field.text;
+  const type = (text: string): void => edit((form) => typed(form, side, text));
 
   // A field with choices to show keeps the keyboard off them.
   const input = useRef<TextInput>(null);
+  const isEmpty = isBlank(field);
   useEffect(() => {
-    if (isOpen && isBlank(read()[side])) input.current?.focus();
-  }, [isOpen, read, side]);
-
-  const pick = useCallback(
-    (choice: Found) => {
-      edit((form) => picked(form, side, endOf(choice)));
-      if (!isReadyForText(read())) Keyboard.dismiss();
-    },
-    [edit, read, side],
-  );
+    if (isOpen && isEmpty) input.current?.focus();
+  }, [isOpen, isEmpty]);
 
   return (
-    <View style={styles.field}>
-      <SearchCard
-        ref={input}
-        label={t(side)}
-        placeholder={t('placeholder')}
-        leading={
-          <AppText aria-hidden size="detail" tone="muted" style={styles.side}>
-            {t(side)}
-          </AppText>
-        }
-        value={found ? nameIn(language, found.station) : field.text}
-        selectTextOnFocus={found !== null}
-        submitBehavior="submit"
-        onFocus={() => edit((form) => opened(form, side))}
-        onChangeText={(text) => edit((form) => typed(form, side, text))}
-        onDismiss={
-          isOpen
-            ? () => {
-                edit((form) => opened(form, null));
-                Keyboard.dismiss();
-              }
-            : undefined
-        }
-        onSubmitEditing={() => onSubmit(side)}
-      >
-        {field.isAsking && (
-          <View style={styles.question}>
-            <FieldError text={t(hasChoices ? 'chooseOne' : CHOOSE[side])} />
-          </View>
+    <View {...arrowKeyProps}>
+      <View style={styles.row}>
+        <AppText
+          aria-hidden
+          size="detail"
+          tone={isOpen ? 'ink' : 'muted'}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
+          {t(side)}
+        </AppText>
+        <View style={styles.text}>
+          <TextBox
+            isBare
+            ref={input}
+            label={t(side)}
+            placeholder={t('placeholder')}
+            value={value}
+            maxLength={MAX_TEXT_LENGTH}
+            selectTextOnFocus={door !== null}
+            returnKeyType="search"
+            submitBehavior="submit"
+            onFocus={() => edit((form) => opened(form, side))}
+            onChangeText={type}
+            onSubmitEditing={() => onSubmit(side)}
+          />
+          {field.end && field.end.kind !== 'station' && (
+            <DoorLine
+              end={field.end}
+              size="caption"
+              tone="muted"
+              style={styles.origin}
+            />
+          )}
+        </View>
+        {isOpen && value !== '' && (
+          <RoundButton
+            icon="close"
+            fill="none"
+            label={`${common('clear')}: ${t(side)}`}
+            onPress={() => type('')}
+            style={styles.clear}
+          />
         )}
-        {isOpen &&
-          (hasText ? (
-            <Suggestions text={field.text} onPick={pick} />
-          ) : (
-            <RecentEnds onPick={pick} />
-          ))}
-      </SearchCard>
-      {found && (
-        <EndOrigin found={found} isRider={field.end?.kind === 'rider'} />
+      </View>
+      {(isOpen || field.isAsking) && (
+        <EndChoices side={side} field={field} isOpen={isOpen} />
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  field: { gap: space.tight },
-  side: { minWidth: 40 },
-  question: { paddingHorizontal: space.gutter, paddingBottom: space.snug },
+  row: {
+    minHeight: FIELD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+    paddingStart: space.gutter,
+    paddingEnd: size.target + space.tight,
+  },
+  label: { minWidth: LABEL_WIDTH },
+  text: { flex: 1 },
+  // It rises into the room that a thumb-sized box leaves under its text.
+  origin: {
+    marginTop: -space.inner,
+    paddingBottom: space.snug,
+    pointerEvents: 'none',
+  },
+  clear: { marginStart: -space.snug, marginEnd: -size.target },
 });

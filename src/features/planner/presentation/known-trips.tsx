@@ -1,57 +1,34 @@
-import { Fragment, memo, useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
-import { Divider } from '@/core/widgets/list-row';
 import { SectionHeading } from '@/core/widgets/section-heading';
-import type { TripEnds } from '@/features/advice/domain/end';
-import { tripAddress } from '@/features/advice/domain/trip-link';
-import { useSavedTrips } from '@/features/favourites/presentation/saved-trips';
+import { endsKey } from '@/features/favourites/domain/usable-trips';
 import { TripGlance } from '@/features/favourites/presentation/trip-glance';
+import { useSavedTrips } from '@/features/favourites/presentation/use-saved-trips';
 
-import { endOf, tripBetween } from '../domain/trip-end';
 import { useRecentTrips } from './use-recent-trips';
 
-interface ListProps {
-  readonly title: string;
-  readonly trips: readonly { ends: TripEnds; name?: string | null }[];
-}
+const MOST_OF_A_KIND = 3;
 
-const MOST_IN_A_LIST = 3;
-
-/** Saved trips, and then other recent ones, each with its next trains. */
-export const KnownTrips = memo(function KnownTrips(): ReactNode {
+/** Saved trips, and then other recent ones, each with when to set off. */
+export function KnownTrips(): ReactNode {
   const t = useStrings('planner');
-  const saved = useSavedTrips().slice(0, MOST_IN_A_LIST);
-  const shown = new Set(saved.map(({ ends }) => tripAddress(ends)));
+  const saved = useSavedTrips().slice(0, MOST_OF_A_KIND);
+  const shown = saved.map(({ ends }) => endsKey(ends));
   // A trip joins the list as its result opens, which must not wait for a hidden row.
-  const recent = useDeferredValue(useRecentTrips()).flatMap(([from, to]) => {
-    const ends = tripBetween(endOf(from), endOf(to));
-    if (!ends || shown.has(tripAddress(ends))) return [];
-    shown.add(tripAddress(ends));
-    return [{ ends }];
-  });
-  return (
-    <>
-      <TripList title={t('savedTrips')} trips={saved} />
-      <TripList
-        title={t('recentTrips')}
-        trips={recent.slice(0, MOST_IN_A_LIST)}
-      />
-    </>
-  );
-});
-
-function TripList({ title, trips }: ListProps): ReactNode {
-  if (trips.length === 0) return null;
+  const recent = useDeferredValue(useRecentTrips())
+    .filter((ends) => !shown.includes(endsKey(ends)))
+    .slice(0, MOST_OF_A_KIND);
+  if (saved.length + recent.length === 0) return null;
   return (
     <View>
-      <SectionHeading text={title} />
-      {trips.map(({ ends, name }, at) => (
-        <Fragment key={tripAddress(ends)}>
-          {at > 0 && <Divider />}
-          <TripGlance ends={ends} name={name} />
-        </Fragment>
+      <SectionHeading text={t('yourTrips')} />
+      {saved.map(({ ends, record }) => (
+        <TripGlance key={record.id} icon="star" ends={ends} record={record} />
+      ))}
+      {recent.map((ends) => (
+        <TripGlance key={endsKey(ends)} icon="history" ends={ends} />
       ))}
     </View>
   );

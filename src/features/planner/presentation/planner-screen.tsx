@@ -5,7 +5,6 @@ import { Button } from '@/core/widgets/button';
 import { FieldError } from '@/core/widgets/field-error';
 import { ScrollingScreen } from '@/core/widgets/screen';
 import { Deliberate } from '@/core/widgets/tap';
-import { TitleSlab } from '@/core/widgets/title-slab';
 import { tripAddress } from '@/features/advice/domain/trip-link';
 import { NetworkBackdrop } from '@/features/map/presentation/network-backdrop';
 import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
@@ -14,39 +13,44 @@ import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 
-import { tripBetween } from '../domain/trip-end';
+import { tripBetween } from '../domain/trip-form';
 import { LEAVE_NOW, linkTimeOf } from '../domain/when-draft';
-import { EndField } from './end-field';
-import { FieldActions } from './field-actions';
+import { EndsCard } from './ends-card';
 import { KnownTrips } from './known-trips';
+import { TripOptions } from './trip-options';
 import { useDrawAhead } from './use-draw-ahead';
+import { useLinkedEnds } from './use-linked-ends';
 import { usePlan } from './use-plan';
-import { useForm, useFound } from './use-trip-form';
-import { WhenPicker } from './when-picker';
+import { useRiderEnd } from './use-rider-end';
+import { useDoor, useForm } from './use-trip-form';
+
+function Backdrop(): ReactNode {
+  const [from, to] = [useDoor('from'), useDoor('to')];
+  return <NetworkBackdrop fromId={from?.station.id} toId={to?.station.id} />;
+}
 
 export function PlannerScreen(): ReactNode {
   const t = useStrings('planner');
   const route = useStrings('route');
+  const bundle = useBundle();
   const isDocked = useIsDocked();
-  const [from, to] = [useFound('from'), useFound('to')];
+  useLinkedEnds();
+  const fix = useRiderEnd();
+  const from = useForm((form) => form.from.end);
+  const to = useForm((form) => form.to.end);
+  const trip = tripBetween(bundle, from, to, fix);
   const [draft, setDraft] = useState(LEAVE_NOW);
-  const time = linkTimeOf(useBundle(), draft, useToday());
-  const { plan, submit, showsBadTime } = usePlan(time);
-
-  const trip = tripBetween(
-    useForm((it) => it.from.end),
-    useForm((it) => it.to.end),
+  const time = linkTimeOf(bundle, draft, useToday());
+  const { plan, submit, showsBadTime } = usePlan(time, fix);
+  useDrawAhead(
+    trip && trip !== 'same' && time ? tripAddress({ ...trip, ...time }) : null,
   );
-  useDrawAhead(trip && time && tripAddress({ ...trip, ...time }));
 
   const form = (
     <>
-      <TitleSlab title={t('title')} />
-      <EndField side="from" onSubmit={submit} />
-      <EndField side="to" onSubmit={submit} />
-      {from && to && !trip && <FieldError text={route('sameStation')} />}
-      <FieldActions />
-      <WhenPicker
+      <EndsCard onSubmit={submit} />
+      {trip === 'same' && <FieldError text={route('sameStation')} />}
+      <TripOptions
         draft={draft}
         onChange={setDraft}
         onSubmit={plan}
@@ -59,9 +63,9 @@ export function PlannerScreen(): ReactNode {
       <KnownTrips />
     </>
   );
-  if (!isDocked) return <ScrollingScreen>{form}</ScrollingScreen>;
-  const map = (
-    <NetworkBackdrop fromId={from?.station.id} toId={to?.station.id} />
+  return isDocked ? (
+    <SheetOverMap map={<Backdrop />}>{form}</SheetOverMap>
+  ) : (
+    <ScrollingScreen>{form}</ScrollingScreen>
   );
-  return <SheetOverMap map={map}>{form}</SheetOverMap>;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { useRecords } from '@/core/storage/use-records';
+import { stationEnd } from '@/features/advice/domain/end';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import type { Found } from '@/features/search/domain/found';
 import { FoundRow } from '@/features/search/presentation/found-row';
@@ -11,7 +12,7 @@ import { recentStationsKind } from '../domain/recent-stations';
 import { distinctEnds } from '../domain/recent-trips';
 import { foundAt } from '../domain/trip-end';
 import { useRecentTrips } from './use-recent-trips';
-import { useFound } from './use-trip-form';
+import { useForm } from './use-trip-form';
 
 const MOST_ENDS = 6;
 
@@ -25,15 +26,14 @@ export function RecentEnds({
   const bundle = useBundle();
   const stationIds =
     useRecords(recentStationsKind).items.at(0)?.stationIds ?? [];
+  const taken = [useForm((it) => it.from.end), useForm((it) => it.to.end)];
   const ends = distinctEnds(
     [
-      ...useRecentTrips().flatMap(([from, to]) => [to, from]),
-      ...stationIds.map((stationId) =>
-        foundAt(bundle, { kind: 'station', stationId }),
-      ),
+      ...useRecentTrips().flatMap(({ from, to }) => [to, from]),
+      ...stationIds.map(stationEnd),
     ],
-    [useFound('from'), useFound('to')],
-  );
+    taken,
+  ).flatMap((end) => foundAt(bundle, end) ?? []);
   if (ends.length === 0) return null;
   return (
     <>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ONLY_KEY } from '@/core/domain/record-kind';
@@ -8,6 +8,7 @@ import type { Side } from '@/features/advice/domain/end';
 import { storeEnds } from '@/features/advice/domain/stored-ends';
 import { tripAddress } from '@/features/advice/domain/trip-link';
 import type { TripTime } from '@/features/advice/domain/trip-time';
+import type { Fix } from '@/features/location/domain/fix';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { recentTripsKind, withRecent } from '../domain/recent-trips';
@@ -17,7 +18,8 @@ import {
   opened,
   otherSide,
   settled,
-  tripIn,
+  SIDES,
+  tripBetween,
 } from '../domain/trip-form';
 import { useFormStore } from './use-trip-form';
 
@@ -29,41 +31,37 @@ interface Planning {
   submit(side: Side): void;
 }
 
-/** `time` is null while the typed time is bad. The functions outlast its changes. */
-export function usePlan(time: Partial<TripTime> | null): Planning {
+/** `time` is null while the typed time is bad. */
+export function usePlan(
+  time: Partial<TripTime> | null,
+  fix: Fix | null,
+): Planning {
   const bundle = useBundle();
   const { edit, read } = useFormStore();
   const recents = useRecordStore(recentTripsKind);
   const [wasRefused, setWasRefused] = useState(false);
   if (wasRefused && time) setWasRefused(false);
-  const latestTime = useRef(time);
-  useEffect(() => {
-    latestTime.current = time;
-  });
 
-  const plan = useCallback(() => {
-    edit((form) => settled(bundle, form, ['from', 'to']));
+  function plan(): void {
+    edit((form) => settled(bundle, form, SIDES));
     if (!isReadyForText(read())) Keyboard.dismiss();
-    const trip = tripIn(bundle, read());
-    if (!latestTime.current) return setWasRefused(true);
-    if (!trip) return;
-    router.navigate(tripAddress({ ...trip, ...latestTime.current }));
+    const trip = tripBetween(bundle, read().from.end, read().to.end, fix);
+    if (!time) return setWasRefused(true);
+    if (!trip || trip === 'same') return;
+    router.navigate(tripAddress({ ...trip, ...time }));
     // The rider did not ask for this write, so its failure is not put over a route.
     void recents.change(ONLY_KEY, (stored) =>
       withRecent(stored, storeEnds(bundle, trip)),
     );
-  }, [bundle, edit, read, recents]);
+  }
 
-  const submit = useCallback(
-    (side: Side) => {
-      const next = otherSide(side);
-      if (!isBlank(read()[next])) return plan();
-      edit((form) => settled(bundle, form, [side]));
-      edit((form) => opened(form, form.openSide ?? next));
-      if (!isReadyForText(read())) Keyboard.dismiss();
-    },
-    [bundle, edit, read, plan],
-  );
+  function submit(side: Side): void {
+    const next = otherSide(side);
+    if (!isBlank(read()[next])) return plan();
+    edit((form) => settled(bundle, form, [side]));
+    edit((form) => opened(form, form.openSide ?? next));
+    if (!isReadyForText(read())) Keyboard.dismiss();
+  }
 
   return { showsBadTime: wasRefused, plan, submit };
 }

@@ -1,17 +1,12 @@
-import { useMemo } from 'react';
-
 import { useRecords } from '@/core/storage/use-records';
+import type { TripEnds } from '@/features/advice/domain/end';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import type { Found } from '@/features/search/domain/found';
 
-import { foundTrips, recentTripsKind } from '../domain/recent-trips';
+import { recentTripsKind, usableTrips } from '../domain/recent-trips';
 
 /** Newest first, and all in the active bundle. */
-export function useRecentTrips(): [from: Found, to: Found][] {
+export function useRecentTrips(): TripEnds[] {
   const bundle = useBundle();
   const stored = useRecords(recentTripsKind).items.at(0);
-  return useMemo(
-    () => foundTrips(bundle, stored?.trips ?? []),
-    [bundle, stored],
-  );
+  return usableTrips(bundle, stored?.trips ?? []);
 }

@@ -1,17 +1,16 @@
 import {
   createContext,
-  useMemo,
   useState,
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
 
 import { useProvided } from '@/core/use-provided';
+import { doorOf, type Door } from '@/features/advice/domain/doors';
 import type { Side } from '@/features/advice/domain/end';
+import { useFix } from '@/features/location/presentation/use-fix';
 import { useBundle } from '@/features/network/presentation/use-bundle';
-import type { Found } from '@/features/search/domain/found';
 
-import { foundAt } from '../domain/trip-end';
 import { BLANK_FORM, type TripForm } from '../domain/trip-form';
 
 /** Outside React's state, so that a key redraws only the field that it is typed in. */
@@ -57,9 +56,10 @@ export function useForm<Part>(partOf: (form: TripForm) => Part): Part {
   return useSyncExternalStore(subscribe, () => partOf(read()));
 }
 
-/** The station or place that a field holds. */
-export function useFound(side: Side): Found | null {
+/** What a field holds, as the data and the rider's position have it now. */
+export function useDoor(side: Side): Door | null {
   const bundle = useBundle();
   const end = useForm((form) => form[side].end);
-  return useMemo(() => foundAt(bundle, end), [bundle, end]);
+  const fix = useFix(end?.kind === 'rider');
+  return end && doorOf(bundle, end, fix);
 }

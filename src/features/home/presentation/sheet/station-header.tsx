@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage, useStrings } from '@/core/i18n/use-language';
@@ -13,10 +13,7 @@ interface Props {
   readonly onClose: () => void;
 }
 
-export const StationHeader = memo(function StationHeader({
-  station,
-  onClose,
-}: Props): ReactNode {
+export function StationHeader({ station, onClose }: Props): ReactNode {
   const common = useStrings('common');
   const language = useLanguage();
   return (
@@ -36,4 +33,4 @@ export const StationHeader = memo(function StationHeader({
       </AppText>
     </TitleSlab>
   );
-});
+}

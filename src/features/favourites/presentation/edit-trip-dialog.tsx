@@ -18,10 +18,12 @@ import { tripLabelIn } from './trip-words';
 
 interface Props {
   readonly trip: SavedTrip;
+  readonly onDelete: () => void;
   readonly onClose: () => void;
 }
 
-export function RenameDialog({ trip, onClose }: Props): ReactNode {
+/** Renames a trip, and does what the swipe does. */
+export function EditTripDialog({ trip, onDelete, onClose }: Props): ReactNode {
   const t = useStrings('favourites');
   const common = useStrings('common');
   const writeFailed = useStrings('settings')('writeFailed');
@@ -63,10 +65,19 @@ export function RenameDialog({ trip, onClose }: Props): ReactNode {
   }
   return (
     <Dialog
-      title={t('renameTitle')}
+      title={t('editTitle')}
       // Android's back button is easily pressed twice to close the keyboard.
       onDismiss={typed === shown ? onClose : () => setIsAsking(true)}
       buttons={[
+        <Button
+          key="delete"
+          kind="destructive"
+          label={t('delete')}
+          onPress={() => {
+            onClose();
+            onDelete();
+          }}
+        />,
         <Button key="cancel" label={common('cancel')} onPress={onClose} />,
         <Button key="save" kind="main" label={t('save')} onPress={save} />,
       ]}

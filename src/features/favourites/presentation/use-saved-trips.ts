@@ -1,0 +1,12 @@
+import { useRecords } from '@/core/storage/use-records';
+import { useBundle } from '@/features/network/presentation/use-bundle';
+
+import { savedTripKind } from '../domain/records';
+import { usableTrips, type UsableTrip } from '../domain/usable-trips';
+
+/** The saved trips whose stations still exist, newest first. */
+export function useSavedTrips(): UsableTrip[] {
+  const bundle = useBundle();
+  const { items } = useRecords(savedTripKind);
+  return usableTrips(bundle, items);
+}
