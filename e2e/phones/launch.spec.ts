@@ -3,10 +3,12 @@ import {
   nextBundle,
   release,
 } from '@/features/updates/testing/releases';
-import { frozenBundle } from '@/testing/frozen-bundle';
+import { frozenBundle, SATURDAY_MORNING } from '@/testing/frozen-bundle';
 
+import shipped from '../../assets/bundle.json';
+import { Phone } from '../../tools/phone-host/phone';
 import { button } from '../../tools/phone-host/query';
-import { SITE } from './support/builds';
+import { BUILDS, SITE } from './support/builds';
 import { expect, linkTo, test } from './support/test';
 import { words } from './support/words';
 
@@ -41,4 +43,27 @@ test('new data is installed, announced, and kept for a relaunch offline', async 
   const { id, nameEn } = CHANGES.renamed;
   phone = await launch({ isOffline: true, link: linkTo(`/station/${id}`) });
   phone.find({ text: nameEn });
+});
+
+test('the streets are not parsed before the first screen', async () => {
+  const platform = test.info().project.name;
+  const phone = await Phone.start({
+    platform,
+    build: BUILDS.app,
+    now: SATURDAY_MORNING,
+  });
+  const { JSON: json } = phone.machine.js.globals;
+  const [parse, streets] = [json.parse, JSON.stringify(shipped.streetMap)];
+  let areParsed = false;
+  json.parse = (text, reviver) => {
+    areParsed ||= text === streets;
+    return parse(text, reviver);
+  };
+  while (phone.findAll({ testId: 'map-label' }).length === 0) {
+    await phone.machine.loop.pass(1);
+  }
+  expect(areParsed).toBe(false);
+  await phone.openLink(linkTo('/geo-map?station=tajrish'));
+  expect(areParsed).toBe(true);
+  phone.stop();
 });
