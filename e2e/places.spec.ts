@@ -29,7 +29,12 @@ test('a nearby place opens as itself, with Places already behind it', async ({
   await page.goto('/places?q=Tajrish Bazaar');
   await page.getByRole('button', { name: 'Open station' }).first().click();
   await page.getByRole('tab', { name: 'Nearby places' }).click();
-  await page.getByRole('button', { name: /^Saadabad Palace/ }).click();
+  const palace = page.getByRole('button', { name: /^Saadabad Palace/ });
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    expect(await palace.count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await palace.click();
   await expect(page.getByRole('textbox')).toHaveValue(
     'Saadabad Palace Complex',
   );

@@ -1,21 +1,18 @@
-import { oncePer } from '@/core/domain/once-per';
 import type { Bundle, Place, Station } from '@/features/network/domain/bundle';
 import { streetsOf, type Street } from '@/features/network/domain/streets';
 
+import { wordRoles } from './common-words';
 import { UNMET } from './extra-words';
 import {
   foundPlace,
   foundStation,
   foundStreet,
   type Found,
+  type FoundStreet,
   type Result,
 } from './found';
 import { groupsOf, type Group } from './groups';
-import {
-  buildSearchIndex,
-  type Entry,
-  type SearchIndex,
-} from './search-engine';
+import { stagedSearchIndex, type Entry } from './search-engine';
 import type { TextKind } from './text-index';
 
 export type Item = Result | Group;
@@ -69,10 +66,9 @@ function wordsSuiting(item: Item): number {
 const STOPS: Item['kind'][] = ['station', 'line', 'facility'];
 const TEXT_KINDS = ['name', 'alias', 'address'] as const;
 
-function indexOf<Indexed extends Item>(
-  { city }: Bundle,
+function entriesOf<Indexed extends Item>(
   items: readonly (readonly [Indexed, Texts])[],
-): SearchIndex<Indexed> {
+): Entry<Indexed>[] {
   const entries: Entry<Indexed>[] = [];
   for (const [item, texts] of items) {
     const isStop = STOPS.includes(item.kind);
@@ -85,13 +81,13 @@ function indexOf<Indexed extends Item>(
       }
     }
   }
-  return buildSearchIndex(entries, [city.nameFa, city.nameEn]);
+  return entries;
 }
 
 /** Between equal matches, the likelier comes first: interchanges, then known places. */
-export const pointIndexOf = oncePer((bundle: Bundle) => {
+function pointEntries(bundle: Bundle): Entry<Found | Group>[] {
   const { stations, places } = bundle;
-  return indexOf<Found | Group>(bundle, [
+  return entriesOf<Found | Group>([
     ...[...stations]
       .sort((a, b) => b.lineIds.length - a.lineIds.length)
       .map((each) => [foundStation(each), textsOfStation(each)] as const),
@@ -101,18 +97,27 @@ export const pointIndexOf = oncePer((bundle: Bundle) => {
     ].map((place) => [foundPlace(bundle, place), textsOf(place)] as const),
     ...groupsOf(bundle).map((group) => [group, { name: group.names }] as const),
   ]);
-});
+}
 
-/** Apart, since among so many names a mistyped station is often some street. */
-export const streetIndexOf = oncePer((bundle: Bundle) =>
-  indexOf(
-    bundle,
+function streetEntries(bundle: Bundle): Entry<FoundStreet>[] {
+  return entriesOf(
     streetsToFind(bundle).map((street) => [
       foundStreet(street),
       textsOf(street),
     ]),
-  ),
-);
+  );
+}
+
+const cityNames = ({ city }: Bundle): string[] => [city.nameFa, city.nameEn];
+
+export const pointIndex = stagedSearchIndex(pointEntries, cityNames);
+/** Apart, since among so many names a mistyped station is often some street. */
+export const streetIndex = stagedSearchIndex(streetEntries, cityNames);
 
 /** What the first search would build, for the app to do ahead, one at a time. */
-export const SEARCH_WARM_UP = [pointIndexOf, streetsOf, streetIndexOf];
+export const SEARCH_WARM_UP = [
+  wordRoles,
+  ...pointIndex.stages,
+  streetsOf,
+  ...streetIndex.stages,
+];

@@ -2,7 +2,7 @@ import { oncePer } from '@/core/domain/once-per';
 
 import { findBySound } from './find-by-sound';
 import { findSlips } from './find-slips';
-import { buildTextIndex, findSpelt } from './text-index';
+import { findSpelt, stagedTextIndex } from './text-index';
 import type { WordRole } from './vocabulary';
 import { ENTRIES } from './vocabulary';
 
@@ -35,7 +35,7 @@ const glossaryOf = oncePer((entries: typeof ENTRIES) => {
   return {
     terms,
     roles: new Map(terms.map(({ word, role }) => [word, role])),
-    index: buildTextIndex(terms.map(({ word }) => word)),
+    index: stagedTextIndex(() => terms.map(({ word }) => word)).of(terms),
   };
 });
 

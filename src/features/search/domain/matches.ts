@@ -1,11 +1,6 @@
 import type { Bundle } from '@/features/network/domain/bundle';
 
-import {
-  isGroup,
-  pointIndexOf,
-  streetIndexOf,
-  type Item,
-} from './bundle-index';
+import { isGroup, pointIndex, streetIndex, type Item } from './bundle-index';
 import { COST } from './costs';
 import { FIT } from './fit';
 import { isForAStreet, isPlain, type Reading } from './readings';
@@ -38,7 +33,7 @@ function unaskedStreets(
 ): Match<Item>[] {
   if (readings[0].words.join('').length < MIN_STREET_LETTERS) return [];
   const tried = isPointFound ? readings.filter(isPlain) : readings;
-  return search(streetIndexOf(bundle), tried)
+  return search(streetIndex.of(bundle), tried)
     .map((match) =>
       match.isGuess || match.liberty >= COST.extraTitle
         ? { ...match, fit: FIT.similar }
@@ -54,7 +49,7 @@ export function matchesOf(
   scope: Scope,
 ): Match<Item>[] {
   const pointsBy = (tried: Reading[]): Match<Item>[] =>
-    search(pointIndexOf(bundle), tried, (item) => isWanted(item, scope));
+    search(pointIndex.of(bundle), tried, (item) => isWanted(item, scope));
   if (scope.only) return pointsBy(readings);
   if (!isForAStreet(readings)) {
     const points = pointsBy(readings);
@@ -62,7 +57,7 @@ export function matchesOf(
       unaskedStreets(bundle, readings, points.some(isSureMatch)),
     );
   }
-  const streets = search(streetIndexOf(bundle), readings);
+  const streets = search(streetIndex.of(bundle), readings);
   const tried = streets.some(isSureMatch) ? readings.filter(isPlain) : readings;
   return [...streets, ...pointsBy(tried)];
 }

@@ -1,4 +1,5 @@
-import { wordRoles } from './common-words';
+import { oncePer } from '@/core/domain/once-per';
+
 import { COST, GUESS_MARGIN } from './costs';
 import { coverQuery, isLoose, type Cover } from './cover-query';
 import { OF_ONE_KIND, UNMET } from './extra-words';
@@ -6,8 +7,8 @@ import { FIT, fitOf, type Fit } from './fit';
 import { wordsOf } from './fold-text';
 import { pricerFor } from './price-cover';
 import type { Reading } from './readings';
-import type { TextIndex, TextKind } from './text-index';
-import { buildTextIndex } from './text-index';
+import type { Staged, TextIndex, TextKind } from './text-index';
+import { stagedTextIndex } from './text-index';
 
 /** One of the texts by which an item can be found. */
 export interface Entry<Item> {
@@ -45,21 +46,29 @@ export interface Match<Item> {
 const MAX_QUERY_WORDS = 24;
 
 /** An item's entries must be adjacent. Earlier items win ties. */
-export function buildSearchIndex<Item>(
-  entries: Entry<Item>[],
-  impliedNames: string[],
-): SearchIndex<Item> {
-  // The vocabulary is indexed on first use, so it is warmed with the rest.
-  wordRoles();
-  let item = -1;
-  return {
-    entries,
-    itemOf: entries.map((entry, at) =>
-      entry.item === entries[at - 1]?.item ? item : ++item,
-    ),
-    texts: buildTextIndex(entries.map(({ text }) => text)),
-    impliedWords: impliedNames.map((name) => wordsOf(name).join('')),
-  };
+export function stagedSearchIndex<Source extends object, Item>(
+  listEntries: (source: Source) => Entry<Item>[],
+  impliedNamesOf: (source: Source) => string[],
+): Staged<Source, SearchIndex<Item>> {
+  const entriesOf = oncePer(listEntries);
+  const texts = stagedTextIndex((source: Source) =>
+    entriesOf(source).map(({ text }) => text),
+  );
+  const of = oncePer((source: Source) => {
+    const entries = entriesOf(source);
+    let item = -1;
+    return {
+      entries,
+      itemOf: entries.map((entry, at) =>
+        entry.item === entries[at - 1]?.item ? item : ++item,
+      ),
+      texts: texts.of(source),
+      impliedWords: impliedNamesOf(source).map((name) =>
+        wordsOf(name).join(''),
+      ),
+    };
+  });
+  return { of, stages: [entriesOf, ...texts.stages] };
 }
 
 /** An added word that does not suit the entry is one that it lacks. */

@@ -1,3 +1,5 @@
+import { oncePer } from '@/core/domain/once-per';
+
 import { foldText } from './fold-text';
 import { outlineOf } from './outline';
 import { consonantsOf, soundsOf } from './sounds';
@@ -57,19 +59,29 @@ function stripOf(pieces: string[]): Strip {
   return { text, offsets, wordAt, openings: new Map() };
 }
 
-export function buildTextIndex(phrases: string[]): TextIndex {
+function foldAll(phrases: string[]): string[] {
   // One fold of all the text is far quicker than one for each phrase.
   const lines = phrases.map((phrase) => phrase.replaceAll('\n', ' '));
-  const words = foldText(`x\n${lines.join('\n')}\nx`)
+  return foldText(`x\n${lines.join('\n')}\nx`)
     .split(' ')
     .slice(1, -1);
+}
 
+function phrasesIn(
+  words: string[],
+): Pick<TextIndex, 'phraseOf' | 'firstWordOf'> {
   const phraseOf = new Int32Array(words.length);
   const firstWordOf: number[] = [];
-  const known = new Map([[PHRASE_BREAK, PHRASE_BREAK]]);
-  const consonants = words.map((word, at) => {
+  words.forEach((word, at) => {
     if (word === PHRASE_BREAK) firstWordOf.push(at + 1);
     phraseOf[at] = firstWordOf.length - 1;
+  });
+  return { phraseOf, firstWordOf };
+}
+
+function consonantsIn(words: string[]): string[] {
+  const known = new Map([[PHRASE_BREAK, PHRASE_BREAK]]);
+  return words.map((word) => {
     let found = known.get(word);
     if (found === undefined) {
       found = consonantsOf(soundsOf(word));
@@ -77,15 +89,32 @@ export function buildTextIndex(phrases: string[]): TextIndex {
     }
     return found;
   });
+}
 
-  return {
-    words,
-    phraseOf,
-    firstWordOf,
-    letters: stripOf(words),
-    outlines: stripOf(outlineOf(words.join(' ')).split(' ')),
-    consonants: stripOf(consonants),
-  };
+/** Built once for each source. Its stages may be run ahead, so that no one task is long. */
+export interface Staged<Source, Value> {
+  readonly of: (source: Source) => Value;
+  readonly stages: readonly ((source: Source) => unknown)[];
+}
+
+export function stagedTextIndex<Source extends object>(
+  phrasesOf: (source: Source) => string[],
+): Staged<Source, TextIndex> {
+  const words = oncePer((source: Source) => foldAll(phrasesOf(source)));
+  const outlines = oncePer((source: Source) =>
+    stripOf(outlineOf(words(source).join(' ')).split(' ')),
+  );
+  const consonants = oncePer((source: Source) =>
+    stripOf(consonantsIn(words(source))),
+  );
+  const of = oncePer((source: Source) => ({
+    words: words(source),
+    ...phrasesIn(words(source)),
+    letters: stripOf(words(source)),
+    outlines: outlines(source),
+    consonants: consonants(source),
+  }));
+  return { of, stages: [words, outlines, consonants, of] };
 }
 
 /** Openings of these lengths are remembered. Each narrows the one before. */

@@ -8,6 +8,7 @@ import { Chip } from '@/core/widgets/chip';
 import { ChipStrip } from '@/core/widgets/chip-strip';
 import { Icon, knownIcon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
+import type { Facility, Line } from '@/features/network/domain/bundle';
 import { oneLinePerNumber } from '@/features/network/domain/lookup';
 import { LineBadge } from '@/features/network/presentation/line-badge';
 import { useBundle } from '@/features/network/presentation/use-bundle';
@@ -18,56 +19,98 @@ import {
   type StationFilter,
 } from '../domain/station-filter';
 
+/** A change is given as a step from the old filter, so that a tap redraws only its chip. */
+export type FilterChange = (
+  change: (filter: StationFilter) => StationFilter,
+) => void;
+
 interface Props {
   readonly filter: StationFilter;
-  readonly onChange: (filter: StationFilter) => void;
+  readonly onChange: FilterChange;
 }
 
 export function FilterChips({ filter, onChange }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings('stations');
   const bundle = useBundle();
-  const language = useLanguage();
-  const { lineNumbers, facilityCodes } = filter;
-  const toggleLine = (number: number): void =>
-    onChange({ ...filter, lineNumbers: toggled(lineNumbers, number) });
-  const toggleFacility = (code: string): void =>
-    onChange({ ...filter, facilityCodes: toggled(facilityCodes, code) });
   return (
     <View style={styles.strips}>
       <ChipStrip label={t('lineFilter')} inView={8}>
-        {oneLinePerNumber(bundle.lines).map((line, at) => {
-          const isChosen = lineNumbers.includes(line.number);
-          return (
-            <Tap
-              key={line.id}
-              role="checkbox"
-              label={nameIn(language, line)}
-              aria-checked={isChosen}
-              onPress={() => toggleLine(line.number)}
-              style={[
-                styles.line,
-                at > 0 && styles.closer,
-                isChosen && styles.chosenLine,
-              ]}
-            >
-              <LineBadge line={line} />
-            </Tap>
-          );
-        })}
+        {oneLinePerNumber(bundle.lines).map((line, at) => (
+          <LineChip
+            key={line.id}
+            line={line}
+            isFirst={at === 0}
+            isChosen={filter.lineNumbers.includes(line.number)}
+            onChange={onChange}
+          />
+        ))}
       </ChipStrip>
       <ChipStrip label={t('facilityFilter')}>
         {reportedFacilities(bundle).map((facility) => (
-          <Chip
+          <FacilityChip
             key={facility.code}
-            label={labelIn(language, facility)}
-            leading={<Icon name={knownIcon(facility.icon)} size={18} />}
-            isChosen={facilityCodes.includes(facility.code)}
-            onPress={() => toggleFacility(facility.code)}
+            facility={facility}
+            isChosen={filter.facilityCodes.includes(facility.code)}
+            onChange={onChange}
           />
         ))}
       </ChipStrip>
     </View>
+  );
+}
+
+interface ChipProps {
+  readonly isChosen: boolean;
+  readonly onChange: FilterChange;
+}
+
+function LineChip({
+  line,
+  isFirst,
+  isChosen,
+  onChange,
+}: ChipProps & { line: Line; isFirst: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap
+      role="checkbox"
+      label={nameIn(useLanguage(), line)}
+      aria-checked={isChosen}
+      onPress={() =>
+        onChange((old) => ({
+          ...old,
+          lineNumbers: toggled(old.lineNumbers, line.number),
+        }))
+      }
+      style={[
+        styles.line,
+        !isFirst && styles.closer,
+        isChosen && styles.chosenLine,
+      ]}
+    >
+      <LineBadge line={line} />
+    </Tap>
+  );
+}
+
+function FacilityChip({
+  facility,
+  isChosen,
+  onChange,
+}: ChipProps & { facility: Facility }): ReactNode {
+  return (
+    <Chip
+      label={labelIn(useLanguage(), facility)}
+      leading={<Icon name={knownIcon(facility.icon)} size={18} />}
+      isChosen={isChosen}
+      onPress={() =>
+        onChange((old) => ({
+          ...old,
+          facilityCodes: toggled(old.facilityCodes, facility.code),
+        }))
+      }
+    />
   );
 }
 

@@ -10,14 +10,14 @@ import type { Street } from '@/features/network/domain/streets';
 import { openStreetMap } from '@/features/search/presentation/open-street';
 
 import { NO_FILTER, type StationFilter } from '../domain/station-filter';
-import { FilterChips } from './filter-chips';
+import { FilterChips, type FilterChange } from './filter-chips';
 
 const ORDERS = ['alphabetical', 'running'] as const;
 export type Order = (typeof ORDERS)[number];
 
 interface Props {
   readonly filter: StationFilter;
-  readonly onFilter: (filter: StationFilter) => void;
+  readonly onFilter: FilterChange;
   /** Null when there is no choice of order. */
   readonly order: Order | null;
   readonly onOrder: (order: Order) => void;
@@ -39,7 +39,7 @@ export function ListControls({
   const clear = {
     icon: 'filter-alt-off',
     label: t('clearFilters'),
-    onPress: () => onFilter(NO_FILTER),
+    onPress: () => onFilter(() => NO_FILTER),
   } as const;
   return (
     <>
