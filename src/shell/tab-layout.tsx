@@ -1,20 +1,24 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Navigator, TabRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { sceneLayout } from './scene-layout';
 import { TabBar } from './tab-bar';
+import { WebScenes } from './web-scenes';
+
+function NavigatorTabBar(): ReactNode {
+  const { state, navigation } = Navigator.useContext();
+  return (
+    <TabBar
+      openRoute={state.routes[state.index].name}
+      onOpen={navigation.navigate}
+    />
+  );
+}
 
 export function TabLayout(): ReactNode {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={sceneLayout}
-      tabBar={({ state, navigation }) => (
-        <TabBar
-          openRoute={state.routes[state.index].name}
-          onOpen={navigation.navigate}
-        />
-      )}
-    />
+    <Navigator router={TabRouter}>
+      <WebScenes />
+      <NavigatorTabBar />
+    </Navigator>
   );
 }

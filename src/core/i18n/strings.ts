@@ -83,9 +83,20 @@ void i18n.init({
   interpolation: { escapeValue: false, alwaysFormat: true },
 });
 
+// Hermes has no Intl.PluralRules, for which i18next would throw and catch at
+// each plural. Both languages' catalogues have one form for 1, and one for the rest.
+const ONE_OR_OTHER = {
+  select: (count: number) => (count === 1 ? 'one' : 'other'),
+};
+i18n.services.pluralResolver.getRule = () => ONE_OR_OTHER;
+
+const lookups = new Map<string, unknown>();
+
 export function stringsIn<Name extends CatalogueName>(
   language: Language,
   name: Name,
 ): Strings<Name> {
-  return i18n.getFixedT(language, name) as Strings<Name>;
+  const key = `${language} ${name}`;
+  if (!lookups.has(key)) lookups.set(key, i18n.getFixedT(language, name));
+  return lookups.get(key) as Strings<Name>;
 }
