@@ -27,6 +27,9 @@ interface Message {
   readonly action?: { readonly label: Words; onPress(): void };
 }
 
+/** Clear of the tab bar or a screen's actions. At the top it would cover Back. */
+const ABOVE_BAR = 80;
+
 const GLANCE_MS = 3000;
 /** For a failure, or to decide on an action. */
 const READING_MS = 10_000;
@@ -35,7 +38,7 @@ const SetMessageContext = createContext<Dispatch<
   SetStateAction<Message | null>
 > | null>(null);
 
-/** Shows an outcome at the top, in place of the one before. */
+/** Shows an outcome near the foot, in place of the one before. */
 export function useShowBanner(): (message: Message) => void {
   return useProvided(SetMessageContext);
 }
@@ -61,7 +64,7 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const t = useStrings('common');
   const language = useLanguage();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const [message, setMessage] = useState<Message | null>(null);
   const text = message?.text(language);
 
@@ -80,7 +83,10 @@ export function BannerHost({ children }: { children: ReactNode }): ReactNode {
     <SetMessageContext value={setMessage}>
       {children}
       {message && (
-        <View role="alert" style={[styles.banner, { top: top + space.gutter }]}>
+        <View
+          role="alert"
+          style={[styles.banner, { bottom: bottom + ABOVE_BAR }]}
+        >
           <Icon
             name={message.tone === 'success' ? 'check-circle' : 'error'}
             size={26}
@@ -127,7 +133,6 @@ const useStyles = themedStyles((colours) => ({
     alignSelf: 'center',
     width: '93%',
     maxWidth: size.floatingPanel,
-    minHeight: 78,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.inner,
