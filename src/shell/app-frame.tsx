@@ -17,6 +17,8 @@ import { BannerHost } from '@/core/widgets/banner';
 import { DirectionView } from '@/core/widgets/direction-view';
 import type { Theme } from '@/features/preferences/domain/settings';
 
+import { touchWatchProps } from './when-idle';
+
 interface Props {
   readonly language: Language;
   readonly theme: Theme;
@@ -46,6 +48,7 @@ export function AppFrame({ language, theme, children }: Props): ReactNode {
         <ThemeProvider value={ROUTER_THEMES[scheme]}>
           <LocaleProvider direction={directionOf(language)}>
             <DirectionView
+              {...touchWatchProps}
               style={{ flex: 1, backgroundColor: palettes[scheme].paper }}
             >
               <BannerHost>{children}</BannerHost>

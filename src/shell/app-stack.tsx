@@ -1,8 +1,12 @@
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CrashScreen } from './crash-screen';
-import { sceneLayout } from './scene-layout';
+import { Scene } from './scene';
+
+function StackScene({ children }: { children: ReactNode }): ReactNode {
+  return <Scene isOnTop={useIsFocused()}>{children}</Scene>;
+}
 
 export function AppStack(): ReactNode {
   return (
@@ -13,7 +17,7 @@ export function AppStack(): ReactNode {
         // From iOS 26 a swipe anywhere goes back, which would take the map's drags.
         fullScreenGestureEnabled: route.name === 'geo-map' ? false : undefined,
       })}
-      screenLayout={sceneLayout}
+      screenLayout={({ children }) => <StackScene>{children}</StackScene>}
     />
   );
 }

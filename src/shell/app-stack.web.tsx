@@ -2,12 +2,12 @@ import { Navigator } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CrashScreen } from './crash-screen';
-import { WebScenes } from './web-scenes';
+import { Scenes } from './scenes';
 
 export function AppStack(): ReactNode {
   return (
     <Navigator unstable_screenErrorBoundary={CrashScreen}>
-      <WebScenes />
+      <Scenes />
     </Navigator>
   );
 }

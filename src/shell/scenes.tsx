@@ -1,29 +1,14 @@
 import { Navigator, type StackNavigationState } from 'expo-router';
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Scene } from './scene';
-import { useSceneFocus } from './use-scene-focus';
-
-const stage: CSSProperties = { position: 'relative', flex: 1 };
-const shown: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
-  display: 'flex',
-  flexDirection: 'column',
-  contain: 'strict',
-};
-// Unlike `display: none`, this keeps a screen's layout and scroll position.
-const hidden: CSSProperties = {
-  ...shown,
-  contentVisibility: 'hidden',
-  visibility: 'hidden',
-};
+import { Stage, StageSlot } from './stage';
 
 /**
  * A navigator's screens, each drawn once it is shown or prefetched. The stock
- * views measure the page and ready headers and animations that no screen has.
+ * views ready headers and animations that no screen has, in commits of their own.
  */
-export function WebScenes(): ReactNode {
+export function Scenes(): ReactNode {
   const { state, descriptors, describe, NavigationContent } =
     Navigator.useContext();
   const { preloadedRoutes = [] } = state as Partial<
@@ -31,17 +16,17 @@ export function WebScenes(): ReactNode {
   >;
   return (
     <NavigationContent>
-      <div style={stage}>
+      <Stage>
         {[...state.routes, ...preloadedRoutes].map((route, index) => (
-          <WebScene
+          <LazyScene
             key={route.key}
             isShown={index === state.index}
             isPrefetched={index >= state.routes.length}
           >
             {(descriptors[route.key] ?? describe(route, true)).render()}
-          </WebScene>
+          </LazyScene>
         ))}
-      </div>
+      </Stage>
     </NavigationContent>
   );
 }
@@ -52,15 +37,14 @@ interface SceneProps {
   readonly children: ReactNode;
 }
 
-function WebScene({ isShown, isPrefetched, children }: SceneProps): ReactNode {
+function LazyScene({ isShown, isPrefetched, children }: SceneProps): ReactNode {
   const isWanted = isShown || isPrefetched;
   const [isDrawn, setIsDrawn] = useState(isWanted);
   if (isWanted && !isDrawn) setIsDrawn(true);
-  const scene = useSceneFocus(isShown);
   if (!isDrawn) return null;
   return (
-    <div ref={scene} style={isShown ? shown : hidden}>
+    <StageSlot isShown={isShown}>
       <Scene isOnTop={isShown}>{children}</Scene>
-    </div>
+    </StageSlot>
   );
 }

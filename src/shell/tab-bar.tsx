@@ -98,5 +98,6 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.card,
   },
   openPill: { backgroundColor: colours.brandWash },
-  label: { fontSize: 12 },
+  // One height in both languages, or a switch would lay out every tab again.
+  label: { fontSize: 12, lineHeight: 20 },
 }));

@@ -1,8 +1,8 @@
 import { Navigator, TabRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Scenes } from './scenes';
 import { TabBar } from './tab-bar';
-import { WebScenes } from './web-scenes';
 
 function NavigatorTabBar(): ReactNode {
   const { state, navigation } = Navigator.useContext();
@@ -17,7 +17,7 @@ function NavigatorTabBar(): ReactNode {
 export function TabLayout(): ReactNode {
   return (
     <Navigator router={TabRouter}>
-      <WebScenes />
+      <Scenes />
       <NavigatorTabBar />
     </Navigator>
   );

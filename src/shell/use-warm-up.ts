@@ -4,9 +4,10 @@ import type { Bundle } from '@/features/network/domain/bundle';
 import { routerFor } from '@/features/routing/domain/router';
 import { SEARCH_WARM_UP } from '@/features/search/domain/bundle-index';
 
-/** Leaves the first screen, and any tap, room between the steps. */
+import { runWhenIdle } from './when-idle';
+
+/** Lets the first screen settle. */
 const START_MS = 700;
-const GAP_MS = 100;
 
 const STEPS: readonly ((bundle: Bundle) => unknown)[] = [
   ...SEARCH_WARM_UP,
@@ -17,9 +18,9 @@ const STEPS: readonly ((bundle: Bundle) => unknown)[] = [
 export function useWarmUp(bundle?: Bundle): void {
   useEffect(() => {
     if (!bundle) return;
-    const timers = STEPS.map((step, index) =>
-      setTimeout(step, START_MS + index * GAP_MS, bundle),
+    return runWhenIdle(
+      STEPS.map((step) => () => step(bundle)),
+      START_MS,
     );
-    return () => timers.forEach(clearTimeout);
   }, [bundle]);
 }
