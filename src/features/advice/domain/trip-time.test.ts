@@ -1,7 +1,7 @@
 import { formatServiceTime, parseServiceTime } from '@/core/domain/minutes';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
-import { nextDateOfType, settleTime, timeOfLink } from './trip-time';
+import { settleTime } from './trip-time';
 
 const saturday = (time) => ({
   date: '2027-01-09',
@@ -31,19 +31,26 @@ test.each([
   ['00:05', 'by 00:30', '09 00:30'],
   ['02:00', 'by 00:30', '09 24:30'],
 ])('on the 9th at %s, "%s" means %s', (now, asked, meant) => {
-  expect(words(settleTime({ when: when(asked) }, saturday(now)))).toBe(meant);
+  expect(
+    words(settleTime(frozenBundle, { when: when(asked) }, saturday(now))),
+  ).toBe(meant);
 });
 
 test.each([
   ['2027-01-09', 'at 06:00', '09 06:00'],
-  ['2027-01-09', 'by 00:15', '09 24:15'],
-  ['2027-01-12', 'by 00:15', '12 24:15'],
+  ['2027-01-09', 'by 00:15', '09 00:15'],
+  ['2027-01-12', 'by 00:15', '12 00:15'],
   ['2027-01-12', 'at 06:00', '12 06:00'],
-])('in the evening, %s and "%s" mean %s', (date, asked, meant) => {
+])('a date is the calendar’s: %s and "%s" mean %s', (date, asked, meant) => {
   expect(
-    words(settleTime({ date, when: when(asked) }, saturday('21:00'))),
+    words(
+      settleTime(frozenBundle, { date, when: when(asked) }, saturday('21:00')),
+    ),
   ).toBe(meant);
 });
+
+const nextDateOfType = (bundle, dayType, when, now) =>
+  settleTime(bundle, { dayType, when }, now).date;
 
 test('a day type moves to its next date on which the time is ahead', () => {
   const next = (dayType, asked) =>
@@ -77,5 +84,5 @@ test.each([
   [{ dayType: 'SAT_WED', when: when('by 00:15') }, '09 24:15'],
   [{ date: '2027-01-02', when: when('at 00:10') }, '02 00:10'],
 ])('the link %j opens %s', (link, meant) => {
-  expect(words(timeOfLink(frozenBundle, link, saturday('21:00')))).toBe(meant);
+  expect(words(settleTime(frozenBundle, link, saturday('21:00')))).toBe(meant);
 });

@@ -128,15 +128,12 @@ function tripFor(
     where,
     time,
   );
-  // A last train that is late has no connection to lose.
-  const isLastRide =
-    footing.foothold.kind === 'train' && footing.planned.length === 1;
   const trip = wayOn(
     bundle,
     conditions,
     goal,
     footing,
-    isLastRide ? Infinity : known.promised,
+    known.promised,
   );
   const causes = causesOfChange(bundle, conditions, goal, footing, []);
   return { ...trip, changedBy: causes.length > 0 ? causes : undefined };

@@ -167,9 +167,13 @@ export function wayOn(
     planned.length > 0
       ? searchOn(bundle, conditions, goal, footing, to, planned)
       : null;
-  const allowance = same && same.reach <= promised ? NOTABLE_DELAY - 1 : 0;
-  const journey =
-    same && soonest && same.reach - soonest.reach <= allowance ? same : soonest;
+  // A last train that is late has no connection to lose.
+  const isLastRide = footing.foothold.kind === 'train' && planned.length === 1;
+  const stays = ({ reach }: TimedJourney, best: ServiceTime): boolean => {
+    const expected = isLastRide ? reach : promised;
+    return reach <= best || (reach <= expected && expected - best < NOTABLE_DELAY);
+  };
+  const journey = same && soonest && stays(same, soonest.reach) ? same : soonest;
 
   const here = standingAt(bundle, conditions, footing);
   if (here && to.some(({ stationId }) => stationId === here.stationId)) {

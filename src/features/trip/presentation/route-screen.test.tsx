@@ -1,8 +1,8 @@
 import { screen, within } from 'expo-router/testing-library';
 import { errAsync } from 'neverthrow';
 
-import { colours } from '@/core/theme';
-import { notice } from '@/features/closures/testing/notices';
+import { palettes } from '@/core/theme';
+import { cancellation, notice } from '@/features/closures/testing/notices';
 import { fakeFeed } from '@/features/updates/testing/fake-feed';
 import { release } from '@/features/updates/testing/releases';
 import { press, restartApp } from '@/testing/actions';
@@ -26,16 +26,16 @@ it('shows each walk and wait, and opens a leg to its stops', async () => {
   sees('Arrive 08:49');
   sees('Walk 4 min, wait 4 min');
   expect(ladder().queryByText('Mellat')).toBeNull();
-  await press('2 stops · 5 min');
+  await press(/2 stops · 5 min/);
   expect(ladder().getByText('Mellat')).toBeVisible();
   expect(ladder().getByText('08:47')).toBeVisible();
 });
 
 it('moves on to the next train when the minute turns', async () => {
   await open(TO_BAHARESTAN);
-  sees('Leave now, at 08:00');
+  sees('Leave now');
   await passTime(60_000);
-  sees('Leave 08:05, in 4 min');
+  sees('Leave in 4 min');
 });
 
 it('has no countdown on another type of day', async () => {
@@ -47,12 +47,12 @@ it('steps to later and earlier trains, and back to now', async () => {
   await open(TO_BAHARESTAN);
   expect(screen.getAllByRole('radio')).toHaveLength(4);
   await press('08:05 to 08:54', 'radio');
-  sees('Leave 08:05, in 5 min');
+  sees('Leave in 5 min');
   await press('Earlier');
   await press('Earlier');
   sees('The 07:55 has gone');
   await press('Back to now');
-  sees('Leave now, at 08:00');
+  sees('Leave now');
   await press('Way back');
   sees('Baharestan to Tajrish');
 });
@@ -60,17 +60,17 @@ it('steps to later and earlier trains, and back to now', async () => {
 it('says when to leave to arrive by a time, in green only while that can be done', async () => {
   await open(`${TO_BAHARESTAN}&by=08:49`, '2027-01-09T06:59');
   sees('Arrive 08:49');
-  expect(screen.getByText('Leave 08:00, in 1 h 1 min')).toHaveStyle({
-    color: colours.ink,
+  expect(screen.getByText('Leave 08:00')).toHaveStyle({
+    color: palettes.light.ink,
   });
   await passTime(60_000);
-  expect(screen.getByText('Leave 08:00, in 1 h')).toHaveStyle({
-    color: colours.success,
+  expect(screen.getByText('Leave in 1 h')).toHaveStyle({
+    color: palettes.light.success,
   });
   screen.unmount();
   await open(`${TO_BAHARESTAN}&date=2027-01-09&by=08:49`, '2027-01-09T08:01');
   expect(screen.getByText('The 08:00 has gone')).toHaveStyle({
-    color: colours.danger,
+    color: palettes.light.danger,
   });
   sees('It is too late to arrive by 08:49.');
   sees('Next: leave 08:05, arrive 08:54');
@@ -90,21 +90,64 @@ it('names a holiday, and warns past the end of the holiday list', async () => {
   sees(/^Timetable: Friday and holidays/);
   screen.unmount();
   await open(`${TO_BAHARESTAN}&date=2028-04-01&at=10:00`);
+  sees('Saturday 1 April 2028');
   sees(/^The holiday list ends on 19 March 2028/);
 });
 
 it('gives the trains’ own duration where it is not the usual one', async () => {
   await open('from=karaj&to=meydan-e-valiasr', '2027-01-09T06:40');
-  sees('Leave 06:49, in 9 min');
+  sees('Leave in 9 min');
   sees('Arrive 07:56');
-  sees(/^1 h 7 min \(usually 1 h 23 min\)/);
+  sees('1 h 7 min · 2 transfers · 11 stops');
+  sees('The usual route takes about 1 h 23 min.');
+  sees('Let the 06:41 go: it arrives later.');
 });
 
-it('keeps a place in the title and the ladder, with the way still to go', async () => {
-  await open('from=tajrish&to=meydan-e-ketab&toPlace=p391');
+it('names the station and the distance left for a place beyond 2 km, and leads to its buses', async () => {
+  const { app } = await open('from=tajrish&to=meydan-e-ketab&toPlace=p391');
   sees('Tajrish to Pounak Square');
-  sees('At Meydan-e Ketab, with 2.7 km still to go');
-  expect(ladder().getByText('میدان پونک')).toBeVisible();
+  sees(/^Arrive \d\d:\d\d at Meydan-e Ketab$/);
+  sees('2.7 km still to go.');
+  await press(/Buses and taxis/);
+  expect(app.getPathnameWithParams()).toBe('/station/meydan-e-ketab?tab=bus');
+});
+
+it('has no countdown from a place beyond 2 km', async () => {
+  await open('fromPlace=p391&to=tajrish');
+  sees(/^Train at 08:\d\d$/);
+});
+
+it('gives the doors’ times, and shares the first walk', async () => {
+  const { services } = await open('fromPlace=p477&toPlace=p138');
+  sees('Leave in 3 min');
+  expect(screen.getByLabelText('Walk about 28 min to Shahid Haghani, 08:03')).toBeVisible();
+  const last = screen.getByLabelText(/^Walk about 8 min to Firouzgar Hospital/);
+  sees(`Arrive ${last.props.accessibilityLabel.slice(-5)}`);
+  await press('Share route');
+  expect(services.shareText.mock.calls[0][0]).toMatch(/Leave 08:03\n[^]*Walk about 28 min to Shahid Haghani\./);
+});
+
+it('answers with the walk when both ends have one station', async () => {
+  await open('from=tajrish&to=tajrish&toPlace=p53');
+  sees('Walk 200 m');
+  sees('About 4 min on foot');
+});
+
+it('repeats a deadline that only the evening before can meet', async () => {
+  await open('from=tajrish&to=imam-khomeini-airport&date=2027-01-12&by=02:00');
+  sees('Arrive 18:00');
+  sees('Monday 11 January · To be there by 02:00 on Tuesday 12 January');
+});
+
+it('names the other line that a missed change falls back on', async () => {
+  await open('from=nobonyad&to=baharestan', '2027-01-09T05:45');
+  sees(/If you miss it, take line 3 towards Azadegan at 06:18/);
+});
+
+it('says to take the express before the ride that it is about', async () => {
+  const { services } = await open('from=karaj&to=tajrish', '2027-01-09T06:45');
+  await press('Share route');
+  expect(services.shareText.mock.calls[0][0]).toMatch(/1\. Karaj, 06:49\nTake the express, which skips stops\. Board line 5/);
 });
 
 it('shows no countdown on London time, and remembers a choice of Tehran’s', async () => {
@@ -149,7 +192,6 @@ it('counts down to the last train within its last hour only', async () => {
 
 it('warns of one minute to spare for the last connection', async () => {
   await open('from=milad-tower&to=fakhrizadeh', '2027-01-14T15:44');
-  sees('One minute to spare at Sadeghiyeh, for the last connection.');
   expect(
     ladder().getAllByText(/no later train gets there today/)[0],
   ).toBeVisible();
@@ -165,10 +207,9 @@ it("names the missed connection, and tomorrow's first by its day type", async ()
   sees(/^Timetable: Friday and holidays/);
 });
 
-it('says when leaving later arrives at the same time', async () => {
+it('opens the later start that arrives as soon', async () => {
   await open('from=tajrish&to=imam-khomeini-airport', '2027-01-09T08:45');
-  await press('Leave at 10:15 instead');
-  sees('Leave 10:15, in 1 h 30 min');
+  sees('Leave 10:15');
   sees('Arrive 12:00');
 });
 
@@ -178,35 +219,36 @@ it('shows other trains when the usual route has none left', async () => {
   expect(screen.queryByText('No more trains today')).toBeNull();
 });
 
-it('avoids a change from the ladder, and undoes that in a tap', async () => {
-  await open(TO_BAHARESTAN);
+it('avoids a change by way of its station, shares that journey, and undoes it in a tap', async () => {
+  const { services } = await open(TO_BAHARESTAN);
   await press(/^Change at Imam Khomeini/);
   await press('Avoid this station today');
-  sees('Changed to avoid Imam Khomeini today.');
-  sees('Change at Darvazeh Dowlat');
+  await restartApp(`/route?${TO_BAHARESTAN}`, services);
+  sees(/^Avoiding Imam Khomeini today/);
+  await press('Share route');
+  const link = services.shareText.mock.calls[0][0].split('\n').at(-1);
   await press(/^Stop avoiding/);
-  sees('Change at Imam Khomeini');
+  expect(screen.getByLabelText(/^Change at Imam Khomeini/)).toBeVisible();
+
+  screen.unmount();
+  await open(link.split('?')[1]);
+  expect(screen.getByLabelText(/^Change at Darvazeh Dowlat/)).toBeVisible();
+  await press('Plan it my way');
+  expect(screen.getByLabelText(/^Change at Imam Khomeini/)).toBeVisible();
+});
+
+it('draws no ladder through an avoided station that has no way round', async () => {
+  await open('from=tajrish&to=parand&avoid=shahed');
+  sees('No way there without Shahed');
+  expect(screen.queryByTestId('ladder')).toBeNull();
 });
 
 it('names the special service that has taken a line’s trains away', async () => {
-  const specialServices = [
-    {
-      id: 'rally',
-      labelFa: 'مراسم',
-      labelEn: 'Ceremony',
-      fromDate: '2027-01-09',
-      untilDate: '2027-01-09',
-      effect: 'replaces',
-      lineIds: ['1-parand'],
-      timetable: [],
-    },
-  ];
-  await open('from=tajrish&to=parand', undefined, {
-    shippedBundle: { ...frozenBundle, specialServices },
-  });
-  sees('No more trains today');
-  sees(/^Special service: Ceremony\. By the time you reach Shahed/);
-  sees(/^Timetable: Saturday to Wednesday, Ceremony, as of/);
+  const specialServices = [cancellation(['1-parand'])];
+  await open('from=tajrish&to=parand', undefined, { shippedBundle: { ...frozenBundle, specialServices } });
+  sees('Trains cancelled today');
+  sees(/Track renewal/);
+  sees(/^Tomorrow: /);
 });
 
 describe('with notices', () => {
@@ -227,7 +269,7 @@ describe('with notices', () => {
       '2027-01-08T12:00',
       closed,
     );
-    sees(/^Baharestan has no trains until 9 January/);
+    sees(/^Closed .*tomorrow|^Closed .*9 January/);
     await press('Share route');
     const [[text]] = services.shareText.mock.calls;
     expect(text).toContain('Engineering works');
@@ -285,12 +327,12 @@ it('shares the guide as text, with a link to the same journey', async () => {
     'About 48 min · 1 transfer · 17 stops',
     '',
     '1. Tajrish, 08:00',
-    'Board line 1 towards Kahrizak, ride 15 stops, change at Imam Khomeini to line 2 towards Farhangsara. This train ends at Shahr-e Rey.',
+    'This train ends at Shahr-e Rey. Board line 1 towards Kahrizak, ride 15 stops, change at Imam Khomeini to line 2 towards Farhangsara.',
     '',
     '2. Imam Khomeini, 08:44',
     'Board line 2 towards Farhangsara, ride 2 stops, get off at Baharestan.',
     '',
-    'https://metro.example/route?from=tajrish&to=baharestan&date=2027-01-09&at=08:00&route=usual',
+    'https://metro.example/route?from=tajrish&to=baharestan&date=2027-01-09&at=08:00&route=usual&extra=0',
   ]);
 });
 

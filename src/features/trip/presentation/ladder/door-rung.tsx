@@ -5,8 +5,9 @@ import type { ServiceTime } from '@/core/domain/minutes';
 import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { Tap } from '@/core/widgets/tap';
 import { walkAt, type Door } from '@/features/advice/domain/doors';
-import type { Side } from '@/features/advice/domain/end';
-import { endParams, withQuery } from '@/features/advice/domain/end-link';
+import { stationEnd, type Side } from '@/features/advice/domain/end';
+import { withQuery } from '@/features/advice/domain/end-link';
+import { walkAddress } from '@/features/geo/domain/geo-link';
 import { stationOf } from '@/features/network/domain/lookup';
 import { stationAddress } from '@/features/network/presentation/open-station';
 import { useBundle } from '@/features/network/presentation/use-bundle';
@@ -49,10 +50,7 @@ export function DoorRung({
       : platformTime + (side === 'to' ? walk.minutes : -walk.minutes);
   const address = isFar
     ? withQuery(stationAddress(stationId), { tab: 'bus' })
-    : withQuery('/geo-map', {
-        station: stationId,
-        ...endParams(side, door.end),
-      });
+    : walkAddress({ from: stationEnd(stationId), to: stationEnd(stationId), [side]: door.end });
   return (
     <Tap
       label={formats.list(

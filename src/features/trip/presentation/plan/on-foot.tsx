@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
 import type { WalkAdvice } from '@/features/advice/domain/advice';
-import { endParams, withQuery } from '@/features/advice/domain/end-link';
-import { AppText } from '@/core/widgets/app-text';
+import { walkAddress } from '@/features/geo/domain/geo-link';
 
 import { useJourneyWords } from '../use-journey-words';
 
@@ -17,12 +17,8 @@ export function OnFoot({
 }): ReactNode {
   const t = useStrings('route');
   const words = useJourneyWords();
-  const side = doors.to.point ? 'to' : 'from';
-  const { station, end } = doors[side];
-  const address = withQuery('/geo-map', {
-    station: station.id,
-    ...endParams(side, end),
-  });
+  const { station } = doors.to;
+  const address = walkAddress({ from: doors.from.end, to: doors.to.end });
   return (
     <>
       <AppText size="detail" tone="muted">

@@ -53,23 +53,18 @@ export function useStoppageNote(
     return advice.kind === 'shortfall' ? offer(advice.next) : undefined;
   }
 
-  const sentences = stoppages.flatMap((it) =>
-    [reasons.sentence(it, day.date), reasons.detail(it) ?? []].flat(),
-  );
   const usesLine = (lineId: string): boolean =>
-    advice.kind === 'journey' &&
-    advice.shown.journey.legs.some((leg) => leg.lineId === lineId);
-  const mayDiffer = stoppages.some(
-    ({ reason, lineIds }) => reason === 'suspended' && lineIds.some(usesLine),
-  );
+    advice.kind === 'journey' && advice.shown.journey.legs.some((leg) => leg.lineId === lineId);
+  const sentences = stoppages.flatMap((it) => [
+    reasons.sentence(it, day.date),
+    reasons.detail(it),
+    it.lineIds.some(usesLine) && reasons.caveat(it),
+  ]);
   return {
     icon: 'block',
     tone: isStopped ? 'danger' : 'warning',
     title: isStopped ? undefined : t('changed'),
-    text: [
-      ...sentences,
-      ...(mayDiffer ? [closures('timesMayDiffer')] : []),
-    ].join('\n'),
+    text: sentences.filter(Boolean).join('\n'),
     action: action(),
   };
 }
