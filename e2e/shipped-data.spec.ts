@@ -1,7 +1,7 @@
 import bundle from '../assets/bundle.json';
 import { dateOf } from '../src/testing/frozen-bundle';
 import { serveSite } from '../tools/web/serve-site';
-import { SITES } from './support/build-and-serve';
+import { SHIPPED_FOLDER, SITES } from './support/build-and-serve';
 import { expect, test } from './support/test';
 
 // The only browser test of the data that riders get. It names no station, time
@@ -26,7 +26,7 @@ test('the shipped data plans a trip through the real screens', async ({
   const openTab = (name) =>
     page.getByRole('tab', { name, exact: true }).click();
 
-  await page.goto(`http://127.0.0.1:${server.address().port}`);
+  await page.goto(`http://127.0.0.1:${server.address().port}${SHIPPED_FOLDER}`);
   await shown(`Data updated ${dateOf(bundle)}`);
 
   await openTab('Stations');
@@ -41,5 +41,5 @@ test('the shipped data plans a trip through the real screens', async ({
       .click();
   }
   await page.getByRole('button', { name: 'Plan', exact: true }).click();
-  await shown(/^Arrive .*\d\d:\d\d/);
+  await shown(/^Arrive\s.*\d\d:\d\d/);
 });

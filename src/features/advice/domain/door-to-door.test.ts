@@ -46,7 +46,9 @@ describe('where the rider stands', () => {
   });
 
   test('within 150 m of a station there is no walk', () => {
-    const { lat, lng } = bundle.stations.find(({ nameEn }) => nameEn === 'Hasanabad');
+    const { lat, lng } = bundle.stations.find(
+      ({ nameEn }) => nameEn === 'Hasanabad',
+    );
     const walk = (north) =>
       doorOf(bundle, endFor('here'), { ...STANDING, lat: lat + north, lng })
         .access[0].minutes;
@@ -127,7 +129,11 @@ describe('a place', () => {
   test('keeps the station that its link names while that is in reach', () => {
     const station = (stationId) =>
       doorOf(bundle, { ...endFor(PARS), stationId }).station.id;
-    expect(['meydan-e-valiasr', 'karaj', ''].map(station)).toEqual(['meydan-e-valiasr', 'bustan-e-laleh', 'bustan-e-laleh']);
+    expect(['meydan-e-valiasr', 'karaj', ''].map(station)).toEqual([
+      'meydan-e-valiasr',
+      'bustan-e-laleh',
+      'bustan-e-laleh',
+    ]);
   });
 
   test('that the data has lost is its station', () => {

@@ -128,13 +128,7 @@ function tripFor(
     where,
     time,
   );
-  const trip = wayOn(
-    bundle,
-    conditions,
-    goal,
-    footing,
-    known.promised,
-  );
+  const trip = wayOn(bundle, conditions, goal, footing, known.promised);
   const causes = causesOfChange(bundle, conditions, goal, footing, []);
   return { ...trip, changedBy: causes.length > 0 ? causes : undefined };
 }

@@ -77,9 +77,5 @@ export function positionAt(
   const { stationId, reach } = finishOf(bundle, trip);
   const here = onTheWay ?? { legIndex: trip.legs.length, stationId };
   const last = time < reach ? 'walkingToDoor' : 'arrived';
-  return {
-    kind: trip.isStranded ? 'stranded' : last,
-    legIndex: here.legIndex,
-    stationId: here.stationId,
-  };
+  return { ...here, kind: trip.isStranded ? 'stranded' : last };
 }

@@ -171,9 +171,12 @@ export function wayOn(
   const isLastRide = footing.foothold.kind === 'train' && planned.length === 1;
   const stays = ({ reach }: TimedJourney, best: ServiceTime): boolean => {
     const expected = isLastRide ? reach : promised;
-    return reach <= best || (reach <= expected && expected - best < NOTABLE_DELAY);
+    return (
+      reach <= best || (reach <= expected && expected - best < NOTABLE_DELAY)
+    );
   };
-  const journey = same && soonest && stays(same, soonest.reach) ? same : soonest;
+  const journey =
+    same && soonest && stays(same, soonest.reach) ? same : soonest;
 
   const here = standingAt(bundle, conditions, footing);
   if (here && to.some(({ stationId }) => stationId === here.stationId)) {

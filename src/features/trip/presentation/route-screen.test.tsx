@@ -90,7 +90,7 @@ it('names a holiday, and warns past the end of the holiday list', async () => {
   sees(/^Timetable: Friday and holidays/);
   screen.unmount();
   await open(`${TO_BAHARESTAN}&date=2028-04-01&at=10:00`);
-  sees('Saturday 1 April 2028');
+  sees(/^Saturday 1 April 2028/);
   sees(/^The holiday list ends on 19 March 2028/);
 });
 
@@ -120,11 +120,15 @@ it('has no countdown from a place beyond 2 km', async () => {
 it('gives the doors’ times, and shares the first walk', async () => {
   const { services } = await open('fromPlace=p477&toPlace=p138');
   sees('Leave in 3 min');
-  expect(screen.getByLabelText('Walk about 28 min to Shahid Haghani, 08:03')).toBeVisible();
+  expect(
+    screen.getByLabelText('Walk about 28 min to Shahid Haghani, 08:03'),
+  ).toBeVisible();
   const last = screen.getByLabelText(/^Walk about 8 min to Firouzgar Hospital/);
   sees(`Arrive ${last.props.accessibilityLabel.slice(-5)}`);
   await press('Share route');
-  expect(services.shareText.mock.calls[0][0]).toMatch(/Leave 08:03\n[^]*Walk about 28 min to Shahid Haghani\./);
+  expect(services.shareText.mock.calls[0][0]).toMatch(
+    /Leave 08:03\n[^]*Walk about 28 min to Shahid Haghani\./,
+  );
 });
 
 it('answers with the walk when both ends have one station', async () => {
@@ -147,7 +151,9 @@ it('names the other line that a missed change falls back on', async () => {
 it('says to take the express before the ride that it is about', async () => {
   const { services } = await open('from=karaj&to=tajrish', '2027-01-09T06:45');
   await press('Share route');
-  expect(services.shareText.mock.calls[0][0]).toMatch(/1\. Karaj, 06:49\nTake the express, which skips stops\. Board line 5/);
+  expect(services.shareText.mock.calls[0][0]).toMatch(
+    /1\. Karaj, 06:49\nTake the express, which skips stops\. Board line 5/,
+  );
 });
 
 it('shows no countdown on London time, and remembers a choice of Tehran’s', async () => {
@@ -239,13 +245,15 @@ it('avoids a change by way of its station, shares that journey, and undoes it in
 
 it('draws no ladder through an avoided station that has no way round', async () => {
   await open('from=tajrish&to=parand&avoid=shahed');
-  sees('No way there without Shahed');
+  sees('No way there without Shahed - Baghershahr');
   expect(screen.queryByTestId('ladder')).toBeNull();
 });
 
 it('names the special service that has taken a line’s trains away', async () => {
   const specialServices = [cancellation(['1-parand'])];
-  await open('from=tajrish&to=parand', undefined, { shippedBundle: { ...frozenBundle, specialServices } });
+  await open('from=tajrish&to=parand', undefined, {
+    shippedBundle: { ...frozenBundle, specialServices },
+  });
   sees('Trains cancelled today');
   sees(/Track renewal/);
   sees(/^Tomorrow: /);
@@ -269,13 +277,13 @@ describe('with notices', () => {
       '2027-01-08T12:00',
       closed,
     );
-    sees(/^Closed .*tomorrow|^Closed .*9 January/);
+    sees('Closed on Saturday 9 January');
     await press('Share route');
     const [[text]] = services.shareText.mock.calls;
     expect(text).toContain('Engineering works');
     expect(text).not.toContain('get off at');
-    await press(/^Use Mellat/);
-    sees('Tajrish to Mellat');
+    await press('Use Saadi, 760 m away');
+    sees('Tajrish to Saadi');
   });
 
   it('shows a notice by the times of the trip, and on its line’s branch', async () => {

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { ok } from 'neverthrow';
 import { useMemo, type ReactNode } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
@@ -19,9 +20,8 @@ import { useFix } from '@/features/location/presentation/use-fix';
 import { useToday } from '@/features/network/presentation/use-today';
 
 import { isAbout } from '../domain/trip';
-import { TripResult } from './plan/trip-result';
-import { TripUnderWay } from './under-way/trip-under-way';
-import { useUnderWay } from './under-way/use-under-way';
+import { TripSheet } from './trip-sheet';
+import { useUnderWay, type UnderWay } from './under-way/use-under-way';
 
 export function RouteScreen(): ReactNode {
   // The router hands over a new object at every render.
@@ -30,22 +30,16 @@ export function RouteScreen(): ReactNode {
   const underWay = useUnderWay();
   if (link.isErr()) return <Unplanned cause={link.error} />;
   if (underWay === 'loading') return null;
-  return underWay && isAbout(underWay.trip, link.value) ? (
-    <TripUnderWay {...underWay} />
-  ) : (
-    <PlannedTrip link={link.value} />
-  );
+  return <LinkedTrip link={link.value} underWay={underWay && isAbout(underWay.trip, link.value) ? underWay : null} />;
 }
 
-/** Plans a link's trip, and again each minute and when the data or notices change. */
-function PlannedTrip({ link }: { link: TripLink }): ReactNode {
-  const fix = useFix([link.from.kind, link.to.kind].includes('rider'));
-  const advice = adviseTrip(useDisruptions(), link, useToday(), fix);
-  return advice.isErr() ? (
-    <Unplanned cause={advice.error} />
-  ) : (
-    <TripResult advice={advice.value} />
-  );
+/** Plans a link's trip, and again each minute and when the data or notices change, unless it is under way. */
+function LinkedTrip({ link, underWay }: { link: TripLink; underWay: UnderWay | null }): ReactNode {
+  const disruptions = useDisruptions();
+  const today = useToday();
+  const fix = useFix(!underWay && [link.from.kind, link.to.kind].includes('rider'));
+  const shown = underWay ? ok(underWay) : adviseTrip(disruptions, link, today, fix);
+  return shown.isErr() ? <Unplanned cause={shown.error} /> : <TripSheet shown={shown.value} />;
 }
 
 function Unplanned({ cause }: { cause: LinkFailure | TripFailure }): ReactNode {

@@ -50,7 +50,11 @@ export function DoorRung({
       : platformTime + (side === 'to' ? walk.minutes : -walk.minutes);
   const address = isFar
     ? withQuery(stationAddress(stationId), { tab: 'bus' })
-    : walkAddress({ from: stationEnd(stationId), to: stationEnd(stationId), [side]: door.end });
+    : walkAddress({
+        from: stationEnd(stationId),
+        to: stationEnd(stationId),
+        [side]: door.end,
+      });
   return (
     <Tap
       label={formats.list(

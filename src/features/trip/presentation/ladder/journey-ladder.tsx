@@ -57,7 +57,7 @@ export function JourneyLadder({
       {legs.map((leg, at) => {
         const { colour } = lineOf(bundle, leg.lineId);
         return (
-          <Fragment key={`${leg.lineId} ${leg.fromStationId}`}>
+          <Fragment key={at}>
             <View>
               <View style={[styles.rail, { backgroundColor: colour }]} />
               {at === 0 && ride ? (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { labelIn } from '@/core/domain/language';
+import { LAST_SERVICE_MINUTE } from '@/core/domain/minutes';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
 import { Button } from '@/core/widgets/button';
@@ -12,13 +13,15 @@ import type {
 } from '@/features/advice/domain/advice';
 import { endsOf, wayBack } from '@/features/advice/domain/end';
 import { isForNow, tripAddress } from '@/features/advice/domain/trip-link';
-import { LAST_SERVICE_MINUTE } from '@/core/domain/minutes';
+import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
 import { lineOf } from '@/features/network/domain/lookup';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
-import { useBundle } from '@/features/network/presentation/use-bundle';
 
+import { joined } from '../../domain/correction';
+import { storedLink } from '../../domain/trip';
 import { showLink } from '../show-link';
-import { AlreadyOnTheWay } from '../under-way/already-on-the-way';
+import { useChangeTrip } from '../under-way/use-change-trip';
+import { WhereButton } from '../under-way/where-button';
 import { legsOf } from './use-guide';
 import { takesAsUsual } from './use-trip-summary';
 
@@ -32,9 +35,14 @@ export function SmallPrint({
   const common = useStrings('common');
   const language = useLanguage();
   const formats = useFormats();
-  const bundle = useBundle();
+  const underWay = useStrings('underWay');
+  const disruptions = useDisruptions();
+  const changeTrip = useChangeTrip();
+  const { bundle } = disruptions;
   const { link, day, when, timing, minutes, last } = advice;
   const shown = advice.kind === 'journey' ? advice.shown.journey : null;
+
+  const { legs: route } = advice.kind === 'journey' ? advice.shown.journey : advice.route;
 
   // The way back from a trip planned ahead starts once the rider is there.
   function showWayBack(): void {
@@ -75,7 +83,9 @@ export function SmallPrint({
     <>
       <ButtonRow>
         {timing.kind === 'today' && (
-          <AlreadyOnTheWay advice={advice} now={timing.now} />
+          <WhereButton label={underWay('alreadyOnTheWay')} route={route} onAnswer={(where) => {
+ const goal = { link: storedLink(bundle, link), date: day.date };
+ changeTrip(joined(disruptions, goal, route, where, timing.now), 'replaced'); }} />
         )}
         <Button
           kind="small"

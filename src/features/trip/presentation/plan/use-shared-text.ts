@@ -3,7 +3,10 @@ import { useServices } from '@/core/services';
 import type { Advice } from '@/features/advice/domain/advice';
 import { sharedAdvice } from '@/features/advice/domain/shared-advice';
 import { tripAddress } from '@/features/advice/domain/trip-link';
-import { stoppagesByNotice, type Stoppage } from '@/features/closures/domain/stoppage';
+import {
+  stoppagesByNotice,
+  type Stoppage,
+} from '@/features/closures/domain/stoppage';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
 import { useReasonWords } from '@/features/closures/presentation/use-reason-words';
 import { useToday } from '@/features/network/presentation/use-today';
@@ -37,7 +40,9 @@ export function useSharedText(shown: Advice): () => string {
       journey.setOff < journey.depart &&
       t('leave', { time: formats.time(journey.setOff) });
     const tell = (it: Stoppage): string =>
-      [reasons.sentence(it, advice.day.date), reasons.detail(it)].filter(Boolean).join('\n');
+      [reasons.sentence(it, advice.day.date), reasons.detail(it)]
+        .filter(Boolean)
+        .join('\n');
     const warnings =
       advice.kind === 'walk'
         ? []
@@ -45,7 +50,10 @@ export function useSharedText(shown: Advice): () => string {
             advice.quickerWalk && t('walkingIsQuicker'),
             ...advice.stoppages.map(tell),
             ...noticesOn(disruptions, advice).map(
-              (notice) => stoppagesByNotice(disruptions.bundle, notice, advice.day.date).map(tell).at(0) ?? noticeText(language, notice),
+              (notice) =>
+                stoppagesByNotice(disruptions.bundle, notice, advice.day.date)
+                  .map(tell)
+                  .at(0) ?? noticeText(language, notice),
             ),
           ];
     // A route with no train is no way to send anyone.

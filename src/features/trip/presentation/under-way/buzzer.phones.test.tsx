@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform, Vibration } from 'react-native';
 
@@ -7,12 +6,21 @@ import { clockAt } from '@/testing/fake-services';
 import { passTime, renderApp } from '@/testing/render-app';
 
 const URL = '/route?from=tajrish&to=baharestan';
-const keepAwake = requireNativeModule('ExpoKeepAwake');
+const NATIVE_HALF =
+  '../../../../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
+jest.mock(
+  '../../../../../node_modules/expo-keep-awake/src/ExpoKeepAwake',
+  () => ({ activate: jest.fn(), deactivate: jest.fn() }),
+);
+const keepAwake = jest.requireMock(NATIVE_HALF);
 
 async function nearTheChange() {
   const { services } = await renderApp(URL);
   await press('Start trip');
-  return restartApp(URL, { ...services, clock: clockAt('2027-01-09T08:32:00+03:30') });
+  return restartApp(URL, {
+    ...services,
+    clock: clockAt('2027-01-09T08:32:00+03:30'),
+  });
 }
 
 it('buzzes once, a stop ahead, and keeps the screen awake until the trip ends', async () => {
@@ -39,7 +47,9 @@ it('has a screen reader say each new instruction', async () => {
     expect(screen.getByTestId('instruction')).toHaveProp('aria-live', 'polite');
     return;
   }
-  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith(
     expect.stringMatching(/^At the next stop, get off at Imam Khomeini/),
     { queue: true },
   );

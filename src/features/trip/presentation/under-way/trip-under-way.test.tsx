@@ -14,7 +14,8 @@ const FROM_KARAJ = '/route?from=karaj&to=meydan-e-valiasr';
 const TO_BAHARESTAN = '/route?from=tajrish&to=baharestan';
 const at = (time) => clockAt(`2027-01-09T${time}:00+03:30`);
 const sees = (text) => expect(screen.getByText(text)).toBeVisible();
-const isTold = (text) => expect(screen.getByTestId('instruction')).toHaveTextContent(text);
+const isTold = (text) =>
+  expect(screen.getByTestId('instruction')).toHaveTextContent(text);
 
 /** Starts a trip, and opens the app again later. */
 async function underWay(url, start, now, overrides) {
@@ -25,12 +26,16 @@ async function underWay(url, start, now, overrides) {
 
 it('opens on now, and tells someone where and when the rider arrives', async () => {
   const { services } = await underWay(FROM_KARAJ, '06:40', '07:37');
-  isTold(/In 3 stops, get off at07:44Teatr-e Shahr.*then line 3 towards Ghaem, 07:52/);
+  isTold(
+    /In 3 stops, get off at07:44Teatr-e Shahr.*then line 3 towards Ghaem, 07:52/,
+  );
   const ladder = within(screen.getByTestId('ladder'));
   expect(ladder.getByText(/^Shademan +now, by the timetable/)).toBeVisible();
   expect(ladder.queryByText(/Eram-e Sabz/)).toBeNull();
   await press('Tell someone');
-  expect(services.shareText).toHaveBeenCalledWith('Arrive 07:56 at Meydan-e Valiasr');
+  expect(services.shareText).toHaveBeenCalledWith(
+    'Arrive 07:56 at Meydan-e Valiasr',
+  );
 });
 
 it('takes the rider’s word for where they are, and can take it back', async () => {
@@ -53,7 +58,11 @@ it('joins the last train, though the result has none left', async () => {
 });
 
 it('says everywhere that a rider who missed the last train is stranded', async () => {
-  const { services } = await underWay('/route?from=tajrish&to=karaj', '20:48', '20:49');
+  const { services } = await underWay(
+    '/route?from=tajrish&to=karaj',
+    '20:48',
+    '20:49',
+  );
   await press('Missed it');
   isTold(/No train gets you to KarajNo more trains today/);
   sees(/^The nearest that you can get is /);
@@ -64,9 +73,14 @@ it('says everywhere that a rider who missed the last train is stranded', async (
 
 it('finds the way on by itself, within 3 minutes of a closure being published', async () => {
   const feed = fakeFeed(release(frozenBundle));
-  const { services } = await underWay(TO_BAHARESTAN, '08:00', '08:17', { feed });
+  const { services } = await underWay(TO_BAHARESTAN, '08:00', '08:17', {
+    feed,
+  });
   await passTime(2000);
-  const closed = notice('08:20', '14:00', { effect: 'closed', stationIds: ['imam-khomeini'] });
+  const closed = notice('08:20', '14:00', {
+    effect: 'closed',
+    stationIds: ['imam-khomeini'],
+  });
   feed.release = release(frozenBundle, { notices: [closed] });
   await passTime(3 * 60_000);
   isTold(/get off at.*Darvazeh Dowlat.*Arrive 08:50/);
@@ -79,7 +93,9 @@ it('finds the way on by itself, within 3 minutes of a closure being published', 
 it('leaves no trace of a trip that was only viewed or was ended, and can undo an end or a replacement', async () => {
   const { services } = await renderApp(FROM_KARAJ, { clock: at('06:48') });
   await passTime(50);
-  expect(await services.storage.getAllKeys()).not.toContainEqual(expect.stringMatching(/trip/));
+  expect(await services.storage.getAllKeys()).not.toContainEqual(
+    expect.stringMatching(/trip/),
+  );
   await press('Start trip');
   await press('End trip');
   sees('Start trip');
@@ -98,7 +114,10 @@ describe('what 1.1.0 stored', () => {
   const openHome = (edit) => {
     const stored = JSON.parse(secondRelease[KEY]);
     edit(stored.record.legs[1]);
-    const storage = memoryStorage({ ...secondRelease, [KEY]: JSON.stringify(stored) });
+    const storage = memoryStorage({
+      ...secondRelease,
+      [KEY]: JSON.stringify(stored),
+    });
     return renderApp('/', { storage, clock: at('07:37') });
   };
 
@@ -116,6 +135,8 @@ describe('what 1.1.0 stored', () => {
     await openHome(edit);
     await passTime(50);
     expect(screen.queryByText(/get off/)).toBeNull();
-    expect(screen.getByTestId('rider-card')).toHaveTextContent(/Baharestan|Work/);
+    expect(screen.getByTestId('rider-card')).toHaveTextContent(
+      /Baharestan|Work/,
+    );
   });
 });

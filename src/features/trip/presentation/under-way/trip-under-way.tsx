@@ -1,40 +1,33 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormats, useStrings } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
-import { BackButton } from '@/core/widgets/back-button';
 import { Button } from '@/core/widgets/button';
 import { Deliberate } from '@/core/widgets/tap';
 import { noticesFor } from '@/features/closures/domain/notices-for';
 import { NoticeNote } from '@/features/closures/presentation/service-notices';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
-import { NetworkBackdrop } from '@/features/map/presentation/network-backdrop';
-import { RouteMap } from '@/features/map/presentation/route-map';
-import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
 import { useSetting } from '@/features/preferences/presentation/use-settings';
 import { routerFor } from '@/features/routing/domain/router';
 
 import {
   afterMissing,
-  corrected,
+ 
   trainJustLeft,
 } from '../../domain/correction';
 import { onTheWayAt, readyFor } from '../../domain/position';
 import { doorAt, finishOf } from '../../domain/trip';
 import { conditionsFor } from '../../domain/trip-conditions';
 import { JourneyLadder } from '../ladder/journey-ladder';
-import { ShareButton } from '../share-button';
 import { useSlabStyles } from '../slab-styles';
 import { useJourneyWords } from '../use-journey-words';
 import { Behind } from './behind';
-import { BuzzButton } from './buzz-button';
 import { InstructionSlab } from './instruction-slab';
 import { useChangeTrip } from './use-change-trip';
 import { useInstructionWords } from './use-instruction-words';
 import type { UnderWay } from './use-under-way';
 import { WayNote } from './way-note';
-import { WhereDialog } from './where-dialog';
 
 /** The Route Result of a trip that has been started. It opens on now. */
 export function TripUnderWay(underWay: UnderWay): ReactNode {
@@ -47,7 +40,6 @@ export function TripUnderWay(underWay: UnderWay): ReactNode {
   const isBuzzing = useSetting('buzzesBeforeStop');
   const { trip, time, position } = underWay;
   const changeTrip = useChangeTrip();
-  const [isAsking, setIsAsking] = useState(false);
 
   const { bundle, notices } = disruptions;
   const { legs, done = [], date } = trip;
@@ -73,46 +65,7 @@ export function TripUnderWay(underWay: UnderWay): ReactNode {
   }).filter(({ id }) => !trip.changedBy?.includes(id));
 
   return (
-    <SheetOverMap
-      map={
-        legs.length > 0 ? (
-          <RouteMap legs={legs} position={onTheWay ?? position} />
-        ) : (
-          <NetworkBackdrop
-            fromId={position.stationId}
-            toId={trip.link.toStationId}
-          />
-        )
-      }
-      controls={
-        <>
-          <BackButton />
-          <ShareButton
-            label={t('tellSomeone')}
-            text={() => instruction.arrival}
-          />
-        </>
-      }
-      foot={
-        <>
-          <Button
-            kind="small"
-            label={t('notWhereIAm')}
-            onPress={() => setIsAsking(true)}
-            style={styles.action}
-          />
-          <BuzzButton />
-          <Deliberate>
-            <Button
-              kind="small"
-              label={t('end')}
-              onPress={() => changeTrip(undefined, 'ended')}
-              style={styles.action}
-            />
-          </Deliberate>
-        </>
-      }
-    >
+    <>
       <InstructionSlab
         {...instruction}
         showsArrival={!trip.isStranded && ahead.length > 0}
@@ -169,16 +122,6 @@ export function TripUnderWay(underWay: UnderWay): ReactNode {
       <AppText size="caption" tone="muted">
         {t(isBuzzing ? 'buzzOn' : 'byTheClock')}
       </AppText>
-      {isAsking && (
-        <WhereDialog
-          route={route}
-          nearId={position.stationId}
-          onAnswer={(where) =>
-            changeTrip(corrected(disruptions, trip, where, time), 'corrected')
-          }
-          onDismiss={() => setIsAsking(false)}
-        />
-      )}
-    </SheetOverMap>
+    </>
   );
 }

@@ -54,7 +54,8 @@ export function useStoppageNote(
   }
 
   const usesLine = (lineId: string): boolean =>
-    advice.kind === 'journey' && advice.shown.journey.legs.some((leg) => leg.lineId === lineId);
+    advice.kind === 'journey' &&
+    advice.shown.journey.legs.some((leg) => leg.lineId === lineId);
   const sentences = stoppages.flatMap((it) => [
     reasons.sentence(it, day.date),
     reasons.detail(it),

@@ -80,7 +80,10 @@ export function useTrainNote(
   }
   // The ladder says so already, at that change.
   if (tightChanges.some(({ ifMissed }) => !ifMissed)) return null;
-  if (!last || last.setOff - shown.journey.setOff > SOON) return null;
+  const { setOff } = shown.journey;
+  const since =
+    when.kind === 'leaveAt' && setOff !== last?.setOff ? when.time : setOff;
+  if (!last || last.setOff - since > SOON) return null;
   const wait =
     timing.kind === 'today' && hasDoorTime(doors.from)
       ? last.setOff - timing.now

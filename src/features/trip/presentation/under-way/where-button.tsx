@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
 import { AppText } from '@/core/widgets/app-text';
@@ -23,18 +23,22 @@ interface Props {
   /** Where the timetable puts the rider, which the list opens on. */
   readonly nearId?: string;
   readonly onAnswer: (where: Whereabouts) => void;
-  readonly onDismiss: () => void;
 }
 
 const MOST_FOUND = 6;
 
 /** The one way for a rider to say where they are: a station, then its train or platform. */
-export function WhereDialog({
-  route,
-  nearId,
-  onAnswer,
-  onDismiss,
-}: Props): ReactNode {
+export function WhereButton({ label, style, ...question }: Props & { label: string; style?: StyleProp<ViewStyle> }): ReactNode {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button kind="small" label={label} onPress={() => setIsAsking(true)} style={style} />
+      {isAsking && <WhereDialog {...question} onDismiss={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
+function WhereDialog({ route, nearId, onAnswer, onDismiss }: Props & { onDismiss: () => void }): ReactNode {
   const t = useStrings('underWay');
   const common = useStrings('common');
   const words = useJourneyWords();
