@@ -34,10 +34,8 @@ export { closedStations, holdsAt, suspendedStretch } from './closure';
 export type { Closure } from './closure';
 export { closuresShutting, isInTheWay } from './closures-met';
 export { asFarAsItGets, waysOff } from './engine/ways-off';
-export { callsOf, isTimed, rideUpTo, untimed } from './journey';
-export type * from './journey';
-export { atStation } from './request';
-export type * from './request';
+export * from './journey';
+export * from './request';
 export { END_OF_SERVICE, NEGLIGIBLE_GAIN, SAME_LINE_CHANGE } from './rules';
 
 /** Every time, asked or answered, counts from the start of the request's day. */

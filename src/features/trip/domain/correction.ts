@@ -1,9 +1,5 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
-import type {
-  DayConditions,
-  Disruptions,
-} from '@/features/closures/domain/conditions-on';
-import type { Bundle } from '@/features/network/domain/bundle';
+import type { Disruptions } from '@/features/closures/domain/conditions-on';
 import {
   callsOf,
   isTimed,
@@ -14,12 +10,11 @@ import {
   type TimedLeg,
 } from '@/features/routing/domain/router';
 
-import type { Footing } from './footing';
-import { causesOfChange } from './keep-up';
 import { onTheWayAt } from './position';
-import { finishOf, startOf, type Trip } from './trip';
+import type { Situation } from './situation';
+import { promiseOf, startOf, type Goal, type Trip } from './trip';
 import { conditionsFor } from './trip-conditions';
-import { wayOn } from './way-on';
+import { causesOfChange, wayOn } from './way-on';
 import type { Whereabouts } from './whereabouts';
 
 /** Within this, a train at a stop is the planned one running late, whatever else is due. */
@@ -29,108 +24,107 @@ const MISSED_WITHIN: Minutes = 10;
 
 /** The train that the rider means, running as late as their word makes it. Null if none is due. */
 function trainAt(
-  bundle: Bundle,
-  conditions: DayConditions,
+  {
+    bundle,
+    conditions,
+    time,
+  }: Pick<Situation, 'bundle' | 'conditions' | 'time'>,
   where: Extract<Whereabouts, { kind: 'train' }>,
   leg: Leg | undefined,
-  time: ServiceTime,
 ): TimedLeg | null {
-  const router = routerFor(bundle);
-  const sighting = { ...conditions, ...where };
+  const sight = (due: ServiceTime, callsAtIds?: string[]): TimedLeg | null =>
+    routerFor(bundle).train({ ...conditions, ...where, time: due, callsAtIds });
   const calls = leg && isTimed(leg) ? callsOf(leg) : [];
   const at = calls.findIndex(({ stationId }) => stationId === where.stationId);
-  const due = calls.at(at)?.time;
   const planned =
-    due === undefined || at < 0
+    at < 0
       ? null
-      : router.train({
-          ...sighting,
-          time: due,
-          callsAtIds: calls.slice(at).map(({ stationId }) => stationId),
-        });
+      : sight(
+          calls[at].time,
+          calls.slice(at).map(({ stationId }) => stationId),
+        );
   const isPlanned = planned && Math.abs(time - planned.depart) <= USUAL_DELAY;
-  const train = isPlanned
-    ? planned
-    : (router.train({ ...sighting, time }) ?? planned);
+  const train = isPlanned ? planned : (sight(time) ?? planned);
   return train && { ...train, depart: time, arrive: time + train.rideMinutes };
 }
 
-/** The footing for a rider's own word, on a route of which `past` legs are thought to be behind them. */
-function footingFor(
-  bundle: Bundle,
-  conditions: DayConditions,
-  route: readonly Leg[],
-  past: number,
-  where: Whereabouts,
-  time: ServiceTime,
-): Footing {
-  const { stationId, lineId } = where;
+/** A route, and how many of its legs were thought to be behind the rider. */
+interface Route {
+  readonly legs: readonly Leg[];
+  readonly past: number;
+}
+
+/** The leg nearest to the expected one that a rider's word fits; -1 if they are off the route. */
+function legMeant({ legs, past }: Route, where: Whereabouts): number {
   const fits = (leg: Leg): boolean =>
-    leg.lineId === lineId &&
-    leg.stationIds.includes(stationId) &&
+    leg.lineId === where.lineId &&
+    leg.stationIds.includes(where.stationId) &&
     (where.kind === 'platform' ||
       leg.towardsStationId === where.towardsStationId);
-  const [legIndex] = [...route.keys()]
-    .filter((at) => fits(route[at]))
-    .sort((a, b) => Math.abs(a - past) - Math.abs(b - past) || b - a);
-  const leg: Leg | undefined = route[legIndex];
-  const ride =
-    where.kind === 'train'
-      ? trainAt(bundle, conditions, where, leg, time)
-      : null;
-  const foothold = ride
-    ? ({ kind: 'train', ride } as const)
-    : ({ kind: 'platform', stationId, lineId } as const);
-  if (!leg)
-    return {
-      foothold,
-      time,
-      done: route.slice(0, past).filter(isTimed),
-      planned: [],
-    };
+  const fitting = [...legs.keys()].filter((at) => fits(legs[at]));
+  return (
+    fitting
+      .sort((a, b) => Math.abs(a - past) - Math.abs(b - past) || b - a)
+      .at(0) ?? -1
+  );
+}
 
+/** A route cut in two at a station on one of its legs. */
+function splitAt(
+  legs: readonly Leg[],
+  index: number,
+  stationId: string,
+  isAboard: boolean,
+): Pick<Situation, 'done' | 'planned'> {
+  const leg = legs[index];
   const at = leg.stationIds.indexOf(stationId);
   const ridden =
     at > 0 && isTimed(leg)
-      ? rideUpTo({ ...leg, passedStationIds: [] }, at)
+      ? [rideUpTo({ ...leg, passedStationIds: [] }, at)]
       : [];
   const rest =
-    ride || stationId !== leg.toStationId
-      ? { ...leg, fromStationId: stationId }
+    isAboard || stationId !== leg.toStationId
+      ? [{ ...leg, fromStationId: stationId }]
       : [];
   return {
-    foothold,
-    time,
-    done: route.slice(0, legIndex).filter(isTimed).concat(ridden),
-    planned: ([] as Leg[]).concat(rest, route.slice(legIndex + 1)),
+    done: [...legs.slice(0, index).filter(isTimed), ...ridden],
+    planned: [...rest, ...legs.slice(index + 1)],
   };
 }
 
 function tripFor(
   disruptions: Disruptions,
-  goal: Pick<Trip, 'link' | 'date'>,
+  { link, date }: Goal,
+  route: Route & { readonly promised: ServiceTime },
   where: Whereabouts,
   time: ServiceTime,
-  known: { route: readonly Leg[]; past: number; promised: ServiceTime },
 ): Trip {
-  const { bundle } = disruptions;
+  const { stationId, lineId } = where;
+  const goal = { link, date };
   const conditions = conditionsFor(
     disruptions,
     goal,
     time,
-    where.kind === 'platform' ? where.stationId : undefined,
+    where.kind === 'platform' ? stationId : undefined,
   );
-  const footing = footingFor(
-    bundle,
-    conditions,
-    known.route,
-    known.past,
-    where,
-    time,
-  );
-  const trip = wayOn(bundle, conditions, goal, footing, known.promised);
-  const causes = causesOfChange(bundle, conditions, goal, footing, []);
-  return { ...trip, changedBy: causes.length > 0 ? causes : undefined };
+  const known = { bundle: disruptions.bundle, conditions, goal, time };
+  const index = legMeant(route, where);
+  const ride =
+    where.kind === 'train' ? trainAt(known, where, route.legs[index]) : null;
+  const situation: Situation = {
+    ...known,
+    foothold: ride
+      ? { kind: 'train', ride }
+      : { kind: 'platform', stationId, lineId },
+    ...(index < 0
+      ? { done: route.legs.slice(0, route.past).filter(isTimed), planned: [] }
+      : splitAt(route.legs, index, stationId, ride !== null)),
+  };
+  const causes = causesOfChange(situation, []);
+  return {
+    ...wayOn(situation, route.promised),
+    changedBy: causes.length > 0 ? causes : undefined,
+  };
 }
 
 /** The trip for a rider who says where they are at a time. */
@@ -141,28 +135,24 @@ export function corrected(
   time: ServiceTime,
 ): Trip {
   const { done = [], legs } = trip;
-  return tripFor(disruptions, trip, where, time, {
-    route: [...done, ...legs],
+  const route = {
+    legs: [...done, ...legs],
     past: done.length + (onTheWayAt(trip, time)?.legIndex ?? legs.length),
-    promised: trip.isStranded
-      ? -Infinity
-      : finishOf(disruptions.bundle, trip).reach,
-  });
+    promised: promiseOf(disruptions.bundle, trip),
+  };
+  return tripFor(disruptions, trip, route, where, time);
 }
 
 /** The trip of a rider who set out without starting one. Only the route's lines count, not its times. */
 export function joined(
   disruptions: Disruptions,
-  goal: Pick<Trip, 'link' | 'date'>,
-  route: readonly Leg[],
+  goal: Goal,
+  legs: readonly Leg[],
   where: Whereabouts,
   time: ServiceTime,
 ): Trip {
-  return tripFor(disruptions, goal, where, time, {
-    route: route.map(untimed),
-    past: 0,
-    promised: -Infinity,
-  });
+  const route = { legs: legs.map(untimed), past: 0, promised: -Infinity };
+  return tripFor(disruptions, goal, route, where, time);
 }
 
 /** The train that "Missed it" would be about: the last that the rider was to board, while that is recent. */

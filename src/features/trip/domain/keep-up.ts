@@ -1,49 +1,21 @@
 import type { ServiceTime } from '@/core/domain/minutes';
 import { NOTABLE_DELAY } from '@/features/advice/domain/changes';
-import type {
-  DayConditions,
-  Disruptions,
-} from '@/features/closures/domain/conditions-on';
-import type { Bundle } from '@/features/network/domain/bundle';
+import type { Disruptions } from '@/features/closures/domain/conditions-on';
 import {
   atStation,
   isInTheWay,
   routerFor,
   waysOff,
-  type Leg,
   type TimedLeg,
 } from '@/features/routing/domain/router';
 
-import { footingAt, type Footing } from './footing';
-import { onTheWayAt } from './position';
-import { doorAt, finishOf, startOf, type Trip } from './trip';
-import { conditionsFor } from './trip-conditions';
-import { searchOn, wayOn } from './way-on';
-
-/** The ids of the stoppages in the way of some legs, or of the way that the timetable alone would give. */
-export function causesOfChange(
-  bundle: Bundle,
-  conditions: DayConditions,
-  trip: Pick<Trip, 'link' | 'date'>,
-  footing: Footing,
-  legs: readonly Leg[],
-): string[] {
-  if (conditions.closures.length === 0) return [];
-  const to = doorAt(bundle, trip, 'to').access;
-  const unhindered =
-    searchOn(bundle, { ...conditions, closures: [] }, trip, footing, to)
-      ?.legs ?? [];
-  return conditions.closures
-    .filter((it) => isInTheWay(bundle, it, [...legs, ...unhindered]))
-    .sort((a, b) => b.until - a.until)
-    .map(({ id }) => id);
-}
+import { situationAt, type Situation } from './situation';
+import { finishOf, promiseOf, type Trip } from './trip';
+import { causesOfChange, wayOn } from './way-on';
 
 /** Whether every planned train still runs, stops and arrives as the trip has it. */
 function stillHolds(
-  bundle: Bundle,
-  conditions: DayConditions,
-  { foothold, time }: Footing,
+  { bundle, conditions, foothold, time }: Situation,
   ahead: readonly TimedLeg[],
 ): boolean {
   return ahead.every((leg, at) => {
@@ -73,30 +45,6 @@ function stillHolds(
 const trainsOf = (legs: readonly TimedLeg[]): string =>
   legs.map((leg) => `${leg.toStationId} ${leg.depart} ${leg.arrive}`).join();
 
-/** The trip's conditions and footing at a time. */
-export function situationAt(
-  disruptions: Disruptions,
-  trip: Trip,
-  time: ServiceTime,
-): { conditions: DayConditions; footing: Footing } {
-  const position = onTheWayAt(trip, time);
-  const isInside = position
-    ? ['platform', 'changing'].includes(position.kind)
-    : startOf(trip).kind !== 'door' || trip.legs.length > 0;
-  const stationId =
-    position?.stationId ?? finishOf(disruptions.bundle, trip).stationId;
-  const conditions = conditionsFor(
-    disruptions,
-    trip,
-    time,
-    isInside ? stationId : undefined,
-  );
-  return {
-    conditions,
-    footing: footingAt(disruptions.bundle, conditions, trip, time),
-  };
-}
-
 /**
  * The very same trip while it holds. Otherwise the way on, as also when what
  * stranded or diverted the rider has lifted and that gains 10 minutes.
@@ -107,27 +55,22 @@ export function keptUp(
   time: ServiceTime,
 ): Trip {
   const { bundle } = disruptions;
-  const { conditions, footing } = situationAt(disruptions, trip, time);
-  const ahead = trip.legs.slice(trip.legs.length - footing.planned.length);
+  const situation = situationAt(disruptions, trip, time);
+  const ahead = trip.legs.slice(trip.legs.length - situation.planned.length);
   if (ahead.length === 0 && !trip.isStranded) return trip;
-  const holds = stillHolds(bundle, conditions, footing, ahead);
+  const holds = stillHolds(situation, ahead);
   if (holds && !trip.isStranded && !trip.changedBy) return trip;
 
-  const promised = finishOf(bundle, trip).reach;
-  const next = wayOn(
-    bundle,
-    conditions,
-    trip,
-    footing,
-    trip.isStranded ? -Infinity : promised,
-  );
-  const gain = next.isStranded ? 0 : promised - finishOf(bundle, next).reach;
-  if (holds && (trip.isStranded ? next.isStranded : gain < NOTABLE_DELAY))
-    return trip;
-
+  const promised = promiseOf(bundle, trip);
+  const next = wayOn(situation, promised);
+  const gains =
+    !next.isStranded &&
+    (trip.isStranded ||
+      promised - finishOf(bundle, next).reach >= NOTABLE_DELAY);
+  if (holds && !gains) return trip;
   const isNews = !holds && trainsOf(next.legs) !== trainsOf(ahead);
-  const changedBy = isNews
-    ? causesOfChange(bundle, conditions, trip, footing, ahead)
-    : trip.changedBy;
-  return { ...next, changedBy };
+  return {
+    ...next,
+    changedBy: isNews ? causesOfChange(situation, ahead) : trip.changedBy,
+  };
 }

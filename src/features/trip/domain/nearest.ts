@@ -6,9 +6,9 @@ import type { Station } from '@/features/network/domain/bundle';
 import { metresBetween } from '@/features/network/domain/distance';
 import { stationOf } from '@/features/network/domain/lookup';
 
-import { situationAt } from './keep-up';
+import { situationAt } from './situation';
 import { doorAt, finishOf, linkOf, storedLink, type Trip } from './trip';
-import { anywhereNear, searchOn, wayOn } from './way-on';
+import { searchAnywhereNear, wayOn } from './way-on';
 
 /** The nearest that a stranded or held-up rider can get. */
 export interface Nearest {
@@ -27,7 +27,7 @@ export function nearestFor(
 ): Nearest | null {
   if (!trip.isStranded && !trip.changedBy) return null;
   const { bundle } = disruptions;
-  const { conditions, footing } = situationAt(disruptions, trip, time);
+  const situation = situationAt(disruptions, trip, time);
   const door = doorAt(bundle, trip, 'to');
   const finish = finishOf(bundle, trip);
   const near = (id: string): Omit<Nearest, 'trip'> => {
@@ -35,13 +35,7 @@ export function nearestFor(
     return { station, metres: metresBetween(positionOf(door), station) };
   };
   const own = near(finish.stationId);
-  const journey = searchOn(
-    bundle,
-    conditions,
-    trip,
-    footing,
-    anywhereNear(bundle, trip),
-  );
+  const journey = searchAnywhereNear(situation);
   const other =
     journey && near(journey.legs[journey.legs.length - 1].toStationId);
   const gains =
@@ -59,12 +53,6 @@ export function nearestFor(
   const goal = { link, date: trip.date };
   return {
     ...other,
-    trip: wayOn(
-      bundle,
-      conditions,
-      goal,
-      { ...footing, planned: journey.legs },
-      journey.reach,
-    ),
+    trip: wayOn({ ...situation, goal, planned: journey.legs }, journey.reach),
   };
 }

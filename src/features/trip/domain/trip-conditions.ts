@@ -6,7 +6,7 @@ import {
   type Disruptions,
 } from '@/features/closures/domain/conditions-on';
 
-import type { Trip } from './trip';
+import type { Goal } from './trip';
 
 /**
  * The day's conditions, with a shared link's on top. A station that the rider
@@ -14,7 +14,7 @@ import type { Trip } from './trip';
  */
 export function conditionsFor(
   disruptions: Disruptions,
-  { link, date }: Pick<Trip, 'link' | 'date'>,
+  { link, date }: Goal,
   time: ServiceTime,
   standingAtId?: string,
 ): DayConditions {

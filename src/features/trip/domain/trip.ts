@@ -49,6 +49,9 @@ export interface Trip {
   readonly changedBy?: readonly string[];
 }
 
+/** What stays of a trip whichever way it goes. */
+export type Goal = Pick<Trip, 'link' | 'date'>;
+
 const LINGERS_AFTER_ARRIVAL: Minutes = 30;
 
 export function storedLink(bundle: Bundle, link: TripLink): Trip['link'] {
@@ -134,6 +137,11 @@ export function finishOf(bundle: Bundle, trip: Trip): Finish {
     : walkAt(doorAt(bundle, trip, 'to'), stationOf(bundle, stationId));
   const reach = arrive + (walk?.kind === 'walk' ? walk.minutes : 0);
   return { stationId, lineId: (last ?? start).lineId, arrive, reach };
+}
+
+/** The arrival that a way on should keep to. A stranded rider was promised none. */
+export function promiseOf(bundle: Bundle, trip: Trip): ServiceTime {
+  return trip.isStranded ? -Infinity : finishOf(bundle, trip).reach;
 }
 
 export function isOver(bundle: Bundle, trip: Trip, time: ServiceTime): boolean {

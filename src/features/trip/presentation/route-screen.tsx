@@ -30,16 +30,37 @@ export function RouteScreen(): ReactNode {
   const underWay = useUnderWay();
   if (link.isErr()) return <Unplanned cause={link.error} />;
   if (underWay === 'loading') return null;
-  return <LinkedTrip link={link.value} underWay={underWay && isAbout(underWay.trip, link.value) ? underWay : null} />;
+  return (
+    <LinkedTrip
+      link={link.value}
+      underWay={
+        underWay && isAbout(underWay.trip, link.value) ? underWay : null
+      }
+    />
+  );
 }
 
 /** Plans a link's trip, and again each minute and when the data or notices change, unless it is under way. */
-function LinkedTrip({ link, underWay }: { link: TripLink; underWay: UnderWay | null }): ReactNode {
+function LinkedTrip({
+  link,
+  underWay,
+}: {
+  link: TripLink;
+  underWay: UnderWay | null;
+}): ReactNode {
   const disruptions = useDisruptions();
   const today = useToday();
-  const fix = useFix(!underWay && [link.from.kind, link.to.kind].includes('rider'));
-  const shown = underWay ? ok(underWay) : adviseTrip(disruptions, link, today, fix);
-  return shown.isErr() ? <Unplanned cause={shown.error} /> : <TripSheet shown={shown.value} />;
+  const fix = useFix(
+    !underWay && [link.from.kind, link.to.kind].includes('rider'),
+  );
+  const shown = underWay
+    ? ok(underWay)
+    : adviseTrip(disruptions, link, today, fix);
+  return shown.isErr() ? (
+    <Unplanned cause={shown.error} />
+  ) : (
+    <TripSheet shown={shown.value} />
+  );
 }
 
 function Unplanned({ cause }: { cause: LinkFailure | TripFailure }): ReactNode {

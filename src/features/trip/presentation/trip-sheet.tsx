@@ -17,11 +17,23 @@ import type { UnderWay } from './under-way/use-under-way';
 function TripMap({ shown }: { shown: Advice | UnderWay }): ReactNode {
   const isUnderWay = 'trip' in shown;
   const legs = isUnderWay ? shown.trip.legs : legsOf(shown);
-  if (legs.length > 0) return <RouteMap legs={legs} position={isUnderWay ? shown.position : undefined} />;
+  if (legs.length > 0)
+    return (
+      <RouteMap
+        legs={legs}
+        position={isUnderWay ? shown.position : undefined}
+      />
+    );
   return isUnderWay ? (
-    <NetworkBackdrop fromId={shown.position.stationId} toId={shown.trip.link.toStationId} />
+    <NetworkBackdrop
+      fromId={shown.position.stationId}
+      toId={shown.trip.link.toStationId}
+    />
   ) : (
-    <NetworkBackdrop fromId={shown.doors.from.station.id} toId={shown.doors.to.station.id} />
+    <NetworkBackdrop
+      fromId={shown.doors.from.station.id}
+      toId={shown.doors.to.station.id}
+    />
   );
 }
 
@@ -32,10 +44,13 @@ export function TripSheet({ shown }: { shown: Advice | UnderWay }): ReactNode {
   const isUnderWay = 'trip' in shown;
 
   // Another journey, or the guide, opens at the top. Scrolling forces a layout, which the first can skip.
-  const showing = isUnderWay ? JSON.stringify(shown.trip.start ?? null) : `${tripAddress(shown.link)} ${isGuideOpen}`;
+  const showing = isUnderWay
+    ? JSON.stringify(shown.trip.start ?? null)
+    : `${tripAddress(shown.link)} ${isGuideOpen}`;
   const showed = useRef(showing);
   useLayoutEffect(() => {
-    if (showed.current !== showing) sheet.current?.scrollTo({ y: 0, animated: false });
+    if (showed.current !== showing)
+      sheet.current?.scrollTo({ y: 0, animated: false });
     showed.current = showing;
   }, [showing]);
 
@@ -46,18 +61,30 @@ export function TripSheet({ shown }: { shown: Advice | UnderWay }): ReactNode {
       controls={
         <>
           <BackButton />
-          {isUnderWay ? <TellSomeone {...shown} /> : <ShareResult advice={shown} />}
+          {isUnderWay ? (
+            <TellSomeone {...shown} />
+          ) : (
+            <ShareResult advice={shown} />
+          )}
         </>
       }
       foot={
         isUnderWay ? (
           <TripActions {...shown} />
         ) : (
-          <ResultActions advice={shown} isGuideOpen={isGuideOpen} onGuide={() => setIsGuideOpen(!isGuideOpen)} />
+          <ResultActions
+            advice={shown}
+            isGuideOpen={isGuideOpen}
+            onGuide={() => setIsGuideOpen(!isGuideOpen)}
+          />
         )
       }
     >
-      {isUnderWay ? <TripUnderWay {...shown} /> : <TripResult advice={shown} isGuideOpen={isGuideOpen} />}
+      {isUnderWay ? (
+        <TripUnderWay {...shown} />
+      ) : (
+        <TripResult advice={shown} isGuideOpen={isGuideOpen} />
+      )}
     </SheetOverMap>
   );
 }

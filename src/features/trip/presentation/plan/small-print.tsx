@@ -42,7 +42,8 @@ export function SmallPrint({
   const { link, day, when, timing, minutes, last } = advice;
   const shown = advice.kind === 'journey' ? advice.shown.journey : null;
 
-  const { legs: route } = advice.kind === 'journey' ? advice.shown.journey : advice.route;
+  const { legs: route } =
+    advice.kind === 'journey' ? advice.shown.journey : advice.route;
 
   // The way back from a trip planned ahead starts once the rider is there.
   function showWayBack(): void {
@@ -83,9 +84,17 @@ export function SmallPrint({
     <>
       <ButtonRow>
         {timing.kind === 'today' && (
-          <WhereButton label={underWay('alreadyOnTheWay')} route={route} onAnswer={(where) => {
- const goal = { link: storedLink(bundle, link), date: day.date };
- changeTrip(joined(disruptions, goal, route, where, timing.now), 'replaced'); }} />
+          <WhereButton
+            label={underWay('alreadyOnTheWay')}
+            route={route}
+            onAnswer={(where) => {
+              const goal = { link: storedLink(bundle, link), date: day.date };
+              changeTrip(
+                joined(disruptions, goal, route, where, timing.now),
+                'replaced',
+              );
+            }}
+          />
         )}
         <Button
           kind="small"

@@ -33,33 +33,60 @@ export function TripResult({ advice, isGuideOpen }: Props): ReactNode {
           icon="directions-walk"
           tone="good"
           title={t('walkingIsQuicker')}
-          text={formats.list([formats.distance(walk.metres), t('walkAbout', { duration: formats.duration(walk.minutes) })])}
+          text={formats.list([
+            formats.distance(walk.metres),
+            t('walkAbout', { duration: formats.duration(walk.minutes) }),
+          ])}
         />
       )}
       <View>
         <TripSlab advice={advice} />
-        {legsOf(advice).length > 0 && <RouteGuide advice={advice} isOpen={isGuideOpen} />}
+        {legsOf(advice).length > 0 && (
+          <RouteGuide advice={advice} isOpen={isGuideOpen} />
+        )}
       </View>
-      {advice.kind === 'walk' ? <OnFoot advice={advice} /> : <ByTrain advice={advice} />}
+      {advice.kind === 'walk' ? (
+        <OnFoot advice={advice} />
+      ) : (
+        <ByTrain advice={advice} />
+      )}
     </>
   );
 }
 
-export function ResultActions({ advice, isGuideOpen, onGuide }: Props & { onGuide: () => void }): ReactNode {
+export function ResultActions({
+  advice,
+  isGuideOpen,
+  onGuide,
+}: Props & { onGuide: () => void }): ReactNode {
   const t = useStrings('route');
   const styles = useSlabStyles();
   const { from, to } = advice.doors;
   return (
     <>
       {legsOf(advice).length > 0 && (
-        <Button kind="small" label={t('guide')} isExpanded={isGuideOpen} onPress={onGuide} style={styles.action} />
+        <Button
+          kind="small"
+          label={t('guide')}
+          isExpanded={isGuideOpen}
+          onPress={onGuide}
+          style={styles.action}
+        />
       )}
-      <SaveTripButton ends={{ from: from.end, to: to.end }} style={styles.action} />
+      <SaveTripButton
+        ends={{ from: from.end, to: to.end }}
+        style={styles.action}
+      />
       {advice.kind === 'journey' && <StartTripButton advice={advice} />}
     </>
   );
 }
 
 export function ShareResult({ advice }: { advice: Advice }): ReactNode {
-  return <ShareButton label={useStrings('route')('share')} text={useSharedText(advice)} />;
+  return (
+    <ShareButton
+      label={useStrings('route')('share')}
+      text={useSharedText(advice)}
+    />
+  );
 }

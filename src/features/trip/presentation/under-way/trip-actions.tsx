@@ -25,12 +25,19 @@ export function TripActions({ trip, time, position }: UnderWay): ReactNode {
         label={t('notWhereIAm')}
         route={[...(trip.done ?? []), ...trip.legs]}
         nearId={position.stationId}
-        onAnswer={(where) => changeTrip(corrected(disruptions, trip, where, time), 'corrected')}
+        onAnswer={(where) =>
+          changeTrip(corrected(disruptions, trip, where, time), 'corrected')
+        }
         style={styles.action}
       />
       <BuzzButton />
       <Deliberate>
-        <Button kind="small" label={t('end')} onPress={() => changeTrip(undefined, 'ended')} style={styles.action} />
+        <Button
+          kind="small"
+          label={t('end')}
+          onPress={() => changeTrip(undefined, 'ended')}
+          style={styles.action}
+        />
       </Deliberate>
     </>
   );
@@ -38,5 +45,10 @@ export function TripActions({ trip, time, position }: UnderWay): ReactNode {
 
 export function TellSomeone(underWay: UnderWay): ReactNode {
   const { arrival } = useInstructionWords(underWay);
-  return <ShareButton label={useStrings('underWay')('tellSomeone')} text={() => arrival} />;
+  return (
+    <ShareButton
+      label={useStrings('underWay')('tellSomeone')}
+      text={() => arrival}
+    />
+  );
 }

@@ -11,11 +11,7 @@ import { useDisruptions } from '@/features/closures/presentation/use-disruptions
 import { useSetting } from '@/features/preferences/presentation/use-settings';
 import { routerFor } from '@/features/routing/domain/router';
 
-import {
-  afterMissing,
- 
-  trainJustLeft,
-} from '../../domain/correction';
+import { afterMissing, trainJustLeft } from '../../domain/correction';
 import { onTheWayAt, readyFor } from '../../domain/position';
 import { doorAt, finishOf } from '../../domain/trip';
 import { conditionsFor } from '../../domain/trip-conditions';

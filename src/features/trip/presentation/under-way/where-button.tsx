@@ -28,17 +28,33 @@ interface Props {
 const MOST_FOUND = 6;
 
 /** The one way for a rider to say where they are: a station, then its train or platform. */
-export function WhereButton({ label, style, ...question }: Props & { label: string; style?: StyleProp<ViewStyle> }): ReactNode {
+export function WhereButton({
+  label,
+  style,
+  ...question
+}: Props & { label: string; style?: StyleProp<ViewStyle> }): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <Button kind="small" label={label} onPress={() => setIsAsking(true)} style={style} />
-      {isAsking && <WhereDialog {...question} onDismiss={() => setIsAsking(false)} />}
+      <Button
+        kind="small"
+        label={label}
+        onPress={() => setIsAsking(true)}
+        style={style}
+      />
+      {isAsking && (
+        <WhereDialog {...question} onDismiss={() => setIsAsking(false)} />
+      )}
     </>
   );
 }
 
-function WhereDialog({ route, nearId, onAnswer, onDismiss }: Props & { onDismiss: () => void }): ReactNode {
+function WhereDialog({
+  route,
+  nearId,
+  onAnswer,
+  onDismiss,
+}: Props & { onDismiss: () => void }): ReactNode {
   const t = useStrings('underWay');
   const common = useStrings('common');
   const words = useJourneyWords();
