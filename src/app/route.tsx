@@ -1,1 +1,1 @@
-export { RouteScreen as default } from '@/features/trip/presentation/route-screen';
+export { RouteScreen as default } from '@/features/result/presentation/route-screen';

@@ -4,7 +4,7 @@ import { BackProvider } from '@/core/navigation/back';
 import { RecordsProvider } from '@/core/storage/use-records';
 import { BundleContext } from '@/features/network/presentation/use-bundle';
 import { PlannerProvider } from '@/features/planner/presentation/use-planner';
-import { UnderWayProvider } from '@/features/trip/presentation/under-way/use-under-way';
+import { UnderWayProvider } from '@/features/trip/presentation/use-under-way';
 import { QueryProvider } from '@/features/updates/presentation/query-provider';
 import { UpdatesProvider } from '@/features/updates/presentation/use-updates';
 

@@ -11,7 +11,7 @@ import { SettingsScreen } from '@/features/settings/presentation/settings-screen
 import { StationDetailScreen } from '@/features/station-detail/presentation/station-detail-screen';
 import { StationListScreen } from '@/features/stations/presentation/station-list-screen';
 import { TimetableScreen } from '@/features/timetable/presentation/timetable-screen';
-import { RouteScreen } from '@/features/trip/presentation/route-screen';
+import { RouteScreen } from '@/features/result/presentation/route-screen';
 
 import { Rehearsal } from './rehearsal';
 

@@ -10,8 +10,8 @@ import { space } from '@/core/theme';
 import { useSavedTrips } from '@/features/favourites/presentation/use-saved-trips';
 import { useFloating } from '@/features/map/presentation/floating';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
-import { TripUnderWayCard } from '@/features/trip/presentation/under-way/trip-under-way-card';
-import { useUnderWay } from '@/features/trip/presentation/under-way/use-under-way';
+import { TripUnderWayCard } from '@/features/trip/presentation/trip-under-way-card';
+import { useUnderWay } from '@/features/trip/presentation/use-under-way';
 
 import { SavedTripRows } from './saved-trip-rows';
 
