@@ -14,7 +14,7 @@ const PLANTED = [
   [
     'a circle by a relative path',
     'src/features/map/presentation/planted.ts',
-    '../../trip/presentation/route-screen',
+    '../../result/presentation/route-screen',
   ],
   [
     'core importing a feature',

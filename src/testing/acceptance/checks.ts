@@ -46,7 +46,7 @@ export const CHECKS = {
     });
     await rider.press('Nearest station');
     await rider.seesInField('From', 'Tajrish');
-    await rider.sees('150 m from you');
+    await rider.sees('150 m away, about 5 min walk');
   },
 
   async '3. with location denied, From stays empty'(rider) {

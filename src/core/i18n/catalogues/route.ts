@@ -157,8 +157,8 @@ export const route = catalogue(
     transfers_other: '{{count}} تعویض',
     stops_one: '{{count}} ایستگاه',
     stops_other: '{{count}} ایستگاه',
-    timetable: 'جدول زمانی: {{name}}',
-    timetableOf: 'جدول زمانی: {{name}}، نسخهٔ {{date}}',
+    timetable: 'زمان‌بندی: {{name}}',
+    timetableOf: 'زمان‌بندی: {{name}}، نسخهٔ {{date}}',
     usualSum: 'مسیر معمول حدود {{duration}} طول می‌کشد.',
     pastHolidayList:
       'فهرست تعطیلات تا {{date}} است. اگر این روز تعطیل باشد، قطارها طبق برنامهٔ جمعه حرکت می‌کنند.',
@@ -206,7 +206,7 @@ export const route = catalogue(
       'وقت تعویض خط کم است. اگر جا بمانید، ساعت {{depart}} سوار {{train}} شوید و {{arrive}} می‌رسید.',
     tightLastChange:
       'وقت تعویض خط کم است. اگر جا بمانید، امروز قطار دیگری شما را نمی‌رساند.',
-    rough: 'بخشی از این مسیر جدول زمانی ندارد و ساعت‌ها تقریبی است.',
+    rough: 'بخشی از این مسیر زمان‌بندی ندارد و ساعت‌ها تقریبی است.',
     changed: 'این سفر تغییر کرده است',
     useStation: '{{station}}، {{distance}} دورتر',
     sendersConditions: 'با تنظیمات فرستندهٔ پیوند.',

@@ -10,7 +10,7 @@ import type {
 
 import type { TightChange } from './changes';
 import type { Doors } from './doors';
-import type { DatedOption } from './next-journey';
+import type { DatedOption, DatedStoppage } from './next-journey';
 import type { Option } from './options';
 import type { OtherStation } from './other-station';
 import type { Shortfall } from './shortfall';
@@ -63,6 +63,8 @@ export interface ShortfallAdvice extends ByTrain {
   readonly shortfall: Shortfall;
   readonly route: Journey;
   readonly next: DatedOption | null;
+  /** Why there is no `next`, if a stoppage is why. */
+  readonly nextDayStoppage: DatedStoppage | null;
 }
 
 /** The ends are two points with one station, or a station and a point beside it. */

@@ -9,10 +9,9 @@ import type { TimedJourney } from '@/features/routing/domain/router';
 import { earlierOption, laterOptions } from './adjacent-options';
 import type { Advice, JourneyAdvice } from './advice';
 import { NOTABLE_DELAY, tightChanges } from './changes';
-import { doorsOf, type Doors } from './doors';
-import { isSameEnd, type End, type Side } from './end';
+import { areOneDoor, doorsOf, type Doors } from './doors';
 import { hindranceTo } from './hindrance';
-import { nextJourney } from './next-journey';
+import { nextDayStoppage, nextJourney } from './next-journey';
 import { alternativeTo, chosen, optionsFor } from './options';
 import { otherStation } from './other-station';
 import { quickerWalk, wholeWayOnFoot } from './quicker-walk';
@@ -91,15 +90,17 @@ function adviseAt(
 
   if (!shown) {
     const since = timing.kind === 'today' ? timing.now : 0;
+    const next = nextJourney(disruptions, doors, {
+      date,
+      time: when.kind === 'leaveAt' ? when.time : since,
+    });
     return ok({
       kind: 'shortfall',
       ...byTrain,
       shortfall: explainShortfall(search, route.journey, hindrance),
       route: route.journey,
-      next: nextJourney(disruptions, doors, {
-        date,
-        time: when.kind === 'leaveAt' ? when.time : since,
-      }),
+      next,
+      nextDayStoppage: next ? null : nextDayStoppage(disruptions, doors, date),
     });
   }
   const isTooLate =
@@ -132,14 +133,9 @@ export function adviseTrip(
 ): Result<Advice, TripFailure> {
   const doors = doorsOf(disruptions.bundle, link, fix);
   if (!doors) return err('unknownStation');
-  const { from, to } = doors;
-  const isOneStation = from.station === to.station && !from.point && !to.point;
-  if (isOneStation || isSameEnd(from.end, to.end)) return err('sameStation');
+  if (areOneDoor(doors)) return err('sameStation');
 
-  // A rider's end waits for its fix. Any other becomes what the data makes of it.
-  const settled = (side: Side): End =>
-    link[side].kind === 'rider' && !fix ? link[side] : doors[side].end;
-  const understood = { ...link, from: settled('from'), to: settled('to') };
+  const understood = { ...link, from: doors.from.end, to: doors.to.end };
   const time = settleTime(disruptions.bundle, link, clock);
   const advise = (at: TripTime): Result<Advice, TripFailure> =>
     adviseAt(disruptions, understood, doors, at, clock);

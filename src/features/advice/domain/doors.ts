@@ -8,7 +8,13 @@ import {
 import { findPlace, findStation } from '@/features/network/domain/lookup';
 import { atStation, type Access } from '@/features/routing/domain/router';
 
-import { stationEnd, type End, type Side, type TripEnds } from './end';
+import {
+  isSameEnd,
+  stationEnd,
+  type End,
+  type Side,
+  type TripEnds,
+} from './end';
 import { LONGEST_WALK_METRES, stationWalk, type Walk } from './walk';
 
 /** A station this much further than a point's nearest is no longer worth a look. */
@@ -26,7 +32,7 @@ export interface Door {
   readonly place: Place | null;
   /** Null at a station, and for a rider who is at one or cannot tell. */
   readonly point: Position | null;
-  /** The rider's fix is too rough to give a walk or a countdown. */
+  /** The rider's fix is missing, or too rough to give a walk or a countdown. */
   readonly isApproximate: boolean;
   /** The stations that the trip may use, `station` first. */
   readonly access: readonly Access[];
@@ -100,8 +106,8 @@ function riderDoor(bundle: Bundle, fix: Fix): Door {
 }
 
 /**
- * Null if the end's station is unknown. A place that the data has lost, and a
- * rider without a fix, are their station.
+ * Null if the end's station is unknown. A place that the data has lost is its
+ * station, and a rider without a fix is somewhere near theirs.
  */
 export function doorOf(
   bundle: Bundle,
@@ -113,7 +119,10 @@ export function doorOf(
   const place = end.kind === 'place' && findPlace(bundle, end.placeId);
   if (place) return { ...pointDoor(bundle, end, place), place };
   const station = findStation(bundle, end.stationId);
-  return station ? stationDoor(stationEnd(station.id), station) : null;
+  if (!station) return null;
+  return end.kind === 'rider'
+    ? { ...stationDoor(end, station), isApproximate: true }
+    : stationDoor(stationEnd(station.id), station);
 }
 
 export function doorsOf(
@@ -124,6 +133,11 @@ export function doorsOf(
   const from = doorOf(bundle, ends.from, fix);
   const to = doorOf(bundle, ends.to, fix);
   return from && to && { from, to };
+}
+
+export function areOneDoor({ from, to }: Doors): boolean {
+  const isOneStation = from.station === to.station && !from.point && !to.point;
+  return isOneStation || isSameEnd(from.end, to.end);
 }
 
 /** Null where the door is the station itself. */

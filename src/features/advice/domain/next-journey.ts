@@ -1,8 +1,10 @@
 import { MINUTES_PER_DAY } from '@/core/domain/minutes';
 import type { Disruptions } from '@/features/closures/domain/conditions-on';
+import type { Stoppage } from '@/features/closures/domain/stoppage';
 import { addDays, type LocalTime } from '@/features/network/domain/calendar';
 
 import type { Doors } from './doors';
+import { hindranceTo } from './hindrance';
 import { optionsFor, type Option } from './options';
 import { searchFor } from './search';
 
@@ -30,4 +32,25 @@ export function nextJourney(
       time: Math.max(0, moment.time - MINUTES_PER_DAY),
     })
   );
+}
+
+/** A stoppage, and the date that its times count from. */
+export interface DatedStoppage {
+  readonly stoppage: Stoppage;
+  readonly date: string;
+}
+
+/** What changes or stops the first journey of the day after a date. */
+export function nextDayStoppage(
+  disruptions: Disruptions,
+  doors: Doors,
+  before: string,
+): DatedStoppage | null {
+  const date = addDays(before, 1);
+  const search = searchFor(disruptions, doors, {
+    date,
+    when: { kind: 'leaveAt', time: 0 },
+  });
+  const stoppage = hindranceTo(search)?.stoppages[0];
+  return stoppage ? { stoppage, date } : null;
 }

@@ -112,6 +112,12 @@ it('names the station and the distance left for a place beyond 2 km, and leads t
   expect(app.getPathnameWithParams()).toBe('/station/meydan-e-ketab?tab=bus');
 });
 
+it('has no countdown for a rider whose position is not known', async () => {
+  await open(`here=from&${TO_BAHARESTAN}`);
+  sees('Train at 08:00');
+  sees(/^Your position is approximate/);
+});
+
 it('has no countdown from a place beyond 2 km', async () => {
   await open('fromPlace=p391&to=tajrish');
   sees(/^Train at 08:\d\d$/);
@@ -284,6 +290,26 @@ describe('with notices', () => {
     expect(text).not.toContain('get off at');
     await press('Use Saadi, 760 m away');
     sees('Tajrish to Saadi');
+  });
+
+  it('says why tomorrow has no first train, once today’s are over', async () => {
+    const closed = notice('00:00', '23:59', {
+      effect: 'closed',
+      stationIds: ['baharestan'],
+    });
+    await withNotice(TO_BAHARESTAN, '2027-01-08T23:40', closed);
+    sees('No more trains today');
+    sees(/Baharestan is closed on Saturday 9 January/);
+  });
+
+  it('says nothing of the trains that still run on a line that is wholly shut', async () => {
+    await withNotice(
+      TO_BAHARESTAN,
+      '2027-01-09T08:00',
+      notice('07:00', '09:30', { effect: 'suspended', lineIds: ['2'] }),
+    );
+    sees(/^Line 2 is suspended until 09:30/);
+    expect(screen.queryByText(/still run/)).toBeNull();
   });
 
   it('shows a notice by the times of the trip, and on its line’s branch', async () => {

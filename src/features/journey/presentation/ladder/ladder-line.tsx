@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ServiceTime } from '@/core/domain/minutes';
 import { useFormats } from '@/core/i18n/use-language';
@@ -73,12 +73,13 @@ export function Signs({
 }): ReactNode {
   const sign = useJourneyWords().signName(stationId);
   const hasLift = useHasLift(stationId);
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       {sign && ' '}
       {sign && (
         <AppText size="caption" tone="muted" script="fa" style={INLINE}>
-          {sign.length <= UNBROKEN_LETTERS
+          {sign.length * fontScale <= UNBROKEN_LETTERS
             ? sign.replaceAll(' ', '\u00A0')
             : sign}
         </AppText>
@@ -93,7 +94,7 @@ export function useHasLift(stationId: string): boolean {
   return stationOf(useBundle(), stationId).facilityCodes.includes('lift');
 }
 
-/** A name this short moves to the next line whole, even in large text. */
+/** A name this short moves to the next line whole. */
 const UNBROKEN_LETTERS = 18;
 /** Persian's taller line would otherwise push the Latin one that it sits in apart. */
 const INLINE = { lineHeight: 18 };

@@ -5,6 +5,7 @@ import type {
   ShortfallAdvice,
 } from '@/features/advice/domain/advice';
 import { hasDoorTime } from '@/features/advice/domain/doors';
+import { useReasonWords } from '@/features/closures/presentation/use-reason-words';
 import { useJourneyWords } from '@/features/journey/presentation/use-journey-words';
 import { lineOf } from '@/features/network/domain/lookup';
 import { useBundle } from '@/features/network/presentation/use-bundle';
@@ -24,6 +25,7 @@ export function useTrainNote(
   const words = useJourneyWords();
   const language = useLanguage();
   const bundle = useBundle();
+  const reasons = useReasonWords();
   const offer = useOffer(advice);
   const { day, when, timing, doors, last } = advice;
 
@@ -58,13 +60,21 @@ export function useTrainNote(
   }
 
   if (advice.kind === 'shortfall') {
-    const { shortfall, route, next } = advice;
+    const { shortfall, route, next, nextDayStoppage } = advice;
     if (shortfall.kind === 'stopped') return null;
     const text =
       shortfall.kind === 'over'
         ? whyOver(shortfall.leg, shortfall.leg === route.legs[0])
         : t('tooEarly');
-    return { icon: 'nightlight', tone: 'danger', text, action: offer(next) };
+    const then =
+      nextDayStoppage &&
+      reasons.sentence(nextDayStoppage.stoppage, nextDayStoppage.date);
+    return {
+      icon: 'nightlight',
+      tone: 'danger',
+      text: then ? `${text}\n${then}` : text,
+      action: offer(next),
+    };
   }
 
   const { missedDeadline, tightChanges, shown } = advice;
