@@ -9,7 +9,7 @@ import type { Bundle, Road } from '@/features/network/domain/bundle';
 import { extentsMeet, type Extent } from '@/features/network/domain/extent';
 import { unpackShape, type Shape } from '@/features/network/domain/paths';
 import type { AreaKind, RoadClass } from '@/features/network/domain/road-class';
-import { stretchesOf } from '@/features/network/domain/streets';
+import { stretchesOf, type Stretch } from '@/features/network/domain/streets';
 
 import { cityOf, METRES_PER_UNIT } from './city-diagram';
 
@@ -56,7 +56,22 @@ function extentOf(bundle: Bundle, view: Box): Extent {
   return { north, west, south: corner.lat, east: corner.lng };
 }
 
-/** The roads of some classes that reach into a grid box. */
+/** Each class is listed on first use, which spares decoding the small roads for a distant view. */
+const stretchLists = oncePer((bundle: Bundle) => {
+  const lists: Partial<Record<RoadClass, { road: Road; stretch: Stretch }[]>> =
+    {};
+  return (roadClass: RoadClass) =>
+    (lists[roadClass] ??= (bundle.streetMap?.roads ?? [])
+      .filter((road) => road.paths[roadClass])
+      .flatMap((road) => {
+        const stretch = stretchesOf(road).find(
+          (it) => it.roadClass === roadClass,
+        );
+        return stretch ? { road, stretch } : [];
+      }));
+});
+
+/** The roads of some classes that reach into a grid box, class by class. */
 export function roadsInView(
   bundle: Bundle,
   view: Box,
@@ -64,21 +79,15 @@ export function roadsInView(
 ): RoadInView[] {
   const extent = extentOf(bundle, view);
   const outlinesOf = outlinesIn(bundle);
-  const found: RoadInView[] = [];
-  for (const road of bundle.streetMap?.roads ?? []) {
-    // Asking first spares decoding the small roads for a distant view.
-    if (!classes.some((roadClass) => road.paths[roadClass])) continue;
-    for (const stretch of stretchesOf(road)) {
-      const { roadClass } = stretch;
-      if (!extentsMeet(extent, stretch.extent)) continue;
-      if (!classes.includes(roadClass)) continue;
-      const outlines = outlinesOf(stretch).filter(({ box }) =>
-        boxesMeet(view, box),
-      );
-      found.push({ road, roadClass, outlines });
-    }
-  }
-  return found;
+  return classes.flatMap((roadClass) =>
+    stretchLists(bundle)(roadClass)
+      .filter(({ stretch }) => extentsMeet(extent, stretch.extent))
+      .map(({ road, stretch }) => ({
+        road,
+        roadClass,
+        outlines: outlinesOf(stretch).filter(({ box }) => boxesMeet(view, box)),
+      })),
+  );
 }
 
 const areasOf = oncePer((bundle: Bundle) =>

@@ -13,7 +13,6 @@ import { octagonsAlong } from '@/features/map/domain/room';
 import { textWidth } from '@/features/map/domain/text-width';
 import type { Road } from '@/features/network/domain/bundle';
 import { placeNameIn } from '@/features/network/domain/place-name';
-import { ROAD_CLASSES } from '@/features/network/domain/road-class';
 
 import { boxAt } from './box-at';
 import type { RoadInView } from './land-in-view';
@@ -80,7 +79,7 @@ function nameOf(
   );
 }
 
-/** Writes each road's name along it, or beside the metro line over it, larger roads first. */
+/** Writes each road's name along it, or beside the metro line over it. Earlier roads choose first. */
 export function streetCaptions(
   roads: readonly RoadInView[],
   {
@@ -118,10 +117,8 @@ export function streetCaptions(
   }
 
   const onGrid = scaledBox(window, 1 / scale);
-  const named = ROAD_CLASSES.filter((it) => scale >= ROAD_LOOKS[it].namedFrom);
-  for (const { road, outlines } of named.flatMap((roadClass) =>
-    roads.filter((it) => it.roadClass === roadClass),
-  )) {
+  for (const { road, roadClass, outlines } of roads) {
+    if (scale < ROAD_LOOKS[roadClass].namedFrom) continue;
     const near = outlines.filter(({ box }) => boxesMeet(onGrid, box));
     const text = near.length > 0 && nameOf(road, language);
     if (!text) continue;

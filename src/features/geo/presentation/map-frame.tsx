@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLanguage } from '@/core/i18n/use-language';
 import { radius, size, space, themedStyles } from '@/core/theme';
 import { DirectionView } from '@/core/widgets/direction-view';
 import type { Box, Size } from '@/features/map/domain/geometry';
@@ -27,6 +28,7 @@ interface Props {
 export function MapFrame({ head, card, map }: Props): ReactNode {
   const styles = useStyles();
   const floating = useFloating();
+  const language = useLanguage();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isBeside = width > height && width >= LEAST_WIDTH_BESIDE;
@@ -35,7 +37,8 @@ export function MapFrame({ head, card, map }: Props): ReactNode {
 
   const clear = (
     <View
-      key={String(isBeside)}
+      // A browser reports a new size, but not a new place.
+      key={`${isBeside} ${language}`}
       testID="map-area"
       collapsable={false}
       style={styles.clear}

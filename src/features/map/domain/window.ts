@@ -83,9 +83,7 @@ export interface Windows {
   readonly named: Box;
 }
 
-/** In pixels. A map at rest is drawn again before the screen leaves this margin. */
-const NAMED_MARGIN = 300;
-
+/** A map at rest is drawn again once it has used half its margin, so names need no more. */
 export function windowsOf(
   camera: Camera,
   viewport: Size,
@@ -94,6 +92,6 @@ export function windowsOf(
 ): Windows {
   return {
     drawn: windowOf(camera, viewport, bounds, margin),
-    named: windowOf(camera, viewport, bounds, Math.min(margin, NAMED_MARGIN)),
+    named: windowOf(camera, viewport, bounds, margin / 2),
   };
 }

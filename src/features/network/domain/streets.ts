@@ -28,15 +28,17 @@ const NEAR_METRES = 500;
 /** Reads no geometry. Empty when the bundle has no street map. */
 export const streetsOf = oncePer((bundle: Bundle): readonly Street[] => {
   const counts = new Map<string, number>();
-  return (bundle.streetMap?.roads ?? []).flatMap((road) => {
-    const { name } = road;
-    const roadClass = ROAD_CLASSES.find((each) => road.paths[each]);
-    if (name === undefined || !roadClass) return [];
+  const streets: Street[] = [];
+  for (const { name, nameEn, aliases, paths } of bundle.streetMap?.roads ??
+    []) {
+    const roadClass = ROAD_CLASSES.find((each) => paths[each]);
+    if (name === undefined || !roadClass) continue;
     const place = (counts.get(name) ?? 0) + 1;
     counts.set(name, place);
     const id = place === 1 ? name : `${name}~${place}`;
-    return [{ ...road, id, name, roadClass }];
-  });
+    streets.push({ id, name, nameEn, aliases, roadClass, paths });
+  }
+  return streets;
 });
 
 /** With no id, the streets are not read, and so not parsed. */
