@@ -21,6 +21,7 @@ import { EditTripDialog } from './edit-trip-dialog';
 import { FavouritesHead } from './favourites-head';
 import { StarRow, TripRow } from './record-rows';
 import { useDeleteWithUndo } from './use-delete-with-undo';
+import { useWhileShown } from './use-while-shown';
 
 type Entry = SavedTrip | FavouriteStation | 'trips' | 'stations';
 
@@ -37,8 +38,8 @@ const section = (
 
 export function FavouritesScreen(): ReactNode {
   const t = useStrings('favourites');
-  const trips = useRecords(savedTripKind).items;
-  const stars = useRecords(starKind).items;
+  const trips = useWhileShown(useRecords(savedTripKind)).items;
+  const stars = useWhileShown(useRecords(starKind)).items;
   const { deleteStar, deleteTrip, deletedCount, undo } = useDeleteWithUndo();
   const [edited, setEdited] = useState<SavedTrip>();
   const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);

@@ -13,6 +13,7 @@ import { outlookAt } from '../domain/outlook';
 import type { SavedTrip } from '../domain/records';
 import { OutlookRow } from './outlook-row';
 import { ownNameOf } from './trip-words';
+import { useWhileShown } from './use-while-shown';
 
 interface Props {
   readonly ends: TripEnds;
@@ -29,7 +30,7 @@ export function TripGlance({ ends, record, ...row }: Props): ReactNode {
   const formats = useFormats();
   const styles = useStyles();
   const disruptions = useDisruptions();
-  const today = useToday();
+  const today = useWhileShown(useToday());
   const { bundle } = disruptions;
   const doors = doorsOf(bundle, ends);
   if (!doors) return null;

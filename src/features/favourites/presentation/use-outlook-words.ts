@@ -6,6 +6,7 @@ import { useToday } from '@/features/network/presentation/use-today';
 import { useCountdown } from '@/features/timetable/presentation/use-countdown';
 
 import type { Outlook } from '../domain/outlook';
+import { useWhileShown } from './use-while-shown';
 
 export interface OutlookWords {
   /** "21:22, in 7 min", "tomorrow 05:29" or "Walk 200 m". */
@@ -28,7 +29,7 @@ export function useOutlookWords(outlook: Outlook): OutlookWords {
   const formats = useFormats();
   const reasons = useReasonWords();
   const countdownTo = useCountdown();
-  const today = useToday();
+  const today = useWhileShown(useToday());
   const { doors } = outlook;
 
   if (outlook.kind === 'walk') {

@@ -3,10 +3,11 @@ import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { savedTripKind } from '../domain/records';
 import { usableTrips, type UsableTrip } from '../domain/usable-trips';
+import { useWhileShown } from './use-while-shown';
 
 /** The saved trips whose stations still exist, newest first. */
 export function useSavedTrips(): UsableTrip[] {
   const bundle = useBundle();
-  const { items } = useRecords(savedTripKind);
+  const { items } = useWhileShown(useRecords(savedTripKind));
   return usableTrips(bundle, items);
 }

@@ -9,6 +9,7 @@ import type { UsableTrip } from '@/features/favourites/domain/usable-trips';
 import { OutlookRow } from '@/features/favourites/presentation/outlook-row';
 import { ownNameOf } from '@/features/favourites/presentation/trip-words';
 import type { Position } from '@/features/network/domain/distance';
+import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useToday } from '@/features/network/presentation/use-today';
 
 import { isWayBackFirst } from '../domain/home-trips';
@@ -28,7 +29,7 @@ export function BothWays({ trip, reverse, rider, isFirst }: Props): ReactNode {
   const formats = useFormats();
   const styles = useStyles();
   const disruptions = useDisruptions();
-  const today = useToday();
+  const today = useWhileShown(useToday());
   const { bundle } = disruptions;
   const { from, to } = trip.doors;
   const there = outlookAt(disruptions, trip.doors, today);

@@ -9,6 +9,7 @@ import type { Size } from '@/features/map/domain/geometry';
 import { useFloating } from '@/features/map/presentation/floating';
 import type { MapHandle } from '@/features/map/presentation/network-map';
 import { findStation } from '@/features/network/domain/lookup';
+import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { MapFoot } from './map-foot';
@@ -39,7 +40,11 @@ export function MapStage({ viewport, isMeasured }: Props): ReactNode {
 
   const [cardHeight, setCardHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const areas = useScreenAreas(viewport, cardHeight, sheetHeight);
+  const areas = useScreenAreas(
+    viewport,
+    useWhileShown(cardHeight),
+    sheetHeight,
+  );
   const settledId = selection?.phase === 'open' ? station?.id : undefined;
   useEffect(() => {
     if (settledId) map.current?.reveal(settledId, areas.besideSheet);

@@ -13,6 +13,7 @@ import {
   NetworkMap,
   type MapHandle,
 } from '@/features/map/presentation/network-map';
+import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 
@@ -30,7 +31,7 @@ interface Props {
 export function Schematic({ selectedId, minutes, ...map }: Props): ReactNode {
   const t = useStrings('map');
   const diagram = diagramOf(useBundle());
-  const { date, time } = useToday();
+  const { date, time } = useWhileShown(useToday());
   const conditions = useConditions(date);
   function decorate(plain: Scene): Scene {
     const scene = minutes ? withMinutes(plain, minutes) : plain;

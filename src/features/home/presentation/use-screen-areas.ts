@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguage } from '@/core/i18n/use-language';
@@ -28,23 +27,23 @@ export function useScreenAreas(
   const { top, left, right } = useSafeAreaInsets();
   const isDocked = useIsDocked();
   const isMirrored = useLanguage() === 'fa' && isDocked;
-  const area = useMemo(() => {
-    if (!isDocked) {
-      const bottom = height - BANNER - cardHeight;
-      return { left, right: width - right, top: top + SEARCH_CARD, bottom };
-    }
-    return {
-      left: left + (isMirrored ? 0 : DOCK),
-      right: width - right - (isMirrored ? DOCK : 0),
-      top: top + space.gutter,
-      bottom: height - BANNER,
-    };
-  }, [top, left, right, width, height, cardHeight, isDocked, isMirrored]);
-  const besideSheet = useMemo(() => {
-    if (isDocked) return area;
-    const bottom = Math.max(area.top + LEAST_CLEAR, height - sheetHeight);
-    return { ...area, bottom };
-  }, [area, sheetHeight, isDocked, height]);
-  const clear = top + SEARCH_CARD + (isDocked ? space.gutter : LEAST_CLEAR);
+  const underSearch = top + SEARCH_CARD;
+  const area = isDocked
+    ? {
+        left: left + (isMirrored ? 0 : DOCK),
+        right: width - right - (isMirrored ? DOCK : 0),
+        top: top + space.gutter,
+        bottom: height - BANNER,
+      }
+    : {
+        left,
+        right: width - right,
+        top: underSearch,
+        bottom: height - BANNER - cardHeight,
+      };
+  const besideSheet = isDocked
+    ? area
+    : { ...area, bottom: height - sheetHeight };
+  const clear = underSearch + (isDocked ? space.gutter : LEAST_CLEAR);
   return { area, besideSheet, tallestSheet: height - clear };
 }

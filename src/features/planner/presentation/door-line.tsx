@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
-import { AppText } from '@/core/widgets/app-text';
+import { AppText, type TextTone } from '@/core/widgets/app-text';
 import { doorOf, walkAt } from '@/features/advice/domain/doors';
 import type { End } from '@/features/advice/domain/end';
 import { endWords } from '@/features/advice/presentation/end-words';
@@ -23,8 +23,8 @@ export function DoorLine({ end, ...look }: Props): ReactNode {
   const fix = useFix(end.kind === 'rider');
   const door = doorOf(bundle, end, fix);
   const position = fix ?? door?.point;
-  const say = (text: string, tone = look.tone): ReactNode => (
-    <AppText {...look} tone={tone}>
+  const say = (text: string, tone?: TextTone): ReactNode => (
+    <AppText {...look} tone={tone ?? look.tone}>
       {text}
     </AppText>
   );

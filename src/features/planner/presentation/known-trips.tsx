@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStrings } from '@/core/i18n/use-language';
@@ -16,8 +16,7 @@ export function KnownTrips(): ReactNode {
   const t = useStrings('planner');
   const saved = useSavedTrips().slice(0, MOST_OF_A_KIND);
   const shown = saved.map(({ ends }) => endsKey(ends));
-  // A trip joins the list as its result opens, which must not wait for a hidden row.
-  const recent = useDeferredValue(useRecentTrips())
+  const recent = useRecentTrips()
     .filter((ends) => !shown.includes(endsKey(ends)))
     .slice(0, MOST_OF_A_KIND);
   if (saved.length + recent.length === 0) return null;

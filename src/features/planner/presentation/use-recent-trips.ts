@@ -1,5 +1,6 @@
 import { useRecords } from '@/core/storage/use-records';
 import type { TripEnds } from '@/features/advice/domain/end';
+import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { recentTripsKind, usableTrips } from '../domain/recent-trips';
@@ -7,6 +8,6 @@ import { recentTripsKind, usableTrips } from '../domain/recent-trips';
 /** Newest first, and all in the active bundle. */
 export function useRecentTrips(): TripEnds[] {
   const bundle = useBundle();
-  const stored = useRecords(recentTripsKind).items.at(0);
+  const stored = useWhileShown(useRecords(recentTripsKind)).items.at(0);
   return usableTrips(bundle, stored?.trips ?? []);
 }
