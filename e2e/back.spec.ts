@@ -1,3 +1,6 @@
+import { test as plainTest } from '@playwright/test';
+
+import { stringsIn } from '../src/core/i18n/strings';
 import { openSheet, press, type } from './support/states/steps';
 import { expect, test } from './support/test';
 
@@ -103,7 +106,7 @@ test('Back and Escape close a dialog, and the focus returns to its button', asyn
     await close();
     await expect(page.getByRole('dialog')).toBeHidden();
     await isAtStep(page, 0);
-    await expect(button(page, 'Credits')).toBeFocused();
+    await expect(button(page, stringsIn('en', 'map')('credits'))).toBeFocused();
   }
 });
 
@@ -166,18 +169,22 @@ test('the focus moves to a new screen’s heading, and back to the row that open
   await expect(button(page, /^Abdol/)).toBeFocused();
 });
 
-test('a double tap on a row, or on Back, is one step', async ({ page }) => {
-  await page.goto('/settings');
-  await openTab(page, 'Stations');
-  await doubleTap(page, button(page, /^Abdol/));
-  await isAt(page, '/station/abdol-abad');
+// On the real clock: the fixed one stamps an event only when it is first read.
+plainTest(
+  'a double tap on a row, or on Back, is one step',
+  async ({ page }) => {
+    await page.goto('/settings');
+    await openTab(page, 'Stations');
+    await doubleTap(page, button(page, /^Abdol/));
+    await isAt(page, '/station/abdol-abad');
 
-  await button(page, 'Show on the map').click();
-  await isAt(page, '/geo-map');
-  await doubleTap(page, button(page, /^Back$/));
-  await isAtStep(page, 2);
-  await isAt(page, '/station/abdol-abad');
-});
+    await button(page, 'Show on the map').click();
+    await isAt(page, '/geo-map');
+    await doubleTap(page, button(page, /^Back$/));
+    await isAtStep(page, 2);
+    await isAt(page, '/station/abdol-abad');
+  },
+);
 
 test('going round between a station and its map keeps six screens', async ({
   page,

@@ -1,9 +1,24 @@
-import { useId, useState, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 
 import { LanguageContext, useLanguage } from '@/core/i18n/use-language';
-import { ShownContext, useIsShown } from '@/core/navigation/use-is-shown';
+import {
+  ShownContext,
+  useIsShown,
+  useWhileShown,
+} from '@/core/navigation/use-is-shown';
 import { SchemeContext, useScheme } from '@/core/theme';
 import { ScreenIdContext } from '@/core/widgets/tap';
+
+/** A hidden screen keeps its language and colours, so a switch redraws only one. */
+function HeldLook({ children }: { children: ReactNode }): ReactNode {
+  const language = useWhileShown(useLanguage());
+  const scheme = useWhileShown(useScheme());
+  return (
+    <LanguageContext value={language}>
+      <SchemeContext value={scheme}>{children}</SchemeContext>
+    </LanguageContext>
+  );
+}
 
 interface Props {
   /** Whether it is on top in its own navigator. */
@@ -11,23 +26,13 @@ interface Props {
   readonly children: ReactNode;
 }
 
-function useHeld<Value>(value: Value, follows: boolean): Value {
-  const [held, setHeld] = useState(value);
-  if (follows && held !== value) setHeld(value);
-  return held;
-}
-
-/** Surrounds each screen. A hidden one keeps its language and colours, so a switch redraws one. */
+/** Surrounds each screen, and tells its parts whether they show. */
 export function Scene({ isOnTop, children }: Props): ReactNode {
   const isShown = useIsShown() && isOnTop;
-  const language = useHeld(useLanguage(), isShown);
-  const scheme = useHeld(useScheme(), isShown);
   return (
     <ScreenIdContext value={useId()}>
       <ShownContext value={isShown}>
-        <LanguageContext value={language}>
-          <SchemeContext value={scheme}>{children}</SchemeContext>
-        </LanguageContext>
+        <HeldLook>{children}</HeldLook>
       </ShownContext>
     </ScreenIdContext>
   );

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 
 import type { Bundle } from '@/features/network/domain/bundle';
+import type { Steps } from '@/features/network/domain/steps';
+import { decodeStreets } from '@/features/network/domain/streets';
 import { routerFor } from '@/features/routing/domain/router';
 import { SEARCH_WARM_UP } from '@/features/search/domain/bundle-index';
 
@@ -9,18 +11,16 @@ import { runWhenIdle } from './when-idle';
 /** Lets the first screen settle. */
 const START_MS = 700;
 
-const STEPS: readonly ((bundle: Bundle) => unknown)[] = [
-  ...SEARCH_WARM_UP,
-  (bundle) => routerFor(bundle).warm(),
-];
+function* warmUp(bundle: Bundle): Steps<void> {
+  routerFor(bundle).warm();
+  for (const build of SEARCH_WARM_UP) {
+    yield;
+    build(bundle);
+  }
+  yield* decodeStreets(bundle);
+}
 
-/** Builds the indexes of search and routing once the app is up, and for new data. */
+/** Readies routing, search and the streets once the app is up, and for new data. */
 export function useWarmUp(bundle?: Bundle): void {
-  useEffect(() => {
-    if (!bundle) return;
-    return runWhenIdle(
-      STEPS.map((step) => () => step(bundle)),
-      START_MS,
-    );
-  }, [bundle]);
+  useEffect(() => bundle && runWhenIdle(warmUp(bundle), START_MS), [bundle]);
 }

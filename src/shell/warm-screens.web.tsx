@@ -15,8 +15,8 @@ import { RouteScreen } from '@/features/result/presentation/route-screen';
 
 import { Rehearsal } from './rehearsal';
 
-/** After the indexes of search and routing, which the screens ask for. */
-const START_MS = 1100;
+/** After the router's index, which the screens ask for. */
+const START_MS = 900;
 
 const ignore = (): void => {};
 
@@ -31,11 +31,12 @@ const PARTS: readonly (() => ReactNode)[] = [
       onClosed={ignore}
       onHeight={ignore}
     >
-      <Suggestions text="a" onPick={ignore} />
+      {null}
     </Sheet>
   ),
   () => <StationDetailScreen />,
   () => <PlannerScreen />,
+  () => <Suggestions text="a" onPick={ignore} />,
   () => <RouteScreen />,
   () => <StationListScreen />,
   () => <TimetableScreen />,

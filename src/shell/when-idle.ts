@@ -1,7 +1,7 @@
 /** A finger that has just been on the screen may be about to tap again. */
 const QUIET_MS = 400;
 /** Leaves a tap room between two steps. */
-const GAP_MS = 30;
+const GAP_MS = 15;
 
 let touchedAt = -Infinity;
 
@@ -15,16 +15,15 @@ export const touchWatchProps = {
   onTouchMove: noteTouch,
 };
 
-/** Runs steps one at a time, never under a finger. Gives the way to stop. */
+/** Runs work from one `yield` to the next, never under a finger. Gives the way to stop. */
 export function runWhenIdle(
-  steps: readonly (() => unknown)[],
+  steps: Iterator<void>,
   delayMs: number,
 ): () => void {
-  const waiting = [...steps];
   let timer = setTimeout(next, delayMs);
   function next(): void {
-    if (performance.now() - touchedAt >= QUIET_MS) waiting.shift()?.();
-    if (waiting.length > 0) timer = setTimeout(next, GAP_MS);
+    const isQuiet = performance.now() - touchedAt >= QUIET_MS;
+    if (!isQuiet || !steps.next().done) timer = setTimeout(next, GAP_MS);
   }
   return () => clearTimeout(timer);
 }

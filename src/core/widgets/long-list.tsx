@@ -1,6 +1,5 @@
 import {
   useEffect,
-  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -52,21 +51,25 @@ export function LongList<Item>({
   );
   // FlatList would redraw its whole window at once. Cutting a new result
   // short shrinks the window, which then grows again in small batches.
-  const [settled, setSettled] = useState<readonly Item[]>();
-  const first = useMemo(() => items.slice(0, screenful), [items, screenful]);
+  const [settled, setSettled] = useState(items);
+  const isCut = items !== settled && items.length > screenful;
 
   useEffect(() => {
     // Scrolling forces a layout, which a list already at its top can skip.
     if (hasScrolled.current)
       list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [items]);
+
+  useEffect(() => {
+    if (!isCut) return;
     const timer = setTimeout(() => setSettled(items), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [items]);
+  }, [items, isCut]);
 
   return (
     <FlatList
       ref={list}
-      data={settled === items ? items : first}
+      data={isCut ? items.slice(0, screenful) : items}
       keyExtractor={byPlace}
       renderItem={renderItem}
       ListHeaderComponent={header}
