@@ -10,6 +10,7 @@ import type { Bundle } from '@/features/network/domain/bundle';
 
 import { downloadPointerKind } from '../domain/download-pointer';
 import { createDownloads, type Downloads } from '../domain/downloads';
+import { useLateStreets } from './use-late-streets';
 import { useUpdateServices } from './use-update-services';
 
 export function useDownloads(): Downloads {
@@ -35,5 +36,5 @@ export function activeBundleQuery(
 
 /** Undefined until storage has said which bundle is active. */
 export function useActiveBundle(): Bundle | undefined {
-  return useQuery(activeBundleQuery(useDownloads())).data;
+  return useLateStreets(useQuery(activeBundleQuery(useDownloads())).data);
 }

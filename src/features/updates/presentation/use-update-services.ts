@@ -2,6 +2,7 @@ import { createContext } from 'react';
 
 import type { Services } from '@/core/services';
 import { useProvided } from '@/core/use-provided';
+import type { LateStreets } from '@/features/network/domain/late-streets';
 
 import type { ContentFeed } from '../domain/content-feed';
 import type { DownloadServices } from '../domain/downloads';
@@ -12,6 +13,7 @@ export interface UpdateServices extends Services, DownloadServices {
   readonly bundledDataDate: string;
   /** Null in a build that has no update source. */
   readonly feed: ContentFeed | null;
+  readonly lateStreets?: LateStreets;
   readonly notifier: Notifier;
 }
 
