@@ -3,7 +3,7 @@ import { frozenBundle as bundle } from '@/testing/frozen-bundle';
 
 import { cancellation, notice } from '../testing/notices';
 import { avoidedAt, avoidingFrom } from './avoided';
-import { conditionsOn } from './conditions-on';
+import { conditionsOn, disruptionsOf } from './conditions-on';
 import { noticesFor } from './notices-for';
 
 const SATURDAY = '2027-01-09';
@@ -140,4 +140,14 @@ describe('noticesFor', () => {
     expect(isShown(suspended, onLine('1'))).toBe(true);
     expect(isShown(suspended, { lineIds: ['2'], stationIds })).toBe(false);
   });
+});
+
+it('gives all who ask with the same parts the very same closures', () => {
+  const closures = (extraMinutes) =>
+    conditionsOn(
+      disruptionsOf(bundle, calm.notices, calm.avoided, extraMinutes),
+      SATURDAY,
+    ).closures;
+  expect(closures(0)).toBe(closures(0));
+  expect(closures(2)).not.toBe(closures(0));
 });

@@ -26,6 +26,30 @@ export interface Disruptions {
   readonly extraMinutes: Minutes;
 }
 
+const sharedBy = oncePer((_: Bundle) =>
+  oncePer((_: Disruptions['notices']) =>
+    oncePer((_: Disruptions['avoided']) => new Map<Minutes, Disruptions>()),
+  ),
+);
+
+/** The same object for the same parts, so that every screen shares the router's indexes. */
+export function disruptionsOf(
+  bundle: Bundle,
+  notices: Disruptions['notices'],
+  avoided: Disruptions['avoided'],
+  extraMinutes: Minutes,
+): Disruptions {
+  const shared = sharedBy(bundle)(notices)(avoided);
+  const disruptions = shared.get(extraMinutes) ?? {
+    bundle,
+    notices,
+    avoided,
+    extraMinutes,
+  };
+  shared.set(extraMinutes, disruptions);
+  return disruptions;
+}
+
 /** What the router must obey on a date, with the reason for each closure. */
 export interface DayConditions extends Required<Conditions> {
   readonly day: { readonly date: string };

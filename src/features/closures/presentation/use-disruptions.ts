@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useRecords } from '@/core/storage/use-records';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useSetting } from '@/features/preferences/presentation/use-settings';
@@ -8,20 +6,18 @@ import { useKnownNotices } from '@/features/updates/presentation/manifest-query'
 import { avoidedStationKind } from '../domain/avoided';
 import {
   conditionsOn,
+  disruptionsOf,
   type DayConditions,
   type Disruptions,
 } from '../domain/conditions-on';
 
-/** Keeps its identity until one of its parts changes. */
+/** The same object for every caller, until one of its parts changes. */
 export function useDisruptions(): Disruptions {
   const bundle = useBundle();
   const notices = useKnownNotices();
   const avoided = useRecords(avoidedStationKind).items;
   const extraMinutes = useSetting('extraMinutes');
-  return useMemo(
-    () => ({ bundle, notices, avoided, extraMinutes }),
-    [bundle, notices, avoided, extraMinutes],
-  );
+  return disruptionsOf(bundle, notices, avoided, extraMinutes);
 }
 
 export function useConditions(date: string): DayConditions {

@@ -79,10 +79,16 @@ function timetabled(bundle: Bundle, board: Board, running: Running) {
   ];
 }
 
-const isSameTrain = (planned: Departure, actual: Departure): boolean =>
-  planned.time === actual.time &&
-  planned.express === actual.express &&
-  planned.callsAtIds.includes(actual.endsAtStationId);
+/** A train that is cut short keeps its time, and ends at one of its usual calls. */
+function runsAmong(actual: readonly Departure[]): (it: Departure) => boolean {
+  const byTime = new Map<ServiceTime, Departure[]>();
+  for (const it of actual)
+    byTime.set(it.time, [...(byTime.get(it.time) ?? []), it]);
+  return ({ time, express, callsAtIds }) =>
+    (byTime.get(time) ?? []).some(
+      (it) => it.express === express && callsAtIds.includes(it.endsAtStationId),
+    );
+}
 
 /** A date's trains, in order: those that run as they will run, and the rest with their reason. */
 export function listedOn(
@@ -94,8 +100,9 @@ export function listedOn(
   const running = runningOn(disruptions, date);
   const actual = departuresOn(bundle, board, running);
   if (running.closures.length === 0) return actual;
+  const runs = runsAmong(actual);
   const lost = timetabled(bundle, board, running)
-    .filter((planned) => !actual.some((it) => isSameTrain(planned, it)))
+    .filter((planned) => !runs(planned))
     .map((train) => ({
       ...train,
       lostTo: causeOfLoss(board, train, running.closures),
