@@ -68,9 +68,6 @@ const dark: Colours = {
 
 export const palettes: Record<Scheme, Colours> = { light, dark };
 
-/** @deprecated Light only. Use `useColours` or `themedStyles`. */
-export const colours = light;
-
 export const SchemeContext = createContext<Scheme>('light');
 
 export function useScheme(): Scheme {

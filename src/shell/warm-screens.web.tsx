@@ -1,8 +1,8 @@
 import { LocalRouteParamsContext } from 'expo-router/build/Route';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Sheet } from '@/core/widgets/sheet';
 import { FavouritesScreen } from '@/features/favourites/presentation/favourites-screen';
+import { SampleStationSheet } from '@/features/home/presentation/sheet/sample-station-sheet';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { PlacesScreen } from '@/features/places/presentation/places-screen';
 import { PlannerScreen } from '@/features/planner/presentation/planner-screen';
@@ -22,18 +22,7 @@ const ignore = (): void => {};
 
 /** The likeliest first. Each is a function, so that its code loads only in its turn. */
 const PARTS: readonly (() => ReactNode)[] = [
-  () => (
-    <Sheet
-      label=""
-      isOpen
-      header={null}
-      onClose={ignore}
-      onClosed={ignore}
-      onHeight={ignore}
-    >
-      {null}
-    </Sheet>
-  ),
+  () => <SampleStationSheet />,
   () => <StationDetailScreen />,
   () => <PlannerScreen />,
   () => <Suggestions text="a" onPick={ignore} />,
