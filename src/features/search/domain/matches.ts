@@ -31,7 +31,6 @@ function unaskedStreets(
   readings: Reading[],
   isPointFound: boolean,
 ): Match<Item>[] {
-  if (readings[0].words.join('').length < MIN_STREET_LETTERS) return [];
   const tried = isPointFound ? readings.filter(isPlain) : readings;
   return search(streetIndex.of(bundle), tried)
     .map((match) =>
@@ -50,7 +49,8 @@ export function matchesOf(
 ): Match<Item>[] {
   const pointsBy = (tried: Reading[]): Match<Item>[] =>
     search(pointIndex.of(bundle), tried, (item) => isWanted(item, scope));
-  if (scope.only) return pointsBy(readings);
+  const isTooShort = readings[0].words.join('').length < MIN_STREET_LETTERS;
+  if (scope.only || isTooShort) return pointsBy(readings);
   if (!isForAStreet(readings)) {
     const points = pointsBy(readings);
     return points.concat(
