@@ -7,7 +7,12 @@ function webRider(page, host, shippedSite) {
   const context = page.context();
   const exact = true;
   const visible = (locator) => locator.filter({ visible: true });
-  const byText = (text) => visible(page.getByText(text, { exact }));
+  // A number is bound to its unit by a space that a pattern's own does not match.
+  const anySpace = (text) =>
+    text instanceof RegExp
+      ? new RegExp(text.source.replaceAll(' ', '\\s'))
+      : text;
+  const byText = (text) => visible(page.getByText(anySpace(text), { exact }));
   const byRole = (role, name) => page.getByRole(role, { name, exact });
   let origin, lastUrl;
 

@@ -42,11 +42,11 @@ export const CHECKS = {
   async '2. Nearest station fills From with the station nearby'(rider) {
     await rider.launch({
       url: '/plan',
-      position: { lat: 35.806, lng: 51.4335 },
+      position: { lat: 35.8065, lng: 51.4335 },
     });
     await rider.press('Nearest station');
     await rider.seesInField('From', 'Tajrish');
-    await rider.sees('150 m away, about 5 min walk');
+    await rider.sees('210 m away, about 6 min walk');
   },
 
   async '3. with location denied, From stays empty'(rider) {

@@ -136,6 +136,15 @@ describe('a place', () => {
     ]);
   });
 
+  test('with no station in reach keeps whichever its link names', () => {
+    const station = (stationId) =>
+      doorOf(bundle, { ...endFor(POUNAK), stationId }).station.id;
+    expect(['sadeghiyeh', ''].map(station)).toEqual([
+      'sadeghiyeh',
+      'meydan-e-ketab',
+    ]);
+  });
+
   test('that the data has lost is its station', () => {
     expect(
       doorOf(bundle, { kind: 'place', stationId: 'saadi', placeId: 'gone' })

@@ -79,12 +79,13 @@ function stationDoor(end: End, station: Station): Door {
   };
 }
 
-/** A link may name another station than the nearest, which stands while it is in reach. */
+/** A link may name another station than the nearest, which stands unless only others are in reach. */
 function pointDoor(bundle: Bundle, end: End, point: Position): Door {
   const around = stationsAround(bundle, point);
-  const nearest = around.at(0) ?? nearestStation(bundle.stations, point);
-  const first =
-    around.find(({ station }) => station.id === end.stationId) ?? nearest;
+  const named = findStation(bundle, end.stationId);
+  const nearest =
+    around.at(0) ?? nearestStation(named ? [named] : bundle.stations, point);
+  const first = around.find(({ station }) => station === named) ?? nearest;
   const others = around.filter(
     (it) => it !== first && it.metres <= nearest.metres + FURTHER_METRES,
   );
