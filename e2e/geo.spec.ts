@@ -44,6 +44,21 @@ test('the scale bar follows the zoom', async ({ page }) => {
   await expect(map.getByText('2 km')).toBeVisible();
 });
 
+test('Back takes a pin away, and then leaves the map', async ({ page }) => {
+  await page.goto('/station/tajrish');
+  await page.getByRole('button', { name: 'Show on the map' }).click();
+  await restingCamera(page);
+  await touch(page.getByTestId('drawn-map').getByTestId('network-map'), {
+    holdMs: 700,
+  });
+  await expect(page.getByTestId('map-pin')).toBeInViewport();
+  await page.goBack();
+  await expect(page.getByRole('button', { name: /^Tajrish, / })).toBeVisible();
+  await expect(page.getByTestId('map-pin')).toHaveCount(0);
+  await page.goBack();
+  await expect(page).toHaveURL('/station/tajrish');
+});
+
 test('the map fills a wide screen, beside its card', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 720 });
   await page.goto('/geo-map?station=tajrish');

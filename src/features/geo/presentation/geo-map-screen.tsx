@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { useBackLayer } from '@/core/navigation/back';
 import { useIsOnline } from '@/core/platform/use-is-online';
 import { Note } from '@/core/widgets/note';
 import type { Side } from '@/features/advice/domain/end';
@@ -46,8 +47,13 @@ function GeoMap({ subject, choosing, isLost }: Props): ReactNode {
   const isOnline = useIsOnline();
   const [picked, setPicked] = useState<Picked>();
   const pin = picked?.pin;
-  const own = subject.kind === 'station' && !pin ? subject.station : undefined;
+  // For a rider who came to choose, the station only says where to start looking.
+  const isOwnShown = subject.kind === 'station' && !pin && !choosing;
+  const own = isOwnShown ? subject.station : undefined;
   const chosen = findStation(bundle, picked?.stationId) ?? own;
+  useBackLayer(pin !== undefined && !choosing, () =>
+    setPicked((had) => had && { frame: had.frame }),
+  );
 
   const plainTitle = subject.kind === 'walk' ? 'walkTitle' : 'title';
   const head = (

@@ -12,9 +12,6 @@ import type { CameraMoves } from './use-camera';
 import { useMapGestures } from './use-map-gestures';
 import { useWheelZoom } from './use-wheel-zoom';
 
-/** @deprecated Import it from './double-tap', which does not load the gestures. */
-export { DOUBLE_TAP };
-
 interface Props extends CameraMoves {
   readonly label: string;
   readonly limits: CameraLimits;
