@@ -70,6 +70,10 @@ describe.each([
     onEvery(someDoors, (agreement, trip) => agreement.doorToDoor(trip));
   });
 
+  test('the way on from a train is the soonest', () => {
+    onEvery(everyStation, (agreement, trip) => agreement.wayOn(trip));
+  });
+
   test('the arrivals everywhere are each the soonest', () => {
     onEvery(everyStation, (agreement, trip) => agreement.arrivals(trip));
   });

@@ -179,6 +179,26 @@ export function agreementOn(bundle, conditions) {
       ok(soonest(arriving ? arriving.setOff + 1 : 0) > time);
     },
 
+    /** A minute after the next train has left a station. */
+    wayOn({ from, time }) {
+      const next = router
+        .departures({ ...conditions, stationId: from })
+        .find((it) => it.time >= time);
+      if (!next) return;
+      const ride = router.train({ ...conditions, ...next, stationId: from });
+      const soonest = oracle.soonestAboard(ride, next.time + 1);
+      for (const { id } of bundle.stations) {
+        const foothold = { kind: 'train', ride };
+        const way = router.wayOn({
+          ...conditions,
+          foothold,
+          time: next.time + 1,
+          to: atStation(id),
+        });
+        deepStrictEqual([id, way?.arrive ?? Infinity], [id, soonest(id)]);
+      }
+    },
+
     arrivals({ from, time }) {
       const arrivals = router.arrivalsFrom({
         ...conditions,

@@ -64,6 +64,24 @@ export function oracleOn(bundle, conditions) {
         })
         .sort((a, b) => a.arrive - b.arrive || a.trains - b.trains)[0] ?? null,
 
+    /** On the trains of either service day. */
+    soonestAboard(ride, time) {
+      const byDay = days.map(({ soonestAboard, ahead }) => ({
+        ahead,
+        arrivalAt: soonestAboard(
+          { ...ride, depart: ride.depart + ahead },
+          time + ahead,
+        ),
+      }));
+      return (to) =>
+        Math.min(
+          ...byDay.map(
+            ({ arrivalAt, ahead }) =>
+              (arrivalAt(to)?.arrive ?? Infinity) - ahead,
+          ),
+        );
+    },
+
     /** The soonest that one is at the door, trying every start with every other end. */
     soonestBetween(starts, ends, time) {
       const reaches = starts.flatMap((start) =>

@@ -47,13 +47,14 @@ export function serviceDayOracle(bundle, platforms, rides, conditions) {
   }
 
   /** Tries every train of the day in every round, with a change allowed anywhere. */
-  function soonestFrom(origin, time) {
-    const rounds = [platforms.none()];
+  function soonestFrom(origin, time, waysOff = platforms.none()) {
+    const rounds = [waysOff];
     for (let isSooner = true; isSooner;) {
       const before = rounds.at(-1);
       const next = before.slice();
       const ready = platforms.afterChanging(before);
-      for (const platform of platforms.at(origin)) ready[platform] = time;
+      for (const platform of origin ? platforms.at(origin) : [])
+        ready[platform] = time;
       for (const { stops, calls } of trains) {
         if (calls[calls.length - 1].time < time) continue;
         let isAboard = false;
@@ -83,6 +84,22 @@ export function serviceDayOracle(bundle, platforms, rides, conditions) {
       const arrive = times.at(-1);
       return arrive === NONE ? null : { arrive, trains: times.indexOf(arrive) };
     };
+  }
+
+  /** The same for a rider on a train, who can get off wherever it still stops. */
+  function soonestAboard({ lineId, stationIds, offsets, depart }, time) {
+    const calls = callsOf(
+      lineId,
+      stationIds,
+      offsets.map((offset) => depart + offset - offsets[0]),
+    );
+    const waysOff = platforms.none();
+    for (const call of calls) {
+      if (call.cutBy) break;
+      if (call.time >= time && !call.closedBy)
+        waysOff[platforms.of(call.stationId, lineId)] = call.time;
+    }
+    return soonestFrom(null, time, waysOff);
   }
 
   const known = {};
@@ -139,5 +156,5 @@ export function serviceDayOracle(bundle, platforms, rides, conditions) {
       ),
     );
 
-  return { soonestFrom, follow, departures, isOpen };
+  return { soonestFrom, soonestAboard, follow, departures, isOpen };
 }
