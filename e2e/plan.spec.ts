@@ -78,6 +78,18 @@ test('a result drawn ahead leaves nothing behind in another trip', async ({
   await expect(page.getByRole('heading').first()).toHaveText('Favourites');
 });
 
+test('a result drawn ahead is updated, not drawn again, when the trip changes', async ({
+  page,
+}) => {
+  await page.goto('/plan?from=baharestan&to=tajrish');
+  const drawn = await page.getByTestId('ladder').elementHandle();
+  await page.getByRole('button', { name: 'Swap' }).click();
+  await page.getByRole('button', { name: 'Plan', exact: true }).click();
+  await expect(page.getByRole('heading').first()).toHaveText('Arrive 08:49');
+  await expect(page).toHaveURL('/route?from=tajrish&to=baharestan');
+  expect(await drawn.isVisible()).toBe(true);
+});
+
 test('a double tap on Plan opens one result, and presses nothing in it', async ({
   page,
 }) => {

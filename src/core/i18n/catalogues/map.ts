@@ -49,7 +49,7 @@ export const map = catalogue(
     showTimes: 'زمان سفر',
     hideTimes: 'پنهان کردن زمان سفر',
     whereYouAre: 'موقعیت شما',
-    leavingNow: 'زمان سفر از {{origin}}، همین حالا (دقیقه)',
+    leavingNow: 'زمان سفر از {{origin}} (دقیقه)',
     waitFor: 'با احتساب انتظار برای قطار {{time}}',
     andOver: '{{minutes}}+',
     unreached: 'بی‌رنگ: امروز قطاری به آنجا نمی‌رسد',

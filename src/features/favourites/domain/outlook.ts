@@ -1,11 +1,13 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 import type { Doors } from '@/features/advice/domain/doors';
 import { glanceAt } from '@/features/advice/domain/glance';
-import type { DatedOption } from '@/features/advice/domain/next-journey';
+import {
+  nextDayStoppage,
+  type DatedOption, type DatedStoppage,
+} from '@/features/advice/domain/next-journey';
 import type { Walk } from '@/features/advice/domain/walk';
 import type { Disruptions } from '@/features/closures/domain/conditions-on';
-import type { Stoppage } from '@/features/closures/domain/stoppage';
-import { addDays, type LocalTime } from '@/features/network/domain/calendar';
+import type { LocalTime } from '@/features/network/domain/calendar';
 
 /** A glance, with what a row must warn of. */
 export type Outlook = { readonly doors: Doors } & (
@@ -13,8 +15,8 @@ export type Outlook = { readonly doors: Doors } & (
   | {
       readonly kind: 'trains';
       readonly next: DatedOption | null;
-      /** What has changed it, and the date that its times count from. */
-      readonly reason: { stoppage: Stoppage; date: string } | null;
+      /** What has changed it. */
+      readonly reason: DatedStoppage | null;
       /** When to set off for today's last train, once that is near or next. */
       readonly lastSetOff: ServiceTime | null;
     }
@@ -30,15 +32,9 @@ export function outlookAt(
   const glance = glanceAt(disruptions, doors, now);
   if (glance.kind === 'walk') return { ...glance, doors };
   const { next, last, stoppage } = glance;
-
   // With today's trains over, it is tomorrow's that a closure may have changed.
-  function tomorrowsReason(): { stoppage: Stoppage; date: string } | null {
-    const date = addDays(now.date, 1);
-    const then = glanceAt(disruptions, doors, { date, time: 0 });
-    return then.kind === 'trains' && then.stoppage
-      ? { stoppage: then.stoppage, date }
-      : null;
-  }
+  const isOver = !stoppage && next?.date !== now.date;
+  const reason = isOver ? nextDayStoppage(disruptions, doors, now.date) : stoppage && { stoppage, date: now.date };
   const isLastNear =
     last &&
     next &&
@@ -47,11 +43,7 @@ export function outlookAt(
     kind: 'trains',
     doors,
     next,
-    reason: stoppage
-      ? { stoppage, date: now.date }
-      : next?.date === now.date
-        ? null
-        : tomorrowsReason(),
+    reason,
     lastSetOff: isLastNear ? last.setOff : null,
   };
 }

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { useRecords } from '@/core/storage/use-records';
 import { space } from '@/core/theme';
 import { Note } from '@/core/widgets/note';
@@ -21,7 +22,6 @@ import { EditTripDialog } from './edit-trip-dialog';
 import { FavouritesHead } from './favourites-head';
 import { StarRow, TripRow } from './record-rows';
 import { useDeleteWithUndo } from './use-delete-with-undo';
-import { useWhileShown } from './use-while-shown';
 
 type Entry = SavedTrip | FavouriteStation | 'trips' | 'stations';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { space, themedStyles } from '@/core/theme';
 import type { IconName } from '@/core/widgets/icon';
 import { doorsOf } from '@/features/advice/domain/doors';
@@ -13,7 +14,6 @@ import { outlookAt } from '../domain/outlook';
 import type { SavedTrip } from '../domain/records';
 import { OutlookRow } from './outlook-row';
 import { ownNameOf } from './trip-words';
-import { useWhileShown } from './use-while-shown';
 
 interface Props {
   readonly ends: TripEnds;

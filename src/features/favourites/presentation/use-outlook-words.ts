@@ -1,12 +1,12 @@
 import { nameIn } from '@/core/domain/language';
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { hasDoorTime, walkAt } from '@/features/advice/domain/doors';
 import { useReasonWords } from '@/features/closures/presentation/use-reason-words';
 import { useToday } from '@/features/network/presentation/use-today';
 import { useCountdown } from '@/features/timetable/presentation/use-countdown';
 
 import type { Outlook } from '../domain/outlook';
-import { useWhileShown } from './use-while-shown';
 
 export interface OutlookWords {
   /** "21:22, in 7 min", "tomorrow 05:29" or "Walk 200 m". */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useFormats, useLanguage, useStrings } from '@/core/i18n/use-language';
+import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { space, themedStyles } from '@/core/theme';
 import { endWords } from '@/features/advice/presentation/end-words';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
@@ -9,7 +10,6 @@ import type { UsableTrip } from '@/features/favourites/domain/usable-trips';
 import { OutlookRow } from '@/features/favourites/presentation/outlook-row';
 import { ownNameOf } from '@/features/favourites/presentation/trip-words';
 import type { Position } from '@/features/network/domain/distance';
-import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useToday } from '@/features/network/presentation/use-today';
 
 import { isWayBackFirst } from '../domain/home-trips';

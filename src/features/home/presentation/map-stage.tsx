@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { useBackLayer } from '@/core/navigation/back';
 import { space } from '@/core/theme';
 import type { End } from '@/features/advice/domain/end';
@@ -9,7 +10,6 @@ import type { Size } from '@/features/map/domain/geometry';
 import { useFloating } from '@/features/map/presentation/floating';
 import type { MapHandle } from '@/features/map/presentation/network-map';
 import { findStation } from '@/features/network/domain/lookup';
-import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { MapFoot } from './map-foot';

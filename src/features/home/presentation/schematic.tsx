@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 
 import { useStrings } from '@/core/i18n/use-language';
+import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { useConditions } from '@/features/closures/presentation/use-disruptions';
 import { diagramOf } from '@/features/map/domain/diagram';
 import { openingView } from '@/features/map/domain/framing';
@@ -13,7 +14,6 @@ import {
   NetworkMap,
   type MapHandle,
 } from '@/features/map/presentation/network-map';
-import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 

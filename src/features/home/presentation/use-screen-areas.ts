@@ -16,7 +16,7 @@ interface ScreenAreas {
 
 const SEARCH_CARD = space.gutter + 54;
 const BANNER = space.snug + 48;
-const LEAST_CLEAR = 72;
+const LEAST_CLEAR = 92;
 const DOCK = space.gutter + size.floatingPanel;
 
 export function useScreenAreas(

@@ -1,6 +1,5 @@
-import { doorOf, doorsOf } from '@/features/advice/domain/doors';
+import { areOneDoor, doorOf, doorsOf } from '@/features/advice/domain/doors';
 import {
-  isSameEnd,
   type End,
   type Side,
   type TripEnds,
@@ -122,12 +121,8 @@ export function tripBetween(
   if (!from || !to) return null;
   const doors = doorsOf(bundle, { from, to }, fix);
   if (!doors) return null;
-  const isOneStation =
-    doors.from.station === doors.to.station &&
-    !doors.from.point &&
-    !doors.to.point;
-  if (isOneStation || isSameEnd(from, to)) return 'same';
-  // A linked point may name no station, and a rider without a fix is still the rider.
+  if (areOneDoor(doors)) return 'same';
+  // A linked point may name no station.
   return {
     from: { ...from, stationId: doors.from.station.id },
     to: { ...to, stationId: doors.to.station.id },

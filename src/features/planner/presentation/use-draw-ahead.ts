@@ -1,16 +1,2 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-
-/** Lets the last tap paint first. */
-const DELAY_MS = 120;
-
-/** Draws a screen out of sight, so that opening it only has to show it. */
-export function useDrawAhead(address: string | null): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (address === null) return;
-      const timer = setTimeout(() => router.prefetch(address), DELAY_MS);
-      return () => clearTimeout(timer);
-    }, [address]),
-  );
-}
+/** A phone gains too little by drawing a screen before it is opened: see docs/performance.md. */
+export function useDrawAhead(_address: string | null): void {}

@@ -1,6 +1,6 @@
+import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { useRecords } from '@/core/storage/use-records';
 import type { TripEnds } from '@/features/advice/domain/end';
-import { useWhileShown } from '@/features/favourites/presentation/use-while-shown';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
 import { recentTripsKind, usableTrips } from '../domain/recent-trips';

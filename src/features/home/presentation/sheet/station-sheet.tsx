@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { nameIn } from '@/core/domain/language';
 import { useLanguage } from '@/core/i18n/use-language';
@@ -15,7 +15,7 @@ import { DoorLine } from '@/features/planner/presentation/door-line';
 import { NextTrains } from '@/features/timetable/presentation/next-trains';
 
 import type { Selection } from '../use-selection';
-import { StationActions } from './station-actions';
+import { PlanActions, StationLinks } from './station-actions';
 import { StationHeader } from './station-header';
 import { TravelTimeLine } from './travel-time-line';
 
@@ -31,9 +31,14 @@ interface Props {
   readonly onTimesFrom: (end: End) => void;
 }
 
+/** Past this, two rows of actions that stay in view would leave the trains no room. */
+const LARGE_TEXT = 1.3;
+
 export function StationSheet(props: Props): ReactNode {
   const { station, selection, reach, maxHeight, onClose, onGone } = props;
   const { end } = selection;
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_TEXT;
+  const links = <StationLinks end={end} onTimesFrom={props.onTimesFrom} onLeave={onGone} />;
   return (
     <Sheet
       label={nameIn(useLanguage(), station)}
@@ -44,14 +49,7 @@ export function StationSheet(props: Props): ReactNode {
       onClosed={onGone}
       onHeight={props.onHeight}
       header={<StationHeader station={station} onClose={onClose} />}
-      footer={
-        <StationActions
-          end={end}
-          origin={reach?.origin.end ?? null}
-          onTimesFrom={props.onTimesFrom}
-          onLeave={onGone}
-        />
-      }
+      footer={<>{!isTextLarge && links}<PlanActions end={end} origin={reach?.origin.end} onLeave={onGone} /></>}
     >
       {end.kind !== 'station' && (
         <DoorLine end={end} size="detail" weight="bold" />
@@ -60,6 +58,7 @@ export function StationSheet(props: Props): ReactNode {
       <ServiceNotices lineIds={station.lineIds} stationIds={[station.id]} />
       <NextTrains station={station} />
       <CityTimeNote />
+{isTextLarge && links}
     </Sheet>
   );
 }
