@@ -148,13 +148,13 @@ test.describe('with location allowed', () => {
   }) => {
     await page.goto('/');
     await page.getByRole('textbox').tap();
-    await page.keyboard.type('karaj');
+    await page.keyboard.insertText('karaj');
     await page.getByRole('button', { name: /^Karaj, Line/ }).tap();
     await sheetAtRest(page);
     await page.getByRole('button', { name: 'To here' }).tap();
     await expect(page.getByText('750 m away, about 15 min walk')).toBeVisible();
     await page.getByRole('button', { name: 'Plan', exact: true }).tap();
-    await expect(page).toHaveURL('/route?from=hasan-abad&to=karaj&here=from');
+    await expect(page).toHaveURL('/route?here=from&from=hasan-abad&to=karaj');
     const arrival = await page.getByRole('heading').first().textContent();
     await page.reload();
     await expect(page.getByRole('heading').first()).toHaveText(arrival);

@@ -3,7 +3,8 @@ import type { Doors } from '@/features/advice/domain/doors';
 import { glanceAt } from '@/features/advice/domain/glance';
 import {
   nextDayStoppage,
-  type DatedOption, type DatedStoppage,
+  type DatedOption,
+  type DatedStoppage,
 } from '@/features/advice/domain/next-journey';
 import type { Walk } from '@/features/advice/domain/walk';
 import type { Disruptions } from '@/features/closures/domain/conditions-on';
@@ -34,7 +35,9 @@ export function outlookAt(
   const { next, last, stoppage } = glance;
   // With today's trains over, it is tomorrow's that a closure may have changed.
   const isOver = !stoppage && next?.date !== now.date;
-  const reason = isOver ? nextDayStoppage(disruptions, doors, now.date) : stoppage && { stoppage, date: now.date };
+  const reason = isOver
+    ? nextDayStoppage(disruptions, doors, now.date)
+    : stoppage && { stoppage, date: now.date };
   const isLastNear =
     last &&
     next &&

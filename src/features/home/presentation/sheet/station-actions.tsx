@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
-import { isSameEnd, stationEnd, type End, type TripEnds } from '@/features/advice/domain/end';
+import {
+  isSameEnd,
+  stationEnd,
+  type End,
+  type TripEnds,
+} from '@/features/advice/domain/end';
 import { openStation } from '@/features/network/presentation/open-station';
 import { usePlanner } from '@/features/planner/presentation/use-planner';
 
@@ -16,18 +21,39 @@ interface Props {
 }
 
 /** "Details" and "Travel times". */
-export function StationLinks({ end, onLeave, onTimesFrom }: Props & { onTimesFrom: (end: End) => void }): ReactNode {
+export function StationLinks({
+  end,
+  onLeave,
+  onTimesFrom,
+}: Props & { onTimesFrom: (end: End) => void }): ReactNode {
   const t = useStrings('map');
   return (
     <View style={styles.pair}>
-      <Button kind="small" label={t('details')} onPress={() => { onLeave(); openStation(end.stationId); }} style={styles.action} />
-      <Button kind="small" label={t('showTimes')} onPress={() => onTimesFrom(end)} style={styles.action} />
+      <Button
+        kind="small"
+        label={t('details')}
+        onPress={() => {
+          onLeave();
+          openStation(end.stationId);
+        }}
+        style={styles.action}
+      />
+      <Button
+        kind="small"
+        label={t('showTimes')}
+        onPress={() => onTimesFrom(end)}
+        style={styles.action}
+      />
     </View>
   );
 }
 
 /** "From here" and "To here". `origin` is where the map's travel times count from. */
-export function PlanActions({ end, origin, onLeave }: Props & { origin: End | undefined }): ReactNode {
+export function PlanActions({
+  end,
+  origin,
+  onLeave,
+}: Props & { origin: End | undefined }): ReactNode {
   const common = useStrings('common');
   const { planTrip } = usePlanner();
   const isRider = end.kind === 'rider';
@@ -40,13 +66,33 @@ export function PlanActions({ end, origin, onLeave }: Props & { origin: End | un
   }
   return (
     <View style={styles.pair}>
-      <Button kind={isRider ? 'main' : 'tinted'} label={common('fromHere')} onPress={() => plan({ from: end })} style={styles.action} />
-      <Button kind={isRider ? 'tinted' : 'main'} label={common('toHere')} onPress={() => plan({ from, to })} style={styles.action} />
+      <Button
+        kind={isRider ? 'main' : 'tinted'}
+        label={common('fromHere')}
+        onPress={() => plan({ from: end })}
+        style={styles.action}
+      />
+      <Button
+        kind={isRider ? 'tinted' : 'main'}
+        label={common('toHere')}
+        onPress={() => plan({ from, to })}
+        style={styles.action}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug, marginVertical: space.tight },
-  action: { flexGrow: 1, flexBasis: '40%', minWidth: 'auto', paddingHorizontal: space.tight },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.snug,
+    marginVertical: space.tight,
+  },
+  action: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minWidth: 'auto',
+    paddingHorizontal: space.tight,
+  },
 });

@@ -38,7 +38,9 @@ export function StationSheet(props: Props): ReactNode {
   const { station, selection, reach, maxHeight, onClose, onGone } = props;
   const { end } = selection;
   const isTextLarge = useWindowDimensions().fontScale > LARGE_TEXT;
-  const links = <StationLinks end={end} onTimesFrom={props.onTimesFrom} onLeave={onGone} />;
+  const links = (
+    <StationLinks end={end} onTimesFrom={props.onTimesFrom} onLeave={onGone} />
+  );
   return (
     <Sheet
       label={nameIn(useLanguage(), station)}
@@ -49,7 +51,12 @@ export function StationSheet(props: Props): ReactNode {
       onClosed={onGone}
       onHeight={props.onHeight}
       header={<StationHeader station={station} onClose={onClose} />}
-      footer={<>{!isTextLarge && links}<PlanActions end={end} origin={reach?.origin.end} onLeave={onGone} /></>}
+      footer={
+        <>
+          {!isTextLarge && links}
+          <PlanActions end={end} origin={reach?.origin.end} onLeave={onGone} />
+        </>
+      }
     >
       {end.kind !== 'station' && (
         <DoorLine end={end} size="detail" weight="bold" />
@@ -58,7 +65,7 @@ export function StationSheet(props: Props): ReactNode {
       <ServiceNotices lineIds={station.lineIds} stationIds={[station.id]} />
       <NextTrains station={station} />
       <CityTimeNote />
-{isTextLarge && links}
+      {isTextLarge && links}
     </Sheet>
   );
 }
