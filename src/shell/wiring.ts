@@ -8,6 +8,7 @@ import { newId } from '@/core/platform/new-id';
 import { shareText } from '@/core/platform/share-text';
 import { deviceClock } from '@/core/time/clock';
 import { deviceLocation } from '@/features/location/data/device-location';
+import { lateStreets } from '@/features/network/data/late-streets';
 import { shippedBundle } from '@/features/network/data/shipped-bundle';
 import { bundleFiles } from '@/features/updates/data/bundle-files';
 import { deviceNotifier } from '@/features/updates/data/device-notifier';
@@ -34,6 +35,7 @@ export const deviceServices: AppServices = {
   connectivity: deviceConnectivity,
   deviceLanguage: deviceLanguage(),
   feed: feedUrl ? httpFeed(download, feedUrl, globalThis.location?.href) : null,
+  lateStreets,
   linkTo: (path) => linkTo(path, siteUrl),
   loadFeedReader,
   location: deviceLocation,
