@@ -147,6 +147,26 @@ test('suggestions take the arrow keys, Escape and Back', async ({ page }) => {
   await expect(suggestions).toBeHidden();
 });
 
+test.describe('with a mouse and a keyboard', () => {
+  test.use({ hasTouch: false });
+
+  test('a list that closes leaves the focus by its text box, and the sheet open', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    for (const step of openSheet) await step(page, 'en');
+    await expect(page.getByRole('dialog')).toBeFocused();
+
+    await type('map', 'search', 'karaj')(page, 'en');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.getByTestId('suggestions').getByRole('button').first().focus();
+    await page.keyboard.press('Escape');
+    await expect(page.getByTestId('suggestions')).toBeHidden();
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('textbox')).toBeFocused();
+  });
+});
+
 test('a layer closes with its screen, and leaves no step behind', async ({
   page,
 }) => {

@@ -13,12 +13,9 @@ export function moveFocusTo(element: HTMLElement): void {
 /** Gives a function that returns the focus to where it is now, if it gets lost. */
 export function rememberFocus(): () => void {
   const element = document.activeElement as HTMLElement;
+  // To just before a text box, which would reopen its keyboard and its list.
+  const place = element.matches('input') ? element.parentElement : element;
   return () => {
-    // Focusing a text box on a touch screen would bring its keyboard back.
-    const raisesKeyboard =
-      element instanceof HTMLInputElement &&
-      matchMedia('(pointer: coarse)').matches;
-    if (document.activeElement === document.body && !raisesKeyboard)
-      element.focus({ preventScroll: true });
+    if (place && document.activeElement === document.body) moveFocusTo(place);
   };
 }
