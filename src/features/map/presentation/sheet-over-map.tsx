@@ -10,7 +10,7 @@ import { useFloating } from './floating';
 import { useIsDocked } from './use-is-docked';
 
 interface Props {
-  /** Fills the box that the sheet leaves, and takes no touches. */
+  /** Fills the box that the sheet leaves, and takes no touches. With none, the sheet starts under the controls. */
   readonly map: ReactNode;
   /** Round buttons that float on the map, at its two ends. */
   readonly controls?: ReactNode;
@@ -64,7 +64,9 @@ export function SheetOverMap({
         style={column}
         contentContainerStyle={styles.scrolled}
       >
-        <View style={[styles.controls, !isDocked && { height: strip }]}>
+        <View
+          style={[styles.controls, !isDocked && !!map && { height: strip }]}
+        >
           {controls}
         </View>
         <View

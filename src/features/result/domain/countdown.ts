@@ -24,3 +24,12 @@ export function countdownTo({
   const wait = setOff - timing.now;
   return wait <= SOON ? { kind: 'soon', wait } : { kind: 'none' };
 }
+
+/** Whether the day's last journey is the one shown, or within an hour of the time asked. */
+export function isLastNear({ shown, last, when }: JourneyAdvice): boolean {
+  const { setOff } = shown.journey;
+  const since = when.kind === 'leaveAt' ? when.time : setOff;
+  return (
+    last !== null && (last.setOff === setOff || last.setOff - since <= SOON)
+  );
+}

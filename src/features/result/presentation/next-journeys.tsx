@@ -20,7 +20,7 @@ export function NextJourneys({ advice }: { advice: JourneyAdvice }): ReactNode {
   const styles = useStyles();
   const formats = useFormats();
   const { link, day, shown, earlier, later } = advice;
-  if (!earlier && later.length === 0) return null;
+  if (later.length === 0) return null;
   const show = (option: Option): void =>
     showLink(linkToOption(link, day.date, option));
 
@@ -37,7 +37,7 @@ export function NextJourneys({ advice }: { advice: JourneyAdvice }): ReactNode {
           </AppText>
         </Tap>
       )}
-      {(later.length > 0 ? [shown, ...later] : []).map((option, at) => {
+      {[shown, ...later].map((option, at) => {
         const { setOff, reach, legs } = option.journey;
         const [depart, arrive] = [formats.time(setOff), formats.time(reach)];
         const span = t('span', { depart, arrive });

@@ -14,7 +14,10 @@ import type {
 import { endsOf, wayBack } from '@/features/advice/domain/end';
 import { isForNow, tripAddress } from '@/features/advice/domain/trip-link';
 import { useDisruptions } from '@/features/closures/presentation/use-disruptions';
-import { showLink } from '@/features/journey/presentation/show-link';
+import {
+  linkToOption,
+  showLink,
+} from '@/features/journey/presentation/show-link';
 import { lineOf } from '@/features/network/domain/lookup';
 import { CityTimeNote } from '@/features/network/presentation/city-time-note';
 import { joined } from '@/features/trip/domain/correction';
@@ -22,6 +25,7 @@ import { storedLink } from '@/features/trip/domain/trip';
 import { useChangeTrip } from '@/features/trip/presentation/use-change-trip';
 import { WhereButton } from '@/features/trip/presentation/where-button';
 
+import { isLastNear } from '../domain/countdown';
 import { legsOf } from './use-guide';
 import { takesAsUsual } from './use-trip-summary';
 
@@ -40,7 +44,10 @@ export function SmallPrint({
   const changeTrip = useChangeTrip();
   const { bundle } = disruptions;
   const { link, day, when, timing, minutes, last } = advice;
-  const shown = advice.kind === 'journey' ? advice.shown.journey : null;
+  const timed = advice.kind === 'journey' ? advice : null;
+  const shown = timed?.shown.journey;
+  // With no later journey there is no strip to hold it.
+  const earlier = timed?.later.length === 0 && timed.earlier;
 
   const { legs: route } =
     advice.kind === 'journey' ? advice.shown.journey : advice.route;
@@ -77,7 +84,10 @@ export function SmallPrint({
     shown &&
       !takesAsUsual(shown, minutes) &&
       t('usualSum', { duration: formats.duration(minutes) }),
-    shown && last && t('lastDeparture', { time: formats.time(last.setOff) }),
+    timed &&
+      last &&
+      !isLastNear(timed) &&
+      t('lastDeparture', { time: formats.time(last.setOff) }),
     timetable(),
   ];
   return (
@@ -102,6 +112,13 @@ export function SmallPrint({
           label={t('wayBack')}
           onPress={showWayBack}
         />
+        {earlier && (
+          <Button
+            kind="small"
+            label={t('earlier')}
+            onPress={() => showLink(linkToOption(link, day.date, earlier))}
+          />
+        )}
         {!isForNow(link) && (
           <Button
             kind="small"

@@ -7,6 +7,7 @@ import { tripAddress } from '@/features/advice/domain/trip-link';
 import { NetworkBackdrop } from '@/features/map/presentation/network-backdrop';
 import { RouteMap } from '@/features/map/presentation/route-map';
 import { SheetOverMap } from '@/features/map/presentation/sheet-over-map';
+import { useIsDocked } from '@/features/map/presentation/use-is-docked';
 import {
   TellSomeone,
   TripActions,
@@ -17,34 +18,13 @@ import type { UnderWay } from '@/features/trip/presentation/use-under-way';
 import { ResultActions, ShareResult, TripResult } from './trip-result';
 import { legsOf } from './use-guide';
 
-function TripMap({ shown }: { shown: Advice | UnderWay }): ReactNode {
-  const isUnderWay = 'trip' in shown;
-  const legs = isUnderWay ? shown.trip.legs : legsOf(shown);
-  if (legs.length > 0)
-    return (
-      <RouteMap
-        legs={legs}
-        position={isUnderWay ? shown.position : undefined}
-      />
-    );
-  return isUnderWay ? (
-    <NetworkBackdrop
-      fromId={shown.position.stationId}
-      toId={shown.trip.link.toStationId}
-    />
-  ) : (
-    <NetworkBackdrop
-      fromId={shown.doors.from.station.id}
-      toId={shown.doors.to.station.id}
-    />
-  );
-}
-
 /** One sheet and one map for a trip, before it is started and after. */
 export function TripSheet({ shown }: { shown: Advice | UnderWay }): ReactNode {
   const sheet = useRef<ScrollView>(null);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
+  const isDocked = useIsDocked();
   const isUnderWay = 'trip' in shown;
+  const legs = isUnderWay ? shown.trip.legs : legsOf(shown);
 
   // Another journey, or the guide, opens at the top. Scrolling forces a layout, which the first can skip.
   const showing = isUnderWay
@@ -60,7 +40,16 @@ export function TripSheet({ shown }: { shown: Advice | UnderWay }): ReactNode {
   return (
     <SheetOverMap
       ref={sheet}
-      map={<TripMap shown={shown} />}
+      map={
+        legs.length > 0 ? (
+          <RouteMap
+            legs={legs}
+            position={isUnderWay ? shown.position : undefined}
+          />
+        ) : (
+          isDocked && <NetworkBackdrop />
+        )
+      }
       controls={
         <>
           <BackButton />

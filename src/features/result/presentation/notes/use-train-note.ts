@@ -12,7 +12,7 @@ import { useBundle } from '@/features/network/presentation/use-bundle';
 import type { Leg, TimedJourney } from '@/features/routing/domain/router';
 import { specialServicesOn } from '@/features/timetable/domain/special-services';
 
-import { SOON } from '../../domain/countdown';
+import { isLastNear, SOON } from '../../domain/countdown';
 import type { TripNote } from './trip-note';
 import { useOffer } from './use-offer';
 
@@ -77,7 +77,7 @@ export function useTrainNote(
     };
   }
 
-  const { missedDeadline, tightChanges, shown } = advice;
+  const { missedDeadline, tightChanges } = advice;
   if (missedDeadline) {
     const { kind, next } = missedDeadline;
     const text = t(`${kind}Note`, { time: formats.time(when.time) });
@@ -90,10 +90,7 @@ export function useTrainNote(
   }
   // The ladder says so already, at that change.
   if (tightChanges.some(({ ifMissed }) => !ifMissed)) return null;
-  const { setOff } = shown.journey;
-  const since =
-    when.kind === 'leaveAt' && setOff !== last?.setOff ? when.time : setOff;
-  if (!last || last.setOff - since > SOON) return null;
+  if (!last || !isLastNear(advice)) return null;
   const wait =
     timing.kind === 'today' && hasDoorTime(doors.from)
       ? last.setOff - timing.now
