@@ -1,3 +1,5 @@
+const { readFileSync } = require('node:fs');
+
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -20,17 +22,19 @@ config.resolver.resolveRequest = (context, name, platform) => {
 };
 
 config.transformerPath = require.resolve('./tools/metro/transformer');
+// The cache would otherwise outlive a change to that file.
+config.cacheVersion = readFileSync(config.transformerPath, 'utf8');
 
 // Persian is three times as long when it is escaped.
 config.transformer.minifierConfig.output.ascii_only = false;
 
-// Expo writes the app's config into a module as it is compiled, and the cache
-// does not know it. Kept, that module would carry the settings of an old build.
-const holdsAppConfig = ({ output }) =>
-  output.some(({ data }) => data.code.includes(slug));
+// The cache knows a module by its own text, but Expo writes the app's config into
+// one and we write the streets into another. Kept, they would be an old build's.
+const mustNotBeKept = ({ output, holdsStreets }) =>
+  holdsStreets || output.some(({ data }) => data.code.includes(slug));
 config.cacheStores = config.cacheStores.map((store) => ({
   get: (key) => store.get(key),
-  set: async (key, module) => holdsAppConfig(module) || store.set(key, module),
+  set: async (key, module) => mustNotBeKept(module) || store.set(key, module),
   clear: () => store.clear(),
 }));
 

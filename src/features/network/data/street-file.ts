@@ -1,4 +1,4 @@
 import type { StreetMap } from '../domain/bundle';
 
 /** The web build moves the bundle's streets here: see tools/metro/transformer.js. */
-export const streetMap: StreetMap | null = null;
+export declare const streetMap: StreetMap;

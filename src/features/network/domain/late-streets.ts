@@ -4,6 +4,6 @@ import type { StreetMap } from './bundle';
 export interface LateStreets {
   /** The app was opened on a screen that is nothing without them. */
   readonly areNeededAtOnce: boolean;
-  /** Null when the data has none. Rejects when they cannot be fetched. */
-  load(): Promise<StreetMap | null>;
+  /** Rejects when they cannot be fetched. */
+  load(): Promise<StreetMap>;
 }

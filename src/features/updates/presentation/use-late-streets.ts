@@ -23,7 +23,7 @@ export function useLateStreets(bundle?: Bundle): Bundle | undefined {
     return () => clearTimeout(timer);
   }, [source]);
 
-  const { data, failureCount } = useQuery({
+  const { data } = useQuery({
     queryKey: ['lateStreets'],
     queryFn: source && isTime ? source.load : skipToken,
     staleTime: Infinity,
@@ -38,6 +38,6 @@ export function useLateStreets(bundle?: Bundle): Bundle | undefined {
   );
 
   if (!source) return bundle;
-  const isAwaited = streetMap === undefined && failureCount === 0;
-  return source.areNeededAtOnce && isAwaited ? undefined : whole;
+  // The launch waits for a bundle only so long, and then opens the shipped one.
+  return source.areNeededAtOnce && !streetMap ? undefined : whole;
 }
