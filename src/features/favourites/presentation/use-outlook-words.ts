@@ -16,7 +16,7 @@ export interface OutlookWords {
   readonly arrive: string;
   /** `leave` as a screen reader says it. */
   readonly spoken: string;
-  /** A closure's reason, or else the last train. May be empty. */
+  /** The last train, and a closure's reason. May be empty. */
   readonly warning: string;
   readonly isShut: boolean;
   /** Each end that is beyond walking from its station. */
@@ -54,14 +54,15 @@ export function useOutlookWords(outlook: Outlook): OutlookWords {
       distance: formats.distance(walk.metres),
     });
   });
-  function warningOf(): string {
-    if (reason) return reasons.sentence(reason.stoppage, reason.date);
-    if (lastSetOff === null) return next ? '' : t('noTrains');
-    return next && next.journey.setOff >= lastSetOff
-      ? t('lastTrain')
-      : t('lastTrainAt', { time: formats.time(lastSetOff) });
-  }
-  const remarks = { warning: warningOf(), isShut: reason !== null, gaps };
+  const warnings = [
+    lastSetOff !== null &&
+      (next && next.journey.setOff >= lastSetOff
+        ? t('lastTrain')
+        : t('lastTrainAt', { time: formats.time(lastSetOff) })),
+    reason ? reasons.sentence(reason.stoppage, reason.date) : !next && t('noTrains'),
+  ];
+  const warning = warnings.filter(Boolean).join('\n');
+  const remarks = { warning, isShut: reason !== null, gaps };
   if (!next)
     return { ...remarks, leave: '', spoken: '', tone: 'muted', arrive: '' };
 

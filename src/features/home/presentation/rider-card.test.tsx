@@ -138,3 +138,10 @@ it('gives that reason for tomorrow too, once today’s trains are over', async (
     /^Work, Tajrish to Baharestan, Baharestan is closed until .*12 January/,
   );
 });
+
+it('says why the last train is an early one', async () => {
+  const cut = notice('09:00', '23:59', { effect: 'suspended', lineIds: ['2'] });
+  const feed = fakeFeed(release(frozenBundle, { notices: [cut] }));
+  const [row] = await rowsWith([['baharestan', 'tajrish', 'Home']], { feed });
+  expect(row).toMatch(/Last train: leave by 08:5\d\sLine 2 is suspended/);
+});

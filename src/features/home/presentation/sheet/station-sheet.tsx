@@ -61,7 +61,7 @@ export function StationSheet(props: Props): ReactNode {
       {end.kind !== 'station' && (
         <DoorLine end={end} size="detail" weight="bold" />
       )}
-      {reach && <TravelTimeLine reach={reach} stationId={station.id} />}
+      {reach && <TravelTimeLine reach={reach} station={station} />}
       <ServiceNotices lineIds={station.lineIds} stationIds={[station.id]} />
       <NextTrains station={station} />
       <CityTimeNote />
