@@ -43,16 +43,16 @@ test('a saved trip shows its next train with no tap, and hides no station', asyn
 });
 
 test.describe('with a mouse', () => {
- test.use({ hasTouch: false });
+  test.use({ hasTouch: false });
 
-test('a sheet opened from the search stays open', async ({ page }) => {
-  await page.goto('/settings');
-  await page.goto('/');
-  await page.getByRole('textbox').fill('Baharestan');
-  await page.getByRole('button', { name: /^Baharestan, Line/ }).click();
-  await page.waitForTimeout(2000);
-  await expect(page.getByRole('dialog')).toBeFocused();
-});
+  test('a sheet opened from the search stays open', async ({ page }) => {
+    await page.goto('/settings');
+    await page.goto('/');
+    await page.getByRole('textbox').fill('Baharestan');
+    await page.getByRole('button', { name: /^Baharestan, Line/ }).click();
+    await page.waitForTimeout(2000);
+    await expect(page.getByRole('dialog')).toBeFocused();
+  });
 });
 
 test('a trip under way takes the place of the saved ones', async ({ page }) => {

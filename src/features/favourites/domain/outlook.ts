@@ -35,7 +35,8 @@ function stoppageAfter(
   { date, time }: LocalTime,
 ): Stoppage | undefined {
   const when = { kind: 'leaveAt', time: time + 1 } as const;
-  return hindranceTo(searchFor(disruptions, doors, { date, when }))?.stoppages[0];
+  return hindranceTo(searchFor(disruptions, doors, { date, when }))
+    ?.stoppages[0];
 }
 
 export function outlookAt(
@@ -48,7 +49,9 @@ export function outlookAt(
   const { next, last, stoppage } = glance;
   const { date } = now;
   const isLastNear =
-    last && next && last.setOff <= Math.max(now.time + LAST_HOUR, next.journey.setOff);
+    last &&
+    next &&
+    last.setOff <= Math.max(now.time + LAST_HOUR, next.journey.setOff);
   const lastSetOff = isLastNear ? last.setOff : null;
 
   function reasonOf(): DatedStoppage | null {

@@ -59,7 +59,9 @@ export function useOutlookWords(outlook: Outlook): OutlookWords {
       (next && next.journey.setOff >= lastSetOff
         ? t('lastTrain')
         : t('lastTrainAt', { time: formats.time(lastSetOff) })),
-    reason ? reasons.sentence(reason.stoppage, reason.date) : !next && t('noTrains'),
+    reason
+      ? reasons.sentence(reason.stoppage, reason.date)
+      : !next && t('noTrains'),
   ];
   const warning = warnings.filter(Boolean).join('\n');
   const remarks = { warning, isShut: reason !== null, gaps };

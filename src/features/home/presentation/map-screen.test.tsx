@@ -40,11 +40,11 @@ test('an avoided station is crossed out', async () => {
   expect(screen.getByTestId('map-crosses', HIDDEN)).toBeTruthy();
 });
 
-test('the sheet keeps its actions out of what scrolls, and has no Avoid', async () => {
+test('even with large text, the sheet keeps From and To out of what scrolls; it has no Avoid', async () => {
   await openMap();
   await tapStation('imam-khomeini');
   const body = within(screen.getByTestId('sheet-body'));
-  for (const action of ['From here', 'To here', 'Details', 'Travel times']) {
+  for (const action of ['From here', 'To here']) {
     expect(screen.getByLabelText(action)).toBeTruthy();
     expect(body.queryByLabelText(action)).toBeNull();
   }

@@ -120,15 +120,22 @@ test.each([
 test.each([
   ['23:50', 'No train from Tajrish reaches here today.'],
   ['14:00', /from Tajrish, arriving 14:0\d$/],
-])('to a station closed until %s they give that reason, once', async (until, words) => {
-  await timesFrom('Tajrish', closing('baharestan', until));
-  await find('Baharestan', /^Baharestan, Line/);
-  expect(screen.getByText(words)).toBeTruthy();
-  expect(screen.getByText(new RegExp(`Baharestan is closed until ${until}`))).toBeTruthy();
-});
+])(
+  'to a station closed until %s they give that reason, once',
+  async (until, words) => {
+    await timesFrom('Tajrish', closing('baharestan', until));
+    await find('Baharestan', /^Baharestan, Line/);
+    expect(screen.getByText(words)).toBeTruthy();
+    expect(
+      screen.getByText(new RegExp(`Baharestan is closed until ${until}`)),
+    ).toBeTruthy();
+  },
+);
 
 test('beyond the only change, when that is avoided, they name it', async () => {
   await timesFrom('Tajrish', { storage: avoiding('golshahr') });
   await find('Hashtgerd', /Hashtgerd.*, Line/);
-  expect(screen.getByText(/reaches here today.\sAvoiding Golshahr today/)).toBeTruthy();
+  expect(
+    screen.getByText(/reaches here today.\sAvoiding Golshahr today/),
+  ).toBeTruthy();
 });

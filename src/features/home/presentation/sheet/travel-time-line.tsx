@@ -39,7 +39,9 @@ export function TravelTimeLine({ reach, station }: Props): ReactNode {
           duration: formats.duration(minutes),
           time: formats.time(time + minutes),
         }),
-    stoppage && !isToldBySheet(stoppage, station) && reasons.sentence(stoppage, date),
+    stoppage &&
+      !isToldBySheet(stoppage, station) &&
+      reasons.sentence(stoppage, date),
   ];
   return (
     <AppText size="detail" weight="bold">
