@@ -67,7 +67,7 @@ function NearbyRow({ place, metres }: NearPlace): ReactNode {
       onPress={() => openPlaces({ id: place.id })}
       style={styles.place}
     >
-      <View style={styles.text}>
+      <View style={styles.names}>
         <AppText size="detail" script={scriptOf(name)}>
           {name}
         </AppText>
@@ -94,10 +94,14 @@ const useStyles = themedStyles((colours) => ({
     paddingTop: space.section,
   },
   text: { flex: 1 },
+  // Large text sends the distance under the names, which then break no word.
+  names: { flexGrow: 1, flexBasis: '64%', minWidth: 'auto' },
   place: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.snug,
+    alignContent: 'center',
+    columnGap: space.snug,
     marginStart: ICON + space.inner,
     paddingVertical: space.tight,
     borderBottomWidth: 1,
