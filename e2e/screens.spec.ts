@@ -1,3 +1,4 @@
+import { frozenBundle } from '../src/testing/frozen-bundle';
 import {
   brokenWords,
   clippedText,
@@ -10,6 +11,12 @@ import {
 import { STATES } from './support/screen-states';
 import { SCREENS } from './support/screens';
 import { expect, LOCALES, test } from './support/test';
+
+/** The language control names English in English, and credits name their sources. */
+const MEANT_IN_LATIN = [
+  'English',
+  ...frozenBundle.credits.map(({ labelFa }) => labelFa),
+];
 
 for (const [language, locale] of Object.entries(LOCALES)) {
   test.describe(language, () => {
@@ -31,9 +38,8 @@ for (const [language, locale] of Object.entries(LOCALES)) {
         expect.soft(await seriousViolations(page)).toEqual([]);
         expect.soft(await smallTargets(page)).toEqual([]);
         if (language === 'fa') {
-          // The language control names English in English.
           const strays = (await latinText(page)).filter(
-            (text) => text !== 'English',
+            (text) => !MEANT_IN_LATIN.includes(text.replaceAll('\u00A0', ' ')),
           );
           expect.soft(strays).toEqual([]);
         }

@@ -80,7 +80,7 @@ export const doubleText = (page) =>
       });
   });
 
-/** Words that stand on two lines. A number and its unit are one word. */
+/** Words that stand on two lines. A number and its unit are one; an address is none. */
 export const brokenWords = (page) =>
   page.evaluate(() => {
     const broken = [];
@@ -95,7 +95,10 @@ export const brokenWords = (page) =>
       const isShown = parent.checkVisibility({ visibilityProperty: true });
       // A drawing places each of its letters itself.
       if (!isShown || parent instanceof SVGElement) continue;
-      for (const { 0: word, index } of text.data.matchAll(/[^ \n/–—-]+/g)) {
+      const prose = text.data.replace(/\S*\/\S*/g, (address) =>
+        ' '.repeat(address.length),
+      );
+      for (const { 0: word, index } of prose.matchAll(/[^ \n–—-]+/g)) {
         range.setStart(text, index);
         range.setEnd(text, index + word.length);
         const boxes = [...range.getClientRects()].filter(

@@ -42,7 +42,12 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.contents}
           >
-            <AppText role="heading" size="heading" weight="bold">
+            <AppText
+              role="heading"
+              size="heading"
+              weight="bold"
+              maxFontSizeMultiplier={1.5}
+            >
               {title}
             </AppText>
             {children}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { space, themedStyles } from '../theme';
+import { wholeWords } from './whole-words';
 
 interface Props {
   readonly leading?: ReactNode;
@@ -13,9 +14,9 @@ interface Props {
 export function ListRow({ leading, trailing, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[wholeWords.row, styles.row]}>
       {leading}
-      <View style={styles.text}>{children}</View>
+      <View style={[wholeWords.text, styles.text]}>{children}</View>
       {trailing}
     </View>
   );
@@ -29,11 +30,9 @@ export function Divider(): ReactNode {
 const useStyles = themedStyles((colours) => ({
   row: {
     minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.inner,
     paddingVertical: space.inner,
   },
-  text: { flex: 1, gap: space.hair },
+  text: { gap: space.hair },
   divider: { height: 1, backgroundColor: colours.tint },
 }));
