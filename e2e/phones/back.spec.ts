@@ -40,7 +40,15 @@ const LAYERS = {
   'the credits': [
     '/',
     (phone) => phone.press(button(map('credits'))),
-    { text: /OpenStreetMap/ },
+    { text: map('about') },
+  ],
+  'the date picker': [
+    '/plan',
+    async (phone) => {
+      await phone.press(button(starting(planner('leaveNow'))));
+      await phone.press(button(starting(words.calendar('today'))));
+    },
+    { text: planner('pickDay') },
   ],
   'a correction': [
     ROUTE,

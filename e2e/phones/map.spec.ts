@@ -1,6 +1,7 @@
+import { SCREEN } from '../../tools/phone-host/device';
 import { button } from '../../tools/phone-host/query';
 import { middleOf, placeOf } from '../../tools/phone-host/views/geometry';
-import { expect, test } from './support/test';
+import { expect, linkTo, test } from './support/test';
 import { words } from './support/words';
 
 const name = (text) => ({ testId: 'map-label', text });
@@ -24,4 +25,19 @@ test('the map follows a pinch and a pan, and names more as it grows', async ({
 
   await phone.press(name('Mosalla'));
   phone.find(button(words.common('fromHere')));
+});
+
+test('a point that is held on the street map becomes a destination', async ({
+  launch,
+}) => {
+  const phone = await launch({
+    link: linkTo('/geo-map?station=meydan-e-valiasr'),
+  });
+  phone.find({ testId: 'map-street' });
+  await phone.fingers.drag(middleOf(SCREEN), { x: 30, y: 40 });
+  await phone.settle();
+  await phone.fingers.longPress({ x: 120, y: 300 });
+  await phone.settle();
+  await phone.press(button(words.common('toHere')));
+  phone.find({ role: 'textbox', label: words.planner('to'), text: /\S/ });
 });

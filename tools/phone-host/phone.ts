@@ -7,7 +7,7 @@ import { findAll, labelOf, plain } from './find';
 import { Fingers } from './fingers';
 import { machineFor, type Machine } from './machine';
 import type { Query } from './query';
-import { frontWindow, shownViews } from './views/showing';
+import { frontWindow, shownChildren, shownViews } from './views/showing';
 import {
   isControl,
   isModal,
@@ -96,9 +96,10 @@ export class Phone {
   async back(): Promise<void> {
     const { window, native, machine } = this;
     if (machine.device.platform === 'ios') {
-      const screens = shownViews(window).find(isStack)?.children ?? [];
-      const top = screens.slice(1).at(-1);
-      if (!top) throw new Error('There is no screen to swipe back to.');
+      const stack = shownViews(window).find(isStack);
+      const [top] = stack ? shownChildren(stack) : [];
+      if (top === stack?.children[0])
+        throw new Error('There is no screen to swipe back to.');
       native.tree.events.send(top, 'topDismissed', { dismissCount: 1 });
     } else if (isModal(window)) {
       native.tree.events.send(window, 'topRequestClose');

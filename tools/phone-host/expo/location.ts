@@ -17,7 +17,6 @@ export function location({ js, loop, device: { position } }: Machine): object {
     getForegroundPermissionsAsync: answer,
     requestForegroundPermissionsAsync: answer,
     enableNetworkProviderAsync: js.later(() => {}),
-    getCurrentPositionAsync: fix,
     getLastKnownPositionAsync: fix,
   };
 }

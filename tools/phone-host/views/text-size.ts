@@ -46,7 +46,7 @@ function runsOf(view: View, outer: Props = {}): [string, Props][] {
   return view.children.flatMap((child) => runsOf(child, style));
 }
 
-/** Wraps a text at its spaces, by the widths in the app's own fonts. */
+/** Wraps a text at spaces, hyphens and slashes, by the widths in the app's own fonts. */
 export function measureText(
   view: View,
   room: number,
@@ -64,7 +64,7 @@ export function measureText(
     const ownHeight = Number(style.lineHeight ?? size * NATURAL_LINE_HEIGHT);
     lineHeight = Math.max(lineHeight, ownHeight * scale);
 
-    for (const word of text.split(/([ \n])|(?<=-)/).filter(Boolean)) {
+    for (const word of text.split(/([ \n])|(?<=[-/])/).filter(Boolean)) {
       const family = String(style.fontFamily ?? DEFAULT_FONT);
       const advance =
         word === '\n' ? 0 : widthInEms(word, family) * size * scale;
