@@ -13,7 +13,7 @@ import { positionsOf, type Subject } from './subject';
 /** The closest that each opens, in pixels per grid unit. A station has about a kilometre around it. */
 const OPENING_SCALE = { city: 2.6, station: 46, street: 46, walk: 100 };
 /** In pixels: room for a pin above, the zoom buttons beside, and the scale and the credit below. */
-const MARGIN = { top: 44, side: 64, bottom: 72 };
+const MARGIN = { top: 44, side: 84, bottom: 72 };
 
 /** The view of a subject in the part of the screen that is clear. */
 export function openingOn(bundle: Bundle, subject: Subject, area: Box): Camera {
