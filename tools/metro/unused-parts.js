@@ -13,14 +13,17 @@ const ON_THE_WEB = [
   /react-native-reanimated\/lib\/module\/layoutReanimation\/web\/(animation\/|transition\/|animationParser|createAnimation)/,
   /react-native-reanimated\/lib\/module\/(screenTransition|css\/native|css\/svg\/native)\//,
   /react-native-reanimated\/lib\/module\/(component\/(FlatList|PerformanceMonitor)|hook\/useAnimated(Sensor|Keyboard)|interpolateColor|culori)/,
+  // Every animation is a withTiming.
+  /react-native-reanimated\/lib\/module\/(animation\/(spring|decay|clamp|delay|repeat|sequence)|css\/easing\/)/,
   // Gestures are declared with Gesture and GestureDetector alone.
   /react-native-gesture-handler\/lib\/module\/components\/(touchables|Pressable|Swipeable|DrawerLayout|GestureButtons)/,
   // The shell draws its own stack, tabs, headers and "not found", and has no <Link>.
   /expo-router\/build\/(layouts\/Tabs\.|react-navigation\/(bottom-tabs|native-stack|elements\/(Header|Button|Badge|Label|Screen)))/,
-  /expo-router\/build\/(link\/(Link|ExpoLink)\.|views\/Unmatched\.)/,
+  /expo-router\/build\/(link\/(Link|ExpoLink)\.|views\/(Unmatched|Sitemap)\.)/,
   /expo-router\/assets\/.*\.png$/,
-  /react-native-web\/dist\/exports\/(Button|CheckBox|Picker|ProgressBar|Touchable|TouchableHighlight)\//,
-  /react-native-svg\/lib\/module\/xml/,
+  /react-native-web\/dist\/exports\/(Button|CheckBox|Picker|ProgressBar|SectionList|Switch|Touchable|TouchableHighlight)\//,
+  // A browser reads SVG's text for itself.
+  /react-native-svg\/lib\/module\/(xml|lib\/extract\/transform)/,
 ];
 
 function isUnused(file, platform) {

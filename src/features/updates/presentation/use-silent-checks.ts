@@ -8,6 +8,9 @@ import { msUntilCheck } from '../domain/check-schedule';
 import type { Checks } from './use-checks';
 import { useUpdateServices } from './use-update-services';
 
+/** A browser downloads the code for a check, which must not slow the first screen. */
+const FIRST_CHECK_MS = process.env.EXPO_OS === 'web' ? 800 : 0;
+
 /**
  * Checks at launch, and then every so often while the app is in front. A failed
  * check is tried again as soon as the rider or the connection comes back.
@@ -27,8 +30,9 @@ export function useSilentChecks(checks: Checks, everyMs: number): void {
     const checkWhenDue = (): void => {
       clearTimeout(timer);
       const wait = msUntilCheck(startedAt, everyMs, clock.now());
-      if (wait === 0) check();
-      else timer = setTimeout(checkWhenDue, wait);
+      if (wait > 0) timer = setTimeout(checkWhenDue, wait);
+      else if (startedAt || FIRST_CHECK_MS === 0) check();
+      else timer = setTimeout(() => check(), FIRST_CHECK_MS);
     };
     const stopOpening = onEachOpening(checkWhenDue);
     return () => {
