@@ -7,6 +7,7 @@ import { AppText } from '@/core/widgets/app-text';
 import { EmptyLine } from '@/core/widgets/empty-line';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
+import { wholeWords } from '@/core/widgets/whole-words';
 import type { Station } from '@/features/network/domain/bundle';
 import type { PlaceCategory } from '@/features/network/domain/place-category';
 import { placeNameIn } from '@/features/network/domain/place-name';
@@ -65,9 +66,9 @@ function NearbyRow({ place, metres }: NearPlace): ReactNode {
     <Tap
       label={formats.list([name, distance])}
       onPress={() => openPlaces({ id: place.id })}
-      style={styles.place}
+      style={[wholeWords.row, styles.place]}
     >
-      <View style={styles.names}>
+      <View style={wholeWords.text}>
         <AppText size="detail" script={scriptOf(name)}>
           {name}
         </AppText>
@@ -94,13 +95,7 @@ const useStyles = themedStyles((colours) => ({
     paddingTop: space.section,
   },
   text: { flex: 1 },
-  // Large text sends the distance under the names, which then break no word.
-  names: { flexGrow: 1, flexBasis: '64%', minWidth: 'auto' },
   place: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
     columnGap: space.snug,
     marginStart: ICON + space.inner,
     paddingVertical: space.tight,

@@ -8,6 +8,7 @@ import { space } from '@/core/theme';
 import { AppText } from '@/core/widgets/app-text';
 import { Icon } from '@/core/widgets/icon';
 import { Tap } from '@/core/widgets/tap';
+import { wholeWords } from '@/core/widgets/whole-words';
 import { useConditions } from '@/features/closures/presentation/use-disruptions';
 import { useReasonWords } from '@/features/closures/presentation/use-reason-words';
 import type { Station } from '@/features/network/domain/bundle';
@@ -42,10 +43,10 @@ function BoardRow({ board, words }: RowProps): ReactNode {
     <Tap
       label={formats.list([line, towards, headline, detail].filter(Boolean))}
       onPress={() => openTimetable(board)}
-      style={styles.row}
+      style={[wholeWords.row, styles.row]}
     >
       <LineBadge line={board.line} />
-      <View style={styles.text}>
+      <View style={wholeWords.text}>
         <AppText size="detail">{towards}</AppText>
         {!hasTrain && (
           <AppText
@@ -63,11 +64,7 @@ function BoardRow({ board, words }: RowProps): ReactNode {
         )}
       </View>
       {isExpress && <Icon name={EXPRESS_ICON} size={20} />}
-      {hasTrain && (
-        <AppText weight="bold" style={styles.headline}>
-          {headline}
-        </AppText>
-      )}
+      {hasTrain && <AppText weight="bold">{headline}</AppText>}
     </Tap>
   );
 }
@@ -102,12 +99,8 @@ export function NextTrains({ station }: { station: Station }): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.snug,
+    columnGap: space.snug,
     paddingVertical: space.tight,
   },
-  text: { flex: 1 },
-  headline: { maxWidth: '40%' },
   avoided: { paddingVertical: space.snug },
 });
