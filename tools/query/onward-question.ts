@@ -52,6 +52,8 @@ export const onwardQuestion: Question = (source, body) => {
     );
   if (asked.at < aboard.depart)
     throw new Error(`That train does not leave until ${leaves}`);
+  if (asked.to === aboard.from && asked.at === aboard.depart)
+    throw new Error('Start and destination are the same');
   const foothold = { kind: 'train', ride } as const;
   return describeJourney(
     router.wayOn({
