@@ -180,8 +180,8 @@ test('the keyboard reaches a station through the search', async ({ page }) => {
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog', { name: 'Karaj' })).toBeFocused();
   await expect(names(page).filter({ hasText: 'Karaj' })).toBeInViewport();
-  // Past Close, and the next train each way.
-  for (let stop = 0; stop < 4; stop++) await page.keyboard.press('Tab');
+  // Past Close, the next train each way, Travel times and Details.
+  for (let stop = 0; stop < 6; stop++) await page.keyboard.press('Tab');
   await expect(button(page, 'From here')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(sheet(page)).toHaveCount(0);
