@@ -17,7 +17,7 @@ import type { Situation } from './situation';
 import { doorAt, finishOf, startFromDoor, type Start, type Trip } from './trip';
 
 /** The one search, from wherever the rider is: by default, to where they are going. */
-export function searchOn(
+function searchOn(
   { bundle, conditions, goal, foothold, time }: Situation,
   to: readonly Access[] = doorAt(bundle, goal, 'to').access,
   along?: readonly Leg[],
