@@ -70,7 +70,9 @@ test('the map fills a wide screen, beside its card', async ({ page }) => {
     .getByRole('button', { name: /^Tajrish, / })
     .boundingBox();
   await expect
-    .poll(async () => (await page.getByTestId('map-selection').boundingBox()).x)
+    .poll(
+      async () => (await page.getByTestId('map-selection').boundingBox())?.x,
+    )
     .toBeGreaterThan(card.x + card.width + 300);
 });
 
