@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { parseServiceTime } from '@/core/domain/minutes';
+import { MAX_EXTRA_MINUTES } from '@/features/advice/domain/trip-link';
 import { DAY_TYPES } from '@/features/network/domain/day-type';
 
 const TIME_FORMAT = 'expected a time as HH:MM, up to 47:59';
@@ -17,7 +18,7 @@ const trip = {
   day: z.enum(DAY_TYPES).optional(),
   date: z.iso.date('expected a date as YYYY-MM-DD').optional(),
   avoid: z.array(z.string()).default([]),
-  extraMinutes: z.int().min(0).max(60).default(0),
+  extraMinutes: z.int().min(0).max(MAX_EXTRA_MINUTES).default(0),
 };
 
 // Strict, so that a mistyped `by` is refused rather than taken as left out.

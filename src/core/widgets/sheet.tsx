@@ -6,6 +6,7 @@ import { moveFocusTo, rememberFocus } from '../access/focus';
 import { useBackLayer } from '../navigation/back';
 import { useIsShown } from '../navigation/use-is-shown';
 import { motion, radius, size, space, themedStyles } from '../theme';
+import { sheetEdge } from './sheet-edge';
 
 interface Props {
   readonly label: string;
@@ -96,13 +97,7 @@ const useStyles = themedStyles((colours) => ({
     maxWidth: size.content,
     maxHeight: '80%',
     paddingHorizontal: space.inner,
-    borderWidth: 2,
-    borderBottomWidth: 0,
-    borderColor: colours.outline,
-    borderTopStartRadius: radius.sheet,
-    borderTopEndRadius: radius.sheet,
-    borderCurve: 'continuous',
-    backgroundColor: colours.paper,
+    ...sheetEdge(colours),
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

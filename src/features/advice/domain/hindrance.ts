@@ -1,12 +1,17 @@
+import type { Disruptions } from '@/features/closures/domain/conditions-on';
 import type { Stoppage } from '@/features/closures/domain/stoppage';
-import { serviceDayOn } from '@/features/network/domain/calendar';
+import {
+  serviceDayOn,
+  type LocalTime,
+} from '@/features/network/domain/calendar';
 import {
   isInTheWay,
   type TimedJourney,
 } from '@/features/routing/domain/router';
 
+import type { Doors } from './doors';
 import { optionsFor } from './options';
-import { searchWith, type Search } from './search';
+import { searchFor, searchWith, type Search } from './search';
 
 /** Why a search does not give what the timetable alone would. */
 export interface Hindrance {
@@ -48,4 +53,17 @@ export function hindranceTo(search: Search): Hindrance | null {
   return unhindered && first
     ? { stoppages: [first, ...others], unhindered, isBlocked: !journey }
     : null;
+}
+
+/** What most changes or stops the journey of a rider who sets off at a moment. */
+export function stoppageFrom(
+  disruptions: Disruptions,
+  doors: Doors,
+  { date, time }: LocalTime,
+): Stoppage | null {
+  const search = searchFor(disruptions, doors, {
+    date,
+    when: { kind: 'leaveAt', time },
+  });
+  return hindranceTo(search)?.stoppages[0] ?? null;
 }

@@ -1,4 +1,4 @@
-import type { TimedJourney } from '@/features/routing/domain/router';
+import { atStation, type TimedJourney } from '@/features/routing/domain/router';
 
 import { NOTABLE_DELAY, tightChanges } from './changes';
 import { arrivingBy, type Search } from './search';
@@ -20,7 +20,7 @@ function trainBefore(
   const [first] = legs;
   const sooner = router.journey({
     ...request,
-    to: [{ stationId: first.toStationId, minutes: 0 }],
+    to: atStation(first.toStationId),
     when: { kind: 'arriveBy', time: first.arrive - 1 },
     along: [first],
   });
@@ -41,7 +41,8 @@ export function isSafeLaterStart(
       ({ leg }) => `${leg.lineId} ${leg.depart}`,
     );
   const trains = risked(later);
-  return trains.every((train) => risked(first).includes(train));
+  const already = trains.length > 0 ? risked(first) : [];
+  return trains.every((train) => already.includes(train));
 }
 
 /** Nobody is sent to wait: the latest safe start on the same lines, or else the journey itself. */

@@ -4,7 +4,7 @@ import type { Stoppage } from '@/features/closures/domain/stoppage';
 import { addDays, type LocalTime } from '@/features/network/domain/calendar';
 
 import type { Doors } from './doors';
-import { hindranceTo } from './hindrance';
+import { stoppageFrom } from './hindrance';
 import { optionsFor, type Option } from './options';
 import { searchFor } from './search';
 
@@ -47,10 +47,6 @@ export function nextDayStoppage(
   before: string,
 ): DatedStoppage | null {
   const date = addDays(before, 1);
-  const search = searchFor(disruptions, doors, {
-    date,
-    when: { kind: 'leaveAt', time: 0 },
-  });
-  const stoppage = hindranceTo(search)?.stoppages[0];
+  const stoppage = stoppageFrom(disruptions, doors, { date, time: 0 });
   return stoppage ? { stoppage, date } : null;
 }

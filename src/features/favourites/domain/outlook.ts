@@ -1,16 +1,14 @@
 import type { Minutes, ServiceTime } from '@/core/domain/minutes';
 import type { Doors } from '@/features/advice/domain/doors';
 import { glanceAt } from '@/features/advice/domain/glance';
-import { hindranceTo } from '@/features/advice/domain/hindrance';
+import { stoppageFrom } from '@/features/advice/domain/hindrance';
 import {
   nextDayStoppage,
   type DatedOption,
   type DatedStoppage,
 } from '@/features/advice/domain/next-journey';
-import { searchFor } from '@/features/advice/domain/search';
 import type { Walk } from '@/features/advice/domain/walk';
 import type { Disruptions } from '@/features/closures/domain/conditions-on';
-import type { Stoppage } from '@/features/closures/domain/stoppage';
 import type { LocalTime } from '@/features/network/domain/calendar';
 
 /** A glance, with what a row must warn of. */
@@ -27,17 +25,6 @@ export type Outlook = { readonly doors: Doors } & (
 );
 
 const LAST_HOUR: Minutes = 60;
-
-/** What leaves no train after one, where the timetable has more. */
-function stoppageAfter(
-  disruptions: Disruptions,
-  doors: Doors,
-  { date, time }: LocalTime,
-): Stoppage | undefined {
-  const when = { kind: 'leaveAt', time: time + 1 } as const;
-  return hindranceTo(searchFor(disruptions, doors, { date, when }))
-    ?.stoppages[0];
-}
 
 export function outlookAt(
   disruptions: Disruptions,
@@ -58,7 +45,11 @@ export function outlookAt(
     if (stoppage) return { stoppage, date };
     if (next?.date !== date) return nextDayStoppage(disruptions, doors, date);
     if (lastSetOff === null) return null;
-    const early = stoppageAfter(disruptions, doors, { date, time: lastSetOff });
+    // The timetable may have later trains that a stoppage has taken.
+    const early = stoppageFrom(disruptions, doors, {
+      date,
+      time: lastSetOff + 1,
+    });
     return early ? { stoppage: early, date } : null;
   }
   return { kind: 'trains', doors, next, reason: reasonOf(), lastSetOff };

@@ -1,4 +1,5 @@
 import { radius, themedStyles } from '@/core/theme';
+import { sheetEdge } from '@/core/widgets/sheet-edge';
 
 export const useFloating = themedStyles((colours) => ({
   /** Something that sits on the map. */
@@ -10,15 +11,7 @@ export const useFloating = themedStyles((colours) => ({
     backgroundColor: colours.frost,
   },
   /** Something that rises over the map's lower edge. */
-  sheet: {
-    borderWidth: 2,
-    borderBottomWidth: 0,
-    borderColor: colours.outline,
-    borderTopStartRadius: radius.sheet,
-    borderTopEndRadius: radius.sheet,
-    borderCurve: 'continuous',
-    backgroundColor: colours.paper,
-  },
+  sheet: sheetEdge(colours),
   /** Lays cards out, and lets touches between them reach the map. */
   frame: { pointerEvents: 'box-none' },
 }));
