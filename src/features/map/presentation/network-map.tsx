@@ -15,7 +15,11 @@ import { scaled, type Box, type Point, type Size } from '../domain/geometry';
 import { windowsOf } from '../domain/window';
 import { LiveMap, type MapHandle, type MapTouches } from './camera/live-map';
 import { layerStyle } from './drawing/layer-style';
-import { IS_STILL_FIRST, OVERSCAN } from './drawing/moving-layer';
+import {
+  IS_STILL_FIRST,
+  OPENING_OVERSCAN,
+  OVERSCAN,
+} from './drawing/moving-layer';
 import { SceneDrawing } from './drawing/scene-drawing';
 import { SelectionMark } from './drawing/selection-mark';
 import { useScene, type SceneLook } from './use-scene';
@@ -66,8 +70,7 @@ export function NetworkMap({
   onLongPress,
 }: Props): ReactNode {
   const isLive = useIsLive();
-  // What is off screen is for panning, so the map opens without it.
-  const margin = useDeferredValue(OVERSCAN, 0);
+  const margin = useDeferredValue(OVERSCAN, OPENING_OVERSCAN);
   const [drawn, setDrawn] = useState(() => onWholePixels(wanted));
   const opening = onWholePixels(wanted);
   if (!isLive && !isSame(drawn, opening)) setDrawn(opening);

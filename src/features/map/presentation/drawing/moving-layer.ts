@@ -2,6 +2,8 @@ import type { ViewStyle } from 'react-native';
 
 /** How far past the screen the map is drawn. Android pays for it in bitmap. */
 export const OVERSCAN = 210;
+/** Drawing twice would cost more than this margin does. */
+export const OPENING_OVERSCAN: number = OVERSCAN;
 
 export const movingLayer: ViewStyle = {};
 
