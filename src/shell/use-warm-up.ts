@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 
+import { cityOf } from '@/features/geo/domain/city-diagram';
+import { areasOf } from '@/features/geo/domain/land-in-view';
 import type { Bundle } from '@/features/network/domain/bundle';
+import { indexRoads } from '@/features/network/domain/roads-near';
 import type { Steps } from '@/features/network/domain/steps';
-import { decodeStreets } from '@/features/network/domain/streets';
 import { routerFor } from '@/features/routing/domain/router';
-import { SEARCH_WARM_UP } from '@/features/search/domain/bundle-index';
+import { warmSearch } from '@/features/search/domain/warm-search';
 
 import { runWhenIdle } from './when-idle';
 
@@ -13,11 +15,12 @@ const START_MS = 700;
 
 function* warmUp(bundle: Bundle): Steps<void> {
   routerFor(bundle).warm();
-  for (const build of SEARCH_WARM_UP) {
+  yield* warmSearch(bundle);
+  yield* indexRoads(bundle);
+  for (const build of [cityOf, areasOf]) {
     yield;
     build(bundle);
   }
-  yield* decodeStreets(bundle);
 }
 
 /** Readies routing, search and the streets once the app is up, and for new data. */

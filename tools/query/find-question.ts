@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { Bundle } from '@/features/network/domain/bundle';
 import { placeNameIn } from '@/features/network/domain/place-name';
-import { nearestStreet, pathsOf } from '@/features/network/domain/streets';
+import { nearestStreet } from '@/features/network/domain/roads-near';
+import { pathsOf } from '@/features/network/domain/streets';
 import {
   find,
   type Found,

@@ -1,7 +1,7 @@
 import { nameIn, type Language } from '@/core/domain/language';
 import type { Bundle } from '@/features/network/domain/bundle';
 import { placeNameIn } from '@/features/network/domain/place-name';
-import { nearestStreet } from '@/features/network/domain/streets';
+import { nearestStreet } from '@/features/network/domain/roads-near';
 
 import type { Door } from './doors';
 import type { Pin } from './end';

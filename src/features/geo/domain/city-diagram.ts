@@ -1,26 +1,34 @@
-import type { Language } from '@/core/domain/language';
 import { oncePer } from '@/core/domain/once-per';
 import { diagramWith, type Diagram } from '@/features/map/domain/diagram';
 import type { Point } from '@/features/map/domain/geometry';
-import type { Bundle } from '@/features/network/domain/bundle';
+import type { Bundle, Place } from '@/features/network/domain/bundle';
 import {
   metresBetween,
   type Position,
 } from '@/features/network/domain/distance';
 import { stationOf } from '@/features/network/domain/lookup';
-import { placeNameIn } from '@/features/network/domain/place-name';
 
 /** Makes stations about as many units apart as on the schematic. */
 export const METRES_PER_UNIT = 150;
 
-export interface NamedPoint extends Point {
-  readonly name: string;
+export interface PlacedArea extends Point {
+  readonly place: Place;
 }
 
 export interface City {
   readonly diagram: Diagram;
+  readonly entrances: readonly Point[];
+  readonly neighbourhoods: readonly PlacedArea[];
   readonly project: (position: Position) => Point;
   readonly positionAt: (point: Point) => Position;
+}
+
+/** Those named after a station are left out: its own name stands there. */
+function neighbourhoodsOf({ stations, places }: Bundle): Place[] {
+  const stationNames = new Set(stations.map(({ nameFa }) => nameFa));
+  return places.filter(
+    ({ kind, name }) => kind === 'neighbourhood' && !stationNames.has(name),
+  );
 }
 
 /** The network to scale, north up, about the mean of its stations. */
@@ -43,6 +51,11 @@ export const cityOf = oncePer((bundle: Bundle): City => {
   }));
   return {
     diagram: diagramWith(bundle, { stations: placed, bends: [] }),
+    entrances: (bundle.entrances ?? []).map(project),
+    neighbourhoods: neighbourhoodsOf(bundle).map((place) => ({
+      ...project(place),
+      place,
+    })),
     project,
     positionAt: ({ x, y }) => ({
       lat: origin.lat - y / north,
@@ -50,20 +63,3 @@ export const cityOf = oncePer((bundle: Bundle): City => {
     }),
   };
 });
-
-/** Those named after a station are left out: its own name stands there. */
-export function neighbourhoodsOf(
-  bundle: Bundle,
-  language: Language,
-): NamedPoint[] {
-  const { project } = cityOf(bundle);
-  const stationNames = new Set(bundle.stations.map(({ nameFa }) => nameFa));
-  return bundle.places
-    .filter(
-      ({ kind, name }) => kind === 'neighbourhood' && !stationNames.has(name),
-    )
-    .map((place) => ({
-      ...project(place),
-      name: placeNameIn(language, place),
-    }));
-}

@@ -18,7 +18,7 @@ import type { Terrain } from '@/features/map/domain/terrain';
 import type { Bundle } from '@/features/network/domain/bundle';
 import type { Street } from '@/features/network/domain/streets';
 
-import { cityOf, METRES_PER_UNIT, neighbourhoodsOf } from './city-diagram';
+import { cityOf, METRES_PER_UNIT } from './city-diagram';
 import { groundOf } from './ground';
 import { roadsInView } from './land-in-view';
 import { placeCaptions } from './place-captions';
@@ -51,10 +51,11 @@ function entrancesApart(
   scale: number,
   window: Box,
 ): Point[] {
+  const near = scaledBox(grown(window, 100), 1 / scale);
   const inWindow = (points: readonly Point[]): Point[] =>
     points
-      .map((point) => scaled(point, scale))
-      .filter((point) => holds(grown(window, 100), point));
+      .filter((point) => holds(near, point))
+      .map((point) => scaled(point, scale));
   const drawn = inWindow(stops);
   return inWindow(entrances).filter(({ x, y }) => {
     const isClear = drawn.every(
@@ -76,9 +77,7 @@ interface Options {
 /** The streets, parks, water, entrances and names that lie under the lines. */
 export function cityTerrain(bundle: Bundle, options: Options): Terrain {
   const { language, textScale, highlighted } = options;
-  const { diagram, project } = cityOf(bundle);
-  const neighbourhoods = neighbourhoodsOf(bundle, language);
-  const entrances = (bundle.entrances ?? []).map(project);
+  const { diagram, neighbourhoods, entrances } = cityOf(bundle);
   const lettering = letteringFor(language, CAPTION_SIZE[language] * textScale);
   return {
     bounds: grown(diagram.bounds, ROAMING_METRES / METRES_PER_UNIT),
@@ -92,13 +91,13 @@ export function cityTerrain(bundle: Bundle, options: Options): Terrain {
       const box = scaledBox(grown(window, ROAD_REACH), 1 / scale);
       const roads = roadsInView(bundle, box, classesShownAt(scale));
       const taken = roomTakenIn(scene, named);
-      const setting = { scale, window: named, lettering, taken };
+      const setting = { scale, window: named, language, lettering, taken };
       return {
         ...scene,
         ground: groundOf(bundle, { scale, box, roads, highlighted }),
         captionLettering: lettering,
         captions: [
-          ...streetCaptions(roads, { ...setting, language }),
+          ...streetCaptions(roads, setting),
           ...placeCaptions(neighbourhoods, setting),
         ],
       };

@@ -9,7 +9,7 @@ import type { Bundle, Road } from '@/features/network/domain/bundle';
 import { extentsMeet, type Extent } from '@/features/network/domain/extent';
 import { unpackShape, type Shape } from '@/features/network/domain/paths';
 import type { AreaKind, RoadClass } from '@/features/network/domain/road-class';
-import { stretchesOf, type Stretch } from '@/features/network/domain/streets';
+import { stretchesMeeting } from '@/features/network/domain/roads-near';
 
 import { cityOf, METRES_PER_UNIT } from './city-diagram';
 
@@ -56,32 +56,17 @@ function extentOf(bundle: Bundle, view: Box): Extent {
   return { north, west, south: corner.lat, east: corner.lng };
 }
 
-/** Each class is listed on first use, which spares decoding the small roads for a distant view. */
-const stretchLists = oncePer((bundle: Bundle) => {
-  const lists: Partial<Record<RoadClass, { road: Road; stretch: Stretch }[]>> =
-    {};
-  return (roadClass: RoadClass) =>
-    (lists[roadClass] ??= (bundle.streetMap?.roads ?? [])
-      .filter((road) => road.paths[roadClass])
-      .flatMap((road) => {
-        const stretch = stretchesOf(road).find(
-          (it) => it.roadClass === roadClass,
-        );
-        return stretch ? { road, stretch } : [];
-      }));
-});
-
 /** The roads of some classes that reach into a grid box, class by class. */
 export function roadsInView(
   bundle: Bundle,
   view: Box,
   classes: readonly RoadClass[],
 ): RoadInView[] {
-  const extent = extentOf(bundle, view);
+  const near = stretchesMeeting(bundle, extentOf(bundle, view));
   const outlinesOf = outlinesIn(bundle);
   return classes.flatMap((roadClass) =>
-    stretchLists(bundle)(roadClass)
-      .filter(({ stretch }) => extentsMeet(extent, stretch.extent))
+    near
+      .filter(({ stretch }) => stretch.roadClass === roadClass)
       .map(({ road, stretch }) => ({
         road,
         roadClass,
@@ -90,7 +75,7 @@ export function roadsInView(
   );
 }
 
-const areasOf = oncePer((bundle: Bundle) =>
+export const areasOf = oncePer((bundle: Bundle) =>
   (bundle.streetMap?.areas ?? []).map(({ kind, rings }) => ({
     kind,
     ...unpackShape(rings),

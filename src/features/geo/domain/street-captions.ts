@@ -82,13 +82,7 @@ function nameOf(
 /** Writes each road's name along it, or beside the metro line over it. Earlier roads choose first. */
 export function streetCaptions(
   roads: readonly RoadInView[],
-  {
-    scale,
-    window,
-    language,
-    lettering,
-    taken,
-  }: CaptionSetting & { readonly language: Language },
+  { scale, window, language, lettering, taken }: CaptionSetting,
 ): Caption[] {
   const reach = lettering.fontSize / 2;
   const sides = [0, reach + BESIDE_TRACK, -reach - BESIDE_TRACK];

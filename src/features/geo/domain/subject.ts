@@ -5,9 +5,9 @@ import {
   type Position,
 } from '@/features/network/domain/distance';
 import { entrancesOf } from '@/features/network/domain/entrances';
+import { nearestStreet } from '@/features/network/domain/roads-near';
 import {
   metresToStreet,
-  nearestStreet,
   pathsOf,
   type Street,
 } from '@/features/network/domain/streets';

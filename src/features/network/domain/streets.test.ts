@@ -3,9 +3,11 @@ import * as fc from 'fast-check';
 import { frozenBundle } from '@/testing/frozen-bundle';
 
 import { entrancesOf } from './entrances';
+import { extentAround, extentsMeet } from './extent';
 import { arePackedPaths, packPaths, unpackShape } from './paths';
 import { readBundle } from './read-bundle';
-import { findStreet, nearestStreet, pathsOf, streetsOf } from './streets';
+import { indexRoads, nearestStreet, stretchesMeeting } from './roads-near';
+import { findStreet, pathsOf, streetsOf, stretchesOf } from './streets';
 
 const eastward = (lat) => [
   { lat, lng: 51.4 },
@@ -73,3 +75,25 @@ test.each(['', 'ab', '????  ????', '???', '?'.repeat(100_002)])(
     expect(readBundle(text).error.cause).toContain('roads[0].paths.primary');
   },
 );
+
+test('the roads in an area are all found, however little was filed ahead', () => {
+  const point = fc.record({
+    lat: fc.integer({ min: 356_000, max: 358_000 }).map((it) => it / 1e4),
+    lng: fc.integer({ min: 513_000, max: 515_000 }).map((it) => it / 1e4),
+  });
+  const anyRoad = fc
+    .tuple(point, point)
+    .map((path) => ({ paths: { primary: packPaths([path]) } }));
+  const roads = fc.array(anyRoad, { maxLength: 400, size: 'max' });
+  fc.assert(
+    fc.property(roads, point, fc.nat(3), (all, centre, stepsAhead) => {
+      const city = withRoads(...all);
+      for (let step = 0; step < stepsAhead; step++) indexRoads(city).next();
+      const area = extentAround(centre, 700);
+      expect(stretchesMeeting(city, area).map((it) => it.road)).toEqual(
+        all.filter((it) => extentsMeet(area, stretchesOf(it)[0].extent)),
+      );
+    }),
+    { seed: 25, numRuns: 20 },
+  );
+});

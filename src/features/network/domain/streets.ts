@@ -2,11 +2,9 @@ import { oncePer } from '@/core/domain/once-per';
 
 import type { Bundle, Road } from './bundle';
 import type { Position } from './distance';
-import { extentAround, extentsMeet } from './extent';
 import { metresToPaths } from './path-distance';
 import { type Path, type Shape, unpackShape } from './paths';
 import { ROAD_CLASSES, type RoadClass } from './road-class';
-import type { Steps } from './steps';
 
 /** A road with a name. Namesakes that do not meet are different streets. */
 export interface Street extends Road {
@@ -16,14 +14,6 @@ export interface Street extends Road {
   /** The largest class that any of it has. */
   readonly roadClass: RoadClass;
 }
-
-export interface NearestStreet {
-  readonly street: Street;
-  readonly metres: number;
-}
-
-/** Further than this, a street's name no longer says where a point is. */
-const NEAR_METRES = 500;
 
 /** Reads no geometry. Empty when the bundle has no street map. */
 export const streetsOf = oncePer((bundle: Bundle): readonly Street[] => {
@@ -68,16 +58,6 @@ export function stretchesOf(road: Road): readonly Stretch[] {
   return stretchesIn(road.paths);
 }
 
-const ROADS_IN_A_STEP = 150;
-
-/** Decodes every road ahead of need, a few at a time. */
-export function* decodeStreets(bundle: Bundle): Steps<void> {
-  for (const [at, road] of (bundle.streetMap?.roads ?? []).entries()) {
-    if (at % ROADS_IN_A_STEP === 0) yield;
-    stretchesOf(road);
-  }
-}
-
 /** In no order, and with both carriageways of a divided road. */
 export function pathsOf(road: Road): Path[] {
   return stretchesOf(road).flatMap(({ paths }) => paths);
@@ -85,22 +65,4 @@ export function pathsOf(road: Road): Path[] {
 
 export function metresToStreet(from: Position, street: Street): number {
   return metresToPaths(from, pathsOf(street));
-}
-
-/** The first call decodes every street. Nothing when none is within 500 m. */
-export function nearestStreet(
-  bundle: Bundle,
-  position: Position,
-): NearestStreet | undefined {
-  let nearest: Street | undefined;
-  let least = NEAR_METRES;
-  const near = extentAround(position, NEAR_METRES);
-  for (const street of streetsOf(bundle)) {
-    for (const { paths, extent } of stretchesOf(street)) {
-      if (!extentsMeet(near, extent)) continue;
-      const metres = metresToPaths(position, paths);
-      if (metres < least) [nearest, least] = [street, metres];
-    }
-  }
-  return nearest && { street: nearest, metres: Math.round(least) };
 }

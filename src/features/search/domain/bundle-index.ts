@@ -1,7 +1,6 @@
 import type { Bundle, Place, Station } from '@/features/network/domain/bundle';
 import { streetsOf, type Street } from '@/features/network/domain/streets';
 
-import { wordRoles } from './common-words';
 import { UNMET } from './extra-words';
 import {
   foundPlace,
@@ -113,11 +112,3 @@ const cityNames = ({ city }: Bundle): string[] => [city.nameFa, city.nameEn];
 export const pointIndex = stagedSearchIndex(pointEntries, cityNames);
 /** Apart, since among so many names a mistyped station is often some street. */
 export const streetIndex = stagedSearchIndex(streetEntries, cityNames);
-
-/** What the first search would build, for the app to do ahead, one at a time. */
-export const SEARCH_WARM_UP = [
-  wordRoles,
-  ...pointIndex.stages,
-  streetsOf,
-  ...streetIndex.stages,
-];

@@ -1,5 +1,3 @@
-import { oncePer } from '@/core/domain/once-per';
-
 import { findBySound } from './find-by-sound';
 import { findSlips } from './find-slips';
 import { findSpelt, stagedTextIndex } from './text-index';
@@ -25,24 +23,20 @@ const MIN_UNFINISHED_LETTERS = 3;
 const UNFINISHED_COST = 2;
 const PLURAL = /(?:ies|s|های?)$/;
 
-const glossaryOf = oncePer((entries: typeof ENTRIES) => {
-  const terms = (Object.keys(entries) as WordRole[]).flatMap((role) =>
-    entries[role].flatMap((entry) => {
-      const synonyms = entry.split(' ');
-      return synonyms.map((word): Term => ({ word, role, synonyms }));
-    }),
-  );
-  return {
-    terms,
-    roles: new Map(terms.map(({ word, role }) => [word, role])),
-    index: stagedTextIndex(() => terms.map(({ word }) => word)).of(terms),
-  };
-});
+const TERMS = (Object.keys(ENTRIES) as WordRole[]).flatMap((role) =>
+  ENTRIES[role].flatMap((entry) => {
+    const synonyms = entry.split(' ');
+    return synonyms.map((word): Term => ({ word, role, synonyms }));
+  }),
+);
+const TERM_INDEX = stagedTextIndex(() => TERMS.map(({ word }) => word)).of(
+  TERMS,
+);
 
 /** The role of each general word, by its folded spelling. */
-export function wordRoles(): ReadonlyMap<string, WordRole> {
-  return glossaryOf(ENTRIES).roles;
-}
+export const WORD_ROLES: ReadonlyMap<string, WordRole> = new Map(
+  TERMS.map(({ word, role }) => [word, role]),
+);
 
 /** The general words that the typed ones may be, the cheapest for each entry. */
 export function meaningsOf(
@@ -50,25 +44,26 @@ export function meaningsOf(
   mayBeUnfinished: boolean,
   forgivesSlips: boolean,
 ): Meaning[] {
-  const { terms, index } = glossaryOf(ENTRIES);
   const typed = words.join('');
   const takesPrefix = mayBeUnfinished && typed.length >= MIN_UNFINISHED_LETTERS;
-  const hits = findSpelt(index, typed);
+  const hits = findSpelt(TERM_INDEX, typed);
   const singular = typed.replace(PLURAL, (end) => (end === 'ies' ? 'y' : ''));
   if (singular !== typed && singular.length >= MIN_UNFINISHED_LETTERS)
-    hits.push(...findSpelt(index, singular).filter((hit) => !hit.isUnfinished));
+    hits.push(
+      ...findSpelt(TERM_INDEX, singular).filter((hit) => !hit.isUnfinished),
+    );
   if (hits.every((hit) => hit.isUnfinished)) {
     if (typed.length >= MIN_SOUND_LETTERS)
-      hits.push(...findBySound(index, words, false));
+      hits.push(...findBySound(TERM_INDEX, words, false));
     if (forgivesSlips && typed.length >= MIN_SLIP_LETTERS) {
-      hits.push(...findSlips(index, typed, false));
+      hits.push(...findSlips(TERM_INDEX, typed, false));
     }
   }
 
   const meanings = new Map<string[], Meaning>();
   for (const hit of hits) {
     if (hit.isUnfinished && !takesPrefix) continue;
-    const term = terms[index.phraseOf[hit.first]];
+    const term = TERMS[TERM_INDEX.phraseOf[hit.first]];
     const cost = hit.isUnfinished ? UNFINISHED_COST : hit.cost;
     if (cost < (meanings.get(term.synonyms)?.cost ?? Infinity)) {
       const { isGuess, isUnfinished } = hit;
@@ -80,8 +75,7 @@ export function meaningsOf(
 
 /** Parts a general word from the name that it was typed against. */
 export function partGeneralWords(word: string): string[] {
-  const roles = wordRoles();
-  const isGeneral = (part: string): boolean => roles.has(part);
+  const isGeneral = (part: string): boolean => WORD_ROLES.has(part);
   for (let length = word.length - 2; length >= 3; length--) {
     const [head, tail] = [word.slice(0, length), word.slice(-length)];
     if (isGeneral(head)) return [head, ...partGeneralWords(word.slice(length))];

@@ -23,6 +23,8 @@ export const isLoose = ({ isGuess, cost }: Cover): boolean =>
 export interface CoverOptions extends StepOptions {
   /** For each phrase, its group. A cover stays within one group. */
   readonly groupOf?: readonly number[];
+  /** Whether a phrase is worth covering. Without it, all are. */
+  readonly admits?: (phrase: number) => boolean;
 }
 
 const NO_PHRASE = -1;
@@ -61,7 +63,7 @@ export function coverQuery(
   words: string[],
   options: CoverOptions,
 ): Cover[] {
-  const { groupOf } = options;
+  const { groupOf, admits } = options;
   const groupAt = ({ first }: Hit): number =>
     groupOf ? groupOf[index.phraseOf[first]] : index.phraseOf[first];
   const stepsFrom = stepsOf(index, words, options);
@@ -77,6 +79,7 @@ export function coverQuery(
 
   const extend = (from: number, to: number, hit: Hit): void => {
     const phrase = index.phraseOf[hit.first];
+    if (admits && !admits(phrase)) return;
     const group = groupAt(hit);
     const before = reached[from].get(group) ?? reached[from].get(NO_PHRASE);
     if (!before) return;

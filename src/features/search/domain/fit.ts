@@ -1,4 +1,4 @@
-import { wordRoles } from './common-words';
+import { WORD_ROLES } from './common-words';
 import type { Cover } from './cover-query';
 import { UNMET } from './extra-words';
 import type { Reading } from './readings';
@@ -40,8 +40,7 @@ const FIT_WITHOUT: Partial<Record<WordRole, Fit>> = {
  * opens it in Persian, and may take two words, as "Palace Complex" does.
  */
 function isOfAnotherKind(name: readonly string[], named: number): boolean {
-  const roles = wordRoles();
-  const isKind = (at: number): boolean => roles.get(name[at]) === 'kind';
+  const isKind = (at: number): boolean => WORD_ROLES.get(name[at]) === 'kind';
   const isNamed = (at: number): boolean => (named & (1 << at)) !== 0;
   const [head, beside] = /[a-z]/.test(name[0])
     ? [name.length - 1, name.length - 2]
@@ -53,19 +52,18 @@ function isOfAnotherKind(name: readonly string[], named: number): boolean {
 
 /** Whether the named words of an address stand together, and are a street. */
 function namesAStreet(address: readonly string[], named: number): boolean {
-  const roles = wordRoles();
   const [first, last] = [
     31 - Math.clz32(named & -named),
     31 - Math.clz32(named),
   ];
-  const isWay = (at: number): boolean => roles.get(address[at]) === 'way';
+  const isWay = (at: number): boolean => WORD_ROLES.get(address[at]) === 'way';
   return (
     isWay(first) !== isWay(last) &&
     address
       .slice(first, last)
       .every(
         (word, at) =>
-          named & (1 << (first + at)) || roles.get(word) === 'title',
+          named & (1 << (first + at)) || WORD_ROLES.get(word) === 'title',
       )
   );
 }
@@ -76,11 +74,11 @@ function isMostOf(
   named: number,
   typedLetters: number,
 ): boolean {
-  const roles = wordRoles();
   let [all, given] = [0, 0];
   name.forEach((word, at) => {
     const isNamed = named & (1 << at);
-    if (isNamed || !FIT_WITHOUT[roles.get(word) ?? 'plain']) all += word.length;
+    if (isNamed || !FIT_WITHOUT[WORD_ROLES.get(word) ?? 'plain'])
+      all += word.length;
     if (isNamed) given += word.length;
   });
   return Math.min(given, typedLetters) * 2 > all;
@@ -103,11 +101,11 @@ export function fitOf(
       ? FIT.part
       : FIT.similar;
   }
-  const roles = wordRoles();
   let fit: Fit = isUnfinished ? FIT.part : FIT.said;
   for (let at = first; fit < FIT.part && at < end; at++) {
     if (named & (1 << (at - first))) continue;
-    const without = FIT_WITHOUT[roles.get(words[at]) ?? 'plain'] ?? FIT.part;
+    const without =
+      FIT_WITHOUT[WORD_ROLES.get(words[at]) ?? 'plain'] ?? FIT.part;
     if (without > fit) fit = without;
   }
   // The city's name adds nothing to a whole name, but "Tehran hotel" is no other hotel.

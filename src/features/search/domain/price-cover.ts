@@ -1,4 +1,4 @@
-import { wordRoles } from './common-words';
+import { WORD_ROLES } from './common-words';
 import { COST } from './costs';
 import { isLoose, type Cover } from './cover-query';
 import type { Reading } from './readings';
@@ -35,7 +35,6 @@ function omissionOf(index: TextIndex, cover: Cover, kind: TextKind): Omission {
       (cover.named & 1 ? 0 : COST.omittedWord);
     return { wordsCost, partCost: COST.address, namesMajorWord: false };
   }
-  const roles = wordRoles();
   const first = index.firstWordOf[cover.phrase];
   const count = index.firstWordOf[cover.phrase + 1] - 1 - first;
   let wordsCost = cover.isUnfinished ? COST.unfinishedWord : 0;
@@ -43,7 +42,7 @@ function omissionOf(index: TextIndex, cover: Cover, kind: TextKind): Omission {
   let hasMajorWord = false;
   let namesMajorWord = false;
   for (let at = 0; at < count; at++) {
-    const role = roles.get(index.words[first + at]);
+    const role = WORD_ROLES.get(index.words[first + at]);
     const minorCost = MINOR_WORD_COST[role ?? 'plain'];
     // A name made of general words alone is told by its last one.
     const isMajor: boolean =

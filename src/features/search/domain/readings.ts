@@ -1,4 +1,4 @@
-import { partGeneralWords, wordRoles } from './common-words';
+import { partGeneralWords, WORD_ROLES } from './common-words';
 import { COST, GUESS_MARGIN } from './costs';
 import { wordsOf } from './fold-text';
 import { onOtherKeyboards } from './keyboard';
@@ -68,11 +68,10 @@ export function readingsOf(query: string): Reading[] {
 
 /** Whether a word says "street". A stray letter of another keyboard does not. */
 export function isForAStreet(readings: readonly Reading[]): boolean {
-  const roles = wordRoles();
   return readings.some(({ words, isRetyped, isParted }) =>
     words.some(
       (word) =>
-        roles.get(word) === 'way' &&
+        WORD_ROLES.get(word) === 'way' &&
         (word.length >= MIN_LETTERS_FOR_A_FOUND_WORD ||
           !(isRetyped || isParted)),
     ),

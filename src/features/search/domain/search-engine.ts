@@ -68,7 +68,7 @@ export function stagedSearchIndex<Source extends object, Item>(
       ),
     };
   });
-  return { of, stages: [entriesOf, ...texts.stages] };
+  return { of, stages: [entriesOf, ...texts.stages, of] };
 }
 
 /** An added word that does not suit the entry is one that it lacks. */
@@ -80,19 +80,25 @@ function heldTo(entry: Entry<unknown>, cover: Cover): Cover {
 function matchesFor<Item>(
   { texts, entries, itemOf, impliedWords }: SearchIndex<Item>,
   reading: Reading,
-  isWanted: (item: Item) => boolean,
+  isWanted?: (item: Item) => boolean,
 ): Match<Item>[] {
   const { words, forgivesSlips = false, ignoresAnyWord = false } = reading;
   if (words.join('') === '' || words.length > MAX_QUERY_WORDS) return [];
 
   const priceOf = pricerFor(texts, reading);
   const groupOf = reading.isScattered ? itemOf : undefined;
-  const options = { forgivesSlips, ignoresAnyWord, impliedWords, groupOf };
+  const admits = isWanted && ((at: number) => isWanted(entries[at].item));
+  const options = {
+    forgivesSlips,
+    ignoresAnyWord,
+    impliedWords,
+    groupOf,
+    admits,
+  };
   const matches: Match<Item>[] = [];
   for (const covered of coverQuery(texts, words, options)) {
     const at = covered.phrase;
     const entry = entries[at];
-    if (!isWanted(entry.item)) continue;
     const cover = heldTo(entry, covered);
     const cost = priceOf(cover, entry.kind);
     if (cost === Infinity) continue;
@@ -108,7 +114,7 @@ function matchesFor<Item>(
 export function search<Item>(
   index: SearchIndex<Item>,
   readings: readonly Reading[],
-  isWanted: (item: Item) => boolean = () => true,
+  isWanted?: (item: Item) => boolean,
 ): Match<Item>[] {
   const matches: Match<Item>[] = [];
   let best = { cost: Infinity, liberty: 0 };

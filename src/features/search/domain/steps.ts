@@ -1,4 +1,4 @@
-import { wordRoles } from './common-words';
+import { WORD_ROLES } from './common-words';
 import { asExtraWord, type ExtraWord } from './extra-words';
 import { lookUp } from './find-hits';
 import type { Hit, TextIndex } from './text-index';
@@ -28,14 +28,13 @@ export function stepsOf(
   words: string[],
   { forgivesSlips, ignoresAnyWord, impliedWords }: StepOptions,
 ): StepsFrom {
-  const roles = wordRoles();
   function stepsFrom(from: number): Step[] {
     const steps: Step[] = [];
     const furthest = Math.min(words.length, from + LONGEST_RUN);
     for (let to = from + 1; to <= furthest; to++) {
       const typed = words.slice(from, to);
       // "Street" is never a piece of a longer word.
-      if (to > from + 1 && typed.some((word) => roles.get(word) === 'way'))
+      if (to > from + 1 && typed.some((word) => WORD_ROLES.get(word) === 'way'))
         break;
       const ends = { isFirst: from === 0, isLast: to === words.length };
       const { run, hits } = lookUp(
@@ -60,8 +59,7 @@ export function hitsNeeded(
   words: string[],
   stepsFrom: StepsFrom,
 ): Hit[] | null {
-  const roles = wordRoles();
-  const at = words.findIndex((word) => !roles.has(word));
+  const at = words.findIndex((word) => !WORD_ROLES.has(word));
   if (at < 1) return null;
   const steps = words
     .slice(0, at + 1)

@@ -2,16 +2,15 @@ import { oncePer } from '@/core/domain/once-per';
 import type { Station } from '@/features/network/domain/bundle';
 import type { Street } from '@/features/network/domain/streets';
 
-import { wordRoles } from './common-words';
+import { WORD_ROLES } from './common-words';
 import { wordsOf } from './fold-text';
 
 /** A text's words without their titles, which come and go. */
 function plainWordsOf(text: string): string[] {
-  const roles = wordRoles();
-  return wordsOf(text).filter((word) => roles.get(word) !== 'title');
+  return wordsOf(text).filter((word) => WORD_ROLES.get(word) !== 'title');
 }
 
-const addressesOf = oncePer(({ address, addressEn }: Station) =>
+export const addressesOf = oncePer(({ address, addressEn }: Station) =>
   [address, addressEn ?? '']
     .map(plainWordsOf)
     .map((words) => ({ words, letters: words.join('') })),
@@ -19,11 +18,10 @@ const addressesOf = oncePer(({ address, addressEn }: Station) =>
 
 /** Each of a street's names as its letters alone, without "Street". */
 function namesOf({ name, nameEn, aliases = [] }: Street): string[] {
-  const roles = wordRoles();
   return [name, nameEn ?? '', ...aliases]
     .map((text) =>
       plainWordsOf(text)
-        .filter((word) => roles.get(word) !== 'way')
+        .filter((word) => WORD_ROLES.get(word) !== 'way')
         .join(''),
     )
     .filter(Boolean);
@@ -31,13 +29,14 @@ function namesOf({ name, nameEn, aliases = [] }: Street): string[] {
 
 /** With its "Street" beside it, since Azadi Square and Azadi Stadium are elsewhere. */
 function holdsName(words: readonly string[], name: string): boolean {
-  const roles = wordRoles();
   return words.some((first, start) => {
     let [rest, end] = [name, start];
     while (end < words.length && rest.startsWith(words[end]))
       rest = rest.slice(words[end++].length);
     if (rest !== '') return false;
-    return roles.get(words[/[a-z]/.test(first) ? end : start - 1]) === 'way';
+    return (
+      WORD_ROLES.get(words[/[a-z]/.test(first) ? end : start - 1]) === 'way'
+    );
   });
 }
 

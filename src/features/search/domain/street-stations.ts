@@ -1,9 +1,16 @@
 import { oncePer } from '@/core/domain/once-per';
 import type { Bundle, Station } from '@/features/network/domain/bundle';
-import type {
-  NearestStation,
-  Position,
+import {
+  nearestStation,
+  type NearestStation,
+  type Position,
 } from '@/features/network/domain/distance';
+import {
+  extentHolds,
+  extentOver,
+  widened,
+  type Extent,
+} from '@/features/network/domain/extent';
 import {
   longitudeShrink,
   METRES_PER_DEGREE,
@@ -13,6 +20,7 @@ import type { Path } from '@/features/network/domain/paths';
 import {
   pathsOf,
   streetsOf,
+  stretchesOf,
   type Street,
 } from '@/features/network/domain/streets';
 
@@ -27,19 +35,6 @@ const NAMED_METRES = { street: 2000, expressway: 10_000 };
 /** The halves of one street may have a square between them. */
 const JOINED_METRES = 700;
 
-/** Gives a test of whether a point is within some metres of the box around the paths. */
-function boxAround(points: Path): (point: Position, metres: number) => boolean {
-  const [lats, lngs] = [points.map((p) => p.lat), points.map((p) => p.lng)];
-  const [south, north] = [Math.min(...lats), Math.max(...lats)];
-  const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
-  const shrink = longitudeShrink(points[0]);
-  return ({ lat, lng }, metres) => {
-    const tall = metres / METRES_PER_DEGREE;
-    if (lat < south - tall || lat > north + tall) return false;
-    return lng > west - tall / shrink && lng < east + tall / shrink;
-  };
-}
-
 /**
  * How far along the street a point is. Its paths come in no order, so this is
  * by its two ends: from the north, or from the west if it runs across.
@@ -48,8 +43,10 @@ function progressAlong(points: Path): (point: Position) => number {
   const shrink = longitudeShrink(points[0]);
   const apart = (a: Position, b: Position): number =>
     Math.hypot(a.lat - b.lat, (a.lng - b.lng) * shrink);
-  const furthestFrom = (from: Position): Position =>
-    points.reduce((a, b) => (apart(from, b) > apart(from, a) ? b : a));
+  const furthestFrom = (from: Position): Position => {
+    const distances = points.map((point) => apart(from, point));
+    return points[distances.indexOf(Math.max(...distances))];
+  };
   const one = furthestFrom(points[0]);
   const other = furthestFrom(one);
   const isForward = one.lat - other.lat > (one.lng - other.lng) * shrink;
@@ -61,7 +58,7 @@ const SIDE = / (?:شمالی|جنوبی|شرقی|غربی)$/;
 const stemOf = ({ name }: Street): string =>
   name.replace(SIDE, '').replace(/^(?:خیابان|بلوار) /, '');
 
-const sidesByStem = oncePer((bundle: Bundle) => {
+export const sidesByStem = oncePer((bundle: Bundle) => {
   const sides = new Map<string, Street[]>();
   for (const street of streetsOf(bundle)) {
     if (!SIDE.test(street.name)) continue;
@@ -70,30 +67,40 @@ const sidesByStem = oncePer((bundle: Bundle) => {
   return sides;
 });
 
+const extentOf = (streets: readonly Street[]): Extent =>
+  streets
+    .flatMap(stretchesOf)
+    .map(({ extent }) => extent)
+    .reduce(extentOver);
+
 /** To a rider, Mofatteh Street takes in the North and South Mofatteh that join it. */
-function pathsWithSides(bundle: Bundle, street: Street): Path[] {
+function withSides(bundle: Bundle, street: Street): Street[] {
+  if (SIDE.test(street.name)) return [street];
   const paths = pathsOf(street);
-  if (SIDE.test(street.name)) return paths;
-  const sides = (sidesByStem(bundle).get(stemOf(street)) ?? [])
-    .map(pathsOf)
-    .filter((side) =>
-      side.flat().some((point) => metresToPaths(point, paths) <= JOINED_METRES),
-    );
-  return paths.concat(...sides);
+  const near = widened(extentOf([street]), JOINED_METRES);
+  const joins = (point: Position): boolean =>
+    extentHolds(near, point) && metresToPaths(point, paths) <= JOINED_METRES;
+  const sides = sidesByStem(bundle).get(stemOf(street)) ?? [];
+  return [
+    street,
+    ...sides.filter((side) => pathsOf(side).some((path) => path.some(joins))),
+  ];
 }
 
 function findStations(bundle: Bundle, street: Street): Station[] {
-  const paths = pathsWithSides(bundle, street);
-  const points = paths.flat();
+  const parts = withSides(bundle, street);
+  const paths = parts.flatMap(pathsOf);
   const reach =
     NAMED_METRES[street.roadClass === 'expressway' ? 'expressway' : 'street'];
-  const isInBox = boxAround(points);
+  const [inReach, close] = [reach, FAIRLY_NEAR_METRES].map((metres) =>
+    widened(extentOf(parts), metres),
+  );
   const isNamedBy = addressesNaming(street);
   const around = bundle.stations
     .filter(
       (station) =>
-        isInBox(station, reach) &&
-        (isInBox(station, FAIRLY_NEAR_METRES) || isNamedBy(station)),
+        extentHolds(inReach, station) &&
+        (extentHolds(close, station) || isNamedBy(station)),
     )
     .map((station) => ({ station, metres: metresToPaths(station, paths) }))
     .filter(({ metres }) => metres <= reach);
@@ -104,7 +111,7 @@ function findStations(bundle: Bundle, street: Street): Station[] {
     .filter(({ station, metres }) => metres <= near || isNamedBy(station))
     .map(({ station }) => station);
   if (stations.length < 2) return stations;
-  const progress = progressAlong(points);
+  const progress = progressAlong(paths.flat());
   return stations.sort((a, b) => progress(a) - progress(b));
 }
 
@@ -123,7 +130,11 @@ export function stationsAlong(
 /** The station that is closest to any part of the street. */
 function stationOff(bundle: Bundle, street: Street): NearestStation {
   const paths = pathsOf(street);
+  // The closest is no further off than the closest to any one of its points.
+  const { metres } = nearestStation(bundle.stations, paths[0][0]);
+  const near = widened(extentOf([street]), metres + NEAR_METRES);
   return bundle.stations
+    .filter((station) => extentHolds(near, station))
     .map((station) => ({
       station,
       metres: Math.round(metresToPaths(station, paths)),

@@ -6,7 +6,8 @@ import { useLanguage } from '@/core/i18n/use-language';
 import type { Bundle } from '@/features/network/domain/bundle';
 import type { NearestStation } from '@/features/network/domain/distance';
 import { placeNameIn } from '@/features/network/domain/place-name';
-import { nearestStreet, type Street } from '@/features/network/domain/streets';
+import { nearestStreet } from '@/features/network/domain/roads-near';
+import type { Street } from '@/features/network/domain/streets';
 import { addressIn } from '@/features/network/presentation/address-in';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 
