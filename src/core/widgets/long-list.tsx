@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ReactElement,
@@ -29,8 +30,8 @@ interface Props<Item> {
 
 /** About what a screen's search card, chips and bars leave for rows. */
 const ROWS_SHARE = 0.7;
-/** Longer than the gap between a quick typist's keys. */
-const SETTLE_MS = 200;
+/** In screens. A list at its top draws little past the view, since each key redraws it. */
+const WINDOW = { atTop: 1.3, scrolled: 3 };
 
 /** A new result rewrites the rows' text, which costs less than new rows. */
 const byPlace = (_item: unknown, index: number): string => String(index);
@@ -44,42 +45,33 @@ export function LongList<Item>({
   empty,
 }: Props<Item>): ReactNode {
   const list = useRef<FlatList<Item>>(null);
-  const hasScrolled = useRef(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const endPadding = useEndPadding();
   const screenful = Math.ceil(
     (useWindowDimensions().height * ROWS_SHARE) / rowHeight,
   );
-  // FlatList would redraw its whole window at once. Cutting a new result
-  // short shrinks the window, which then grows again in small batches.
-  const [settled, setSettled] = useState(items);
-  const isCut = items !== settled && items.length > screenful;
 
-  useEffect(() => {
+  const showTop = useEffectEvent(() => {
     // Scrolling forces a layout, which a list already at its top can skip.
-    if (hasScrolled.current)
+    if (isScrolled)
       list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [items]);
-
-  useEffect(() => {
-    if (!isCut) return;
-    const timer = setTimeout(() => setSettled(items), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [items, isCut]);
+  });
+  useEffect(() => showTop(), [items]);
 
   return (
     <FlatList
       ref={list}
-      data={isCut ? items.slice(0, screenful) : items}
+      data={items}
       keyExtractor={byPlace}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       initialNumToRender={screenful}
       maxToRenderPerBatch={screenful}
-      onScroll={({ nativeEvent }) => {
-        hasScrolled.current = nativeEvent.contentOffset.y !== 0;
-      }}
-      windowSize={3}
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y !== 0)
+      }
+      windowSize={isScrolled ? WINDOW.scrolled : WINDOW.atTop}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       // On the web, keyboardDismissMode also blurs on the scroll to the top.
