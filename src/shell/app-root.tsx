@@ -6,6 +6,7 @@ import { BundleContext } from '@/features/network/presentation/use-bundle';
 import { PlannerProvider } from '@/features/planner/presentation/use-planner';
 import { UnderWayProvider } from '@/features/trip/presentation/use-under-way';
 import { QueryProvider } from '@/features/updates/presentation/query-provider';
+import { NoticesProvider } from '@/features/updates/presentation/use-known-notices';
 import { UpdatesProvider } from '@/features/updates/presentation/use-updates';
 
 import { AppFrame } from './app-frame';
@@ -45,7 +46,9 @@ export function AppRoot({ services }: { services: AppServices }): ReactNode {
     <ServicesProvider services={services}>
       <RecordsProvider>
         <QueryProvider>
-          <LaunchedApp />
+          <NoticesProvider>
+            <LaunchedApp />
+          </NoticesProvider>
         </QueryProvider>
       </RecordsProvider>
     </ServicesProvider>

@@ -7,7 +7,7 @@ import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useToday } from '@/features/network/presentation/use-today';
 import type { ServiceNotice } from '@/features/updates/domain/manifest';
 import { noticeText } from '@/features/updates/domain/service-notices';
-import { useKnownNotices } from '@/features/updates/presentation/manifest-query';
+import { useKnownNotices } from '@/features/updates/presentation/use-known-notices';
 
 import {
   cancellationsFor,

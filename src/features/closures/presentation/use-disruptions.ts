@@ -1,7 +1,7 @@
 import { useRecords } from '@/core/storage/use-records';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { useSetting } from '@/features/preferences/presentation/use-settings';
-import { useKnownNotices } from '@/features/updates/presentation/manifest-query';
+import { useKnownNotices } from '@/features/updates/presentation/use-known-notices';
 
 import { avoidedStationKind } from '../domain/avoided';
 import {

@@ -32,7 +32,7 @@ export type Settings = Required<StoredSettings>;
 
 const MAX_EXTRA_MINUTES: Minutes = 15;
 
-const DEFAULT_SETTINGS: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   notifyDataUpdates: false,
   notifyServiceNotices: false,
   language: null,

@@ -13,7 +13,6 @@ import {
 } from '@/features/network/domain/extent';
 import {
   longitudeShrink,
-  METRES_PER_DEGREE,
   metresToPaths,
 } from '@/features/network/domain/path-distance';
 import type { Path } from '@/features/network/domain/paths';

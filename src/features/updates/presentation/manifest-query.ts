@@ -94,8 +94,7 @@ export function refreshManifest(
   );
 }
 
-/** The notices of the last manifest that was read, whether or not in force. */
-export function useKnownNotices(): readonly ServiceNotice[] {
+export function useManifestNotices(): readonly ServiceNotice[] {
   const { data } = useQuery<SentManifest>({
     queryKey: [MANIFEST],
     queryFn: skipToken,

@@ -13,7 +13,7 @@ import {
 import type { ServiceNotice } from '../domain/manifest';
 import { notifyIfAllowed } from '../domain/notifier';
 import { noticeText } from '../domain/service-notices';
-import { useKnownNotices } from './manifest-query';
+import { useKnownNotices } from './use-known-notices';
 import { useUpdateServices } from './use-update-services';
 
 /** Sends a notification for each service notice, when the app learns of it. */

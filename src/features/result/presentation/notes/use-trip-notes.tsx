@@ -42,6 +42,11 @@ export function noticesOn(
   }).filter((notice) => !advice.stoppages.some(({ id }) => id === notice.id));
 }
 
+const drawn = (...notes: (TripNote | null | false)[]): ReactNode[] =>
+  notes.map(
+    (note) => note && <Note key={`${note.icon} ${note.text}`} {...note} />,
+  );
+
 /** A result's notes, the one that matters most first. An ordinary trip has none. */
 export function useTripNotes(advice: ByTrain): ReactNode[] {
   const t = useStrings('route');
@@ -92,10 +97,6 @@ export function useTripNotes(advice: ByTrain): ReactNode[] {
     return { icon: 'share', text: text.filter(Boolean).join(' '), action };
   }
 
-  const drawn = (...notes: (TripNote | null | false)[]): ReactNode[] =>
-    notes.map(
-      (note) => note && <Note key={`${note.icon} ${note.text}`} {...note} />,
-    );
   return [
     ...drawn(stoppage),
     timing.kind === 'foreignClock' && <CityTimeNote key="cityTime" />,
