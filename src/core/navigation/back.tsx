@@ -37,7 +37,7 @@ export function useGoBack(): () => void {
  */
 export function useBackLayer(isOpen: boolean, close: () => void): void {
   const steps = use(StepsContext);
-  const isShown = useIsShown();
+  const isShown = useIsShown(isOpen);
   const layer = useRef({ close });
   useEffect(() => {
     layer.current.close = close;

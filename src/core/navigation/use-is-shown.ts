@@ -1,16 +1,17 @@
 import { createContext, use, useState } from 'react';
 
+/** Whatever reads it is drawn again at each change of screen, so it is read only at need. */
 export const ShownContext = createContext(true);
 
-/** False on a screen that another covers, or in a tab that is not open. */
-export function useIsShown(): boolean {
-  return use(ShownContext);
+/** Whether a thing that is on can be seen: not on a covered screen, or in a closed tab. */
+export function useIsShown(isOn = true): boolean {
+  return isOn && use(ShownContext);
 }
 
 /** Follows a value while the screen shows, and holds it while it is hidden. */
 export function useWhileShown<Value>(value: Value): Value {
-  const isShown = useIsShown();
   const [held, setHeld] = useState(() => value);
-  if (isShown && held !== value) setHeld(() => value);
-  return isShown ? value : held;
+  if (!useIsShown(held !== value)) return held;
+  setHeld(() => value);
+  return value;
 }

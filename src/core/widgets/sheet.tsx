@@ -42,7 +42,7 @@ export function Sheet(props: Props): ReactNode {
   useBackLayer(isOpen, onClose);
   // The focus is lost only once the sheet has slid away.
   useEffect(() => rememberFocus(), []);
-  const takesFocus = useIsShown() && isOpen && !isUntouchable;
+  const takesFocus = useIsShown(isOpen && !isUntouchable);
   useEffect(() => {
     if (takesFocus && sheet.current) moveFocusTo(sheet.current);
   }, [takesFocus]);

@@ -42,7 +42,7 @@ export function useSelection(map: RefObject<MapHandle | null>): Selecting {
   }, [selection]);
 
   // Under a screen that covers it, a sheet has no time to slide away.
-  if (!useIsShown() && selection) setSelection(null);
+  if (!useIsShown(selection !== null) && selection) setSelection(null);
 
   const navigation = useNavigation();
   return {

@@ -13,7 +13,7 @@ import { useTracker } from './use-tracker';
  */
 export function useFix(isWanted: boolean): Fix | null {
   const { subscribe, read, refresh } = useTracker();
-  const isFollowed = useIsShown() && isWanted;
+  const isFollowed = useIsShown(isWanted);
   const minute = useNow();
   useEffect(() => {
     if (isFollowed) return onEachOpening(refresh);

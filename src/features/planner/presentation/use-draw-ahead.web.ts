@@ -11,7 +11,7 @@ const DELAY_MS = 120;
  * address then only updates it, which costs less than drawing it at each change.
  */
 export function useDrawAhead(address: string | null): void {
-  const isShown = useIsShown();
+  const isShown = useIsShown(address !== null);
   const hasDrawn = useRef(false);
   useEffect(() => {
     if (address === null || !isShown || hasDrawn.current) return;
