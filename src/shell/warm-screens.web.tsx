@@ -3,10 +3,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { FavouritesScreen } from '@/features/favourites/presentation/favourites-screen';
 import { SampleStationSheet } from '@/features/home/presentation/sheet/sample-station-sheet';
+import type { Station } from '@/features/network/domain/bundle';
 import { useBundle } from '@/features/network/presentation/use-bundle';
 import { PlacesScreen } from '@/features/places/presentation/places-screen';
 import { PlannerScreen } from '@/features/planner/presentation/planner-screen';
-import { Suggestions } from '@/features/search/presentation/suggestions';
+import { foundStation } from '@/features/search/domain/found';
+import { FoundRow } from '@/features/search/presentation/found-row';
 import { SettingsScreen } from '@/features/settings/presentation/settings-screen';
 import { StationDetailScreen } from '@/features/station-detail/presentation/station-detail-screen';
 import { StationListScreen } from '@/features/stations/presentation/station-list-screen';
@@ -14,6 +16,7 @@ import { TimetableScreen } from '@/features/timetable/presentation/timetable-scr
 import { RouteScreen } from '@/features/result/presentation/route-screen';
 
 import { Rehearsal } from './rehearsal';
+import { whenIdle } from './when-idle';
 
 /** After the router's index, which the screens ask for. */
 const START_MS = 900;
@@ -21,13 +24,14 @@ const START_MS = 900;
 const ignore = (): void => {};
 
 /** The likeliest first. Each is a function, so that its code loads only in its turn. */
-const PARTS: readonly (() => ReactNode)[] = [
+const PARTS: readonly ((props: { station: Station }) => ReactNode)[] = [
   () => <SampleStationSheet />,
-  () => <StationDetailScreen />,
-  () => <PlannerScreen />,
-  () => <Suggestions text="a" onPick={ignore} />,
   () => <RouteScreen />,
+  () => <PlannerScreen />,
+  // A row alone, since a search would build its whole index in one task.
+  ({ station }) => <FoundRow found={foundStation(station)} onPick={ignore} />,
   () => <StationListScreen />,
+  () => <StationDetailScreen />,
   () => <TimetableScreen />,
   () => <FavouritesScreen />,
   () => <SettingsScreen />,
@@ -36,13 +40,14 @@ const PARTS: readonly (() => ReactNode)[] = [
 
 /** Rehearses the screens one by one, once the first is up. */
 export function WarmScreens(): ReactNode {
+  const [doneCount, setDoneCount] = useState(0);
   const [turn, setTurn] = useState(-1);
-  useEffect(() => {
-    const timer = setTimeout(() => setTurn(0), START_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(
+    () => whenIdle(() => setTurn(doneCount), doneCount > 0 ? 0 : START_MS),
+    [doneCount],
+  );
   const { lines, stations } = useBundle();
-  const Part = PARTS[turn];
+  const Part = turn === doneCount && PARTS[turn];
   if (!Part) return null;
   const [id] = lines[0].stationIds;
   const sample = { id, from: id, to: stations[0].id };
@@ -50,9 +55,9 @@ export function WarmScreens(): ReactNode {
     <LocalRouteParamsContext value={sample}>
       <Rehearsal
         key={turn}
-        onDone={() => setTurn((now) => Math.max(now, turn + 1))}
+        onDone={() => setDoneCount((now) => Math.max(now, turn + 1))}
       >
-        <Part />
+        <Part station={stations[0]} />
       </Rehearsal>
     </LocalRouteParamsContext>
   );

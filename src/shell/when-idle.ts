@@ -15,15 +15,24 @@ export const touchWatchProps = {
   onTouchMove: noteTouch,
 };
 
-/** Runs work from one `yield` to the next, never under a finger. Gives the way to stop. */
+/** Runs a task after a delay, and never under a finger. Gives the way to stop. */
+export function whenIdle(task: () => void, delayMs = GAP_MS): () => void {
+  let timer = setTimeout(attempt, delayMs);
+  function attempt(): void {
+    if (performance.now() - touchedAt >= QUIET_MS) task();
+    else timer = setTimeout(attempt, GAP_MS);
+  }
+  return () => clearTimeout(timer);
+}
+
+/** The same for long work, from one `yield` to the next. */
 export function runWhenIdle(
   steps: Iterator<void>,
   delayMs: number,
 ): () => void {
-  let timer = setTimeout(next, delayMs);
+  let stop = whenIdle(next, delayMs);
   function next(): void {
-    const isQuiet = performance.now() - touchedAt >= QUIET_MS;
-    if (!isQuiet || !steps.next().done) timer = setTimeout(next, GAP_MS);
+    if (!steps.next().done) stop = whenIdle(next);
   }
-  return () => clearTimeout(timer);
+  return () => stop();
 }
