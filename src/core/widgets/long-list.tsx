@@ -31,7 +31,7 @@ interface Props<Item> {
 /** About what a screen's search card, chips and bars leave for rows. */
 const ROWS_SHARE = 0.7;
 /** In screens. A list at its top draws little past the view, since each key redraws it. */
-const WINDOW = { atTop: 1.3, scrolled: 3 };
+const WINDOW = { atTop: 1.5, scrolled: 3 };
 
 /** A new result rewrites the rows' text, which costs less than new rows. */
 const byPlace = (_item: unknown, index: number): string => String(index);
