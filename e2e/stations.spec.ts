@@ -7,6 +7,9 @@ import {
 } from './support/audits';
 import { expect, LOCALES, test } from './support/test';
 
+/** Long enough for a list to add several batches of rows. */
+const LIST_UPDATE_MS = 400;
+
 const rowsOf = (page) => page.getByRole('button', { name: /, Line \d/ });
 const scrollBy = (page, pixels) =>
   rowsOf(page)
@@ -17,6 +20,12 @@ const scrollBy = (page, pixels) =>
         list = list.parentElement;
       list.scrollTop += by;
     }, pixels);
+
+const scrollUntilDrawn = (page, rows) =>
+  expect(async () => {
+    await scrollBy(page, 50);
+    expect(await rowsOf(page).count()).toBeGreaterThanOrEqual(rows);
+  }).toPass({ intervals: [150] });
 
 test('scrolling reaches every station, drawing only a window of them', async ({
   page,
@@ -36,6 +45,21 @@ test('scrolling reaches every station, drawing only a window of them', async ({
   expect(mostAtOnce).toBeLessThan(60);
 });
 
+test('a filter that moves the rows down still draws only those near the view', async ({
+  page,
+}) => {
+  await page.goto('/stations');
+  await expect(rowsOf(page).first()).toBeVisible();
+  await page.waitForTimeout(LIST_UPDATE_MS);
+  await page.getByRole('checkbox', { name: 'Line 1' }).click();
+  const { width, height } = page.viewportSize();
+  for (let taller = 0; taller <= 120; taller += 20) {
+    await page.setViewportSize({ width, height: height + taller });
+    await page.waitForTimeout(LIST_UPDATE_MS);
+    expect(await rowsOf(page).count()).toBeLessThan(25);
+  }
+});
+
 test('back from a station keeps the place, the query and the filters', async ({
   page,
 }) => {
@@ -43,7 +67,7 @@ test('back from a station keeps the place, the query and the filters', async ({
   await page.getByRole('textbox').fill('Shahid');
   for (const name of ['Line 1', 'Line 2', 'Line 3'])
     await page.getByRole('checkbox', { name }).click();
-  await expect(rowsOf(page).nth(9)).toBeAttached();
+  await scrollUntilDrawn(page, 10);
   const name = await rowsOf(page).nth(9).getAttribute('aria-label');
   const row = page.getByRole('button', { name });
   await row.scrollIntoViewIfNeeded();
@@ -60,7 +84,7 @@ test('a search from far down the list shows its best match', async ({
   page,
 }) => {
   await page.goto('/stations');
-  await expect(rowsOf(page).nth(9)).toBeAttached();
+  await scrollUntilDrawn(page, 10);
   await scrollBy(page, 1000);
   await page.getByRole('textbox').pressSequentially('Shahr-e Rey');
   await expect(rowsOf(page).first()).toHaveAccessibleName(/^Shahr-e Rey, /);

@@ -15,6 +15,7 @@ import {
 } from 'react-native';
 
 import { space } from '../theme';
+import { ListCell } from './list-cell';
 import { useEndPadding } from './screen';
 
 interface Props<Item> {
@@ -64,6 +65,7 @@ export function LongList<Item>({
       data={items}
       keyExtractor={byPlace}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       initialNumToRender={screenful}

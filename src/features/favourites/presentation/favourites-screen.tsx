@@ -6,6 +6,7 @@ import { useStrings } from '@/core/i18n/use-language';
 import { useWhileShown } from '@/core/navigation/use-is-shown';
 import { useRecords } from '@/core/storage/use-records';
 import { space } from '@/core/theme';
+import { ListCell } from '@/core/widgets/list-cell';
 import { Note } from '@/core/widgets/note';
 import { Screen } from '@/core/widgets/screen';
 import { SectionHeading } from '@/core/widgets/section-heading';
@@ -74,6 +75,7 @@ export function FavouritesScreen(): ReactNode {
           initialNumToRender={screenful}
           maxToRenderPerBatch={screenful}
           windowSize={3}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={<FavouritesHead />}
           ListHeaderComponentStyle={styles.head}
           ListFooterComponent={entries.length > 0 ? <InstallOffer /> : null}

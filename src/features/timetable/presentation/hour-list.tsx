@@ -5,6 +5,7 @@ import type { ServiceTime } from '@/core/domain/minutes';
 import { useStrings } from '@/core/i18n/use-language';
 import { space } from '@/core/theme';
 import { Button } from '@/core/widgets/button';
+import { ListCell } from '@/core/widgets/list-cell';
 import { useEndPadding } from '@/core/widgets/screen';
 
 import type { Board } from '../domain/boards';
@@ -64,6 +65,7 @@ export function HourList({ board, table, time, children }: Props): ReactNode {
       renderItem={({ item: [hour, inHour] }) => (
         <HourRow hour={hour} trains={inHour} next={next} shortEndIds={endIds} />
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <>
           {children}

@@ -1,0 +1,2 @@
+/** A phone reports each move of a row, so a FlatList's own cell serves. */
+export const ListCell = undefined;
