@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space } from '../theme';
@@ -7,27 +7,23 @@ import { SidewaysScroll } from './sideways-scroll';
 interface Props {
   readonly label: string;
   readonly role?: 'group' | 'radiogroup';
-  /** How many fit a phone's width. The rest follow the first paint. */
-  readonly inView?: number;
-  readonly children: readonly ReactNode[];
+  readonly children: ReactNode;
 }
 
 /** Chips that scroll sideways on a phone, and wrap where there is room. */
 export function ChipStrip({
   label,
   role = 'group',
-  inView = 4,
   children,
 }: Props): ReactNode {
   const wraps = useWindowDimensions().width >= size.content;
-  const drawn = useDeferredValue(Infinity, wraps ? Infinity : inView);
   const chips = (
     <View
       role={role}
       aria-label={label}
       style={[styles.chips, wraps && styles.wrapping]}
     >
-      {children.slice(0, drawn)}
+      {children}
     </View>
   );
   if (wraps) return chips;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { labelIn, nameIn } from '@/core/domain/language';
@@ -14,9 +14,6 @@ import { useToday } from '@/features/network/presentation/use-today';
 
 import { LineHours } from './line-hours';
 
-/** About what shows under the facts. The rest follow the first paint. */
-const LINES_IN_VIEW = 2;
-
 export function RidingScreen(): ReactNode {
   const t = useStrings('riding');
   const language = useLanguage();
@@ -25,7 +22,6 @@ export function RidingScreen(): ReactNode {
   const today = useToday();
   const [chosenDay, setChosenDay] = useState<DayType>();
   const dayType = chosenDay ?? today.dayType;
-  const drawn = useDeferredValue(lines.length, LINES_IN_VIEW);
   return (
     <ScrollingScreen>
       <TitleSlab hasBackButton title={t('title')} />
@@ -46,7 +42,6 @@ export function RidingScreen(): ReactNode {
       <DayPicker value={dayType} onChange={setChosenDay} />
       {[...lines]
         .sort((a, b) => a.number - b.number)
-        .slice(0, drawn)
         .map((line) => (
           <LineHours key={line.id} line={line} dayType={dayType} />
         ))}

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { nameIn, otherLanguage } from '@/core/domain/language';
@@ -28,8 +28,6 @@ export function StationDetailScreen(): ReactNode {
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const { rows, onScroll } = useRowsInReach();
   const station = findStation(useBundle(), id);
-  // The facilities start low on the page, so they follow the first paint.
-  const isFootDue = useDeferredValue(true, false);
   if (!station) return <UnknownStationScreen />;
 
   const other = otherLanguage(language);
@@ -52,8 +50,8 @@ export function StationDetailScreen(): ReactNode {
         </TitleSlab>
         <StationTabs key={tab} station={station} initialTab={tab} rows={rows} />
         <Whereabouts station={station} />
-        {isFootDue && <FacilityGrid station={station} />}
-        {isFootDue && <AvoidButton stationId={id} />}
+        <FacilityGrid station={station} />
+        <AvoidButton stationId={id} />
       </ScrollView>
       <PlanBar stationId={id} />
     </Screen>

@@ -35,7 +35,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
   const bundle = useBundle();
   return (
     <View style={styles.strips}>
-      <ChipStrip label={t('lineFilter')} inView={8}>
+      <ChipStrip label={t('lineFilter')}>
         {oneLinePerNumber(bundle.lines).map((line, at) => (
           <LineChip
             key={line.id}
