@@ -35,6 +35,10 @@ function webRider(page, host, shippedSite) {
         await page.goto(`${origin}/favourites`);
         await page.waitForFunction(() => navigator.serviceWorker.controller);
         await context.setOffline(true);
+        // Chromium 150's emulation drops this flag in a page that a service worker serves.
+        await page.addInitScript(() =>
+          Object.defineProperty(navigator, 'onLine', { value: false }),
+        );
       }
       await page.goto(origin + url);
     },
