@@ -4,7 +4,7 @@ import type { LocalTime } from '@/features/network/domain/calendar';
 import type { TimedJourney } from '@/features/routing/domain/router';
 
 import type { Doors } from './doors';
-import { stoppageFrom } from './hindrance';
+import { hindranceTo } from './hindrance';
 import { nextJourney, type DatedOption } from './next-journey';
 import { quickerWalk, wholeWayOnFoot } from './quicker-walk';
 import { searchFor } from './search';
@@ -39,7 +39,7 @@ export function glanceAt(
   return {
     kind: 'trains',
     next,
-    stoppage: stoppageFrom(disruptions, doors, now),
+    stoppage: hindranceTo(search)?.stoppages[0] ?? null,
     last: today && search.router.lastJourney(search.request),
   };
 }

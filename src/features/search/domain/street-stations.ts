@@ -91,9 +91,9 @@ function findStations(bundle: Bundle, street: Street): Station[] {
   const paths = parts.flatMap(pathsOf);
   const reach =
     NAMED_METRES[street.roadClass === 'expressway' ? 'expressway' : 'street'];
-  const [inReach, close] = [reach, FAIRLY_NEAR_METRES].map((metres) =>
-    widened(extentOf(parts), metres),
-  );
+  const extent = extentOf(parts);
+  const inReach = widened(extent, reach);
+  const close = widened(extent, FAIRLY_NEAR_METRES);
   const isNamedBy = addressesNaming(street);
   const around = bundle.stations
     .filter(
